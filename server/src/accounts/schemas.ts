@@ -1,0 +1,32 @@
+import {z} from 'zod';
+import {uuidSchema} from '../http/schemas.js';
+
+/** Folds full-width characters and drops the invisible ones that come with pasted text. */
+const typedTextSchema = z
+  .string()
+  .normalize('NFKC')
+  .overwrite(text => text.replace(/\p{Format}/gu, ''))
+  .trim();
+
+const emailSchema = typedTextSchema
+  .toLowerCase()
+  .max(254, {abort: true})
+  .check(z.email('must be an address such as name@example.com'));
+
+const codeSchema = typedTextSchema
+  .overwrite(code => code.replace(/[\s\p{Dash}]/gu, ''))
+  .meta({description: 'Six digits. Spaces and dashes are ignored.'});
+
+export const codeRequestSchema = z.object({email: emailSchema});
+
+export const verifyRequestSchema = z.object({email: emailSchema, code: codeSchema});
+
+export const sessionSchema = z
+  .object({token: z.string(), userId: uuidSchema})
+  .meta({id: 'Session'});
+
+export type Session = z.infer<typeof sessionSchema>;
+
+export const accountSchema = z.object({userId: uuidSchema, email: z.email()}).meta({id: 'Account'});
+
+export type Account = z.infer<typeof accountSchema>;

@@ -1,0 +1,35 @@
+import {AESTHETIC_INSTRUCTION, AESTHETIC_PROMPTS} from './aestheticPrompts.js';
+import {RETOUCH_INSTRUCTION, RETOUCH_PROMPTS} from './retouchPrompts.js';
+
+export type AestheticId = keyof typeof AESTHETIC_PROMPTS;
+export type RetouchId = keyof typeof RETOUCH_PROMPTS;
+export type EditId = AestheticId | RetouchId;
+
+export interface AiEdit {
+  id: EditId;
+  kind: 'aesthetic' | 'retouch';
+  cost: number;
+  prompt: string;
+}
+
+const EDIT_KINDS = {
+  aesthetic: {cost: 2, instruction: AESTHETIC_INSTRUCTION},
+  retouch: {cost: 1, instruction: RETOUCH_INSTRUCTION},
+};
+
+const PROMPTS = {...AESTHETIC_PROMPTS, ...RETOUCH_PROMPTS};
+
+const COMMON_CONSTRAINTS = [
+  "Keep every person's identity and natural skin tone, and keep the pose, framing and composition.",
+  'Keep the subject fully clothed, never reveal more of a body, and never make an adult look like a child.',
+  'Return one photorealistic image that fills the canvas, with no added border, bars, text or watermark.',
+];
+
+/** In the order of the app's dock: aesthetics, scene retouches, portrait retouches. */
+export const EDIT_IDS = Object.keys(PROMPTS) as EditId[];
+
+export function getAiEdit(id: EditId): AiEdit {
+  const kind = id in AESTHETIC_PROMPTS ? 'aesthetic' : 'retouch';
+  const {cost, instruction} = EDIT_KINDS[kind];
+  return {id, kind, cost, prompt: [instruction, ...PROMPTS[id], ...COMMON_CONSTRAINTS].join('\n')};
+}

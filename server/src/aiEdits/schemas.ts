@@ -1,0 +1,15 @@
+import {z} from 'zod';
+import {EDIT_IDS} from './catalog.js';
+
+export const editIdSchema = z.enum(EDIT_IDS).meta({id: 'EditId'});
+
+export const aiEditListSchema = z
+  .object({
+    processorName: z.string().meta({description: 'The party that receives uploaded photos.'}),
+    edits: z.array(
+      z.object({id: editIdSchema, kind: z.enum(['aesthetic', 'retouch']), cost: z.int()}),
+    ),
+  })
+  .meta({id: 'AiEditList'});
+
+export type AiEditList = z.infer<typeof aiEditListSchema>;
