@@ -1,0 +1,19 @@
+module.exports = {
+  preset: '@react-native/jest-preset',
+  roots: ['<rootDir>/__tests__'],
+  testMatch: ['**/*.test.ts?(x)'],
+  testTimeout: 60_000,
+  testEnvironment: '@shopify/react-native-skia/jestEnv.js',
+  resolver: 'react-native-reanimated/jest/resolver.js',
+  setupFiles: [
+    'react-native-gesture-handler/jestSetup.js',
+    '@shopify/react-native-skia/jestSetup.js',
+  ],
+  setupFilesAfterEnv: ['<rootDir>/__tests__/support/setUpLibraries.ts'],
+  transform: {
+    'src/assets/(fonts|luts)/.+\\.(ttf|png)$': '<rootDir>/__tests__/support/assetTransformer.js',
+  },
+  transformIgnorePatterns: [
+    'node_modules/(?!(react-native[^/]*|@react-native[^/]*|@react-navigation|@shopify|uuid|p-limit|yocto-queue)/)',
+  ],
+};

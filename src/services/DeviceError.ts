@@ -1,0 +1,21 @@
+export type DeviceErrorCode =
+  | 'unsupported_image'
+  | 'photo_too_large'
+  | 'storage_full'
+  | 'file_missing'
+  | 'project_unreadable'
+  | 'library_permission_denied'
+  | 'gallery_permission_denied'
+  | 'billing_unavailable'
+  | 'purchase_failed';
+
+/** An on-device failure whose cause the user can be told. */
+export class DeviceError extends Error {
+  readonly code: DeviceErrorCode;
+
+  constructor(code: DeviceErrorCode, message: string) {
+    super(message);
+    this.name = 'DeviceError';
+    this.code = code;
+  }
+}

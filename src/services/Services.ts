@@ -1,0 +1,28 @@
+import type {ComponentType} from 'react';
+import type {Billing} from './Billing';
+import type {FileStorage} from './FileStorage';
+import type {ImageResizer, PhotoPicker, PictureEncoder, ViewCapture} from './imaging';
+import type {KeyValueStorage} from './KeyValueStorage';
+import type {Gallery, Haptics, NetworkStatus, ShareSheet, SystemSettings} from './system';
+import type {AdBannerProps, LinearGradientProps} from './views';
+
+/** Everything that the app needs from its platform. An entry point passes it to `<App>`. */
+export interface Services {
+  apiBaseUrl: string;
+  appVersion: string;
+  sendRequest: (request: Request) => Promise<Response>;
+  billing: Billing;
+  fileStorage: FileStorage;
+  gallery: Gallery;
+  haptics: Haptics;
+  imageResizer: ImageResizer;
+  keyValueStorage: KeyValueStorage;
+  networkStatus: NetworkStatus;
+  photoPicker: PhotoPicker;
+  pictureEncoder: PictureEncoder;
+  shareSheet: ShareSheet;
+  systemSettings: SystemSettings;
+  viewCapture: ViewCapture;
+  AdBanner: ComponentType<AdBannerProps>;
+  LinearGradient: ComponentType<LinearGradientProps>;
+}

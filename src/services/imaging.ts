@@ -1,0 +1,54 @@
+import type {SkPicture} from '@shopify/react-native-skia';
+import type {RefObject} from 'react';
+import type {View} from 'react-native';
+
+export type ImageEncoding = {format: 'jpeg'; quality: number} | {format: 'png'};
+
+/** An image in a temporary file, which the receiver moves or deletes. */
+export interface TemporaryImage {
+  uri: string;
+  width: number;
+  height: number;
+}
+
+/**
+ * A photo from the library or the camera, in any format. `width` and `height` may be swapped by
+ * its orientation tag, and are 0 when the file's header is unreadable.
+ */
+export interface SourcePhoto extends TemporaryImage {
+  byteCount: number;
+}
+
+export interface PhotoPicker {
+  /** Resolves with no photos on cancel. Rejects with `library_permission_denied`. */
+  pickPhotos(maxCount: number): Promise<SourcePhoto[]>;
+}
+
+export interface ImageResizer {
+  /**
+   * Writes an upright sRGB copy with no metadata and a long edge of at most `maxEdgePx`. Never
+   * upscales. Rejects with the DeviceError `unsupported_image` or `storage_full`.
+   */
+  resizeImage(
+    source: TemporaryImage,
+    maxEdgePx: number,
+    encoding: ImageEncoding,
+  ): Promise<TemporaryImage>;
+}
+
+export interface EncodeRequest {
+  picture: SkPicture;
+  width: number;
+  height: number;
+  encoding: ImageEncoding;
+}
+
+export interface PictureEncoder {
+  /** Rasterizes the picture, which decodes the images in it, and returns the file as base64. */
+  encodePicture(request: EncodeRequest): Promise<string>;
+}
+
+export interface ViewCapture {
+  /** Returns the URI of a temporary JPEG at the view's pixel size. */
+  captureView(viewRef: RefObject<View | null>): Promise<string>;
+}

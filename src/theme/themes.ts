@@ -1,0 +1,29 @@
+import {configureFonts, MD3DarkTheme, MD3LightTheme, type MD3Theme} from 'react-native-paper';
+import {DARK_PALETTE, LIGHT_PALETTE, type Palette} from './colors';
+import {FONT_FAMILIES} from './typography';
+
+export type Theme = MD3Theme & {palette: Palette};
+
+function createTheme(paperTheme: MD3Theme, palette: Palette): Theme {
+  return {
+    ...paperTheme,
+    palette,
+    fonts: configureFonts({config: {fontFamily: FONT_FAMILIES.medium, fontWeight: 'normal'}}),
+    colors: {
+      ...paperTheme.colors,
+      primary: palette.accent,
+      onPrimary: palette.buttonText,
+      background: palette.backgroundTop,
+      surface: palette.surface,
+      surfaceVariant: palette.track,
+      onSurface: palette.textPrimary,
+      onSurfaceVariant: palette.textSecondary,
+      outline: palette.border,
+      outlineVariant: palette.border,
+      error: palette.error,
+    },
+  };
+}
+
+export const LIGHT_THEME = createTheme(MD3LightTheme, LIGHT_PALETTE);
+export const DARK_THEME = createTheme(MD3DarkTheme, DARK_PALETTE);
