@@ -1,9 +1,9 @@
 import {AESTHETIC_INSTRUCTION, AESTHETIC_PROMPTS} from './aestheticPrompts.js';
 import {RETOUCH_INSTRUCTION, RETOUCH_PROMPTS} from './retouchPrompts.js';
 
-export type AestheticId = keyof typeof AESTHETIC_PROMPTS;
-export type RetouchId = keyof typeof RETOUCH_PROMPTS;
-export type EditId = AestheticId | RetouchId;
+const PROMPTS = {...AESTHETIC_PROMPTS, ...RETOUCH_PROMPTS};
+
+export type EditId = keyof typeof PROMPTS;
 
 export interface AiEdit {
   id: EditId;
@@ -16,8 +16,6 @@ const EDIT_KINDS = {
   aesthetic: {cost: 2, instruction: AESTHETIC_INSTRUCTION},
   retouch: {cost: 1, instruction: RETOUCH_INSTRUCTION},
 };
-
-const PROMPTS = {...AESTHETIC_PROMPTS, ...RETOUCH_PROMPTS};
 
 const COMMON_CONSTRAINTS = [
   "Keep every person's identity and natural skin tone, and keep the pose, framing and composition.",

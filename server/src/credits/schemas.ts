@@ -4,6 +4,8 @@ import {packIdSchema} from '../purchases/schemas.js';
 
 export const balanceSchema = z.object({balance: z.int()}).meta({id: 'Balance'});
 
+export type Balance = z.infer<typeof balanceSchema>;
+
 const ledgerEntrySchema = z
   .object({
     entryId: z.string(),

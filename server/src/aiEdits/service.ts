@@ -1,0 +1,9 @@
+import type {ImageModel} from '../imageModel/imageModel.js';
+import {EDIT_IDS, getAiEdit} from './catalog.js';
+import type {AiEditList} from './schemas.js';
+
+/** Omits the prompts, which stay on the server. */
+export function listAiEdits({processorName}: ImageModel): AiEditList {
+  const edits = EDIT_IDS.map(getAiEdit).map(({id, kind, cost}) => ({id, kind, cost}));
+  return {processorName, edits};
+}

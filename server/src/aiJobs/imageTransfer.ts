@@ -1,0 +1,47 @@
+import {finished} from 'node:stream/promises';
+import {promisify} from 'node:util';
+import type {Request, Response} from 'express';
+import multer from 'multer';
+import type {EditId} from '../aiEdits/catalog.js';
+import {HttpError} from '../http/httpError.js';
+import {parseInput} from '../http/parseInput.js';
+import {createJobFieldsSchema} from './schemas.js';
+
+const MAX_UPLOAD_BYTES = 10 * 1024 * 1024;
+
+interface Upload {
+  editId: EditId;
+  image: Buffer;
+}
+
+const parseMultipartBody = promisify(
+  multer({limits: {fileSize: MAX_UPLOAD_BYTES, files: 1, fields: 8, fieldSize: 1024}}).single(
+    'image',
+  ),
+);
+
+function rejectMultipartBody(error: Error): never {
+  if (error instanceof multer.MulterError && error.code === 'LIMIT_FILE_SIZE') {
+    throw new HttpError(413, 'image_too_large', `image exceeds ${MAX_UPLOAD_BYTES} bytes`);
+  }
+  throw new HttpError(400, 'invalid_request', `multipart body is invalid: ${error.message}`);
+}
+
+export async function receiveUpload(request: Request, response: Response): Promise<Upload> {
+  await parseMultipartBody(request, response).catch(rejectMultipartBody);
+  if (!request.file) {
+    throw new HttpError(400, 'invalid_request', 'image: must be a file in a multipart body');
+  }
+  const {editId} = parseInput(createJobFieldsSchema, request.body);
+  return {editId, image: request.file.buffer};
+}
+
+/** Resolves to false when the connection closed before the whole body was sent. */
+export async function sendJpeg(response: Response, jpeg: Buffer): Promise<boolean> {
+  try {
+    await finished(response.type('image/jpeg').send(jpeg));
+    return true;
+  } catch {
+    return false;
+  }
+}

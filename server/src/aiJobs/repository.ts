@@ -1,0 +1,135 @@
+import type {AiEdit, EditId} from '../aiEdits/catalog.js';
+import type {Queryable, Transaction} from '../db/pool.js';
+import type {JobError, JobStatus, ReportReason} from './schemas.js';
+
+export interface JobRow {
+  jobId: string;
+  ownerId: string;
+  editId: EditId | null;
+  status: JobStatus;
+  cost: number;
+  error: JobError | null;
+  hasResult: boolean;
+  /** Set when the job is still charged but can no longer deliver a result. */
+  expiryError: JobError | null;
+}
+
+interface NewJob {
+  jobId: string;
+  ownerId: string;
+  edit: AiEdit;
+  timeoutSeconds: number;
+}
+
+export interface ClaimedJob {
+  jobId: string;
+  editId: EditId;
+  deadline: Date;
+}
+
+export async function findJob(db: Queryable, jobId: string): Promise<JobRow | undefined> {
+  const {rows} = await db.query<JobRow>({
+    name: 'find_job',
+    text: `SELECT id AS "jobId", owner_id AS "ownerId", edit_id AS "editId", status, cost, error,
+             EXISTS (SELECT FROM ai_job_images WHERE job_id = $1 AND kind = 'result') AS "hasResult",
+             (SELECT error FROM expired_ai_jobs WHERE id = $1) AS "expiryError"
+           FROM ai_jobs WHERE id = $1`,
+    values: [jobId],
+  });
+  return rows[0];
+}
+
+/** Reads in a second statement, whose snapshot includes the previous lock holder's images. */
+export async function lockJob(
+  transaction: Transaction,
+  jobId: string,
+): Promise<JobRow | undefined> {
+  await transaction.query('SELECT FROM ai_jobs WHERE id = $1 FOR NO KEY UPDATE', [jobId]);
+  return findJob(transaction, jobId);
+}
+
+/** Returns false when `jobId` already exists. */
+export async function insertQueuedJob(db: Queryable, job: NewJob): Promise<boolean> {
+  const {rowCount} = await db.query(
+    `INSERT INTO ai_jobs (id, owner_id, edit_id, cost, status, deadline_at)
+     VALUES ($1, $2, $3, $4, 'queued', now() + make_interval(secs => $5))
+     ON CONFLICT DO NOTHING`,
+    [job.jobId, job.ownerId, job.edit.id, job.edit.cost, job.timeoutSeconds],
+  );
+  return rowCount === 1;
+}
+
+/** Does nothing when `jobId` already exists. */
+export async function insertCancelledJob(
+  db: Queryable,
+  jobId: string,
+  ownerId: string,
+): Promise<void> {
+  await db.query(
+    `INSERT INTO ai_jobs (id, owner_id, cost, status, deadline_at)
+     VALUES ($1, $2, 0, 'cancelled', now())
+     ON CONFLICT DO NOTHING`,
+    [jobId, ownerId],
+  );
+}
+
+/** Moves a queued job to `running`. Succeeds once per job, and only before its deadline. */
+export async function claimJob(db: Queryable, jobId: string): Promise<ClaimedJob | undefined> {
+  const {rows} = await db.query<ClaimedJob>(
+    `UPDATE ai_jobs SET status = 'running'
+     WHERE id = $1 AND status = 'queued' AND deadline_at > now()
+     RETURNING id AS "jobId", edit_id AS "editId", deadline_at AS deadline`,
+    [jobId],
+  );
+  return rows[0];
+}
+
+export async function setJobStatus(
+  db: Queryable,
+  jobId: string,
+  status: JobStatus,
+  error: JobError | null,
+): Promise<void> {
+  await db.query('UPDATE ai_jobs SET status = $2, error = $3 WHERE id = $1', [
+    jobId,
+    status,
+    error,
+  ]);
+}
+
+export async function setDownloadedAt(db: Queryable, jobId: string): Promise<void> {
+  await db.query(
+    'UPDATE ai_jobs SET downloaded_at = now() WHERE id = $1 AND downloaded_at IS NULL',
+    [jobId],
+  );
+}
+
+export async function listExpiredJobIds(db: Queryable): Promise<string[]> {
+  const {rows} = await db.query<{id: string}>('SELECT id FROM expired_ai_jobs');
+  return rows.map(row => row.id);
+}
+
+export async function upsertReport(
+  db: Queryable,
+  jobId: string,
+  reason: ReportReason,
+): Promise<void> {
+  await db.query(
+    `INSERT INTO ai_job_reports (job_id, reason) VALUES ($1, $2)
+     ON CONFLICT (job_id) DO UPDATE SET reason = $2`,
+    [jobId, reason],
+  );
+}
+
+export async function moveJobs(
+  db: Queryable,
+  fromOwnerId: string,
+  toOwnerId: string,
+): Promise<void> {
+  await db.query('UPDATE ai_jobs SET owner_id = $2 WHERE owner_id = $1', [fromOwnerId, toOwnerId]);
+}
+
+/** Cascades to the jobs' images, reports and ledger entries. */
+export async function deleteOwnerJobs(db: Queryable, ownerId: string): Promise<void> {
+  await db.query('DELETE FROM ai_jobs WHERE owner_id = $1', [ownerId]);
+}

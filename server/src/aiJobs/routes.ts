@@ -1,0 +1,61 @@
+import {Router, type Request} from 'express';
+import {authenticateOwner} from '../accounts/authentication.js';
+import type {Dependencies} from '../dependencies.js';
+import {parseInput} from '../http/parseInput.js';
+import {limitWritesByIp} from '../http/rateLimit.js';
+import {receiveUpload, sendJpeg} from './imageTransfer.js';
+import {createJobHeadersSchema, jobParamsSchema, reportRequestSchema} from './schemas.js';
+import {
+  cancelJob,
+  createJob,
+  deleteResult,
+  downloadResult,
+  getJob,
+  reportJob,
+  type JobReference,
+} from './service.js';
+
+export function createAiJobRoutes(dependencies: Dependencies): Router {
+  const {pool} = dependencies;
+  const limitWrites = limitWritesByIp(dependencies);
+  const router = Router();
+
+  async function parseJobReference(request: Request): Promise<JobReference> {
+    const owner = await authenticateOwner(pool, request);
+    return {owner, jobId: parseInput(jobParamsSchema, request.params).id};
+  }
+
+  router.post('/ai/jobs', limitWrites, async (request, response) => {
+    const owner = await authenticateOwner(pool, request);
+    const headers = {'Idempotency-Key': request.get('Idempotency-Key')};
+    const jobId = parseInput(createJobHeadersSchema, headers)['Idempotency-Key'];
+    const {editId, image} = await receiveUpload(request, response);
+    response.status(202).json(await createJob(pool, {owner, jobId}, editId, image));
+  });
+
+  router.get('/ai/jobs/:id', async (request, response) => {
+    response.json(await getJob(pool, await parseJobReference(request)));
+  });
+
+  router.post('/ai/jobs/:id/cancel', limitWrites, async (request, response) => {
+    response.json(await cancelJob(pool, await parseJobReference(request)));
+  });
+
+  router.get('/ai/jobs/:id/result', async (request, response) => {
+    await downloadResult(pool, await parseJobReference(request), jpeg => sendJpeg(response, jpeg));
+  });
+
+  router.delete('/ai/jobs/:id/result', async (request, response) => {
+    await deleteResult(pool, await parseJobReference(request));
+    response.sendStatus(204);
+  });
+
+  router.post('/ai/jobs/:id/report', limitWrites, async (request, response) => {
+    const reference = await parseJobReference(request);
+    const {reason} = parseInput(reportRequestSchema, request.body);
+    await reportJob(dependencies, reference, reason);
+    response.sendStatus(204);
+  });
+
+  return router;
+}

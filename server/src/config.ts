@@ -1,0 +1,101 @@
+import {createPrivateKey, X509Certificate} from 'node:crypto';
+import {readFileSync} from 'node:fs';
+import {z} from 'zod';
+
+/** A cause that the operator can fix. Entry points print its message without a stack trace. */
+export class ConfigError extends Error {}
+
+function createIntegerSchema(minimum: number, defaultValue: number): z.ZodType<number> {
+  return z.coerce.number('must be a number').int().min(minimum).default(defaultValue);
+}
+
+/** The variable holds a path, and its parsed value is the file's parsed content. */
+function createFileSchema<Content>(
+  description: string,
+  parseContent: (bytes: Buffer) => Content,
+): z.ZodType<Content> {
+  return z.string().transform((path, context) => {
+    try {
+      return parseContent(readFileSync(path));
+    } catch {
+      context.addIssue(`${path} is not a readable ${description}`);
+      return z.NEVER;
+    }
+  });
+}
+
+function parseServiceAccount(bytes: Buffer): {email: string; key: string} {
+  const {client_email: email, private_key: key} = z
+    .object({client_email: z.string(), private_key: z.string()})
+    .parse(JSON.parse(new TextDecoder().decode(bytes)));
+  // Throws on a damaged key, which would otherwise fail at the first purchase.
+  createPrivateKey(key);
+  return {email, key};
+}
+
+export const databaseUrlSchema = z
+  .string()
+  .regex(/^postgres(ql)?:\/\//, 'must be a postgres:// URL');
+
+export const listenerVariablesSchema = z.object({
+  HOST: z.string().default('127.0.0.1'),
+  PORT: z.coerce.number('must be a number').int().min(0).max(65_535).default(3000),
+});
+
+export const imageModelVariablesSchema = z.object({
+  IMAGE_MODEL_URL: z.string().pipe(z.url({protocol: /^https?$/, error: 'must be an http(s) URL'})),
+  IMAGE_MODEL_API_KEY: z.string(),
+  IMAGE_MODEL_NAME: z.string(),
+  IMAGE_MODEL_PROCESSOR_NAME: z.string(),
+});
+
+export type ImageModelVariables = z.infer<typeof imageModelVariablesSchema>;
+
+/** The production configuration. `.env.example` describes each variable. */
+export const configSchema = z.object({
+  DATABASE_URL: databaseUrlSchema,
+  HASH_SECRET: z.string().min(32, 'must have at least 32 characters'),
+  ...imageModelVariablesSchema.shape,
+  SMTP_URL: z.string().pipe(z.url({protocol: /^smtps?$/, error: 'must be an smtp(s) URL'})),
+  MAIL_FROM: z.string().includes('@', 'must contain an email address'),
+  APP_STORE_BUNDLE_ID: z.string(),
+  APP_STORE_APP_ID: z.string().regex(/^\d+$/, 'must be a number').transform(Number),
+  APP_STORE_ROOT_CERTIFICATE_FILE: createFileSchema(
+    'X.509 certificate',
+    bytes => new X509Certificate(bytes).raw,
+  ),
+  PLAY_PACKAGE_NAME: z.string(),
+  PLAY_SERVICE_ACCOUNT_FILE: createFileSchema('service account key', parseServiceAccount),
+
+  ...listenerVariablesSchema.shape,
+  TRUSTED_PROXY_COUNT: createIntegerSchema(0, 0),
+  RUN_WORKER: z.stringbool().default(true),
+  WORKER_CONCURRENCY: createIntegerSchema(1, 20),
+  DATABASE_POOL_SIZE: createIntegerSchema(2, 20),
+  SHUTDOWN_TIMEOUT_SECONDS: createIntegerSchema(0, 25),
+  SANDBOX_DAILY_CREDIT_LIMIT: createIntegerSchema(0, 0),
+  WRITES_PER_IP_PER_MINUTE: createIntegerSchema(1, 240),
+  SIGN_INS_PER_IP_PER_HOUR: createIntegerSchema(1, 60),
+  LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
+});
+
+export type Config = z.infer<typeof configSchema>;
+
+/** A blank variable counts as unset. Throws one ConfigError that names every invalid variable. */
+export function parseEnvironment<Variables>(
+  schema: z.ZodType<Variables>,
+  environment: NodeJS.ProcessEnv,
+): Variables {
+  const entries = Object.entries(environment).map(([name, value]) => [
+    name,
+    value?.trim() || undefined,
+  ]);
+  const result = schema.safeParse(Object.fromEntries(entries), {
+    error: issue => (issue.input === undefined ? 'is not set' : undefined),
+  });
+  if (!result.success) {
+    const lines = result.error.issues.map(issue => `  ${issue.path.join('.')}: ${issue.message}`);
+    throw new ConfigError(['Invalid configuration (see .env.example):', ...lines].join('\n'));
+  }
+  return result.data;
+}

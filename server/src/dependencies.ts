@@ -1,0 +1,26 @@
+import type {Logger} from 'pino';
+import type {Pool} from './db/pool.js';
+import type {ImageModel} from './imageModel/imageModel.js';
+import type {Mailer} from './mail/mailer.js';
+import type {ReceiptVerifiers} from './stores/receiptVerifier.js';
+
+/** `.env.example` describes the variable behind each setting. */
+export interface Settings {
+  hashSecret: string;
+  trustedProxyCount: number;
+  sandboxDailyCreditLimit: number;
+  writesPerIpPerMinute: number;
+  signInsPerIpPerHour: number;
+  workerConcurrency: number;
+  shutdownTimeoutMs: number;
+}
+
+/** What an entry point hands to the API and the worker. */
+export interface Dependencies {
+  pool: Pool;
+  logger: Logger;
+  imageModel: ImageModel;
+  mailer: Mailer;
+  receiptVerifiers: ReceiptVerifiers;
+  settings: Settings;
+}

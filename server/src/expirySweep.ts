@@ -1,0 +1,15 @@
+import {deleteExpiredCodes} from './accounts/codeRepository.js';
+import {expireJobs} from './aiJobs/transitions.js';
+import type {Dependencies} from './dependencies.js';
+import {startPolling} from './polling.js';
+import type {Stoppable} from './shutdown.js';
+
+const SWEEP_INTERVAL_MS = 2000;
+
+/** Runs in each API process, so that deadlines and retention hold while every worker is down. */
+export function startExpirySweep({pool, logger}: Dependencies): Stoppable {
+  return startPolling(logger, SWEEP_INTERVAL_MS, async () => {
+    await expireJobs(pool);
+    await deleteExpiredCodes(pool);
+  });
+}

@@ -1,0 +1,39 @@
+import {once} from 'node:events';
+import {createServer, type RequestListener} from 'node:http';
+import type {AddressInfo} from 'node:net';
+import {ConfigError} from '../config.js';
+import type {Stoppable} from '../shutdown.js';
+
+interface HttpServerOptions {
+  host?: string;
+  /** 0 picks a free port. */
+  port?: number;
+  /** How long `stop` waits for requests in progress before it closes their connections. */
+  shutdownTimeoutMs?: number;
+}
+
+export interface HttpServer extends Stoppable {
+  port: number;
+  loopbackUrl: string;
+}
+
+export async function startHttpServer(
+  listener: RequestListener,
+  {host = '127.0.0.1', port = 0, shutdownTimeoutMs = 0}: HttpServerOptions = {},
+): Promise<HttpServer> {
+  const server = createServer(listener).listen(port, host);
+  await once(server, 'listening').catch((error: Error) => {
+    throw new ConfigError(`Cannot start the API (${error.message}). Set another HOST or PORT.`);
+  });
+  const address = server.address() as AddressInfo;
+
+  return {
+    port: address.port,
+    loopbackUrl: `http://127.0.0.1:${address.port}`,
+    async stop() {
+      const timer = setTimeout(() => server.closeAllConnections(), shutdownTimeoutMs);
+      await once(server.close(), 'close');
+      clearTimeout(timer);
+    },
+  };
+}

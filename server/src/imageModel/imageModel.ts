@@ -1,0 +1,22 @@
+import type {AiEdit} from '../aiEdits/catalog.js';
+
+export interface ImageEditRequest {
+  /** An upright sRGB JPEG without metadata. */
+  image: Buffer;
+  edit: AiEdit;
+  /** A result after this time is discarded. */
+  deadline: Date;
+  signal: AbortSignal;
+}
+
+export interface ImageModel {
+  /** The party that receives the photo, as the app's consent screen names it. */
+  readonly processorName: string;
+  /**
+   * Resolves to an encoded image of any size, with the edited photo at its centre.
+   * Rejects with EditRefusedError when the provider's content policy forbids the edit.
+   */
+  editImage(request: ImageEditRequest): Promise<Buffer>;
+}
+
+export class EditRefusedError extends Error {}

@@ -1,0 +1,45 @@
+import {createTransport} from 'nodemailer';
+import {HttpError} from '../http/httpError.js';
+import type {Mailer} from './mailer.js';
+import {renderSignInMessage} from './signInMessage.js';
+
+/** Below the app's 15 s request timeout. */
+const SMTP_TIMEOUT_MS = 10_000;
+/** RFC 3463 statuses for an unknown mailbox, an unknown domain and bad address syntax. */
+const BAD_RECIPIENT_PATTERN = /^5\d\d[ -]5\.1\.[123]\b/;
+
+export interface SmtpMailerOptions {
+  smtpUrl: string;
+  sender: string;
+}
+
+interface SmtpError {
+  code?: string;
+  response?: string;
+  responseCode?: number;
+}
+
+/** Omits the SMTP response text, which quotes the recipient's address. */
+function rejectDelivery({code, response, responseCode}: SmtpError): never {
+  if (BAD_RECIPIENT_PATTERN.test(response ?? '')) {
+    throw new HttpError(400, 'invalid_email', 'email: the mail server rejected the address');
+  }
+  const message = `SMTP delivery failed with code ${code} and status ${responseCode ?? 'none'}`;
+  throw new HttpError(503, 'mail_unavailable', message);
+}
+
+export function createSmtpMailer({smtpUrl, sender}: SmtpMailerOptions): Mailer {
+  const transport = createTransport({
+    url: smtpUrl,
+    connectionTimeout: SMTP_TIMEOUT_MS,
+    greetingTimeout: SMTP_TIMEOUT_MS,
+    socketTimeout: SMTP_TIMEOUT_MS,
+  });
+  return {
+    async sendSignInCode(mail) {
+      await transport
+        .sendMail({from: sender, to: mail.email, ...renderSignInMessage(mail)})
+        .catch(rejectDelivery);
+    },
+  };
+}

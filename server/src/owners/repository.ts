@@ -1,0 +1,18 @@
+import type {Queryable, Transaction} from '../db/pool.js';
+
+export async function insertOwner(db: Queryable, ownerId: string): Promise<void> {
+  await db.query('INSERT INTO owners (id) VALUES ($1) ON CONFLICT DO NOTHING', [ownerId]);
+}
+
+/** Returns false when the owner does not exist. The lock mode lets job refunds proceed. */
+export async function lockOwnerRow(transaction: Transaction, ownerId: string): Promise<boolean> {
+  const {rowCount} = await transaction.query('SELECT FROM owners WHERE id = $1 FOR NO KEY UPDATE', [
+    ownerId,
+  ]);
+  return rowCount === 1;
+}
+
+/** Cascades to the account, its sessions and its ledger. Purchases remain, without an owner. */
+export async function deleteOwner(db: Queryable, ownerId: string): Promise<void> {
+  await db.query('DELETE FROM owners WHERE id = $1', [ownerId]);
+}

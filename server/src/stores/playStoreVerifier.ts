@@ -1,0 +1,118 @@
+import {gaxios, JWT} from 'google-auth-library';
+import {z} from 'zod';
+import {HttpError} from '../http/httpError.js';
+import type {PlayStoreVerifier, RefundEvent} from './receiptVerifier.js';
+
+const APPLICATIONS_URL = 'https://androidpublisher.googleapis.com/androidpublisher/v3/applications';
+const OAUTH_SCOPE = 'https://www.googleapis.com/auth/androidpublisher';
+/** Below the app's 15 s request timeout. */
+const REQUEST_TIMEOUT_MS = 10_000;
+/** Also makes a token safe to use as a URL path segment. */
+const PURCHASE_TOKEN_PATTERN = /^[\w-][\w.-]*$/;
+const UNKNOWN_TOKEN_STATUSES = [400, 404, 410];
+const PURCHASE_STATES = {PURCHASED: 'purchased', PENDING: 'pending', CANCELLED: 'revoked'} as const;
+
+const lineItemSchema = z.object({
+  productId: z.string(),
+  productOfferDetails: z.object({quantity: z.int().positive().optional()}).optional(),
+});
+
+const productPurchaseSchema = z.object({
+  productLineItem: z.tuple([lineItemSchema]),
+  purchaseStateContext: z.object({purchaseState: z.enum(['PURCHASED', 'PENDING', 'CANCELLED'])}),
+  testPurchaseContext: z.object({}).optional(),
+  acknowledgementState: z.string().optional(),
+});
+
+const voidedPurchasePageSchema = z.object({
+  voidedPurchases: z
+    .array(z.object({purchaseToken: z.string(), voidedTimeMillis: z.coerce.number()}))
+    .default([]),
+  tokenPagination: z.object({nextPageToken: z.string().optional()}).optional(),
+});
+
+export interface PlayStoreOptions {
+  packageName: string;
+  serviceAccount: {email: string; key: string};
+}
+
+/** Omits the library's message, which can quote a URL that holds a purchase token. */
+function rejectRequest(error: unknown): never {
+  const status = error instanceof gaxios.GaxiosError ? error.status : undefined;
+  const message = `Google Play request failed with status ${status ?? 'none'}`;
+  throw new HttpError(503, 'store_unavailable', message);
+}
+
+export function createPlayStoreVerifier(
+  {packageName, serviceAccount}: PlayStoreOptions,
+  fetchImplementation: typeof fetch,
+): PlayStoreVerifier {
+  const client = new JWT({
+    ...serviceAccount,
+    scopes: [OAUTH_SCOPE],
+    transporterOptions: {fetchImplementation, timeout: REQUEST_TIMEOUT_MS},
+  });
+
+  function sendRequest(
+    path: string,
+    options: gaxios.GaxiosOptions,
+  ): Promise<gaxios.GaxiosResponse<unknown>> {
+    const url = `${APPLICATIONS_URL}/${packageName}/purchases/${path}`;
+    return client.request({...options, url}).catch(rejectRequest);
+  }
+
+  /** Version 2 of the lookup takes only the token, so the product id comes from Play. */
+  async function getPurchase(token: string): Promise<z.infer<typeof productPurchaseSchema>> {
+    if (!PURCHASE_TOKEN_PATTERN.test(token)) {
+      throw new HttpError(400, 'invalid_receipt', 'receipt is not a Play purchase token');
+    }
+    const {status, data} = await sendRequest(`productsv2/tokens/${token}`, {
+      validateStatus: status => status === 200 || UNKNOWN_TOKEN_STATUSES.includes(status),
+    });
+    if (status !== 200) {
+      throw new HttpError(400, 'invalid_receipt', `Play rejected the token with status ${status}`);
+    }
+    return productPurchaseSchema.parse(data);
+  }
+
+  return {
+    async verifyReceipt(token) {
+      const purchase = await getPurchase(token);
+      const [{productId, productOfferDetails}] = purchase.productLineItem;
+      return {
+        transactionId: token,
+        productId,
+        quantity: productOfferDetails?.quantity ?? 1,
+        state: PURCHASE_STATES[purchase.purchaseStateContext.purchaseState],
+        isSandbox: purchase.testPurchaseContext !== undefined,
+      };
+    },
+
+    async acknowledgePurchase(token) {
+      const {acknowledgementState, productLineItem} = await getPurchase(token);
+      if (acknowledgementState !== 'ACKNOWLEDGEMENT_STATE_ACKNOWLEDGED') {
+        const [{productId}] = productLineItem;
+        await sendRequest(`products/${productId}/tokens/${token}:acknowledge`, {
+          method: 'POST',
+          data: {},
+        });
+      }
+    },
+
+    async listRefunds() {
+      const refunds: RefundEvent[] = [];
+      let pageToken: string | undefined;
+      do {
+        const params = pageToken ? {token: pageToken} : {};
+        const {data} = await sendRequest('voidedpurchases', {params});
+        const page = voidedPurchasePageSchema.parse(data);
+        for (const {purchaseToken, voidedTimeMillis} of page.voidedPurchases) {
+          const occurredAt = new Date(voidedTimeMillis);
+          refunds.push({transactionId: purchaseToken, isRefunded: true, occurredAt});
+        }
+        pageToken = page.tokenPagination?.nextPageToken;
+      } while (pageToken);
+      return refunds;
+    },
+  };
+}

@@ -1,0 +1,38 @@
+export interface VerifiedPurchase {
+  /** Unique within the store: StoreKit's transaction id or Play's purchase token. */
+  transactionId: string;
+  productId: string;
+  quantity: number;
+  state: 'purchased' | 'pending' | 'revoked';
+  /** True when nobody paid: a sandbox, TestFlight or licence-tester purchase. */
+  isSandbox: boolean;
+}
+
+export interface RefundEvent {
+  transactionId: string;
+  /** False when the store reversed an earlier refund. */
+  isRefunded: boolean;
+  occurredAt: Date;
+}
+
+/** Methods reject with an HttpError whose code is `invalid_receipt` or `store_unavailable`. */
+interface ReceiptVerifier {
+  verifyReceipt(receipt: string): Promise<VerifiedPurchase>;
+}
+
+export interface AppStoreVerifier extends ReceiptVerifier {
+  /** Returns undefined for an authentic notification that is not about a refund. */
+  verifyNotification(signedPayload: string): Promise<RefundEvent | undefined>;
+}
+
+export interface PlayStoreVerifier extends ReceiptVerifier {
+  /** Idempotent. Play refunds a purchase that is not acknowledged within three days. */
+  acknowledgePurchase(purchaseToken: string): Promise<void>;
+  /** Returns the refunds of the last 30 days. */
+  listRefunds(): Promise<RefundEvent[]>;
+}
+
+export interface ReceiptVerifiers {
+  app_store: AppStoreVerifier;
+  play_store: PlayStoreVerifier;
+}

@@ -1,0 +1,42 @@
+import type {Logger} from 'pino';
+import {migrateDatabase} from '../../src/db/migrate.js';
+import {createPool} from '../../src/db/pool.js';
+import type {Dependencies, Settings} from '../../src/dependencies.js';
+import {FakeImageModel} from './fakeImageModel.js';
+import {FakeMailer} from './fakeMailer.js';
+import {createFakeReceiptVerifiers} from './fakeReceiptVerifiers.js';
+
+const POOL_SIZE = 10;
+
+/** The per-IP limits are generous, because every local device has the address 127.0.0.1. */
+const LOCAL_SETTINGS: Settings = {
+  hashSecret: 'local-hash-secret',
+  trustedProxyCount: 0,
+  sandboxDailyCreditLimit: 0,
+  writesPerIpPerMinute: 1_000_000,
+  signInsPerIpPerHour: 1_000_000,
+  workerConcurrency: 10,
+  shutdownTimeoutMs: 0,
+};
+
+export interface FakeDependencies extends Dependencies {
+  imageModel: FakeImageModel;
+  mailer: FakeMailer;
+}
+
+/** A real, migrated database, and a fake for every outside service. */
+export async function createFakeDependencies(
+  databaseUrl: string,
+  logger: Logger,
+): Promise<FakeDependencies> {
+  const pool = createPool(databaseUrl, logger, POOL_SIZE);
+  await migrateDatabase(pool, logger);
+  return {
+    pool,
+    logger,
+    imageModel: new FakeImageModel(),
+    mailer: new FakeMailer(),
+    receiptVerifiers: createFakeReceiptVerifiers(),
+    settings: LOCAL_SETTINGS,
+  };
+}
