@@ -1,0 +1,95 @@
+import {AppState, Platform} from 'react-native';
+import {PACKS} from '../catalog/packs';
+import type {Billing, PackOffer, Purchase, PurchaseResult} from '../services/Billing';
+import {DeviceError} from '../services/DeviceError';
+import {getErrorCode} from './getErrorCode';
+import NativeBilling, {type StoreTransaction} from './specs/NativeBilling';
+
+function toPurchase({productId, transactionId, receipt}: StoreTransaction): Purchase {
+  const store = Platform.OS === 'ios' ? 'app_store' : 'play_store';
+  return {store, packId: productId, transactionId, receipt};
+}
+
+function throwUnavailableError(cause: unknown): never {
+  throw new DeviceError('billing_unavailable', `the store is unavailable: ${cause}`);
+}
+
+async function listPacks(): Promise<PackOffer[]> {
+  const packIds = PACKS.map(pack => pack.id);
+  const products = await NativeBilling.getProducts(packIds).catch(throwUnavailableError);
+  if (products.length === 0) {
+    throwUnavailableError(`it sells none of packIds ${packIds.join(', ')}`);
+  }
+  return packIds.flatMap(packId =>
+    products
+      .filter(({productId}) => productId === packId)
+      .map(({displayPrice}) => ({packId, displayPrice})),
+  );
+}
+
+async function listUnfinishedPurchases(): Promise<Purchase[]> {
+  const transactions = await NativeBilling.getUnfinishedTransactions().catch(throwUnavailableError);
+  return transactions.map(toPurchase);
+}
+
+async function purchasePack(packId: string): Promise<PurchaseResult> {
+  try {
+    const {status, transaction} = await NativeBilling.purchaseProduct(packId);
+    if (transaction) {
+      return {status: 'purchased', purchase: toPurchase(transaction)};
+    }
+    return {status: status === 'pending' ? 'pending' : 'cancelled'};
+  } catch (error) {
+    if (getErrorCode(error) === 'billing_unavailable') {
+      throwUnavailableError(error);
+    }
+    // Play refuses a pack whose last purchase is unfinished, and can fail after it has charged.
+    const unfinishedPurchases = await listUnfinishedPurchases().catch(() => []);
+    const purchase = unfinishedPurchases.find(unfinished => unfinished.packId === packId);
+    if (!purchase) {
+      throw new DeviceError('purchase_failed', `cannot buy packId ${packId}: ${error}`);
+    }
+    return {status: 'purchased', purchase};
+  }
+}
+
+export function createBilling(): Billing {
+  const boughtTransactionIds = new Set<string>();
+
+  /** A failed query reports nothing: the store keeps each purchase for the next query. */
+  async function listPurchasesOutsideBuy(): Promise<Purchase[]> {
+    const purchases = await listUnfinishedPurchases().catch(() => []);
+    return purchases.filter(({transactionId}) => !boughtTransactionIds.has(transactionId));
+  }
+
+  return {
+    listPacks,
+
+    async buy(packId) {
+      const result = await purchasePack(packId);
+      if (result.status === 'purchased') {
+        boughtTransactionIds.add(result.purchase.transactionId);
+      }
+      return result;
+    },
+
+    restore: listUnfinishedPurchases,
+
+    finishPurchase: ({transactionId}) =>
+      NativeBilling.finishTransaction(transactionId).catch(throwUnavailableError),
+
+    addPurchaseListener(listener) {
+      const subscriptions = [
+        NativeBilling.onTransactionUpdate(transaction => listener(toPurchase(transaction))),
+        // Play may send no update for a pending purchase that completes in the background.
+        AppState.addEventListener('change', async appState => {
+          if (Platform.OS === 'android' && appState === 'active') {
+            (await listPurchasesOutsideBuy()).forEach(purchase => listener(purchase));
+          }
+        }),
+      ];
+      NativeBilling.observeTransactions();
+      return () => subscriptions.forEach(subscription => subscription.remove());
+    },
+  };
+}

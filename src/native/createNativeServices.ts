@@ -1,0 +1,39 @@
+import {Linking} from 'react-native';
+import type {Services} from '../services/Services';
+import {createBilling} from './billing';
+import {createAdBanner} from './createAdBanner';
+import {fileStorage} from './fileStorage';
+import {gallery} from './gallery';
+import {haptics} from './haptics';
+import {imageResizer} from './imageResizer';
+import {createKeyValueStorage} from './keyValueStorage';
+import {LinearGradient} from './LinearGradient';
+import {createNetworkStatus} from './networkStatus';
+import {photoPicker} from './photoPicker';
+import {createPictureEncoder} from './pictureEncoder';
+import {shareSheet} from './shareSheet';
+import NativeAppConfig from './specs/NativeAppConfig';
+import {viewCapture} from './viewCapture';
+
+export function createNativeServices(): Services {
+  const {apiBaseUrl, adTagUrl, appVersion} = NativeAppConfig.getConfig();
+  return {
+    apiBaseUrl: apiBaseUrl.replace(/\/$/, ''),
+    appVersion,
+    sendRequest: request => fetch(request),
+    billing: createBilling(),
+    fileStorage,
+    gallery,
+    haptics,
+    imageResizer,
+    keyValueStorage: createKeyValueStorage(),
+    networkStatus: createNetworkStatus(),
+    photoPicker,
+    pictureEncoder: createPictureEncoder(),
+    shareSheet,
+    systemSettings: {openAppSettings: () => Linking.openSettings()},
+    viewCapture,
+    AdBanner: createAdBanner(adTagUrl),
+    LinearGradient,
+  };
+}

@@ -1,0 +1,42 @@
+import {CameraRoll} from '@react-native-camera-roll/camera-roll';
+import {PermissionsAndroid, Platform} from 'react-native';
+import {CachesDirectoryPath} from 'react-native-fs';
+import {v4 as createUuid} from 'uuid';
+import {DeviceError} from '../services/DeviceError';
+import type {Gallery} from '../services/system';
+import {copyWithDisplayName, deleteIfPresent, throwWriteError} from './files';
+import {getErrorCode} from './getErrorCode';
+
+/** From this API level, Android saves through MediaStore, which needs no permission. */
+const SCOPED_STORAGE_API_LEVEL = 29;
+
+async function requireStoragePermission(): Promise<void> {
+  const status = await PermissionsAndroid.request('android.permission.WRITE_EXTERNAL_STORAGE');
+  if (status !== 'granted') {
+    throw new DeviceError(
+      'gallery_permission_denied',
+      `WRITE_EXTERNAL_STORAGE has status ${status}`,
+    );
+  }
+}
+
+export const gallery: Gallery = {
+  async saveImage(jpegUri) {
+    if (Platform.OS === 'android' && Platform.Version < SCOPED_STORAGE_API_LEVEL) {
+      await requireStoragePermission();
+    }
+    const temporaryDirectory = `${CachesDirectoryPath}/${createUuid()}`;
+    try {
+      const copyUri = await copyWithDisplayName(jpegUri, temporaryDirectory);
+      await CameraRoll.saveAsset(copyUri, {type: 'photo'});
+    } catch (error) {
+      const code = getErrorCode(error);
+      if (code === 'E_PHOTO_LIBRARY_AUTH_DENIED' || code === 'E_PHOTO_LIBRARY_AUTH_RESTRICTED') {
+        throw new DeviceError('gallery_permission_denied', `saveAsset failed with code ${code}`);
+      }
+      await throwWriteError(error);
+    } finally {
+      await deleteIfPresent(temporaryDirectory);
+    }
+  },
+};
