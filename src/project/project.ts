@@ -48,10 +48,7 @@ export const projectSchema = z.object({
 });
 export type Project = z.infer<typeof projectSchema>;
 
-type ProjectSource = Pick<
-  Project,
-  'id' | 'sourceType' | 'sourceUri' | 'previewUri' | 'thumbnailUri'
->;
+type ProjectSource = Pick<Project, 'id' | 'sourceType' | 'sourceUri' | 'previewUri'>;
 
 export function createProject(source: ProjectSource, sourceSize: Size): Project {
   const createdAt = new Date().toISOString();
@@ -64,6 +61,7 @@ export function createProject(source: ProjectSource, sourceSize: Size): Project 
     randomSeed: Math.floor(Math.random() * 2 ** 31),
     baseUri: source.sourceUri,
     aestheticId: null,
+    thumbnailUri: source.previewUri,
     savedUri: null,
     baseState: createEditState(source.sourceUri, sourceSize),
     ops: [],

@@ -1,4 +1,4 @@
-import type {ComponentType} from 'react';
+import type {ComponentType, PropsWithChildren} from 'react';
 import type {Billing} from './Billing';
 import type {FileStorage} from './FileStorage';
 import type {ImageResizer, PhotoPicker, PictureEncoder, ViewCapture} from './imaging';
@@ -25,4 +25,5 @@ export interface Services {
   viewCapture: ViewCapture;
   AdBanner: ComponentType<AdBannerProps>;
   LinearGradient: ComponentType<LinearGradientProps>;
+  SafeAreaProvider: ComponentType<PropsWithChildren>;
 }

@@ -1,0 +1,122 @@
+import createClient from 'openapi-fetch';
+import type {Purchase} from '../services/Billing';
+import type {Services} from '../services/Services';
+import {executeRequest} from './executeRequest';
+import type {components, paths} from './schema';
+
+type Schemas = components['schemas'];
+export type AiJob = Schemas['AiJob'];
+export type LedgerEntry = Schemas['LedgerEntry'];
+export type ReportReason = Schemas['ReportReason'];
+
+const TRANSFER_TIMEOUT_MS = 60_000;
+
+interface JobRequest {
+  jobId: string;
+  editId: Schemas['EditId'];
+  /** The path of the JPEG to upload. */
+  inputUri: string;
+}
+
+/** Every method rejects with an ApiError or a NetworkError, except where it says otherwise. */
+export interface ApiClient {
+  listAiEdits(): Promise<Schemas['AiEditList']>;
+  createJob(request: JobRequest, signal: AbortSignal): Promise<AiJob>;
+  getJob(jobId: string): Promise<AiJob>;
+  cancelJob(jobId: string): Promise<AiJob>;
+  /** Resolves with the HTTP status code, and rejects as `FileStorage.downloadFile` does. */
+  downloadJobResult(resultUrl: string, path: string): Promise<number>;
+  deleteJobResult(jobId: string): Promise<void>;
+  reportJob(jobId: string, reason: ReportReason): Promise<void>;
+  getBalance(): Promise<Schemas['Balance']>;
+  listLedgerEntries(cursor: string | undefined): Promise<Schemas['LedgerPage']>;
+  submitPurchase(purchase: Purchase & {packId: Schemas['PackId']}): Promise<Schemas['Balance']>;
+  requestSignInCode(email: string): Promise<void>;
+  verifySignInCode(email: string, code: string): Promise<Schemas['Session']>;
+  mergeDeviceLedger(): Promise<Schemas['Balance']>;
+  deleteSession(): Promise<void>;
+  getAccount(): Promise<Schemas['Account']>;
+  deleteAccount(): Promise<void>;
+}
+
+interface Credentials {
+  getHeaders(): Record<string, string>;
+  /** Called when the server rejects the token that `getHeaders` currently returns. */
+  onInvalidToken(): void;
+}
+
+export function createApiClient(services: Services, credentials: Credentials): ApiClient {
+  const {apiBaseUrl, fileStorage, sendRequest} = services;
+  const http = createClient<paths>({baseUrl: apiBaseUrl, fetch: sendRequest});
+  http.use({
+    onRequest({request}) {
+      for (const [name, value] of Object.entries(credentials.getHeaders())) {
+        request.headers.set(name, value);
+      }
+    },
+    async onResponse({request, response}) {
+      const isCurrentToken =
+        request.headers.get('Authorization') === credentials.getHeaders().Authorization;
+      // A proxy or a captive portal can also answer 401, and that must not end the session.
+      if (response.status === 401 && isCurrentToken) {
+        if ((await response.clone().text()).includes('"invalid_token"')) {
+          credentials.onInvalidToken();
+        }
+      }
+    },
+  });
+
+  return {
+    listAiEdits: () => executeRequest(signal => http.GET('/ai/edits', {signal})),
+
+    async createJob({jobId, editId, inputUri}, cancelSignal) {
+      const form = new FormData();
+      form.append('editId', editId);
+      form.append('image', (await fileStorage.createUploadPart(inputUri)) as Blob);
+      const request = {
+        params: {header: {'Idempotency-Key': jobId}},
+        // The generated type of a file field is `string`. The serializer sends the file itself.
+        body: {editId, image: inputUri},
+        bodySerializer: () => form,
+      };
+      return executeRequest(signal => http.POST('/ai/jobs', {...request, signal}), {
+        timeoutMs: TRANSFER_TIMEOUT_MS,
+        signal: cancelSignal,
+      });
+    },
+    getJob: id =>
+      executeRequest(signal => http.GET('/ai/jobs/{id}', {params: {path: {id}}, signal})),
+    cancelJob: id =>
+      executeRequest(signal => http.POST('/ai/jobs/{id}/cancel', {params: {path: {id}}, signal})),
+    downloadJobResult: (resultUrl, path) =>
+      fileStorage.downloadFile({
+        url: `${apiBaseUrl}${resultUrl}`,
+        headers: credentials.getHeaders(),
+        path,
+        timeoutMs: TRANSFER_TIMEOUT_MS,
+      }),
+    deleteJobResult: id =>
+      executeRequest(signal => http.DELETE('/ai/jobs/{id}/result', {params: {path: {id}}, signal})),
+    reportJob: (id, reason) =>
+      executeRequest(signal =>
+        http.POST('/ai/jobs/{id}/report', {params: {path: {id}}, body: {reason}, signal}),
+      ),
+
+    getBalance: () => executeRequest(signal => http.GET('/credits', {signal})),
+    listLedgerEntries: cursor =>
+      executeRequest(signal => http.GET('/credits/entries', {params: {query: {cursor}}, signal})),
+    submitPurchase: ({store, packId, receipt}) =>
+      executeRequest(signal =>
+        http.POST('/credits/purchase', {body: {store, packId, receipt}, signal}),
+      ),
+
+    requestSignInCode: email =>
+      executeRequest(signal => http.POST('/auth/code', {body: {email}, signal})),
+    verifySignInCode: (email, code) =>
+      executeRequest(signal => http.POST('/auth/verify', {body: {email, code}, signal})),
+    mergeDeviceLedger: () => executeRequest(signal => http.POST('/auth/merge', {signal})),
+    deleteSession: () => executeRequest(signal => http.DELETE('/auth/session', {signal})),
+    getAccount: () => executeRequest(signal => http.GET('/account', {signal})),
+    deleteAccount: () => executeRequest(signal => http.DELETE('/account', {signal})),
+  };
+}

@@ -1,0 +1,33 @@
+import type {components} from './schema';
+
+export type ApiErrorCode = components['schemas']['ErrorCode'];
+
+/** The server answered with one of its error codes. */
+export class ApiError extends Error {
+  readonly status: number;
+  readonly code: ApiErrorCode;
+
+  constructor(status: number, code: ApiErrorCode, message: string) {
+    super(message);
+    this.name = 'ApiError';
+    this.status = status;
+    this.code = code;
+  }
+}
+
+export function hasApiErrorCode(error: unknown, code: ApiErrorCode): boolean {
+  return error instanceof ApiError && error.code === code;
+}
+
+export type NetworkErrorCode = 'offline' | 'unreachable' | 'timeout';
+
+/** No answer came from the server, which may or may not have received the request. */
+export class NetworkError extends Error {
+  readonly code: NetworkErrorCode;
+
+  constructor(code: NetworkErrorCode, message: string) {
+    super(message);
+    this.name = 'NetworkError';
+    this.code = code;
+  }
+}

@@ -1,0 +1,35 @@
+import type {Services} from '../services/Services';
+import {type AiJobStore, createAiJobStore} from './aiJobStore';
+import {type BalanceCacheStore, loadBalanceCacheStore} from './balanceCacheStore';
+import {readProjectIndex} from './projectRecords';
+import {ProjectStore} from './ProjectStore';
+import {loadSessionStore, type SessionStore} from './sessionStore';
+import {loadSettingsStore, type SettingsStore} from './settingsStore';
+import {createToastStore, type ToastStore} from './toastStore';
+
+export interface Stores {
+  aiJobs: AiJobStore;
+  balanceCache: BalanceCacheStore;
+  projects: ProjectStore;
+  session: SessionStore;
+  settings: SettingsStore;
+  toasts: ToastStore;
+}
+
+export async function loadStores(services: Services): Promise<Stores> {
+  const storage = services.keyValueStorage;
+  const [balanceCache, projectIndex, session, settings] = await Promise.all([
+    loadBalanceCacheStore(storage),
+    readProjectIndex(storage),
+    loadSessionStore(storage),
+    loadSettingsStore(storage),
+  ]);
+  return {
+    aiJobs: createAiJobStore(),
+    balanceCache,
+    projects: new ProjectStore(services, projectIndex),
+    session,
+    settings,
+    toasts: createToastStore(),
+  };
+}

@@ -1,0 +1,58 @@
+import type {AiJob} from '../../api/apiClient';
+import {hasApiErrorCode} from '../../api/errors';
+import {markCancelRequested, removePendingJob} from '../../project/pendingJobs';
+import type {PendingJob} from '../../project/project';
+import type {AppContext} from '../AppContext';
+import {AiJobError, type AiJobErrorCode} from './AiJobError';
+import {storeJobResult} from './storeJobResult';
+import {waitForJob} from './waitForJob';
+
+/** Returns the job with its final status, or null when it belongs to another owner. */
+async function requestCancellation(
+  context: AppContext,
+  projectId: string,
+  jobId: string,
+): Promise<AiJob | null> {
+  // A full device must not keep the cancellation from the server.
+  await context.stores.projects
+    .updateProject(projectId, project => markCancelRequested(project, jobId))
+    .catch(() => {});
+  try {
+    return await context.api.cancelJob(jobId);
+  } catch (error) {
+    if (hasApiErrorCode(error, 'not_found')) {
+      return null;
+    }
+    throw error;
+  }
+}
+
+function getFailureCode(job: AiJob | null): AiJobErrorCode {
+  if (!job?.editId) {
+    return 'unknown_job';
+  }
+  return job.status === 'succeeded' ? 'result_expired' : (job.error ?? 'timeout');
+}
+
+/**
+ * Waits for the job to end, and cancels it on abort or timeout. The server's final status decides:
+ * this resolves when it has stored a result, and otherwise rejects.
+ */
+export async function settleJob(
+  context: AppContext,
+  projectId: string,
+  pendingJob: PendingJob,
+  signal: AbortSignal,
+): Promise<void> {
+  const {aiJobs, projects} = context.stores;
+  const {jobId, isCancelRequested} = pendingJob;
+  aiJobs.getState().updateRun(jobId, {phase: 'processing'});
+  const endedJob = isCancelRequested ? null : await waitForJob(context, jobId, signal);
+  const job = endedJob ?? (await requestCancellation(context, projectId, jobId));
+  if (!job?.resultUrl) {
+    await projects.updateProject(projectId, project => removePendingJob(project, jobId));
+    throw new AiJobError(getFailureCode(job), jobId);
+  }
+  aiJobs.getState().updateRun(jobId, {phase: 'downloading'});
+  await storeJobResult(context, projectId, pendingJob, job.resultUrl);
+}

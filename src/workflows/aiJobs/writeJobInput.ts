@@ -1,0 +1,43 @@
+import isEqual from 'fast-deep-equal';
+import type {AiEditId} from '../../catalog/aiEditIds';
+import {selectAiInput} from '../../project/aiInput';
+import {computeCroppedSize} from '../../project/crop';
+import {NO_CROP} from '../../project/params';
+import {getEditState, type Project} from '../../project/project';
+import {drawPhoto, getImageSize} from '../../renderer/drawPhoto';
+import type {ImageEncoding} from '../../services/imaging';
+import type {AppContext} from '../AppContext';
+import {encodeDrawing, runWithImage} from '../imageFiles';
+
+const UPLOAD_MAX_EDGE_PX = 2048;
+const UPLOAD_ENCODING: ImageEncoding = {format: 'jpeg', quality: 85};
+const INTERMEDIATE_ENCODING: ImageEncoding = {format: 'jpeg', quality: 97};
+
+/**
+ * Writes the JPEG to upload at `outputPath`. The crop is cut at full resolution before the
+ * downscale, so that no cropped-out pixel is blended into the edge.
+ */
+export function writeJobInput(
+  context: AppContext,
+  project: Project,
+  editId: AiEditId,
+  outputPath: string,
+): Promise<void> {
+  const {fileStorage, imageResizer} = context.services;
+  const {path, crop} = selectAiInput(getEditState(project), editId);
+  return context.enqueueImageTask(async () => {
+    const cropped = await runWithImage(context, fileStorage.getUri(path), async image => {
+      const size = computeCroppedSize(crop, getImageSize(image));
+      if (isEqual(crop, NO_CROP)) {
+        return {...size, uri: fileStorage.getUri(path)};
+      }
+      const base64 = await encodeDrawing(context, size, INTERMEDIATE_ENCODING, canvas =>
+        drawPhoto(canvas, {image, crop}, {x: 0, y: 0, ...size}, null),
+      );
+      await fileStorage.writeFile(outputPath, base64);
+      return {...size, uri: fileStorage.getUri(outputPath)};
+    });
+    const upload = await imageResizer.resizeImage(cropped, UPLOAD_MAX_EDGE_PX, UPLOAD_ENCODING);
+    await fileStorage.moveFile(upload.uri, outputPath);
+  });
+}

@@ -1,0 +1,35 @@
+import {QueryClient} from '@tanstack/react-query';
+import pLimit from 'p-limit';
+import {createApiClient} from '../api/apiClient';
+import {loadRenderResources} from '../renderer/renderResources';
+import type {Services} from '../services/Services';
+import {getCredentialHeaders} from '../store/sessionStore';
+import {loadStores} from '../store/stores';
+import {endInvalidSession} from './account/endInvalidSession';
+import type {AppContext} from './AppContext';
+
+export async function createAppContext(services: Services): Promise<AppContext> {
+  const [stores, renderResources] = await Promise.all([
+    loadStores(services),
+    loadRenderResources(),
+  ]);
+  // The API client rejects at once when offline, which gives screens a state to show.
+  const requestDefaults = {networkMode: 'always', retry: false} as const;
+  const context: AppContext = {
+    api: createApiClient(services, {
+      getHeaders: () => getCredentialHeaders(stores.session.getState()),
+      onInvalidToken: () => endInvalidSession(context),
+    }),
+    queryClient: new QueryClient({
+      defaultOptions: {
+        queries: {...requestDefaults, refetchOnReconnect: 'always'},
+        mutations: requestDefaults,
+      },
+    }),
+    renderResources,
+    services,
+    stores,
+    enqueueImageTask: pLimit(1),
+  };
+  return context;
+}

@@ -1,0 +1,111 @@
+import {ApiError, type ApiErrorCode, NetworkError, type NetworkErrorCode} from '../api/errors';
+import {DeviceError, type DeviceErrorCode} from '../services/DeviceError';
+import {AiJobError, type AiJobErrorCode} from './aiJobs/AiJobError';
+
+/** What the user reads about an error. */
+export interface ErrorMessage {
+  title: string;
+  detail: string;
+  /** True when the remedy is in the system's settings. */
+  needsSettings?: boolean;
+}
+
+const UNEXPECTED: ErrorMessage = {
+  title: 'Something went wrong',
+  detail: 'Nothing was lost. Please try again.',
+};
+
+const DEVICE_MESSAGES: Record<DeviceErrorCode, ErrorMessage> = {
+  unsupported_image: {
+    title: 'Unsupported image',
+    detail: "This file can't be read. Try a JPEG, HEIC, PNG, WebP or GIF.",
+  },
+  photo_too_large: {
+    title: 'This photo is too large',
+    detail: 'Safelight opens photos up to 250 megapixels and 100 MB.',
+  },
+  storage_full: {
+    title: 'Your storage is full',
+    detail: 'Free up some space, then try again. Your edits are still here.',
+  },
+  file_missing: {
+    title: 'The photo file is missing',
+    detail: "It's no longer on this phone. Your other prints are fine.",
+  },
+  project_unreadable: {
+    title: "This print can't be opened",
+    detail: 'Its saved edits are unreadable. Your other prints are fine.',
+  },
+  library_permission_denied: {
+    title: "Safelight can't open your photos",
+    detail: 'Allow photo access in Settings, then try again.',
+    needsSettings: true,
+  },
+  gallery_permission_denied: {
+    title: "Safelight can't add to your gallery",
+    detail: 'Allow photo access in Settings, then save again.',
+    needsSettings: true,
+  },
+  billing_unavailable: {
+    title: 'The store is unavailable',
+    detail: "Check that you're signed in to your app store and that purchases are allowed.",
+  },
+  purchase_failed: {
+    title: "The purchase didn't go through",
+    detail: "You haven't been charged. Please try again.",
+  },
+};
+
+const NETWORK_MESSAGES: Record<NetworkErrorCode, ErrorMessage> = {
+  offline: {title: "You're offline", detail: 'Reconnect and try again. The free tools still work.'},
+  unreachable: {
+    title: "Can't reach the server",
+    detail: "You're online, but our server isn't answering. Try again soon.",
+  },
+  timeout: {title: 'That took too long', detail: 'Check your connection and try again.'},
+};
+
+const API_MESSAGES: Partial<Record<ApiErrorCode, ErrorMessage>> = {
+  insufficient_credits: {title: 'Not enough credits', detail: 'Buy a pack to continue.'},
+  rate_limited: {title: 'Too many requests', detail: 'Wait a little, then try again.'},
+  invalid_image: {title: "This photo couldn't be sent", detail: 'No credits were spent.'},
+  image_too_large: {title: 'This photo is too large to send', detail: 'No credits were spent.'},
+  invalid_token: {
+    title: "You've been signed out",
+    detail: 'Sign in again in Me to reach your credits.',
+  },
+};
+
+const REFUNDED = 'Your photo is unchanged and your credits are back.';
+
+const AI_JOB_MESSAGES: Record<AiJobErrorCode, ErrorMessage> = {
+  refused: {title: "This edit couldn't be made for this photo", detail: REFUNDED},
+  model_error: {title: "That edit didn't work", detail: REFUNDED},
+  timeout: {title: 'That edit took too long', detail: REFUNDED},
+  result_expired: {title: 'That result has expired', detail: REFUNDED},
+  unknown_job: {
+    title: "That edit didn't reach us",
+    detail: 'Your photo is unchanged and no credits were spent.',
+  },
+  download_failed: {
+    title: "Your result is ready, but didn't download",
+    detail: 'We keep it for 24 hours. Retrying costs nothing.',
+  },
+  consent_required: {
+    title: 'AI sharing is off',
+    detail: 'Nothing was sent and no credits were spent.',
+  },
+};
+
+export function getErrorMessage(error: unknown): ErrorMessage {
+  if (error instanceof DeviceError) {
+    return DEVICE_MESSAGES[error.code];
+  }
+  if (error instanceof NetworkError) {
+    return NETWORK_MESSAGES[error.code];
+  }
+  if (error instanceof AiJobError) {
+    return AI_JOB_MESSAGES[error.code];
+  }
+  return (error instanceof ApiError && API_MESSAGES[error.code]) || UNEXPECTED;
+}

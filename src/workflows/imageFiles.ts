@@ -1,0 +1,50 @@
+import {type SkCanvas, Skia, type SkImage} from '@shopify/react-native-skia';
+import type {Size} from '../project/geometry';
+import {recordPicture} from '../renderer/recordPicture';
+import {DeviceError} from '../services/DeviceError';
+import type {ImageEncoding} from '../services/imaging';
+import type {AppContext} from './AppContext';
+
+/** Skia decodes the pixels on the thread that first draws the image. The caller disposes it. */
+export async function loadImage({services}: AppContext, uri: string): Promise<SkImage> {
+  const data = await services.fileStorage.readFile(uri);
+  const image = Skia.Image.MakeImageFromEncoded(data);
+  data.dispose();
+  if (!image) {
+    throw new DeviceError('unsupported_image', `uri ${uri} is not a decodable image`);
+  }
+  return image;
+}
+
+/** Lends the image at `uri` to `task`, and disposes it when the task ends. */
+export async function runWithImage<Result>(
+  context: AppContext,
+  uri: string,
+  task: (image: SkImage) => Result | Promise<Result>,
+): Promise<Result> {
+  const image = await loadImage(context, uri);
+  try {
+    return await task(image);
+  } finally {
+    image.dispose();
+  }
+}
+
+/** Records `draw` here, rasterizes it off the JS thread, and returns the file as base64. */
+export async function encodeDrawing(
+  {services}: AppContext,
+  {width, height}: Size,
+  encoding: ImageEncoding,
+  draw: (canvas: SkCanvas) => void,
+): Promise<string> {
+  const picture = recordPicture({width, height}, draw);
+  try {
+    return await services.pictureEncoder.encodePicture({picture, width, height, encoding});
+  } finally {
+    picture.dispose();
+  }
+}
+
+export function createDataUri(encoding: ImageEncoding, base64: string): string {
+  return `data:image/${encoding.format};base64,${base64}`;
+}

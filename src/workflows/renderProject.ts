@@ -1,0 +1,98 @@
+import type {SkImage} from '@shopify/react-native-skia';
+import type {EditState} from '../project/editState';
+import {computeDownscaleFactor, scaleSize, type Size, type SizeLimit} from '../project/geometry';
+import {getEditState, type Project} from '../project/project';
+import {getBasePreviewPath, getRenderedFilePath} from '../project/projectFiles';
+import {drawScene} from '../renderer/drawScene';
+import {computeSceneSize, createScene} from '../renderer/scene';
+import type {ImageEncoding} from '../services/imaging';
+import type {AppContext} from './AppContext';
+import {encodeDrawing, runWithImage} from './imageFiles';
+
+export interface OutputFormat {
+  sizeLimit: SizeLimit;
+  encoding: ImageEncoding;
+}
+
+const EXPORT_FORMAT: OutputFormat = {
+  sizeLimit: {maxPixelCount: 32_000_000},
+  encoding: {format: 'jpeg', quality: 95},
+};
+
+const THUMBNAIL_FORMAT: OutputFormat = {
+  sizeLimit: {maxEdgePx: 640},
+  encoding: {format: 'jpeg', quality: 88},
+};
+
+/** Draws `state` over `image`, the base at any resolution, and returns the file as base64. */
+export async function encodeEditState(
+  context: AppContext,
+  project: Pick<Project, 'createdAt' | 'randomSeed'>,
+  state: EditState,
+  image: SkImage,
+  {sizeLimit, encoding}: OutputFormat,
+): Promise<string> {
+  const scene = createScene(state, image, project, context.renderResources);
+  const scale = computeDownscaleFactor(scene.size, sizeLimit);
+  try {
+    return await encodeDrawing(context, scaleSize(scene.size, scale), encoding, canvas =>
+      drawScene(canvas, scene, scale),
+    );
+  } finally {
+    scene.frame.picture.dispose();
+  }
+}
+
+async function writeRenderedFile(
+  context: AppContext,
+  project: Project,
+  paths: {input: string; output: string},
+  format: OutputFormat,
+): Promise<void> {
+  const {fileStorage} = context.services;
+  const base64 = await runWithImage(context, fileStorage.getUri(paths.input), image =>
+    encodeEditState(context, project, getEditState(project), image, format),
+  );
+  await fileStorage.writeFile(paths.output, base64);
+}
+
+export function hasCurrentThumbnail(project: Project): boolean {
+  return project.thumbnailUri === getRenderedFilePath(project, 'thumbnail');
+}
+
+/** Renders the thumbnail unless it already shows the project's current state. */
+export function refreshThumbnail(context: AppContext, projectId: string): Promise<void> {
+  const {projects} = context.stores;
+  return context.enqueueImageTask(async () => {
+    const project = await projects.getProject(projectId);
+    if (hasCurrentThumbnail(project)) {
+      return;
+    }
+    const thumbnailUri = getRenderedFilePath(project, 'thumbnail');
+    const paths = {input: getBasePreviewPath(project), output: thumbnailUri};
+    await writeRenderedFile(context, project, paths, THUMBNAIL_FORMAT);
+    await projects.updateProject(projectId, latest => ({...latest, thumbnailUri}));
+  });
+}
+
+export interface ExportedImage extends Size {
+  uri: string;
+}
+
+/** Returns the project's current state at full resolution, and renders it only when needed. */
+export function exportProject(context: AppContext, projectId: string): Promise<ExportedImage> {
+  const {fileStorage} = context.services;
+  const {projects} = context.stores;
+  return context.enqueueImageTask(async () => {
+    const project = await projects.getProject(projectId);
+    const savedUri = getRenderedFilePath(project, 'export');
+    if (!(await fileStorage.hasFile(savedUri))) {
+      const paths = {input: project.baseUri, output: savedUri};
+      await writeRenderedFile(context, project, paths, EXPORT_FORMAT);
+    }
+    await projects.updateProject(projectId, latest => ({...latest, savedUri}));
+    const fullSize = computeSceneSize(getEditState(project));
+    const size = scaleSize(fullSize, computeDownscaleFactor(fullSize, EXPORT_FORMAT.sizeLimit));
+    return {...size, uri: fileStorage.getUri(savedUri)};
+  });
+}

@@ -1,0 +1,31 @@
+import {focusManager, onlineManager} from '@tanstack/react-query';
+import {AppState} from 'react-native';
+import type {Unsubscribe} from '../services/system';
+import {resumePendingJobs} from './aiJobs/resumeAiJobs';
+import type {AppContext} from './AppContext';
+
+const JOB_RETRY_INTERVAL_MS = 20_000;
+
+/** Each task keeps what it could not finish, and does nothing when nothing is unfinished. */
+async function resumeUnfinishedWork(context: AppContext): Promise<void> {
+  if (onlineManager.isOnline() && focusManager.isFocused()) {
+    await Promise.allSettled([resumePendingJobs(context)]);
+  }
+}
+
+/** Resumes unfinished work at launch, on return to the foreground and on reconnection. */
+export function startBackgroundSync(context: AppContext): Unsubscribe {
+  const appStateSubscription = AppState.addEventListener('change', state =>
+    focusManager.setFocused(state === 'active'),
+  );
+  const jobRetryTimer = setInterval(() => resumePendingJobs(context), JOB_RETRY_INTERVAL_MS);
+  const subscriptions: Unsubscribe[] = [
+    () => appStateSubscription.remove(),
+    () => clearInterval(jobRetryTimer),
+    context.services.networkStatus.subscribe(isOnline => onlineManager.setOnline(isOnline)),
+    onlineManager.subscribe(() => resumeUnfinishedWork(context)),
+    focusManager.subscribe(() => resumeUnfinishedWork(context)),
+  ];
+  resumeUnfinishedWork(context);
+  return () => subscriptions.forEach(unsubscribe => unsubscribe());
+}

@@ -1,0 +1,24 @@
+import type {Toast} from '../store/toastStore';
+import type {AppContext} from './AppContext';
+import {getErrorMessage} from './errorMessages';
+
+export function showToast({services, stores}: AppContext, toast: Toast): void {
+  if (toast.tone !== 'info') {
+    services.haptics.playEffect(toast.tone);
+  }
+  stores.toasts.setState({toast});
+}
+
+export function showErrorToast(context: AppContext, error: unknown): void {
+  const {title, detail, needsSettings} = getErrorMessage(error);
+  const settingsAction = {
+    label: 'Open settings',
+    onPress: () => context.services.systemSettings.openAppSettings(),
+  };
+  showToast(context, {
+    tone: 'error',
+    title,
+    detail,
+    action: needsSettings ? settingsAction : undefined,
+  });
+}
