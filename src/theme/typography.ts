@@ -19,6 +19,13 @@ export const TEXT_STYLES = {
     lineHeight: 20,
     letterSpacing: -0.3,
   },
+  bannerTitle: {
+    fontFamily: FONT_FAMILIES.heading,
+    fontSize: 20,
+    lineHeight: 26,
+    letterSpacing: -0.5,
+  },
+  cardTitle: {fontFamily: FONT_FAMILIES.heading, fontSize: 15, lineHeight: 19, letterSpacing: -0.3},
   body: {fontFamily: FONT_FAMILIES.regular, fontSize: 15, lineHeight: 21},
   bodyMedium: {fontFamily: FONT_FAMILIES.medium, fontSize: 15, lineHeight: 21},
   bodyStrong: {fontFamily: FONT_FAMILIES.semiBold, fontSize: 15, lineHeight: 21},

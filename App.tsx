@@ -1,0 +1,33 @@
+import type {ReactNode} from 'react';
+import {ErrorBoundary} from 'react-error-boundary';
+import {GestureHandlerRootView} from 'react-native-gesture-handler';
+import {Portal} from 'react-native-paper';
+import {ToastHost} from './src/components/ToastHost';
+import {AppNavigator} from './src/navigation/AppNavigator';
+import {AppContextProvider} from './src/providers/AppContextProvider';
+import {ThemeProvider} from './src/providers/ThemeProvider';
+import {CrashScreen} from './src/screens/crash/CrashScreen';
+import type {Services} from './src/services/Services';
+
+interface AppProps {
+  services: Services;
+}
+
+export function App({services}: AppProps): ReactNode {
+  return (
+    <GestureHandlerRootView>
+      <services.SafeAreaProvider>
+        <ThemeProvider mode="system">
+          <ErrorBoundary FallbackComponent={CrashScreen}>
+            <AppContextProvider services={services}>
+              <Portal.Host>
+                <AppNavigator />
+              </Portal.Host>
+              <ToastHost />
+            </AppContextProvider>
+          </ErrorBoundary>
+        </ThemeProvider>
+      </services.SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}

@@ -1,0 +1,31 @@
+import {type PropsWithChildren, type ReactNode, useState} from 'react';
+import {Portal} from 'react-native-paper';
+import {SheetPanel} from './SheetPanel';
+
+interface SheetProps extends PropsWithChildren {
+  /** Names the dialog for screen readers. */
+  label: string;
+  isVisible: boolean;
+  onClose: () => void;
+}
+
+/**
+ * A bottom sheet. It keeps its last children while it slides out. They render above the
+ * navigator, so they navigate through callbacks and cannot call `useNavigation`.
+ */
+export function Sheet({children, ...panelProps}: SheetProps): ReactNode {
+  const [retainedChildren, setRetainedChildren] = useState<ReactNode>(null);
+  if (panelProps.isVisible && retainedChildren !== children) {
+    setRetainedChildren(children);
+  }
+  if (!retainedChildren) {
+    return null;
+  }
+  return (
+    <Portal>
+      <SheetPanel {...panelProps} onHidden={() => setRetainedChildren(null)}>
+        {retainedChildren}
+      </SheetPanel>
+    </Portal>
+  );
+}

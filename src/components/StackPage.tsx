@@ -1,0 +1,58 @@
+import {useNavigation} from '@react-navigation/native';
+import type {PropsWithChildren, ReactNode} from 'react';
+import {KeyboardAvoidingView, ScrollView, StyleSheet, View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {SPACING} from '../theme/layout';
+import {IconButton} from './IconButton';
+import {Screen} from './Screen';
+
+const EXIT_BUTTONS = {
+  back: {icon: 'chevron-back', label: 'Back'},
+  close: {icon: 'close', label: 'Close'},
+} as const;
+
+interface StackPageProps extends PropsWithChildren {
+  exitButton: keyof typeof EXIT_BUTTONS;
+  /** Stays at the bottom while the children scroll. */
+  footer?: ReactNode;
+  /** False when the children include a list that scrolls by itself. */
+  isScrollable?: boolean;
+}
+
+/** A screen above the tabs: an exit button, content that avoids the keyboard, and a footer. */
+export function StackPage({
+  exitButton,
+  footer,
+  isScrollable = true,
+  children,
+}: StackPageProps): ReactNode {
+  const navigation = useNavigation();
+  const paddingBottom = Math.max(useSafeAreaInsets().bottom, SPACING.sm);
+  return (
+    <Screen>
+      <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+        <IconButton
+          {...EXIT_BUTTONS[exitButton]}
+          iconSize={26}
+          onPress={() => navigation.goBack()}
+          style={styles.exitButton}
+        />
+        {isScrollable ? (
+          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+            {children}
+          </ScrollView>
+        ) : (
+          <View style={styles.fill}>{children}</View>
+        )}
+        <View style={[styles.footer, {paddingBottom}]}>{footer}</View>
+      </KeyboardAvoidingView>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: {flex: 1},
+  exitButton: {alignSelf: 'flex-start', marginLeft: SPACING.sm},
+  content: {flexGrow: 1, gap: SPACING.md, paddingHorizontal: SPACING.xl, paddingBottom: SPACING.md},
+  footer: {paddingHorizontal: SPACING.xl},
+});

@@ -1,0 +1,81 @@
+import type {PropsWithChildren, ReactNode} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {useTheme} from '../providers/ThemeProvider';
+import {RADIUS, SIZE} from '../theme/layout';
+import {MAX_CONTROL_FONT_SCALE} from '../theme/typography';
+import {AppText} from './AppText';
+import {PressableScale} from './PressableScale';
+
+const RING_OFFSET = 4;
+export const TILE_PITCH = SIZE.tileWidth + 10;
+
+interface TileProps extends PropsWithChildren {
+  label: string;
+  /** What the screen reader says, when that is more than `label`. */
+  accessibilityLabel?: string;
+  isSelected?: boolean;
+  onPress: () => void;
+  longPressAction?: {label: string; onPress: () => void};
+}
+
+/** A labelled choice in a `TileStrip`. Its children fill the picture area. */
+export function Tile({
+  label,
+  accessibilityLabel = label,
+  isSelected = false,
+  onPress,
+  longPressAction,
+  children,
+}: TileProps): ReactNode {
+  const {palette} = useTheme();
+  return (
+    <PressableScale
+      aria-label={accessibilityLabel}
+      aria-selected={isSelected}
+      accessibilityActions={longPressAction && [{name: 'longpress', label: longPressAction.label}]}
+      onAccessibilityAction={longPressAction?.onPress}
+      onPress={() => onPress()}
+      onLongPress={longPressAction?.onPress}
+      style={styles.tile}
+    >
+      {isSelected && <View style={[styles.ring, {borderColor: palette.accent}]} />}
+      <View style={[styles.picture, {backgroundColor: palette.tileSurface}]}>{children}</View>
+      <AppText
+        variant="label"
+        color={isSelected ? 'textPrimary' : 'textSecondary'}
+        align="center"
+        numberOfLines={2}
+        adjustsFontSizeToFit
+        maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+      >
+        {label}
+      </AppText>
+    </PressableScale>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: {
+    width: TILE_PITCH,
+    alignItems: 'center',
+    gap: 6,
+    paddingTop: RING_OFFSET,
+    paddingHorizontal: 2,
+  },
+  ring: {
+    position: 'absolute',
+    top: 0,
+    width: SIZE.tileWidth + 2 * RING_OFFSET,
+    height: SIZE.tileHeight + 2 * RING_OFFSET,
+    borderRadius: RADIUS.tile + RING_OFFSET,
+    borderWidth: 2,
+  },
+  picture: {
+    width: SIZE.tileWidth,
+    height: SIZE.tileHeight,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADIUS.tile,
+    overflow: 'hidden',
+  },
+});

@@ -1,0 +1,59 @@
+import {type ReactNode, useEffect} from 'react';
+import {StyleSheet} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {useStore} from 'zustand';
+import {useAppContext} from '../providers/AppContextProvider';
+import {FIXED_COLORS} from '../theme/colors';
+import {RADIUS, SIZE, SPACING} from '../theme/layout';
+import {Button} from './Button';
+import {FadeIn} from './FadeIn';
+import {Notice} from './Notice';
+
+const DISPLAY_DURATION_MS = 6_000;
+
+/** Shows the current toast below the header. One with an action stays until it is dismissed. */
+export function ToastHost(): ReactNode {
+  const {toasts} = useAppContext().stores;
+  const toast = useStore(toasts, state => state.toast);
+  const insets = useSafeAreaInsets();
+
+  useEffect(() => {
+    if (!toast || toast.action) {
+      return undefined;
+    }
+    const timer = setTimeout(() => toasts.setState({toast: null}), DISPLAY_DURATION_MS);
+    return () => clearTimeout(timer);
+  }, [toast, toasts]);
+
+  if (!toast) {
+    return null;
+  }
+  const {action, ...message} = toast;
+  const dismissToast = (): void => toasts.setState({toast: null});
+  return (
+    <FadeIn key={toast.title} style={[styles.toast, {top: insets.top + SIZE.button + SPACING.xs}]}>
+      <Notice {...message} onDismiss={dismissToast}>
+        {action && (
+          <Button
+            label={action.label}
+            isCompact
+            onPress={() => {
+              dismissToast();
+              action.onPress();
+            }}
+          />
+        )}
+      </Notice>
+    </FadeIn>
+  );
+}
+
+const styles = StyleSheet.create({
+  toast: {
+    position: 'absolute',
+    left: SPACING.md,
+    right: SPACING.md,
+    borderRadius: RADIUS.card,
+    boxShadow: `0 10px 30px ${FIXED_COLORS.shadow}`,
+  },
+});

@@ -1,0 +1,38 @@
+import {format, isThisYear, isToday, isYesterday} from 'date-fns';
+import type {Size} from '../project/geometry';
+
+/** "1 credit", "2 credits". */
+export function formatCount(count: number, singularNoun: string): string {
+  return `${count.toLocaleString('en-US')} ${singularNoun}${count === 1 ? '' : 's'}`;
+}
+
+/** "9 Jan", with the year when it is not this year. */
+export function formatDate(isoDate: string): string {
+  return format(isoDate, isThisYear(isoDate) ? 'd MMM' : 'd MMM yyyy');
+}
+
+export function formatRelativeDate(isoDate: string): string {
+  if (isToday(isoDate)) {
+    return 'Today';
+  }
+  return isYesterday(isoDate) ? 'Yesterday' : formatDate(isoDate);
+}
+
+/** "0:24". */
+export function formatDuration(totalSeconds: number): string {
+  return `${Math.floor(totalSeconds / 60)}:${String(totalSeconds % 60).padStart(2, '0')}`;
+}
+
+/** "+40", "0", "−8". */
+export function formatSignedNumber(value: number): string {
+  'worklet';
+  if (value === 0) {
+    return '0';
+  }
+  return value > 0 ? `+${value}` : `−${-value}`;
+}
+
+export function formatPixelSize({width, height}: Size): string {
+  'worklet';
+  return `${width} × ${height}`;
+}

@@ -1,0 +1,15 @@
+import {useMutation, type UseMutationResult} from '@tanstack/react-query';
+import {useAppContext} from '../providers/AppContextProvider';
+import type {AppContext} from '../workflows/AppContext';
+import {showErrorToast} from '../workflows/toasts';
+
+/** Wraps a workflow in a mutation whose failure shows as a toast. */
+export function useWorkflow<Result, Input = void>(
+  workflow: (context: AppContext, input: Input) => Promise<Result>,
+): UseMutationResult<Result, Error, Input> {
+  const context = useAppContext();
+  return useMutation({
+    mutationFn: (input: Input) => workflow(context, input),
+    onError: error => showErrorToast(context, error),
+  });
+}

@@ -1,0 +1,42 @@
+import type {StaticParamList} from '@react-navigation/native';
+import {createNativeStackNavigator} from '@react-navigation/native-stack';
+import {ThemeProvider} from '../providers/ThemeProvider';
+import {CameraScreen} from '../screens/camera/CameraScreen';
+import {ConsentScreen} from '../screens/consent/ConsentScreen';
+import {CreditStoreScreen} from '../screens/creditStore/CreditStoreScreen';
+import {EditorScreen} from '../screens/editor/EditorScreen';
+import {MOTION} from '../theme/motion';
+import {Tabs} from './Tabs';
+
+// No screen is a native modal, which on iOS would cover the sheets and toasts.
+export const RootStack = createNativeStackNavigator({
+  initialRouteName: 'Tabs',
+  screenOptions: {headerShown: false, animationDuration: MOTION.pageDurationMs},
+  screens: {
+    Tabs,
+  },
+  groups: {
+    Dark: {
+      // The back swipe would compete with drags that start near the left edge.
+      screenOptions: {gestureEnabled: false},
+      screenLayout: ({children}) => <ThemeProvider mode="dark">{children}</ThemeProvider>,
+      screens: {
+        Camera: CameraScreen,
+        Editor: EditorScreen,
+      },
+    },
+    Modal: {
+      screenOptions: {animation: 'slide_from_bottom'},
+      screens: {
+        Consent: ConsentScreen,
+        CreditStore: CreditStoreScreen,
+      },
+    },
+  },
+});
+
+declare global {
+  namespace ReactNavigation {
+    interface RootParamList extends StaticParamList<typeof RootStack> {}
+  }
+}

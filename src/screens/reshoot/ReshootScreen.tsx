@@ -1,0 +1,117 @@
+import {useNavigation, useScrollToTop} from '@react-navigation/native';
+import {type ReactNode, useRef, useState} from 'react';
+import {Image, ScrollView, StyleSheet, View} from 'react-native';
+import logoArtwork from '../../assets/artwork/logo.png';
+import {AESTHETIC_IDS, type AestheticId} from '../../catalog/aiEditIds';
+import {AppText} from '../../components/AppText';
+import {BalanceChip} from '../../components/BalanceChip';
+import {BusyOverlay} from '../../components/BusyOverlay';
+import {Button} from '../../components/Button';
+import {FadeIn} from '../../components/FadeIn';
+import {FilmBanner} from '../../components/FilmBanner';
+import {Screen} from '../../components/Screen';
+import {useLibraryImport} from '../../hooks/useLibraryImport';
+import {useTabBarLayout} from '../../hooks/useTabBarLayout';
+import {useAppContext} from '../../providers/AppContextProvider';
+import {useTheme} from '../../providers/ThemeProvider';
+import {GRID_GAP, PAGE_MARGIN, SPACING} from '../../theme/layout';
+import {AestheticCard} from './AestheticCard';
+import {SourceSheet} from './SourceSheet';
+
+export function ReshootScreen(): ReactNode {
+  const navigation = useNavigation();
+  const {LinearGradient} = useAppContext().services;
+  const {palette} = useTheme();
+  const {reservedHeight} = useTabBarLayout();
+  const {pickPhoto, isImporting} = useLibraryImport();
+  const [selection, setSelection] = useState<{aestheticId?: AestheticId} | null>(null);
+  const aestheticId = selection?.aestheticId;
+  const scrollViewRef = useRef<ScrollView>(null);
+  useScrollToTop(scrollViewRef);
+
+  function openLibrary(): void {
+    setSelection(null);
+    pickPhoto(projectId => navigation.navigate('Editor', {projectId, queuedEditId: aestheticId}));
+  }
+
+  function openCamera(): void {
+    setSelection(null);
+    navigation.navigate('Camera', {aestheticId});
+  }
+
+  return (
+    <Screen>
+      <ScrollView
+        ref={scrollViewRef}
+        showsVerticalScrollIndicator={false}
+        contentContainerStyle={[styles.content, {paddingBottom: reservedHeight}]}
+      >
+        <View style={styles.header}>
+          <Image source={logoArtwork} style={styles.logo} />
+          <AppText variant="heading" role="heading" style={styles.fill}>
+            Safelight
+          </AppText>
+          <BalanceChip />
+        </View>
+        <FilmBanner>
+          <View style={styles.fill}>
+            <AppText variant="bannerTitle" color="overlayText">
+              Re-shoot it on film
+            </AppText>
+            <AppText variant="caption" color="overlayTextSecondary">
+              Pick a look, then a photo.
+            </AppText>
+          </View>
+          <Button
+            label="Free tools"
+            icon="color-wand"
+            variant="overlay"
+            isCompact
+            onPress={() => setSelection({})}
+          />
+        </FilmBanner>
+        <View role="list" aria-label="Looks" style={styles.grid}>
+          {AESTHETIC_IDS.map((id, index) => (
+            <FadeIn key={id} role="listitem" staggerIndex={index} style={styles.cell}>
+              <AestheticCard aestheticId={id} onPress={() => setSelection({aestheticId: id})} />
+            </FadeIn>
+          ))}
+        </View>
+      </ScrollView>
+      <LinearGradient
+        colors={[`${palette.backgroundBottom}00`, palette.backgroundBottom]}
+        locations={[0, 0.45]}
+        style={[styles.bottomFade, {height: reservedHeight + SPACING.md}]}
+      />
+      <SourceSheet
+        isVisible={selection !== null}
+        aestheticId={aestheticId}
+        onChooseLibrary={openLibrary}
+        onChooseCamera={openCamera}
+        onClose={() => setSelection(null)}
+      />
+      {isImporting && <BusyOverlay label="Opening your photo" />}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: {paddingHorizontal: PAGE_MARGIN},
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    marginTop: SPACING.xs,
+    marginBottom: SPACING.sm,
+  },
+  logo: {width: 30, height: 30},
+  fill: {flex: 1},
+  grid: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    marginTop: GRID_GAP / 2,
+    marginHorizontal: -GRID_GAP / 2,
+  },
+  bottomFade: {position: 'absolute', left: 0, right: 0, bottom: 0},
+  cell: {width: '50%', padding: GRID_GAP / 2},
+});

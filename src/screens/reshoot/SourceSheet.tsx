@@ -1,0 +1,98 @@
+import type {ReactNode} from 'react';
+import {Image, StyleSheet, View} from 'react-native';
+import {AESTHETIC_COST, AESTHETICS} from '../../catalog/aesthetics';
+import type {AestheticId} from '../../catalog/aiEditIds';
+import {FILTER_IDS} from '../../catalog/filters';
+import {FRAME_IDS} from '../../catalog/frames';
+import {STICKER_IDS} from '../../catalog/stickers';
+import {AppText} from '../../components/AppText';
+import {Button} from '../../components/Button';
+import {ListCard} from '../../components/Card';
+import {CreditPill} from '../../components/CreditPill';
+import {formatCount} from '../../components/formatting';
+import {ListRow} from '../../components/ListRow';
+import {Sheet} from '../../components/Sheet';
+import {RADIUS, SPACING} from '../../theme/layout';
+
+function AestheticSummary({aestheticId}: {aestheticId: AestheticId}): ReactNode {
+  const {name, mood, previewAsset} = AESTHETICS[aestheticId];
+  return (
+    <>
+      <View style={styles.preview}>
+        <Image source={previewAsset} style={styles.previewImage} />
+      </View>
+      <View style={styles.row}>
+        <View style={styles.fill}>
+          <AppText variant="heading" role="heading">
+            {name}
+          </AppText>
+          <AppText color="textSecondary">{mood}</AppText>
+        </View>
+        <CreditPill label={formatCount(AESTHETIC_COST, 'credit')} />
+      </View>
+    </>
+  );
+}
+
+function FreeToolsSummary(): ReactNode {
+  return (
+    <>
+      <View>
+        <AppText variant="heading" role="heading">
+          Free tools
+        </AppText>
+        <AppText color="textSecondary">Finish any photo, no credits needed</AppText>
+      </View>
+      <ListCard>
+        <ListRow icon="color-filter" title={`${FILTER_IDS.length} filters and 4 sliders`} />
+        <ListRow icon="film" title={`${FRAME_IDS.length} frames, from instant film to VHS`} />
+        <ListRow icon="crop" title={`${STICKER_IDS.length} stickers, crop and rotate`} />
+      </ListCard>
+    </>
+  );
+}
+
+interface SourceSheetProps {
+  isVisible: boolean;
+  /** Undefined when the user starts with the free tools. */
+  aestheticId: AestheticId | undefined;
+  onChooseLibrary: () => void;
+  onChooseCamera: () => void;
+  onClose: () => void;
+}
+
+export function SourceSheet({
+  isVisible,
+  aestheticId,
+  onChooseLibrary,
+  onChooseCamera,
+  onClose,
+}: SourceSheetProps): ReactNode {
+  return (
+    <Sheet label="Choose a photo" isVisible={isVisible} onClose={onClose}>
+      {aestheticId ? <AestheticSummary aestheticId={aestheticId} /> : <FreeToolsSummary />}
+      <View style={styles.row}>
+        <Button label="Library" icon="images" onPress={onChooseLibrary} style={styles.fill} />
+        <Button
+          label="Camera"
+          icon="camera"
+          variant="secondary"
+          onPress={onChooseCamera}
+          style={styles.fill}
+        />
+      </View>
+      <AppText variant="caption" color="textSecondary" align="center">
+        {aestheticId
+          ? 'Nothing is spent until you apply the look.\nResults depend on the photo and the light.'
+          : 'These tools run on your phone and send nothing.'}
+      </AppText>
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  preview: {aspectRatio: 1.3, borderRadius: RADIUS.card, overflow: 'hidden'},
+  previewImage: {width: '100%', height: '100%'},
+  row: {flexDirection: 'row', alignItems: 'center', gap: 10, marginTop: SPACING.xs},
+  fill: {flex: 1},
+});
