@@ -1,5 +1,5 @@
 import {AlphaType, ColorType, type SkCanvas, Skia, type SkImage} from '@shopify/react-native-skia';
-import sharp from 'sharp';
+import sharp, {type Sharp} from 'sharp';
 import type {Size} from '../../src/project/geometry';
 
 /** Rows of 8-bit RGBA pixels. */
@@ -39,7 +39,7 @@ export function convertToImage({width, height, pixels}: Bitmap): SkImage {
   return Skia.Image.MakeImage({width, height, ...RGBA_FORMAT}, data, width * 4)!;
 }
 
-export function convertToSharp({width, height, pixels}: Bitmap): sharp.Sharp {
+export function convertToSharp({width, height, pixels}: Bitmap): Sharp {
   return sharp(Buffer.from(pixels), {raw: {width, height, channels: 4}});
 }
 

@@ -1,0 +1,18 @@
+import {fireEventAsync, renderAsync, screen} from '@testing-library/react-native';
+import {App} from '../../App';
+import {createTestServices, type TestServices} from './testServices';
+
+/** Renders the whole app on fakes, and waits for the Re-shoot tab. */
+export async function renderApp(services = createTestServices()): Promise<TestServices> {
+  await renderAsync(<App services={services} />);
+  await screen.findByRole('button', {name: 'Free tools'});
+  return services;
+}
+
+export async function pressButton(name: string | RegExp): Promise<void> {
+  await fireEventAsync.press(await screen.findByRole('button', {name}));
+}
+
+export async function selectTab(name: string): Promise<void> {
+  await fireEventAsync.press(await screen.findByRole('tab', {name}));
+}

@@ -1,0 +1,68 @@
+import {SafeAreaProvider} from 'react-native-safe-area-context';
+import sharp from 'sharp';
+import {FakeBilling} from '../../dev/FakeBilling';
+import {PlaceholderAdBanner} from '../../dev/PlaceholderAdBanner';
+import {encodePicture} from '../../src/renderer/encodePicture';
+import {DeviceError} from '../../src/services/DeviceError';
+import type {ImageResizer} from '../../src/services/imaging';
+import type {Services} from '../../src/services/Services';
+import {FakeServer} from './FakeServer';
+import {MemoryFileStorage} from './MemoryFileStorage';
+import {MemoryKeyValueStorage} from './MemoryKeyValueStorage';
+
+type MockedServiceName =
+  'gallery' | 'haptics' | 'photoPicker' | 'shareSheet' | 'systemSettings' | 'viewCapture';
+
+/** The device starts online. A test goes offline with `onlineManager.setOnline(false)`. */
+export type TestServices = Services & {[Name in MockedServiceName]: jest.Mocked<Services[Name]>} & {
+  billing: FakeBilling;
+  fileStorage: MemoryFileStorage;
+  keyValueStorage: MemoryKeyValueStorage;
+  server: FakeServer;
+};
+
+/** Like Android's resizer, this makes transparent pixels black in a JPEG. */
+function createSharpResizer(fileStorage: MemoryFileStorage): ImageResizer {
+  return {
+    async resizeImage(source, maxEdgePx, encoding) {
+      const {data, info} = await sharp(Buffer.from(fileStorage.getBytes(source.uri)))
+        .autoOrient()
+        .resize(maxEdgePx, maxEdgePx, {fit: 'inside', withoutEnlargement: true})
+        .toFormat(encoding.format, encoding.format === 'jpeg' ? {quality: encoding.quality} : {})
+        .toBuffer({resolveWithObject: true})
+        .catch(error => {
+          throw new DeviceError('unsupported_image', String(error));
+        });
+      return {uri: fileStorage.createTemporaryFile(data), width: info.width, height: info.height};
+    },
+  };
+}
+
+/** With `previous`, the services are those of the same device after a kill: its storage is copied. */
+export function createTestServices(previous?: TestServices): TestServices {
+  const server = previous?.server ?? new FakeServer();
+  const sendRequest = (request: Request): Promise<Response> => server.handleRequest(request);
+  const fileStorage = new MemoryFileStorage(sendRequest, previous?.fileStorage.fileByPath);
+  const keyValueStorage = new MemoryKeyValueStorage(previous?.keyValueStorage.valueByKey);
+  return {
+    apiBaseUrl: 'http://127.0.0.1',
+    appVersion: '1.2.3',
+    server,
+    sendRequest,
+    billing: new FakeBilling(keyValueStorage),
+    fileStorage,
+    gallery: {saveImage: jest.fn()},
+    haptics: {playEffect: jest.fn()},
+    imageResizer: createSharpResizer(fileStorage),
+    keyValueStorage,
+    networkStatus: {subscribe: () => () => {}},
+    photoPicker: {pickPhotos: jest.fn()},
+    pictureEncoder: {encodePicture: async request => encodePicture(request)},
+    shareSheet: {shareImages: jest.fn()},
+    systemSettings: {openAppSettings: jest.fn()},
+    viewCapture: {captureView: jest.fn()},
+    AdBanner: PlaceholderAdBanner,
+    LinearGradient: () => null,
+    SafeAreaProvider,
+  };
+}

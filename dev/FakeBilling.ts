@@ -1,0 +1,94 @@
+import {v4 as createRandomUuid} from 'uuid';
+import type {Billing, PackOffer, Purchase, PurchaseResult} from '../src/services/Billing';
+import {DeviceError} from '../src/services/DeviceError';
+import type {KeyValueStorage} from '../src/services/KeyValueStorage';
+import type {Unsubscribe} from '../src/services/system';
+
+/** `hang` leaves the payment sheet open. `unavailable` fails every call until it is changed. */
+export const PURCHASE_OUTCOMES = [
+  'success',
+  'pending',
+  'cancelled',
+  'failed',
+  'hang',
+  'unavailable',
+] as const;
+export type PurchaseOutcome = (typeof PURCHASE_OUTCOMES)[number];
+
+const STORAGE_KEY = 'dev:unfinishedPurchases';
+
+const OFFERS: PackOffer[] = [
+  {packId: 'credits_20', displayPrice: '$2.99'},
+  {packId: 'credits_60', displayPrice: '$6.99'},
+  {packId: 'credits_150', displayPrice: '$14.99'},
+];
+
+/** A store that charges nothing. Like a real one, it keeps unfinished purchases across launches. */
+export class FakeBilling implements Billing {
+  outcome: PurchaseOutcome = 'success';
+  private readonly storage: KeyValueStorage;
+  private readonly listeners = new Set<(purchase: Purchase) => void>();
+  private readonly pendingPackIds: string[] = [];
+
+  constructor(storage: KeyValueStorage) {
+    this.storage = storage;
+  }
+
+  async listPacks(): Promise<PackOffer[]> {
+    this.assertAvailable();
+    return OFFERS;
+  }
+
+  async buy(packId: string): Promise<PurchaseResult> {
+    this.assertAvailable();
+    switch (this.outcome) {
+      case 'pending':
+        this.pendingPackIds.push(packId);
+        return {status: 'pending'};
+      case 'cancelled':
+        return {status: 'cancelled'};
+      case 'failed':
+        throw new DeviceError('purchase_failed', `outcome is failed for packId ${packId}`);
+      case 'hang':
+        return new Promise(() => {});
+      default:
+        return {status: 'purchased', purchase: await this.createPurchase(packId)};
+    }
+  }
+
+  async restore(): Promise<Purchase[]> {
+    this.assertAvailable();
+    return JSON.parse((await this.storage.getItem(STORAGE_KEY)) ?? '[]');
+  }
+
+  async finishPurchase({transactionId}: Purchase): Promise<void> {
+    const remaining = (await this.restore()).filter(other => other.transactionId !== transactionId);
+    await this.storage.setItem(STORAGE_KEY, JSON.stringify(remaining));
+  }
+
+  addPurchaseListener(listener: (purchase: Purchase) => void): Unsubscribe {
+    this.listeners.add(listener);
+    return () => this.listeners.delete(listener);
+  }
+
+  async approvePendingPurchases(): Promise<void> {
+    for (const packId of this.pendingPackIds.splice(0)) {
+      const purchase = await this.createPurchase(packId);
+      this.listeners.forEach(listener => listener(purchase));
+    }
+  }
+
+  private assertAvailable(): void {
+    if (this.outcome === 'unavailable') {
+      throw new DeviceError('billing_unavailable', 'outcome is unavailable');
+    }
+  }
+
+  private async createPurchase(packId: string): Promise<Purchase> {
+    const transactionId = createRandomUuid();
+    const receipt = `test:${packId}:${transactionId}`;
+    const purchase: Purchase = {store: 'app_store', packId, transactionId, receipt};
+    await this.storage.setItem(STORAGE_KEY, JSON.stringify([...(await this.restore()), purchase]));
+    return purchase;
+  }
+}

@@ -1,0 +1,73 @@
+import {createAsyncStorage} from '@react-native-async-storage/async-storage';
+import type {Root} from 'react-dom/client';
+import {captureRef} from 'react-native-view-shot';
+import {encodePicture} from '../../src/renderer/encodePicture';
+import type {PictureEncoder} from '../../src/services/imaging';
+import type {Services} from '../../src/services/Services';
+import type {NetworkStatus} from '../../src/services/system';
+import {FakeBilling} from '../FakeBilling';
+import {PlaceholderAdBanner} from '../PlaceholderAdBanner';
+import {version} from '../../package.json';
+import {loadBrowserFileStorage} from './browserFileStorage';
+import {canvasImageResizer} from './canvasImageResizer';
+import {CssLinearGradient} from './CssLinearGradient';
+import {assertGalleryAllowed, recordSystemCall} from './deviceState';
+import {PhoneSafeAreaProvider} from './PhoneSafeAreaProvider';
+import {createSamplePhotoPicker} from './samplePhotoPicker';
+
+export interface PreviewServices extends Services {
+  billing: FakeBilling;
+}
+
+const browserNetworkStatus: NetworkStatus = {
+  subscribe(listener) {
+    const controller = new AbortController();
+    window.addEventListener('online', () => listener(true), {signal: controller.signal});
+    window.addEventListener('offline', () => listener(false), {signal: controller.signal});
+    listener(navigator.onLine);
+    return () => controller.abort();
+  },
+};
+
+const mainThreadPictureEncoder: PictureEncoder = {
+  async encodePicture(request) {
+    // Encoding blocks this thread, so the browser first gets a turn to paint the progress.
+    await new Promise(resolve => setTimeout(resolve));
+    return encodePicture(request);
+  },
+};
+
+function downloadImage(uri: string, fileName: string): void {
+  Object.assign(document.createElement('a'), {href: uri, download: fileName}).click();
+}
+
+export async function createPreviewServices(photoPickerRoot: Root): Promise<PreviewServices> {
+  const keyValueStorage = createAsyncStorage('safelight');
+  return {
+    apiBaseUrl: `${location.origin}/api`,
+    appVersion: version,
+    sendRequest: request => fetch(request),
+    billing: new FakeBilling(keyValueStorage),
+    fileStorage: await loadBrowserFileStorage(),
+    gallery: {
+      async saveImage(uri) {
+        assertGalleryAllowed();
+        downloadImage(uri, 'safelight-gallery.jpg');
+      },
+    },
+    haptics: {playEffect: effect => recordSystemCall(`haptic ${effect}`)},
+    imageResizer: canvasImageResizer,
+    keyValueStorage,
+    networkStatus: browserNetworkStatus,
+    photoPicker: createSamplePhotoPicker(photoPickerRoot),
+    pictureEncoder: mainThreadPictureEncoder,
+    shareSheet: {
+      shareImages: async uris => uris.forEach(uri => downloadImage(uri, 'safelight-share.jpg')),
+    },
+    systemSettings: {openAppSettings: async () => recordSystemCall('open settings')},
+    viewCapture: {captureView: viewRef => captureRef(viewRef, {format: 'jpg', result: 'data-uri'})},
+    AdBanner: PlaceholderAdBanner,
+    LinearGradient: CssLinearGradient,
+    SafeAreaProvider: PhoneSafeAreaProvider,
+  };
+}

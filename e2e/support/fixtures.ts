@@ -1,0 +1,57 @@
+import {test as baseTest, expect} from '@playwright/test';
+import {AppDriver} from './AppDriver';
+import {DevServer} from './DevServer';
+import {startApiServer, startPreviewServer} from './startServers';
+
+interface TestFixtures {
+  /** Set by a test that makes a request fail, which the browser itself reports in the console. */
+  allowsFailedRequests: boolean;
+  /** A fresh install, launched. The test fails on any console error or warning. */
+  app: AppDriver;
+  server: DevServer;
+}
+
+export const test = baseTest.extend<TestFixtures, {previewUrl: string}>({
+  allowsFailedRequests: [false, {option: true}],
+
+  // Each worker has its own server and database, so queued model outcomes reach the right test.
+  previewUrl: [
+    async ({playwright: _playwright}, provide) => {
+      const apiServer = await startApiServer();
+      const previewServer = await startPreviewServer(apiServer.url);
+      await provide(previewServer.url);
+      await previewServer.stop();
+      await apiServer.stop();
+    },
+    {scope: 'worker'},
+  ],
+
+  baseURL: ({previewUrl}, provide) => provide(previewUrl),
+
+  server: [
+    async ({request}, provide) => {
+      const server = new DevServer(request);
+      await server.resetModel();
+      await provide(server);
+    },
+    {auto: true},
+  ],
+
+  app: async ({page, allowsFailedRequests}, provide) => {
+    const consoleProblems: string[] = [];
+    page.on('pageerror', error => consoleProblems.push(error.stack ?? error.message));
+    page.on('console', message => {
+      const isAllowed =
+        allowsFailedRequests && message.text().startsWith('Failed to load resource');
+      if (['error', 'warning'].includes(message.type()) && !isAllowed) {
+        consoleProblems.push(message.text());
+      }
+    });
+    const app = new AppDriver(page);
+    await app.launch();
+    await provide(app);
+    expect(consoleProblems).toEqual([]);
+  },
+});
+
+export {expect};
