@@ -1,4 +1,5 @@
 import {Linking} from 'react-native';
+import {SafeAreaProvider} from 'react-native-safe-area-context';
 import type {Services} from '../services/Services';
 import {createBilling} from './billing';
 import {createAdBanner} from './createAdBanner';
@@ -35,5 +36,6 @@ export function createNativeServices(): Services {
     viewCapture,
     AdBanner: createAdBanner(adTagUrl),
     LinearGradient,
+    SafeAreaProvider,
   };
 }
