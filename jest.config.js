@@ -14,6 +14,6 @@ module.exports = {
     'src/assets/(fonts|luts)/.+\\.(ttf|png)$': '<rootDir>/__tests__/support/assetTransformer.js',
   },
   transformIgnorePatterns: [
-    'node_modules/(?!(react-native[^/]*|@react-native[^/]*|@react-navigation|@shopify|uuid|p-limit|yocto-queue)/)',
+    'node_modules/(?!(react-native[^/]*|@react-native[^/]*|@react-navigation|@shopify|uuid|p-limit|yocto-queue|plist)/)',
   ],
 };
