@@ -1,0 +1,124 @@
+import sharp from 'sharp';
+import type {AiJob} from '../../src/api/apiClient';
+import type {AiEditId} from '../../src/catalog/aiEditIds';
+import {getAiEdit} from '../../src/catalog/aiEdits';
+import {createErrorResponse, type FakeServer} from './FakeServer';
+
+type FinalOutcome = 'success' | 'error' | 'refused' | 'timeout';
+type JobOutcome = FinalOutcome | 'hang';
+
+export interface ReceivedUpload {
+  jobId: string;
+  editId: AiEditId;
+  image: Buffer;
+  fieldNames: string[];
+}
+
+/** React Native's FormData type lacks the readers that Node's implementation has. */
+type ParsedForm = Map<string, unknown>;
+
+async function readUpload(request: Request): Promise<ReceivedUpload> {
+  const form = (await request.formData()) as FormData & ParsedForm;
+  return {
+    jobId: request.headers.get('Idempotency-Key')!,
+    editId: form.get('editId') as AiEditId,
+    image: Buffer.from(await new Response(form.get('image') as Blob).arrayBuffer()),
+    fieldNames: [...form.keys()],
+  };
+}
+
+/**
+ * Installs the job routes on `server`, and spends from and refunds to `server.balance`. A job ends
+ * before its first poll unless its outcome is `hang`. A result is the negative of the upload.
+ */
+export class FakeJobApi {
+  /** Every upload that arrived, also a repeated or a rejected one. */
+  readonly uploads: ReceivedUpload[] = [];
+  readonly jobById = new Map<string, AiJob>();
+  readonly resultByJobId = new Map<string, Buffer>();
+  private readonly queuedOutcomes: JobOutcome[] = [];
+  private readonly server: FakeServer;
+
+  constructor(server: FakeServer) {
+    this.server = server;
+    server.setRoute('POST /ai/jobs', request => this.createJob(request));
+    server.setRoute('POST /ai/jobs/:id/cancel', (_request, jobId) => this.cancelJob(jobId));
+    server.setRoute('GET /ai/jobs/:id', (_request, jobId) => {
+      return this.jobById.get(jobId) ?? createErrorResponse(404, 'not_found');
+    });
+    server.setRoute('GET /ai/jobs/:id/result', (_request, jobId) =>
+      this.jobById.get(jobId)?.resultUrl
+        ? new Response(this.resultByJobId.get(jobId))
+        : createErrorResponse(404, 'not_found'),
+    );
+    server.setRoute('DELETE /ai/jobs/:id/result', (_request, jobId) => {
+      this.updateJob(jobId, {resultUrl: null});
+    });
+  }
+
+  /** Sets the outcomes of the next jobs, in order. A job with no queued outcome succeeds. */
+  queueOutcomes(...outcomes: JobOutcome[]): void {
+    this.queuedOutcomes.push(...outcomes);
+  }
+
+  /** Ends a running job. Does nothing to a job that has already ended. */
+  finishJob(jobId: string, outcome: FinalOutcome): void {
+    if (this.jobById.get(jobId)?.status !== 'running') {
+      return;
+    }
+    if (outcome === 'success') {
+      this.updateJob(jobId, {status: 'succeeded', resultUrl: `/ai/jobs/${jobId}/result`});
+    } else {
+      this.refundJob(jobId, 'failed', outcome === 'error' ? 'model_error' : outcome);
+    }
+  }
+
+  /** Deletes a result that was never downloaded and refunds it, as happens after 24 hours. */
+  expireResult(jobId: string): void {
+    this.refundJob(jobId, 'failed', 'result_expired');
+  }
+
+  private async createJob(request: Request): Promise<AiJob | Response> {
+    const upload = await readUpload(request);
+    const result = await sharp(upload.image).negate().jpeg({quality: 92}).toBuffer();
+    const {jobId, editId} = upload;
+    const {cost} = getAiEdit(editId);
+    this.uploads.push(upload);
+    const existingJob = this.jobById.get(jobId);
+    if (existingJob) {
+      return existingJob;
+    }
+    if (this.server.balance < cost) {
+      return createErrorResponse(402, 'insufficient_credits');
+    }
+    const job: AiJob = {jobId, editId, status: 'running', cost, error: null, resultUrl: null};
+    this.server.balance -= cost;
+    this.jobById.set(jobId, job);
+    this.resultByJobId.set(jobId, result);
+    const outcome = this.queuedOutcomes.shift() ?? 'success';
+    if (outcome !== 'hang') {
+      this.finishJob(jobId, outcome);
+    }
+    return job;
+  }
+
+  private cancelJob(jobId: string): AiJob | undefined {
+    const job = this.jobById.get(jobId);
+    if (!job) {
+      const fields = {editId: null, cost: 0, error: null, resultUrl: null};
+      this.jobById.set(jobId, {...fields, jobId, status: 'cancelled'});
+    } else if (job.status === 'running') {
+      this.refundJob(jobId, 'cancelled', null);
+    }
+    return this.jobById.get(jobId);
+  }
+
+  private refundJob(jobId: string, status: AiJob['status'], error: AiJob['error']): void {
+    this.server.balance += this.jobById.get(jobId)!.cost;
+    this.updateJob(jobId, {status, error, resultUrl: null});
+  }
+
+  private updateJob(jobId: string, changes: Partial<AiJob>): void {
+    this.jobById.set(jobId, {...this.jobById.get(jobId)!, ...changes});
+  }
+}
