@@ -1,0 +1,82 @@
+import {
+  FilterMode,
+  MipmapMode,
+  processUniforms,
+  type SkCanvas,
+  Skia,
+  type SkImage,
+  type SkShader,
+  TileMode,
+  type Uniforms,
+} from '@shopify/react-native-skia';
+import {AESTHETIC_GRADES} from '../../catalog/aestheticGrades';
+import type {AestheticId} from '../../catalog/aiEditIds';
+import type {Size} from '../../project/geometry';
+import type {AestheticResources} from './aestheticResources';
+
+function createUniforms(aestheticId: AestheticId, outputSize: Size, grainSeed: number): Uniforms {
+  'worklet';
+  return {
+    flash: [1, 0, 1],
+    leftGain: [1, 1, 1],
+    rightGain: [1, 1, 1],
+    leftLight: [0, 0, 0],
+    rightLight: [0, 0, 0],
+    ...AESTHETIC_GRADES[aestheticId],
+    outputSize: [outputSize.width, outputSize.height],
+    grainSeed,
+  };
+}
+
+/** Returns a shader of `image`, centred and scaled to cover `outputSize`, then moved right. */
+function createCoverShader(image: SkImage, outputSize: Size, offsetPx: number): SkShader {
+  'worklet';
+  const scale = Math.max(outputSize.width / image.width(), outputSize.height / image.height());
+  const left = (outputSize.width - image.width() * scale) / 2 + offsetPx;
+  const top = (outputSize.height - image.height() * scale) / 2;
+  const matrix = Skia.Matrix([scale, 0, left, 0, scale, top, 0, 0, 1]);
+  const shader = image.makeShaderOptions(
+    TileMode.Clamp,
+    TileMode.Clamp,
+    FilterMode.Linear,
+    scale < 0.5 ? MipmapMode.Linear : MipmapMode.None,
+    matrix,
+  );
+  matrix.dispose();
+  return shader;
+}
+
+/**
+ * Fills (0, 0, `outputSize`) with `image`, scaled to cover it, in the on-device approximation of
+ * the aesthetic. Each `grainSeed`, an integer from 0 to 99, gives another grain pattern.
+ */
+export function drawAesthetic(
+  canvas: SkCanvas,
+  image: SkImage,
+  outputSize: Size,
+  aestheticId: AestheticId,
+  {effect, luts}: AestheticResources,
+  grainSeed: number = 0,
+): void {
+  'worklet';
+  const {channelShift = 0} = AESTHETIC_GRADES[aestheticId];
+  const shiftPx = channelShift * Math.max(outputSize.width, outputSize.height);
+  const channelShaders = [shiftPx, 0, -shiftPx].map(offsetPx =>
+    createCoverShader(image, outputSize, offsetPx),
+  );
+  const lutShader = luts[aestheticId].makeShaderOptions(
+    TileMode.Clamp,
+    TileMode.Clamp,
+    FilterMode.Linear,
+    MipmapMode.None,
+  );
+  const uniforms = processUniforms(effect, createUniforms(aestheticId, outputSize, grainSeed));
+  const shader = effect.makeShaderWithChildren(uniforms, [...channelShaders, lutShader]);
+  const paint = Skia.Paint();
+  paint.setShader(shader);
+  canvas.drawRect({x: 0, y: 0, width: outputSize.width, height: outputSize.height}, paint);
+  paint.dispose();
+  shader.dispose();
+  lutShader.dispose();
+  channelShaders.forEach(channelShader => channelShader.dispose());
+}
