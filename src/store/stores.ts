@@ -3,6 +3,7 @@ import {type AiJobStore, createAiJobStore} from './aiJobStore';
 import {type BalanceCacheStore, loadBalanceCacheStore} from './balanceCacheStore';
 import {readProjectIndex} from './projectRecords';
 import {ProjectStore} from './ProjectStore';
+import {createPurchaseStore, type PurchaseStore} from './purchaseStore';
 import {loadSessionStore, type SessionStore} from './sessionStore';
 import {loadSettingsStore, type SettingsStore} from './settingsStore';
 import {createToastStore, type ToastStore} from './toastStore';
@@ -11,6 +12,7 @@ export interface Stores {
   aiJobs: AiJobStore;
   balanceCache: BalanceCacheStore;
   projects: ProjectStore;
+  purchases: PurchaseStore;
   session: SessionStore;
   settings: SettingsStore;
   toasts: ToastStore;
@@ -28,6 +30,7 @@ export async function loadStores(services: Services): Promise<Stores> {
     aiJobs: createAiJobStore(),
     balanceCache,
     projects: new ProjectStore(services, projectIndex),
+    purchases: createPurchaseStore(),
     session,
     settings,
     toasts: createToastStore(),

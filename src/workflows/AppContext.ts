@@ -14,4 +14,6 @@ export interface AppContext {
   stores: Stores;
   /** Runs tasks one at a time, so that at most one full-size image is in memory. */
   enqueueImageTask: LimitFunction;
+  /** Runs tasks one at a time, so that two triggers do not post the same receipt at once. */
+  enqueuePurchaseTask: LimitFunction;
 }

@@ -30,6 +30,7 @@ export async function createAppContext(services: Services): Promise<AppContext> 
     services,
     stores,
     enqueueImageTask: pLimit(1),
+    enqueuePurchaseTask: pLimit(1),
   };
   return context;
 }

@@ -52,7 +52,7 @@ const DEVICE_MESSAGES: Record<DeviceErrorCode, ErrorMessage> = {
   },
   purchase_failed: {
     title: "The purchase didn't go through",
-    detail: "You haven't been charged. Please try again.",
+    detail: 'Please try again. If you were charged, Restore purchases adds your credits.',
   },
 };
 
@@ -70,6 +70,11 @@ const API_MESSAGES: Partial<Record<ApiErrorCode, ErrorMessage>> = {
   rate_limited: {title: 'Too many requests', detail: 'Wait a little, then try again.'},
   invalid_image: {title: "This photo couldn't be sent", detail: 'No credits were spent.'},
   image_too_large: {title: 'This photo is too large to send', detail: 'No credits were spent.'},
+  invalid_receipt: {
+    title: "We couldn't verify this purchase",
+    detail: 'If you were charged, try again later or ask your app store for a refund.',
+  },
+  store_unavailable: {title: "Your app store isn't answering", detail: 'Try again soon.'},
   invalid_token: {
     title: "You've been signed out",
     detail: 'Sign in again in Me to reach your credits.',

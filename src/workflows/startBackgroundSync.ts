@@ -3,13 +3,14 @@ import {AppState} from 'react-native';
 import type {Unsubscribe} from '../services/system';
 import {resumePendingJobs} from './aiJobs/resumeAiJobs';
 import type {AppContext} from './AppContext';
+import {resumeUnfinishedPurchases} from './purchases/restorePurchases';
 
 const JOB_RETRY_INTERVAL_MS = 20_000;
 
 /** Each task keeps what it could not finish, and does nothing when nothing is unfinished. */
 async function resumeUnfinishedWork(context: AppContext): Promise<void> {
   if (onlineManager.isOnline() && focusManager.isFocused()) {
-    await Promise.allSettled([resumePendingJobs(context)]);
+    await Promise.allSettled([resumeUnfinishedPurchases(context), resumePendingJobs(context)]);
   }
 }
 
@@ -23,6 +24,7 @@ export function startBackgroundSync(context: AppContext): Unsubscribe {
     () => appStateSubscription.remove(),
     () => clearInterval(jobRetryTimer),
     context.services.networkStatus.subscribe(isOnline => onlineManager.setOnline(isOnline)),
+    context.services.billing.addPurchaseListener(() => resumeUnfinishedPurchases(context)),
     onlineManager.subscribe(() => resumeUnfinishedWork(context)),
     focusManager.subscribe(() => resumeUnfinishedWork(context)),
   ];

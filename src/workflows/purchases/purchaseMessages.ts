@@ -1,0 +1,42 @@
+import {hasApiErrorCode} from '../../api/errors';
+import type {OutstandingPurchase} from '../../store/purchaseStore';
+import type {Toast} from '../../store/toastStore';
+import type {AppContext} from '../AppContext';
+import {getErrorMessage} from '../errorMessages';
+import {showToast} from '../toasts';
+
+export function getOutstandingPurchaseMessage(purchase: OutstandingPurchase): Toast {
+  if (purchase.status === 'pending') {
+    return {
+      tone: 'info',
+      title: 'Waiting for approval',
+      detail: 'Your credits arrive once the payment is approved. You can keep editing.',
+    };
+  }
+  if (hasApiErrorCode(purchase.error, 'invalid_receipt')) {
+    return {tone: 'error', ...getErrorMessage(purchase.error)};
+  }
+  return {
+    tone: 'info',
+    title: 'Paid, but not added yet',
+    detail: `${getErrorMessage(purchase.error).title}. Your purchase is safe, and you won't pay for it twice.`,
+  };
+}
+
+/** Confirms the credits, and offers sign-in to an anonymous buyer. */
+export function showCreditedToast(
+  context: AppContext,
+  creditCount: number,
+  onSignIn?: () => void,
+): void {
+  const isAnonymous = context.stores.session.getState().account === null;
+  const signInOffer = {
+    detail: 'Sign in to keep them if you reinstall.',
+    action: onSignIn && {label: 'Sign in', onPress: onSignIn},
+  };
+  showToast(context, {
+    tone: 'success',
+    title: `${creditCount} credits added`,
+    ...(isAnonymous && signInOffer),
+  });
+}

@@ -1,0 +1,37 @@
+import {getOwnerId} from '../../store/sessionStore';
+import type {AppContext} from '../AppContext';
+import {createBalanceQuery} from '../balance';
+import {showToast} from '../toasts';
+import {getOutstandingPurchaseMessage, showCreditedToast} from './purchaseMessages';
+import {redeemUnfinishedPurchases} from './redeemPurchases';
+
+/** Redeems unfinished purchases at the user's request, and says what it found. */
+export async function restorePurchases(context: AppContext): Promise<void> {
+  const {creditCount, outstandingPurchase} = await redeemUnfinishedPurchases(context);
+  if (outstandingPurchase) {
+    showToast(context, getOutstandingPurchaseMessage(outstandingPurchase));
+    return;
+  }
+  if (creditCount > 0) {
+    showCreditedToast(context, creditCount);
+    return;
+  }
+  const session = context.stores.session.getState();
+  const balanceQuery = createBalanceQuery(context, getOwnerId(session));
+  await context.queryClient.fetchQuery({...balanceQuery, staleTime: 0});
+  showToast(context, {
+    tone: 'info',
+    title: 'Nothing to restore',
+    detail: session.account
+      ? 'No purchase is waiting, and your balance is up to date.'
+      : 'No purchase is waiting. If your credits are in an account, sign in to reach them.',
+  });
+}
+
+/** Redeems unfinished purchases in the background, and reports only success. Never rejects. */
+export async function resumeUnfinishedPurchases(context: AppContext): Promise<void> {
+  const result = await redeemUnfinishedPurchases(context).catch(() => null);
+  if (result?.creditCount) {
+    showCreditedToast(context, result.creditCount);
+  }
+}
