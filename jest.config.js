@@ -9,7 +9,10 @@ module.exports = {
     'react-native-gesture-handler/jestSetup.js',
     '@shopify/react-native-skia/jestSetup.js',
   ],
-  setupFilesAfterEnv: ['<rootDir>/__tests__/support/setUpLibraries.ts'],
+  setupFilesAfterEnv: [
+    '<rootDir>/__tests__/support/setUpLibraries.ts',
+    '<rootDir>/__tests__/support/setUpSkiaGradients.ts',
+  ],
   transform: {
     'src/assets/(fonts|luts)/.+\\.(ttf|png)$': '<rootDir>/__tests__/support/assetTransformer.js',
   },

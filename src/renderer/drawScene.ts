@@ -1,4 +1,4 @@
-import {ClipOp, type SkCanvas, Skia} from '@shopify/react-native-skia';
+import {BlendMode, ClipOp, type SkCanvas, Skia} from '@shopify/react-native-skia';
 import {type Rect, scaleSize, type Size} from '../project/geometry';
 import {computeStickerEdge} from '../project/sticker';
 import {composeColorMatrix} from './colorMatrix';
@@ -6,40 +6,72 @@ import {drawPhoto} from './drawPhoto';
 import type {Scene} from './scene';
 import {STICKER_PICTURE_EDGE} from './stickers/stickerPictures';
 
-/** Whole-pixel edges let a full-size export copy the photo's pixels without resampling. */
-function convertToPixels(rect: Rect, pixelsPerUnit: number): Rect {
+/** Maps frame units to output pixels: multiplies by the scale, then adds the offset. */
+interface FrameTransform {
+  offsetX: number;
+  offsetY: number;
+  scaleX: number;
+  scaleY: number;
+}
+
+/**
+ * Puts the edges of the first slot on whole pixels. A full-size export then copies the photo
+ * without resampling, and the border meets it with no seam at any scale.
+ */
+function computeFrameTransform(scene: Scene, scale: number): FrameTransform {
+  'worklet';
+  const {rect} = scene.frame.layout.slots[0];
+  const photoSize = scaleSize(scene.photoSize, scale);
+  const scaleX = photoSize.width / rect.width;
+  const scaleY = photoSize.height / rect.height;
+  const x = rect.x * scaleX;
+  const y = rect.y * scaleY;
+  return {offsetX: Math.round(x) - x, offsetY: Math.round(y) - y, scaleX, scaleY};
+}
+
+function convertToPixels(rect: Rect, {offsetX, offsetY, scaleX, scaleY}: FrameTransform): Rect {
   'worklet';
   return {
-    x: Math.round(rect.x * pixelsPerUnit),
-    y: Math.round(rect.y * pixelsPerUnit),
-    ...scaleSize(rect, pixelsPerUnit),
+    x: Math.round(rect.x * scaleX + offsetX),
+    y: Math.round(rect.y * scaleY + offsetY),
+    width: Math.round(rect.width * scaleX),
+    height: Math.round(rect.height * scaleY),
   };
 }
 
-function drawPhotoSlots(canvas: SkCanvas, scene: Scene, pixelsPerUnit: number): void {
+/** Multiplies each row of `colorMatrix` by the matching channel of `color`. */
+function maskColorMatrix(colorMatrix: number[], color: string): number[] {
   'worklet';
-  const colorFilter = Skia.ColorFilter.MakeMatrix(composeColorMatrix(scene.filter, scene.adjust));
-  const paint = Skia.Paint();
-  paint.setColorFilter(colorFilter);
-  for (const slot of scene.frame.layout.slots) {
-    canvas.save();
-    if (slot.clip) {
-      canvas.clipRect(convertToPixels(slot.clip, pixelsPerUnit), ClipOp.Intersect, false);
-    }
-    drawPhoto(canvas, scene, convertToPixels(slot.rect, pixelsPerUnit), paint);
-    canvas.restore();
-  }
-  paint.dispose();
-  colorFilter.dispose();
+  const channels = Skia.Color(color);
+  return colorMatrix.map((value, index) => value * (channels[Math.floor(index / 5)] ?? 1));
 }
 
-function drawFrame(canvas: SkCanvas, {frame}: Scene, outputSize: Size): void {
+function drawPhotoSlots(canvas: SkCanvas, scene: Scene, transform: FrameTransform): void {
+  'worklet';
+  const colorMatrix = composeColorMatrix(scene.filter, scene.adjust);
+  for (const {rect, clip, fringeColor} of scene.frame.layout.slots) {
+    const colorFilter = Skia.ColorFilter.MakeMatrix(
+      fringeColor ? maskColorMatrix(colorMatrix, fringeColor) : colorMatrix,
+    );
+    const paint = Skia.Paint();
+    paint.setColorFilter(colorFilter);
+    paint.setBlendMode(fringeColor ? BlendMode.Lighten : BlendMode.SrcOver);
+    canvas.save();
+    if (clip) {
+      canvas.clipRect(convertToPixels(clip, transform), ClipOp.Intersect, false);
+    }
+    drawPhoto(canvas, scene, convertToPixels(rect, transform), paint);
+    canvas.restore();
+    paint.dispose();
+    colorFilter.dispose();
+  }
+}
+
+function drawFrame(canvas: SkCanvas, {frame}: Scene, transform: FrameTransform): void {
   'worklet';
   canvas.save();
-  canvas.scale(
-    outputSize.width / frame.layout.size.width,
-    outputSize.height / frame.layout.size.height,
-  );
+  canvas.translate(transform.offsetX, transform.offsetY);
+  canvas.scale(transform.scaleX, transform.scaleY);
   canvas.drawPicture(frame.picture);
   canvas.restore();
 }
@@ -65,11 +97,15 @@ function drawStickers(canvas: SkCanvas, scene: Scene, outputSize: Size): void {
 export function drawScene(canvas: SkCanvas, scene: Scene, scale: number): void {
   'worklet';
   const outputSize = scaleSize(scene.size, scale);
-  const pixelsPerUnit = (scale * scene.photoSize.width) / scene.frame.layout.slots[0].rect.width;
+  const transform = computeFrameTransform(scene, scale);
+  const {backgroundColor} = scene.frame.layout;
   canvas.save();
   canvas.clipRect({x: 0, y: 0, ...outputSize}, ClipOp.Intersect, false);
-  drawPhotoSlots(canvas, scene, pixelsPerUnit);
-  drawFrame(canvas, scene, outputSize);
+  if (backgroundColor) {
+    canvas.drawColor(Skia.Color(backgroundColor));
+  }
+  drawPhotoSlots(canvas, scene, transform);
+  drawFrame(canvas, scene, transform);
   drawStickers(canvas, scene, outputSize);
   canvas.restore();
 }

@@ -1,15 +1,21 @@
 import {type AestheticResources, loadAestheticResources} from './aesthetics/aestheticResources';
+import type {FrameResources} from './frames/FrameDesign';
+import {createTextures} from './frames/textures';
 import {recordStickerPictures, type StickerPictures} from './stickers/stickerPictures';
-import {loadTypefaces, type Typefaces} from './typefaces';
+import {loadTypefaces} from './typefaces';
 
 /** Skia objects that are created once and live as long as the app. */
-export interface RenderResources {
+export interface RenderResources extends FrameResources {
   aesthetics: AestheticResources;
-  typefaces: Typefaces;
   stickerPictures: StickerPictures;
 }
 
 export async function loadRenderResources(): Promise<RenderResources> {
   const [aesthetics, typefaces] = await Promise.all([loadAestheticResources(), loadTypefaces()]);
-  return {aesthetics, typefaces, stickerPictures: recordStickerPictures()};
+  return {
+    aesthetics,
+    typefaces,
+    textures: createTextures(),
+    stickerPictures: recordStickerPictures(),
+  };
 }

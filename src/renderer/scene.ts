@@ -29,13 +29,14 @@ export function createScene(
   state: EditState,
   image: SkImage,
   {createdAt, randomSeed}: Pick<Project, 'createdAt' | 'randomSeed'>,
-  {typefaces, stickerPictures}: RenderResources,
+  resources: RenderResources,
 ): Scene {
   const {filter, adjust, stickers} = state;
+  const {stickerPictures} = resources;
   const crop = getCrop(state);
   const photoSize = computeCroppedSize(crop, state.baseSize);
   const frameId = getVisibleFrameId(state);
-  const frame = recordFrame({frameId, photoSize, createdAt, randomSeed}, typefaces);
+  const frame = recordFrame({frameId, photoSize, createdAt, randomSeed}, resources);
   const size = computeSceneSize(state);
   return {image, crop, filter, adjust, stickers, size, photoSize, frame, stickerPictures};
 }

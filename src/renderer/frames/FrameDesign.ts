@@ -1,6 +1,8 @@
 import type {SkCanvas} from '@shopify/react-native-skia';
 import type {Rect, Size} from '../../project/geometry';
+import type {GetRandom} from '../drawing/sequences';
 import type {Typefaces} from '../typefaces';
+import type {Textures} from './textures';
 
 /** Frames are laid out and drawn in frame units. The photo's short edge is this many units. */
 export const PHOTO_SHORT_EDGE_UNITS = 1000;
@@ -9,25 +11,39 @@ export const PHOTO_SHORT_EDGE_UNITS = 1000;
 export interface PhotoSlot {
   rect: Rect;
   clip?: Rect;
+  /** Draws a colour fringe: only this CSS colour's channels, where they lighten earlier slots. */
+  fringeColor?: string;
 }
 
 export interface FrameLayout {
   /** The framed output. */
   size: Size;
+  /** An opaque CSS colour under the slots. A layout whose first slot fills the output has none. */
+  backgroundColor?: string;
   /** The first slot shows the whole photo at the size that `computeLayout` received. */
   slots: readonly [PhotoSlot, ...PhotoSlot[]];
 }
 
-export interface FrameContext {
-  layout: FrameLayout;
+export interface FrameResources {
   typefaces: Typefaces;
+  textures: Textures;
+}
+
+export interface FrameContext extends FrameResources {
+  /** The whole output. */
+  bounds: Rect;
+  /** The first slot. */
+  photo: Rect;
+  /** The visible part of every slot. */
+  slotRects: Rect[];
   /** The project's creation time. */
   date: Date;
-  randomSeed: number;
+  /** Seeded with the project's `randomSeed`. */
+  getRandom: GetRandom;
 }
 
 export interface FrameDesign {
   computeLayout(photoSize: Size): FrameLayout;
-  /** Draws over the photo, and covers all of the output that no slot covers. */
+  /** Draws over the background and the slots. */
   drawFrame(canvas: SkCanvas, context: FrameContext): void;
 }

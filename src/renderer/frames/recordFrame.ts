@@ -1,10 +1,15 @@
 import type {SkPicture} from '@shopify/react-native-skia';
 import {scaleSize, type Size} from '../../project/geometry';
 import type {FrameChoice} from '../../project/params';
+import {createRandom} from '../drawing/sequences';
 import {recordPicture} from '../recordPicture';
-import type {Typefaces} from '../typefaces';
-import {type FrameLayout, PHOTO_SHORT_EDGE_UNITS} from './FrameDesign';
-import {getFrameDesign} from './frameDesigns';
+import {
+  type FrameContext,
+  type FrameLayout,
+  type FrameResources,
+  PHOTO_SHORT_EDGE_UNITS,
+} from './FrameDesign';
+import {FRAME_DESIGNS} from './frameDesigns';
 
 export interface FrameRequest {
   frameId: FrameChoice;
@@ -20,13 +25,19 @@ export interface RecordedFrame {
   picture: SkPicture;
 }
 
-function computePixelsPerUnit(photoSize: Size): number {
-  return Math.min(photoSize.width, photoSize.height) / PHOTO_SHORT_EDGE_UNITS;
+/** Limits the number of marks on a photo beyond 20:1, whose short edge then has fewer units. */
+const MAX_PHOTO_LONG_EDGE_UNITS = 20 * PHOTO_SHORT_EDGE_UNITS;
+
+function computePixelsPerUnit({width, height}: Size): number {
+  return Math.max(
+    Math.min(width, height) / PHOTO_SHORT_EDGE_UNITS,
+    Math.max(width, height) / MAX_PHOTO_LONG_EDGE_UNITS,
+  );
 }
 
 function computeFrameLayout(frameId: FrameChoice, photoSize: Size): FrameLayout {
   const pixelsPerUnit = computePixelsPerUnit(photoSize);
-  return getFrameDesign(frameId).computeLayout({
+  return FRAME_DESIGNS[frameId].computeLayout({
     width: photoSize.width / pixelsPerUnit,
     height: photoSize.height / pixelsPerUnit,
   });
@@ -37,12 +48,19 @@ export function computeFramedSize(frameId: FrameChoice, photoSize: Size): Size {
   return scaleSize(computeFrameLayout(frameId, photoSize).size, computePixelsPerUnit(photoSize));
 }
 
-export function recordFrame(request: FrameRequest, typefaces: Typefaces): RecordedFrame {
+export function recordFrame(request: FrameRequest, resources: FrameResources): RecordedFrame {
   const {frameId, photoSize, createdAt, randomSeed} = request;
   const layout = computeFrameLayout(frameId, photoSize);
-  const context = {layout, typefaces, date: new Date(createdAt), randomSeed};
+  const context: FrameContext = {
+    ...resources,
+    bounds: {x: 0, y: 0, ...layout.size},
+    photo: layout.slots[0].rect,
+    slotRects: layout.slots.map(slot => slot.clip ?? slot.rect),
+    date: new Date(createdAt),
+    getRandom: createRandom(randomSeed),
+  };
   const picture = recordPicture(layout.size, canvas =>
-    getFrameDesign(frameId).drawFrame(canvas, context),
+    FRAME_DESIGNS[frameId].drawFrame(canvas, context),
   );
   return {layout, picture};
 }

@@ -1,14 +1,36 @@
 import type {SkPicture} from '@shopify/react-native-skia';
-import {STICKER_IDS, type StickerId} from '../../catalog/stickers';
+import type {StickerId} from '../../catalog/stickers';
 import {recordPicture} from '../recordPicture';
+import {BUTTERFLY} from './designs/butterfly';
+import {CHERRIES} from './designs/cherries';
+import {CHROME_STAR} from './designs/chromeStar';
+import {DAISY} from './designs/daisy';
+import {HEART} from './designs/heart';
+import {LIGHTNING} from './designs/lightning';
+import {SMILEY} from './designs/smiley';
+import {SPARKLES} from './designs/sparkles';
+import {drawSticker} from './drawSticker';
+import type {StickerDesign} from './StickerDesign';
 
 /** A sticker's picture, with its outline and shadow, fills a square of this edge from (0, 0). */
 export const STICKER_PICTURE_EDGE = 120;
 
 export type StickerPictures = Record<StickerId, SkPicture>;
 
-export function recordStickerPictures(): StickerPictures {
+function recordSticker(design: StickerDesign): SkPicture {
   const size = {width: STICKER_PICTURE_EDGE, height: STICKER_PICTURE_EDGE};
-  const entries = STICKER_IDS.map(stickerId => [stickerId, recordPicture(size, () => {})]);
-  return Object.fromEntries(entries);
+  return recordPicture(size, canvas => drawSticker(canvas, design, STICKER_PICTURE_EDGE));
+}
+
+export function recordStickerPictures(): StickerPictures {
+  return {
+    heart: recordSticker(HEART),
+    sparkles: recordSticker(SPARKLES),
+    daisy: recordSticker(DAISY),
+    smiley: recordSticker(SMILEY),
+    'chrome-star': recordSticker(CHROME_STAR),
+    butterfly: recordSticker(BUTTERFLY),
+    cherries: recordSticker(CHERRIES),
+    lightning: recordSticker(LIGHTNING),
+  };
 }

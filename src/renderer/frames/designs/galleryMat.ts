@@ -1,0 +1,107 @@
+import type {SkCanvas} from '@shopify/react-native-skia';
+import {format} from 'date-fns';
+import {clamp} from '../../../project/geometry';
+import {createLinearGradient} from '../../drawing/fills';
+import {createArray} from '../../drawing/sequences';
+import {drawOutside, drawShape, drawShapes} from '../../drawing/shapes';
+import {drawText} from '../../drawing/text';
+import type {FrameContext, FrameDesign} from '../FrameDesign';
+import {drawBevel} from '../parts/edges';
+import {computeBorderLayout, getBottom, getRight, outsetRect} from '../parts/layouts';
+import {drawOnEachSide} from '../parts/orientation';
+import {drawShading, drawTexture} from '../parts/surfaces';
+
+const MOULDING_WIDTH = 50;
+const MOULDING_COLOR = '#2A1C15';
+const BEVEL_WIDTH = 14;
+const MARGINS = {top: 230, left: 230, bottom: 262};
+
+function drawMoulding(canvas: SkCanvas, {bounds, getRandom}: FrameContext): void {
+  drawBevel(canvas, bounds, MOULDING_WIDTH, {
+    top: '#3D2A1F',
+    right: '#281A13',
+    bottom: '#2F2018',
+    left: '#35241B',
+  });
+  drawOnEachSide(canvas, bounds, ({length}) => {
+    for (const fill of ['#0E070466', '#8A634438']) {
+      const woodGrain = createArray(Math.round(length / 70), () => {
+        const y = getRandom(6, MOULDING_WIDTH - 10);
+        const startX = getRandom(y, length - y);
+        const endX = clamp(startX + getRandom(-500, 500), y, length - y);
+        return `M${startX} ${y}Q${(startX + endX) / 2} ${y + getRandom(-4, 4)} ${endX} ${y}`;
+      });
+      drawShapes(canvas, woodGrain, {fill});
+    }
+  });
+  drawBevel(canvas, bounds, 5, {
+    top: '#6A4E3B',
+    right: '#1A100B',
+    bottom: '#140C08',
+    left: '#553D2E',
+  });
+  drawBevel(canvas, outsetRect(bounds, 7 - MOULDING_WIDTH), 8, {
+    top: '#7A5A2A',
+    right: '#C9A45E',
+    bottom: '#E0C080',
+    left: '#97743A',
+  });
+}
+
+function drawInscription(
+  canvas: SkCanvas,
+  {bounds, photo, typefaces, date, getRandom}: FrameContext,
+): void {
+  const y = getBottom(photo) + 82;
+  const pencil = {
+    typeface: typefaces.handwriting,
+    fontSize: 48,
+    fill: '#6E6962',
+    y,
+    rotationDegrees: -1,
+  };
+  drawText(canvas, `${Math.floor(getRandom(1, 26))} / 25`, {...pencil, x: photo.x});
+  drawText(canvas, format(date, 'MMM yyyy'), {...pencil, x: getRight(photo), align: 'right'});
+
+  const blindStamp = {
+    typeface: typefaces.print,
+    fontSize: 24,
+    letterSpacing: 12,
+    align: 'center',
+    x: bounds.width / 2,
+  } as const;
+  drawText(canvas, 'SAFELIGHT', {...blindStamp, y: y - 2.5, fill: '#FFFFFF'});
+  drawText(canvas, 'SAFELIGHT', {...blindStamp, y: y - 4, fill: '#CFC7B6'});
+}
+
+export const GALLERY_MAT: FrameDesign = {
+  computeLayout: photoSize => computeBorderLayout(photoSize, MARGINS, MOULDING_COLOR),
+  drawFrame(canvas, context) {
+    const {bounds, photo, textures} = context;
+    const mat = outsetRect(bounds, -MOULDING_WIDTH);
+    const shadowStops = {0: '#2A1A0C66', 40: '#2A1A0C24', 100: '#2A1A0C00'};
+    drawOutside(canvas, [photo], () => {
+      drawShading(canvas, mat, '#F7F3EA', '#EDE7DA');
+      drawInscription(canvas, context);
+      drawTexture(canvas, mat, textures.paper, 0.08);
+      drawBevel(canvas, outsetRect(photo, BEVEL_WIDTH), BEVEL_WIDTH, {
+        top: '#C9C0AD',
+        right: '#FDFBF5',
+        bottom: '#FFFFFF',
+        left: '#DDD5C4',
+      });
+      drawShape(canvas, photo, {fill: '#5A4E3C80', strokeWidth: 2});
+      drawShape(
+        canvas,
+        {...mat, height: 38},
+        {fill: createLinearGradient([0, mat.y, 0, mat.y + 38], shadowStops)},
+      );
+      drawShape(
+        canvas,
+        {...mat, width: 22},
+        {fill: createLinearGradient([mat.x, 0, mat.x + 22, 0], shadowStops)},
+      );
+      drawMoulding(canvas, context);
+    });
+  },
+};

@@ -1,0 +1,99 @@
+import type {SkCanvas} from '@shopify/react-native-skia';
+import {format} from 'date-fns';
+import type {Rect} from '../../../project/geometry';
+import {createArray} from '../../drawing/sequences';
+import {
+  drawOutside,
+  drawShapes,
+  drawTransformed,
+  type RoundedRect,
+  type Shape,
+} from '../../drawing/shapes';
+import {drawText} from '../../drawing/text';
+import type {FrameContext, FrameDesign} from '../FrameDesign';
+import {computeBorderLayout, getBottom, getRight, outsetRect} from '../parts/layouts';
+import {drawInnerShadow} from '../parts/shadows';
+import {drawShading, drawTexture} from '../parts/surfaces';
+
+interface CardPalette {
+  topColor: string;
+  bottomColor: string;
+  highlightColor: string;
+  shadowColor: string;
+  textColor: string;
+}
+
+const MARGINS = {top: 82, left: 68, bottom: 272};
+const POD_COUNT = 3;
+const POD_GAP = 22;
+
+/** Draws lines that are pressed into the card and lit from above. */
+function drawCreases(
+  canvas: SkCanvas,
+  shapes: readonly Shape[],
+  palette: CardPalette,
+  opacity: number,
+): void {
+  const style = {strokeWidth: 2, opacity};
+  drawTransformed(canvas, {x: 0.6, y: 2}, () =>
+    drawShapes(canvas, shapes, {...style, fill: palette.highlightColor}),
+  );
+  drawShapes(canvas, shapes, {...style, fill: palette.shadowColor});
+}
+
+/** The flat pods of developer that show through the bottom margin. */
+function createPods(photo: Rect): RoundedRect[] {
+  const pitch = (photo.width + POD_GAP) / POD_COUNT;
+  return createArray(POD_COUNT, index => ({
+    x: photo.x + index * pitch,
+    y: getBottom(photo) + 52,
+    width: pitch - POD_GAP,
+    height: 132,
+    radius: 12,
+  }));
+}
+
+function drawCard(canvas: SkCanvas, context: FrameContext, palette: CardPalette): void {
+  const {bounds, photo, typefaces, textures, date, getRandom} = context;
+  drawShading(canvas, bounds, palette.topColor, palette.bottomColor);
+  drawCreases(canvas, [outsetRect(photo, 1.5), outsetRect(bounds, -1)], palette, 1);
+  drawCreases(canvas, createPods(photo), palette, 0.22);
+
+  const style = {
+    typeface: typefaces.print,
+    fontSize: 21,
+    letterSpacing: 7,
+    fill: palette.textColor,
+    y: bounds.height - 38,
+  };
+  const serialNumber = `${format(date, 'MM yy')} ${Math.floor(getRandom(1000, 10000))}`;
+  drawText(canvas, 'SAFELIGHT INSTANT', {...style, x: photo.x});
+  drawText(canvas, serialNumber, {...style, x: getRight(photo), align: 'right'});
+  drawTexture(canvas, bounds, textures.emboss, 0.05);
+}
+
+function createInstantDesign(palette: CardPalette): FrameDesign {
+  return {
+    computeLayout: photoSize => computeBorderLayout(photoSize, MARGINS, palette.bottomColor),
+    drawFrame(canvas, context) {
+      drawOutside(canvas, [context.photo], () => drawCard(canvas, context, palette));
+      drawInnerShadow(canvas, context.photo, {width: 11, color: '#1E120A', opacity: 0.42});
+    },
+  };
+}
+
+export const INSTANT_FILM = createInstantDesign({
+  topColor: '#FFFDF8',
+  bottomColor: '#F3EDE0',
+  highlightColor: '#FFFFFF',
+  shadowColor: '#CFC5B2',
+  textColor: '#B3A893',
+});
+
+export const INSTANT_BLACK = createInstantDesign({
+  topColor: '#222123',
+  bottomColor: '#131214',
+  highlightColor: '#48464A',
+  shadowColor: '#000000',
+  textColor: '#77726E',
+});

@@ -1,0 +1,93 @@
+import type {SkCanvas} from '@shopify/react-native-skia';
+import {format} from 'date-fns';
+import type {Point} from '../../../project/geometry';
+import {createPolygonPath} from '../../drawing/paths';
+import {createArray, type GetRandom} from '../../drawing/sequences';
+import {drawOutside, drawShape, drawShapes, drawTransformed} from '../../drawing/shapes';
+import {drawText} from '../../drawing/text';
+import type {FrameContext, FrameDesign} from '../FrameDesign';
+import {computeBorderLayout, getBottom, getRight, outsetRect} from '../parts/layouts';
+import {drawSheet} from '../parts/shadows';
+import {drawShading, drawTexture} from '../parts/surfaces';
+
+const PRINT_BORDER = 52;
+const TAPE_LENGTH = 310;
+const TAPE_WIDTH = 104;
+/** From the print's corner to the tape's centre, on each axis. The tape ends short of the photo. */
+const TAPE_INSET = 11;
+const TEAR_POINT_COUNT = 15;
+
+/** `direction` is 1 for the right end, from top to bottom, and -1 for the left end. */
+function createTornEnd(direction: number, getRandom: GetRandom): Point[] {
+  const slope = getRandom(-0.2, 0.2);
+  return createArray(TEAR_POINT_COUNT, index => {
+    const y = TAPE_WIDTH * (index / (TEAR_POINT_COUNT - 1) - 0.5);
+    const x = TAPE_LENGTH / 2 + slope * y + (index % 2) * 5 + getRandom(-4, 4);
+    return {x: direction * x, y: direction * y};
+  });
+}
+
+/** Draws translucent crêpe masking tape across a corner. */
+function drawTape(canvas: SkCanvas, center: Point, {textures, getRandom}: FrameContext): void {
+  const outline = createPolygonPath([
+    ...createTornEnd(1, getRandom),
+    ...createTornEnd(-1, getRandom),
+  ]);
+  const createWrinkles = (): string[] =>
+    createArray(
+      46,
+      () =>
+        `M${getRandom(-0.45, 0.45) * TAPE_LENGTH} ${getRandom(-0.5, 0.1) * TAPE_WIDTH}l${getRandom(-2, 2)} ${getRandom(0.2, 0.4) * TAPE_WIDTH}`,
+    );
+  drawTransformed(canvas, {...center, rotationDegrees: getRandom(-49, -39)}, () => {
+    drawShape(canvas, outline, {fill: '#3A220C50', strokeWidth: 3, blurSigma: 2});
+    drawShape(canvas, outline, {fill: '#F0DFAEC4'});
+    drawShapes(canvas, createWrinkles(), {fill: '#FFFFFF26', strokeWidth: 1.4});
+    drawShapes(canvas, createWrinkles(), {fill: '#8A6A2C14', strokeWidth: 1.2});
+    drawTexture(canvas, outline, textures.paper, 0.12);
+    drawShape(canvas, outline, {fill: '#FFF6D980', strokeWidth: 1.2});
+  });
+}
+
+function drawCaption(canvas: SkCanvas, {bounds, photo, typefaces, date}: FrameContext): void {
+  const fill = '#2A1C14';
+  drawTransformed(canvas, {x: photo.x - 10, y: bounds.height - 92, rotationDegrees: -2.5}, () => {
+    drawText(canvas, format(date, 'MMM d, yyyy'), {
+      typeface: typefaces.handwriting,
+      fontSize: 112,
+      fill,
+      x: 0,
+      y: 0,
+    });
+    drawShape(canvas, 'M6 38Q220 14 470 26Q260 24 6 43Z', {fill});
+  });
+}
+
+export const TAPED_PRINT: FrameDesign = {
+  computeLayout: photoSize =>
+    computeBorderLayout(photoSize, {top: 196, left: 196, bottom: 286}, '#BC9363'),
+  drawFrame(canvas, context) {
+    const {bounds, photo, typefaces, textures} = context;
+    const print = outsetRect(photo, PRINT_BORDER);
+    const tapeRect = outsetRect(print, -TAPE_INSET);
+    drawOutside(canvas, [print], () => {
+      drawShading(canvas, bounds, '#C9A373', '#B88E5E');
+      drawCaption(canvas, context);
+      drawTexture(canvas, bounds, textures.paper, 0.3);
+    });
+    drawOutside(canvas, [photo], () => {
+      drawSheet(canvas, {rect: print, color: '#FDFBF6'});
+      drawShape(canvas, print, {fill: '#DDD2BF', strokeWidth: 1.5});
+      drawText(canvas, 'SAFELIGHT', {
+        typeface: typefaces.print,
+        fontSize: 17,
+        letterSpacing: 8,
+        fill: '#B5AA98',
+        x: photo.x,
+        y: getBottom(photo) + 32,
+      });
+      drawTape(canvas, {x: tapeRect.x, y: tapeRect.y}, context);
+      drawTape(canvas, {x: getRight(tapeRect), y: getBottom(tapeRect)}, context);
+    });
+  },
+};
