@@ -1,0 +1,19 @@
+import {FILTER_IDS} from '../../src/catalog/filters';
+import {FRAME_IDS} from '../../src/catalog/frames';
+import {STICKER_IDS} from '../../src/catalog/stickers';
+import {expectCanvasToMatchExport} from '../support/exportComparison';
+import {createStickerParams} from '../support/stickers';
+
+it.each(FILTER_IDS)('exports the %s filter as the canvas shows it', async filterId => {
+  await expectCanvasToMatchExport({filter: {filterId, strength: 100}});
+});
+
+it.each(FRAME_IDS)('exports the %s frame as the canvas shows it', async frameId => {
+  await expectCanvasToMatchExport({frameId});
+});
+
+it.each(STICKER_IDS)('exports the %s sticker as the canvas shows it', async stickerId => {
+  await expectCanvasToMatchExport({
+    stickers: [createStickerParams(stickerId, {x: 0.4, rotation: 0.5})],
+  });
+});

@@ -1,0 +1,96 @@
+import {STICKER_IDS, type StickerId} from '../../src/catalog/stickers';
+import {type Bitmap, BLUE, createBitmap, getPixel, type Pixel, WHITE} from '../support/pixels';
+import {renderScene} from '../support/scenes';
+import {createStickerParams} from '../support/stickers';
+
+const EDGE_PX = 120;
+const photo = createBitmap({width: EDGE_PX, height: EDGE_PX}, () => BLUE);
+
+/** The sticker's square covers the photo exactly. */
+function renderSticker(stickerId: StickerId): Promise<Bitmap> {
+  return renderScene(photo, {stickers: [createStickerParams(stickerId, {scale: 10 / 3})]});
+}
+
+function getColumn(bitmap: Bitmap, x: number): Pixel[] {
+  return Array.from({length: bitmap.height}, (_pixel, y) => getPixel(bitmap, x, y));
+}
+
+function getRow(bitmap: Bitmap, y: number): Pixel[] {
+  return Array.from({length: bitmap.width}, (_pixel, x) => getPixel(bitmap, x, y));
+}
+
+function isWhite(pixel: Pixel): boolean {
+  return pixel.every(value => value === 255);
+}
+
+describe.each(STICKER_IDS)('%s', stickerId => {
+  it('has a white outline', async () => {
+    const column = getColumn(await renderSticker(stickerId), 54);
+
+    // A slanted edge is antialiased over its first two pixels.
+    const edgeY = column.findIndex(([red]) => red > 128);
+    expect(column.slice(edgeY + 2, edgeY + 4)).toEqual([WHITE, WHITE]);
+  });
+
+  it('casts a shadow below its outline', async () => {
+    const column = getColumn(await renderSticker(stickerId), 54);
+
+    const blueValues = column.slice(column.findLastIndex(isWhite)).map(pixel => pixel[2]);
+    expect(Math.min(...blueValues)).toBeLessThan(225);
+  });
+
+  it('stays inside its square', async () => {
+    const output = await renderSticker(stickerId);
+
+    const edgePixels = [0, EDGE_PX - 1].flatMap(index => [
+      ...getRow(output, index),
+      ...getColumn(output, index),
+    ]);
+    expect(new Set(edgePixels.map(String))).toEqual(new Set(['0,0,255']));
+  });
+});
+
+it('draws a different picture for each sticker', async () => {
+  const outputs = await Promise.all(STICKER_IDS.map(renderSticker));
+
+  expect(new Set(outputs.map(({pixels}) => pixels.join())).size).toBe(8);
+});
+
+it('has an edge of at most one blended pixel at scale 5', async () => {
+  const widePhoto = createBitmap({width: 720, height: 480}, () => BLUE);
+
+  const output = await renderScene(widePhoto, {
+    stickers: [createStickerParams('smiley', {scale: 5})],
+  });
+
+  const row = getRow(output, 240);
+  expect(row.findIndex(isWhite) - row.findIndex(([red]) => red > 16)).toBeLessThanOrEqual(1);
+});
+
+describe('render order', () => {
+  const heart = createStickerParams('heart');
+
+  it('does not apply the filter to a sticker', async () => {
+    const filtered = await renderScene(photo, {
+      stickers: [heart],
+      filter: {filterId: 'sepia', strength: 100},
+    });
+    const unfiltered = await renderScene(photo, {stickers: [heart]});
+
+    expect(getPixel(filtered, 60, 60)).toEqual(getPixel(unfiltered, 60, 60));
+  });
+
+  it('draws a sticker over the frame', async () => {
+    const output = await renderScene(photo, {frameId: 'cinema-bars', stickers: [{...heart, y: 0}]});
+
+    const [redOverBlackBar] = getPixel(output, 60, 2);
+    expect(redOverBlackBar).toBeGreaterThan(200);
+  });
+
+  it('draws a later sticker over an earlier one', async () => {
+    const stacked = await renderScene(photo, {stickers: [createStickerParams('smiley'), heart]});
+    const heartOnly = await renderScene(photo, {stickers: [heart]});
+
+    expect(getPixel(stacked, 60, 60)).toEqual(getPixel(heartOnly, 60, 60));
+  });
+});
