@@ -1,5 +1,6 @@
-import {expect} from '@playwright/test';
+import {expect, type Page} from '@playwright/test';
 import {mkdir, writeFile} from 'node:fs/promises';
+import type {Rect} from '../../src/project/geometry';
 import type {AppDriver} from './AppDriver';
 
 /** The sizes at which the main screens are captured, besides the default 390 × 844. */
@@ -8,21 +9,23 @@ export const OTHER_VIEWPORTS = [
   {width: 430, height: 932},
 ];
 
+/** Returns the first screenshot that equals the one before it. */
+export async function takeStableScreenshot(page: Page, clip?: Rect): Promise<Buffer> {
+  let screenshot: Buffer = Buffer.alloc(0);
+  async function isStable(): Promise<boolean> {
+    const previousScreenshot = screenshot;
+    screenshot = await page.screenshot({animations: 'disabled', clip});
+    return screenshot.equals(previousScreenshot);
+  }
+  await expect.poll(isStable, {intervals: [150]}).toBe(true);
+  return screenshot;
+}
+
 /** Writes `screenshots/<width>x<height>/<name>.png` once the screen has stopped changing. */
 export async function captureScreen({page}: AppDriver, name: string): Promise<void> {
   await page.evaluate(() => document.fonts.ready);
   await page.waitForFunction(() => [...document.images].every(image => image.complete));
-  let screenshot: Buffer = Buffer.alloc(0);
-  await expect
-    .poll(
-      async () => {
-        const previousScreenshot = screenshot;
-        screenshot = await page.screenshot({animations: 'disabled'});
-        return screenshot.equals(previousScreenshot);
-      },
-      {intervals: [150]},
-    )
-    .toBe(true);
+  const screenshot = await takeStableScreenshot(page);
 
   const {width, height} = page.viewportSize()!;
   const outputDirectory = `screenshots/${width}x${height}`;

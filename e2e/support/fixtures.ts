@@ -1,13 +1,18 @@
 import {test as baseTest, expect} from '@playwright/test';
 import {AppDriver} from './AppDriver';
 import {DevServer} from './DevServer';
+import {EditorDriver} from './EditorDriver';
 import {startApiServer, startPreviewServer} from './startServers';
+
+/** Chromium logs this about its own compositing of any WebGL canvas on a machine with no GPU. */
+const SOFTWARE_RENDERER_NOTE = /GL Driver Message .* GPU stall due to ReadPixels/;
 
 interface TestFixtures {
   /** Set by a test that makes a request fail, which the browser itself reports in the console. */
   allowsFailedRequests: boolean;
   /** A fresh install, launched. The test fails on any console error or warning. */
   app: AppDriver;
+  editor: EditorDriver;
   server: DevServer;
 }
 
@@ -37,12 +42,15 @@ export const test = baseTest.extend<TestFixtures, {previewUrl: string}>({
     {auto: true},
   ],
 
+  editor: ({app}, provide) => provide(new EditorDriver(app)),
+
   app: async ({page, allowsFailedRequests}, provide) => {
     const consoleProblems: string[] = [];
     page.on('pageerror', error => consoleProblems.push(error.stack ?? error.message));
     page.on('console', message => {
       const isAllowed =
-        allowsFailedRequests && message.text().startsWith('Failed to load resource');
+        SOFTWARE_RENDERER_NOTE.test(message.text()) ||
+        (allowsFailedRequests && message.text().startsWith('Failed to load resource'));
       if (['error', 'warning'].includes(message.type()) && !isAllowed) {
         consoleProblems.push(message.text());
       }

@@ -49,7 +49,7 @@ export const FILTERS: Record<FilterId, Filter> = {
     saturation: 1.1,
     contrast: 1.05,
     blackPoint: [0.06, 0.02, 0],
-    whitePoint: [1.12, 0.99, 0.74],
+    whitePoint: [1.11, 0.94, 0.75],
   },
   arctic: {
     name: 'Arctic',

@@ -1,5 +1,6 @@
 import type {PropsWithChildren, ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
+import {useAppContext} from '../providers/AppContextProvider';
 import {useTheme} from '../providers/ThemeProvider';
 import {RADIUS, SIZE} from '../theme/layout';
 import {MAX_CONTROL_FONT_SCALE} from '../theme/typography';
@@ -28,13 +29,17 @@ export function Tile({
   children,
 }: TileProps): ReactNode {
   const {palette} = useTheme();
+  const {haptics} = useAppContext().services;
   return (
     <PressableScale
       aria-label={accessibilityLabel}
       aria-selected={isSelected}
       accessibilityActions={longPressAction && [{name: 'longpress', label: longPressAction.label}]}
       onAccessibilityAction={longPressAction?.onPress}
-      onPress={() => onPress()}
+      onPress={() => {
+        haptics.playEffect('selection');
+        onPress();
+      }}
       onLongPress={longPressAction?.onPress}
       style={styles.tile}
     >
@@ -60,7 +65,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: 6,
     paddingTop: RING_OFFSET,
-    paddingHorizontal: 2,
+    paddingHorizontal: 4,
   },
   ring: {
     position: 'absolute',

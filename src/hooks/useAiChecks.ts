@@ -13,6 +13,8 @@ interface AiRequest {
   /** The projects whose images would be sent. */
   projectIds: string[];
   onPassed: () => void;
+  /** Called before the credit store opens. */
+  onInsufficientCredits?: () => void;
 }
 
 /**
@@ -26,7 +28,7 @@ export function useAiChecks(): (request: AiRequest) => Promise<void> {
 
   const runChecks = useCallback(
     async (request: AiRequest): Promise<void> => {
-      const {editId, projectIds, onPassed} = request;
+      const {editId, projectIds, onPassed, onInsufficientCredits} = request;
       const photoCount = projectIds.length;
       try {
         if (!onlineManager.isOnline()) {
@@ -38,6 +40,7 @@ export function useAiChecks(): (request: AiRequest) => Promise<void> {
         } else if (await hasEnoughCredits(context, getAiEdit(editId).cost * photoCount)) {
           onPassed();
         } else {
+          onInsufficientCredits?.();
           navigation.navigate('CreditStore', {editId, photoCount});
         }
       } catch (error) {

@@ -2,6 +2,7 @@ import type {StaticParamList} from '@react-navigation/native';
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import {ThemeProvider} from '../providers/ThemeProvider';
 import {CameraScreen} from '../screens/camera/CameraScreen';
+import {ComparisonScreen} from '../screens/comparison/ComparisonScreen';
 import {ConsentScreen} from '../screens/consent/ConsentScreen';
 import {CreditStoreScreen} from '../screens/creditStore/CreditStoreScreen';
 import {EditorScreen} from '../screens/editor/EditorScreen';
@@ -22,6 +23,7 @@ export const RootStack = createNativeStackNavigator({
       screenLayout: ({children}) => <ThemeProvider mode="dark">{children}</ThemeProvider>,
       screens: {
         Camera: CameraScreen,
+        Comparison: {screen: ComparisonScreen, options: {gestureEnabled: true}},
         Editor: EditorScreen,
       },
     },

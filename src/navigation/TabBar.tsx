@@ -58,7 +58,7 @@ const styles = StyleSheet.create({
     padding: 7,
     borderRadius: RADIUS.banner,
     borderWidth: 1,
-    borderColor: FIXED_COLORS.tabBarBorder,
+    borderColor: FIXED_COLORS.overlayBorder,
     backgroundColor: FIXED_COLORS.tabBar,
     boxShadow: `0 8px 20px ${FIXED_COLORS.shadow}`,
   },

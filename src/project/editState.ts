@@ -52,6 +52,11 @@ export function createEditState(sourceUri: string, sourceSize: Size): EditState 
   };
 }
 
+/** Returns the state of an image that has `crop` and no other edit. */
+export function createCropOnlyState(imageSize: Size, crop: Crop): EditState {
+  return {...createEditState('image', imageSize), cropByBaseUri: {image: crop}};
+}
+
 function replaceBase(state: EditState, op: AiOp): EditState {
   return {...state, baseUri: op.resultUri, baseSize: op.resultSize, sourceRegion: op.sourceRegion};
 }

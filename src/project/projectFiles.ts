@@ -38,7 +38,7 @@ export function listProjectFiles(project: Project): Set<string> {
   return new Set(paths.filter(path => path !== null));
 }
 
-/** Returns the base image at 2048 px or less. An AI result is never larger than that. */
-export function getBasePreviewPath(project: Project): string {
-  return project.baseUri === project.sourceUri ? project.previewUri : project.baseUri;
+/** Returns the image at `path` at 2048 px or less. Only the source can be larger than that. */
+export function getPreviewPath(project: Project, path: string): string {
+  return path === project.sourceUri ? project.previewUri : path;
 }

@@ -1,6 +1,6 @@
 import {v7 as createUuid} from 'uuid';
 import type {StickerId} from '../catalog/stickers';
-import {clamp, type Point, type Size} from './geometry';
+import {clamp, type Point, type Rect, type Size} from './geometry';
 import type {StickerParams} from './params';
 
 export const MAX_STICKER_COUNT = 50;
@@ -55,11 +55,46 @@ export function hasEnteredSnap(previous: StickerParams, next: StickerParams): bo
   );
 }
 
-export function rotatePoint(point: Point, radians: number): Point {
+function rotatePoint(point: Point, radians: number): Point {
   'worklet';
   const cosine = Math.cos(radians);
   const sine = Math.sin(radians);
   return {x: point.x * cosine - point.y * sine, y: point.x * sine + point.y * cosine};
+}
+
+/** Returns the sticker's square before its rotation, for an output shown at `outputRect`. */
+export function computeStickerRect(sticker: StickerParams, outputRect: Rect): Rect {
+  'worklet';
+  const edge = computeStickerEdge(sticker, outputRect);
+  return {
+    x: outputRect.x + sticker.x * outputRect.width - edge / 2,
+    y: outputRect.y + sticker.y * outputRect.height - edge / 2,
+    width: edge,
+    height: edge,
+  };
+}
+
+/** Returns the vector from the sticker's centre to its own bottom right corner. */
+export function computeCornerOffset(sticker: StickerParams, outputSize: Size): Point {
+  'worklet';
+  const halfEdge = computeStickerEdge(sticker, outputSize) / 2;
+  return rotatePoint({x: halfEdge, y: halfEdge}, sticker.rotation);
+}
+
+/** Scales and rotates the sticker about its centre, so that its corner moves by `delta`. */
+export function dragStickerCorner(
+  sticker: StickerParams,
+  delta: Point,
+  outputSize: Size,
+): StickerParams {
+  'worklet';
+  const start = computeCornerOffset(sticker, outputSize);
+  const end = {x: start.x + delta.x, y: start.y + delta.y};
+  return {
+    ...sticker,
+    scale: (sticker.scale * Math.hypot(end.x, end.y)) / Math.hypot(start.x, start.y),
+    rotation: sticker.rotation + (Math.atan2(end.y, end.x) - Math.atan2(start.y, start.x)),
+  };
 }
 
 /** Returns the topmost sticker at `point`. A sticker counts as at least `minEdge` wide. */

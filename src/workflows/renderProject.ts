@@ -2,7 +2,7 @@ import type {SkImage} from '@shopify/react-native-skia';
 import type {EditState} from '../project/editState';
 import {computeDownscaleFactor, scaleSize, type Size, type SizeLimit} from '../project/geometry';
 import {getEditState, type Project} from '../project/project';
-import {getBasePreviewPath, getRenderedFilePath} from '../project/projectFiles';
+import {getPreviewPath, getRenderedFilePath} from '../project/projectFiles';
 import {drawScene} from '../renderer/drawScene';
 import {computeSceneSize, createScene} from '../renderer/scene';
 import type {ImageEncoding} from '../services/imaging';
@@ -69,7 +69,7 @@ export function refreshThumbnail(context: AppContext, projectId: string): Promis
       return;
     }
     const thumbnailUri = getRenderedFilePath(project, 'thumbnail');
-    const paths = {input: getBasePreviewPath(project), output: thumbnailUri};
+    const paths = {input: getPreviewPath(project, project.baseUri), output: thumbnailUri};
     await writeRenderedFile(context, project, paths, THUMBNAIL_FORMAT);
     await projects.updateProject(projectId, latest => ({...latest, thumbnailUri}));
   });

@@ -1,10 +1,101 @@
-import type {StaticScreenProps} from '@react-navigation/native';
+import {type StaticScreenProps, useNavigation} from '@react-navigation/native';
 import type {ReactNode} from 'react';
-import type {AiEditId} from '../../catalog/aiEditIds';
-import {Screen} from '../../components/Screen';
+import {StyleSheet, View} from 'react-native';
+import {getAiEdit} from '../../catalog/aiEdits';
+import {AppText} from '../../components/AppText';
+import {Button} from '../../components/Button';
+import {ListCard} from '../../components/Card';
+import {ListRow} from '../../components/ListRow';
+import {Notice} from '../../components/Notice';
+import {StackPage} from '../../components/StackPage';
+import {useProcessorName} from '../../hooks/queries/useProcessorName';
+import {useWorkflow} from '../../hooks/useWorkflow';
+import {SPACING} from '../../theme/layout';
+import {grantAiConsent} from '../../workflows/consent';
+import {getErrorMessage} from '../../workflows/errorMessages';
+import {ConsentArtwork, type ConsentSubject} from './ConsentArtwork';
 
-type ConsentScreenProps = StaticScreenProps<{editId: AiEditId; projectIds: string[]} | undefined>;
-
-export function ConsentScreen(_props: ConsentScreenProps): ReactNode {
-  return <Screen />;
+function getSubjectTexts(subject: ConsentSubject | undefined): {
+  title: string;
+  edit: string;
+  photos: string;
+} {
+  if (!subject) {
+    return {title: 'Send photos to AI?', edit: 'Each AI edit', photos: 'the photo you edit'};
+  }
+  const edit = getAiEdit(subject.editId).name;
+  const photoCount = subject.projectIds.length;
+  return photoCount === 1
+    ? {title: 'Send this photo to AI?', edit, photos: 'the photo above'}
+    : {title: `Send ${photoCount} photos to AI?`, edit, photos: 'the photos above'};
 }
+
+/** The route has no params when the user switches AI sharing on in Me. */
+type ConsentScreenProps = StaticScreenProps<ConsentSubject | undefined>;
+
+export function ConsentScreen({route}: ConsentScreenProps): ReactNode {
+  const navigation = useNavigation();
+  const processorName = useProcessorName();
+  const consent = useWorkflow(grantAiConsent);
+  const {title, edit, photos} = getSubjectTexts(route.params);
+
+  // Allow is available only once the screen can name the processor.
+  const footer = (
+    <>
+      {processorName.isLoadingError ? (
+        <Notice
+          tone="error"
+          title={getErrorMessage(processorName.error).title}
+          detail="We can't name the AI processor yet, so nothing is sent."
+        >
+          <Button label="Retry" isCompact onPress={processorName.refetch} />
+        </Notice>
+      ) : (
+        <Button
+          label="Allow"
+          isBusy={processorName.isPending || consent.isPending}
+          onPress={() => consent.mutate(undefined, {onSuccess: () => navigation.goBack()})}
+        />
+      )}
+      <Button label="Not now" variant="text" onPress={() => navigation.goBack()} />
+    </>
+  );
+  return (
+    <StackPage exitButton="close" footer={footer}>
+      <ConsentArtwork subject={route.params} />
+      <View style={styles.heading}>
+        <AppText variant="title" role="heading">
+          {title}
+        </AppText>
+        <AppText color="textSecondary">
+          {edit} is made by an outside AI processor, so we ask first.
+        </AppText>
+      </View>
+      <ListCard>
+        <ListRow
+          icon="cloud-upload"
+          title="What is sent"
+          detail={`Only ${photos}, without stickers, and the edit name. No location.`}
+        />
+        <ListRow
+          icon="hourglass"
+          title="Where it goes"
+          detail={`Through our server to ${processorName.data ?? 'the AI processor'}. Our copies are gone within 24 hours.`}
+        />
+        <ListRow
+          icon="phone-portrait"
+          title="What stays here"
+          detail="Filters, sliders, frames, stickers and crop send nothing."
+        />
+      </ListCard>
+      <AppText variant="caption" color="textSecondary" align="center" style={styles.footnote}>
+        This covers later AI edits too. Switch AI sharing off at any time in Me.
+      </AppText>
+    </StackPage>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: {gap: 6},
+  footnote: {marginTop: 'auto', paddingHorizontal: SPACING.xxxl},
+});

@@ -1,0 +1,46 @@
+import {captureScreen} from '../support/captureScreen';
+import {expect, test} from '../support/fixtures';
+
+test.use({allowsFailedRequests: true});
+
+test('A queued look, from consent to report', async ({app, editor, server}) => {
+  await app.buyCredits(20);
+  await app.openEditor('Portrait', '35mm Golden Hour');
+  await captureScreen(app, 'editor-queued');
+  await server.queueModelOutcomes('hang');
+  await app.tapButton(/^Apply/);
+  await expect(app.getButton('Allow')).toBeEnabled();
+  await captureScreen(app, 'consent');
+  await app.tapButton('Allow');
+  await app.expectBalance(18);
+  await captureScreen(app, 'editor-progress');
+  await server.waitForModelRequests(1);
+  await server.releaseModel();
+  await editor.waitForAiResult();
+  await app.selectTabs('Portrait');
+  await captureScreen(app, 'editor-retouches');
+  await app.getButton(/^Skin/).click({delay: 900});
+  await captureScreen(app, 'editor-queued-retouch');
+  await app.tapButton('History');
+  await captureScreen(app, 'editor-history-ai');
+  await app.tapButton('Report this result');
+  await captureScreen(app, 'editor-report');
+});
+
+test('AI failures', async ({app, editor, server, context}) => {
+  await app.buyCredits(20);
+  await app.openEditor('Coffee');
+  await context.route('**/ai/edits', route => route.abort(), {times: 1});
+  await server.queueModelOutcomes('refused');
+  await editor.tapAiEdit('Scene', 'Background');
+  await expect(app.getButton('Retry')).toBeVisible();
+  await captureScreen(app, 'consent-unreachable');
+  await app.tapButton('Retry');
+  await app.tapButton('Allow');
+  await expect(app.getText("This edit couldn't be made for this photo")).toBeVisible();
+  await captureScreen(app, 'editor-refused');
+  await app.tapButton('Dismiss');
+  await context.setOffline(true);
+  await app.tapButton(/^Sky/);
+  await captureScreen(app, 'editor-offline');
+});

@@ -1,0 +1,94 @@
+import {captureScreen, OTHER_VIEWPORTS} from '../support/captureScreen';
+import {expect, test} from '../support/fixtures';
+import {dragFinger, getPointIn, performTouchGesture} from '../support/touch';
+
+test('Filters, Adjust, compare and history', async ({app, editor, page}) => {
+  await app.openEditor('Dogs');
+  await app.tapButton('Sepia');
+  await captureScreen(app, 'editor-filters');
+  await app.tapButton('None');
+  await editor.dragSlider('Exposure', 12);
+  await editor.dragSlider('Warmth', 40);
+  await captureScreen(app, 'editor-adjust');
+  const center = await getPointIn(app.getCanvas());
+  await performTouchGesture(
+    page,
+    () => [center],
+    async () => {
+      await expect(app.getText('Original')).toBeVisible();
+      await captureScreen(app, 'editor-compare');
+    },
+  );
+  await app.tapButton('Undo');
+  await app.tapButton('History');
+  await captureScreen(app, 'editor-history');
+});
+
+test('Frames and Crop', async ({app, editor}) => {
+  await app.openEditor('Street');
+  await editor.applyFreeEdit('Crop', '3:4');
+  await captureScreen(app, 'editor-crop');
+  await editor.applyFreeEdit('Filters', 'Vintage');
+  await editor.applyFreeEdit('Frames', 'Film Strip');
+  await captureScreen(app, 'editor-frames');
+});
+
+test('Stickers, the Saved sheet and the before-and-after card', async ({app, editor, page}) => {
+  await app.openEditor();
+  await app.tapButton('Golden Hour');
+  await editor.applyFreeEdit('Frames', 'Instant Film');
+  await editor.applyFreeEdit('Stickers', 'Sparkles');
+  const canvas = app.getCanvas();
+  await dragFinger(page, await getPointIn(canvas), await getPointIn(canvas, 0.8, 0.2));
+  await app.tapButton('Heart');
+  await dragFinger(
+    page,
+    await getPointIn(canvas, 0.58, 0.58),
+    await getPointIn(canvas, 0.24, 0.76),
+  );
+  await captureScreen(app, 'editor-stickers');
+  await app.tapAndReceiveImage('Save');
+  await captureScreen(app, 'editor-saved');
+  await app.tapButton('Share before and after');
+  await expect(app.getButton('Share')).toBeEnabled();
+  await captureScreen(app, 'before-and-after');
+});
+
+test('Import and save errors', async ({app}) => {
+  await app.tapButton('Free tools');
+  await app.tapButton('Library');
+  await app.choosePhoto({name: 'notes.jpg', mimeType: 'image/jpeg', buffer: Buffer.from('text')});
+  await expect(app.getText('Unsupported image')).toBeVisible();
+  await captureScreen(app, 'import-unsupported');
+  await app.launch();
+  await app.openEditor('Skyline');
+  await app.setDevSetting('Storage', 'full');
+  await app.tapButton('Save');
+  await expect(app.getText('Your storage is full')).toBeVisible();
+  await captureScreen(app, 'editor-storage-full');
+  await app.setDevSetting('Storage', 'available');
+  await app.setDevSetting('Gallery permission', 'denied');
+  await app.tapButton('Save');
+  await expect(app.getText('Your storage is full')).toBeHidden();
+  await expect(app.getButton('Open settings')).toBeVisible();
+  await captureScreen(app, 'editor-gallery-denied');
+});
+
+for (const viewport of OTHER_VIEWPORTS) {
+  test(`Editor at width ${viewport.width}`, async ({app, editor, page}) => {
+    await page.setViewportSize(viewport);
+    await app.openEditor('Portrait', 'Paparazzi Night Out');
+    await captureScreen(app, 'editor-queued');
+    await app.tapButton(/^Apply/);
+    await expect(app.getButton('Allow')).toBeEnabled();
+    await captureScreen(app, 'consent');
+    await app.tapButton('Not now');
+    await app.tapButton(/^Remove/);
+    await editor.applyFreeEdit('Crop', '4:5');
+    await captureScreen(app, 'editor-crop');
+    await editor.dragSlider('Saturation', -30);
+    await captureScreen(app, 'editor-adjust');
+    await app.tapAndReceiveImage('Save');
+    await captureScreen(app, 'editor-saved');
+  });
+}

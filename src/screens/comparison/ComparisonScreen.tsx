@@ -1,0 +1,94 @@
+import type {StaticScreenProps} from '@react-navigation/native';
+import {useQuery} from '@tanstack/react-query';
+import {type ReactNode, type RefObject, useRef} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {AppText} from '../../components/AppText';
+import {Button} from '../../components/Button';
+import {ErrorState} from '../../components/ErrorState';
+import {Pulse} from '../../components/Pulse';
+import {StackPage} from '../../components/StackPage';
+import {useWorkflow} from '../../hooks/useWorkflow';
+import {useAppContext} from '../../providers/AppContextProvider';
+import type {Services} from '../../services/Services';
+import {SPACING} from '../../theme/layout';
+import {renderComparison} from '../../workflows/renderPreviews';
+import {showToast} from '../../workflows/toasts';
+import {ComparisonCard} from './ComparisonCard';
+
+async function runWithCapture(
+  {viewCapture, fileStorage}: Services,
+  viewRef: RefObject<View | null>,
+  task: (uri: string) => Promise<void>,
+): Promise<void> {
+  const uri = await viewCapture.captureView(viewRef);
+  try {
+    await task(uri);
+  } finally {
+    await fileStorage.deleteTemporaryFile(uri);
+  }
+}
+
+type ComparisonScreenProps = StaticScreenProps<{projectId: string}>;
+
+/** Previews the before-and-after card, and saves or shares it. */
+export function ComparisonScreen({route}: ComparisonScreenProps): ReactNode {
+  const {projectId} = route.params;
+  const context = useAppContext();
+  const {services, stores} = context;
+  const cardRef = useRef<View>(null);
+  const comparison = useQuery({
+    queryKey: ['comparison', projectId],
+    queryFn: async () => renderComparison(context, await stores.projects.getProject(projectId)),
+    staleTime: 'static',
+    gcTime: 0,
+  });
+  const share = useWorkflow(() =>
+    runWithCapture(services, cardRef, uri => services.shareSheet.shareImages([uri])),
+  );
+  const save = useWorkflow(async () => {
+    await runWithCapture(services, cardRef, uri => services.gallery.saveImage(uri));
+    showToast(context, {tone: 'success', title: 'Saved to your gallery'});
+  });
+
+  const footer = (
+    <View style={styles.footer}>
+      <Button
+        label="Share"
+        icon="share-outline"
+        isDisabled={!comparison.data}
+        isBusy={share.isPending}
+        onPress={share.mutate}
+      />
+      <Button
+        label="Save to gallery"
+        icon="download-outline"
+        variant="secondary"
+        isDisabled={!comparison.data}
+        isBusy={save.isPending}
+        onPress={save.mutate}
+      />
+    </View>
+  );
+  return (
+    <StackPage exitButton="back" footer={footer}>
+      <AppText variant="title" role="heading">
+        Before and after
+      </AppText>
+      <View style={styles.cardArea}>
+        {comparison.isPending && <Pulse style={styles.skeleton} />}
+        {comparison.isError && (
+          <ErrorState error={comparison.error}>
+            <Button label="Retry" onPress={comparison.refetch} />
+          </ErrorState>
+        )}
+        {comparison.data && <ComparisonCard ref={cardRef} comparison={comparison.data} />}
+      </View>
+    </StackPage>
+  );
+}
+
+const styles = StyleSheet.create({
+  cardArea: {flexGrow: 1, justifyContent: 'center'},
+  skeleton: {aspectRatio: 1},
+  footer: {gap: SPACING.sm},
+});

@@ -1,0 +1,152 @@
+import type {ReactNode} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {
+  GestureDetector,
+  useExclusiveGestures,
+  usePanGesture,
+  useTapGesture,
+} from 'react-native-gesture-handler';
+import Animated, {
+  type DerivedValue,
+  useAnimatedStyle,
+  useSharedValue,
+} from 'react-native-reanimated';
+import {scheduleOnRN} from 'react-native-worklets';
+import {useLayoutSize} from '../../hooks/useLayoutSize';
+import {clamp} from '../../project/geometry';
+import {useAppContext} from '../../providers/AppContextProvider';
+import {useTheme} from '../../providers/ThemeProvider';
+import {RADIUS, SIZE} from '../../theme/layout';
+
+const MAX_VALUE = 100;
+const ZERO_SNAP_DISTANCE = 3;
+const ACCESSIBILITY_STEP = 10;
+const THUMB_SIZE = 26;
+const TICK_COUNT = 21;
+
+interface SliderProps {
+  label: string;
+  /** With -100, the slider has ticks and fills from its centre. */
+  minValue: -100 | 0;
+  /** The value after a double tap. */
+  defaultValue: number;
+  value: number;
+  liveValue: DerivedValue<number>;
+  /** A worklet that makes `liveValue` follow the finger. */
+  onPreview: (value: number) => void;
+  onCommit: (value: number) => void;
+}
+
+export function Slider({
+  label,
+  minValue,
+  defaultValue,
+  value,
+  liveValue,
+  onPreview,
+  onCommit,
+}: SliderProps): ReactNode {
+  const {palette} = useTheme();
+  const {playEffect} = useAppContext().services.haptics;
+  const [size, handleLayout] = useLayoutSize();
+  const pointsPerStep = size ? (size.width - THUMB_SIZE) / (MAX_VALUE - minValue) : 0;
+  const touchedValue = useSharedValue(value);
+
+  const previewAt = (x: number): void => {
+    'worklet';
+    const exactValue = clamp(minValue + (x - THUMB_SIZE / 2) / pointsPerStep, minValue, MAX_VALUE);
+    const nextValue = Math.abs(exactValue) <= ZERO_SNAP_DISTANCE ? 0 : Math.round(exactValue);
+    if (nextValue === 0 && touchedValue.get() !== 0) {
+      scheduleOnRN(playEffect, 'selection');
+    }
+    touchedValue.set(nextValue);
+    onPreview(nextValue);
+  };
+
+  const pan = usePanGesture({
+    testID: `${label}-pan`,
+    activeOffsetX: [-4, 4],
+    onUpdate: ({x}) => previewAt(x),
+    onActivate: ({x}) => previewAt(x),
+    onDeactivate: () => scheduleOnRN(onCommit, touchedValue.get()),
+  });
+  const doubleTap = useTapGesture({
+    testID: `${label}-double-tap`,
+    numberOfTaps: 2,
+    maxDelay: 250,
+    onActivate: () => scheduleOnRN(onCommit, defaultValue),
+  });
+  const tap = useTapGesture({
+    onActivate: ({x}) => {
+      previewAt(x);
+      scheduleOnRN(onCommit, touchedValue.get());
+    },
+  });
+  const gesture = useExclusiveGestures(pan, doubleTap, tap);
+
+  const fillStyle = useAnimatedStyle(() => ({
+    left: THUMB_SIZE / 2 + (Math.min(liveValue.get(), 0) - minValue) * pointsPerStep,
+    width: Math.abs(liveValue.get()) * pointsPerStep,
+  }));
+  const thumbStyle = useAnimatedStyle(() => ({
+    transform: [{translateX: (liveValue.get() - minValue) * pointsPerStep}],
+  }));
+
+  return (
+    <GestureDetector gesture={gesture}>
+      <View
+        accessible
+        role="slider"
+        aria-label={label}
+        aria-valuemin={minValue}
+        aria-valuemax={MAX_VALUE}
+        aria-valuenow={value}
+        aria-valuetext={String(value)}
+        accessibilityActions={[{name: 'increment'}, {name: 'decrement'}]}
+        onAccessibilityAction={({nativeEvent}) => {
+          const step =
+            nativeEvent.actionName === 'increment' ? ACCESSIBILITY_STEP : -ACCESSIBILITY_STEP;
+          onCommit(clamp(value + step, minValue, MAX_VALUE));
+        }}
+        onLayout={handleLayout}
+        style={styles.slider}
+      >
+        <View style={[styles.track, {backgroundColor: palette.track}]}>
+          {minValue < 0 &&
+            Array.from({length: TICK_COUNT}, (_value, index) => (
+              <View key={index} style={[styles.tick, {backgroundColor: palette.track}]} />
+            ))}
+        </View>
+        <Animated.View style={[styles.fill, {backgroundColor: palette.accent}, fillStyle]} />
+        {minValue < 0 && <View style={[styles.zeroMark, {backgroundColor: palette.textPrimary}]} />}
+        {size && (
+          <Animated.View
+            style={[styles.thumb, {backgroundColor: palette.overlayText}, thumbStyle]}
+          />
+        )}
+      </View>
+    </GestureDetector>
+  );
+}
+
+const styles = StyleSheet.create({
+  slider: {height: SIZE.touchTarget, justifyContent: 'center'},
+  track: {
+    height: 4,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    marginHorizontal: THUMB_SIZE / 2,
+    borderRadius: RADIUS.pill,
+  },
+  tick: {width: 1, height: 12},
+  zeroMark: {position: 'absolute', alignSelf: 'center', width: 2, height: 22, borderRadius: 1},
+  fill: {position: 'absolute', height: 4, borderRadius: RADIUS.pill},
+  thumb: {
+    position: 'absolute',
+    left: 0,
+    width: THUMB_SIZE,
+    height: THUMB_SIZE,
+    borderRadius: RADIUS.pill,
+  },
+});

@@ -1,0 +1,111 @@
+import {differenceInSeconds} from 'date-fns';
+import {type ReactNode, useEffect, useState} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {getAiEdit} from '../../../catalog/aiEdits';
+import {AppText} from '../../../components/AppText';
+import {Button} from '../../../components/Button';
+import {formatDuration} from '../../../components/formatting';
+import {Pulse} from '../../../components/Pulse';
+import {useAnnouncement} from '../../../hooks/useAnnouncement';
+import {useTheme} from '../../../providers/ThemeProvider';
+import {AI_JOB_PHASES, type AiJobPhase, type AiJobRun} from '../../../store/aiJobStore';
+import {RADIUS, SPACING} from '../../../theme/layout';
+import {MAX_CONTROL_FONT_SCALE} from '../../../theme/typography';
+import {DockSurface} from '../dock/DockSurface';
+
+const PHASE_NAMES: Record<AiJobPhase, string> = {
+  uploading: 'Sending',
+  processing: 'Developing',
+  downloading: 'Finishing',
+};
+const SINGLE_LINE = {
+  numberOfLines: 1,
+  adjustsFontSizeToFit: true,
+  maxFontSizeMultiplier: MAX_CONTROL_FONT_SCALE,
+};
+
+function useElapsedSeconds(startedAt: string): number {
+  const [nowMs, setNowMs] = useState(Date.now);
+  useEffect(() => {
+    const timer = setInterval(() => setNowMs(Date.now()), 1000);
+    return () => clearInterval(timer);
+  }, []);
+  return Math.max(differenceInSeconds(nowMs, startedAt), 0);
+}
+
+interface AiProgressProps {
+  run: AiJobRun;
+  onCancel: () => void;
+}
+
+/** Takes the dock's place while a job runs. */
+export function AiProgress({run, onCancel}: AiProgressProps): ReactNode {
+  const {palette} = useTheme();
+  const {name, description} = getAiEdit(run.editId);
+  const elapsedSeconds = useElapsedSeconds(run.startedAt);
+  const currentIndex = AI_JOB_PHASES.indexOf(run.phase);
+  const title = `${PHASE_NAMES[run.phase]} your photo`;
+  useAnnouncement(title);
+
+  return (
+    <DockSurface>
+      <View style={styles.content}>
+        <View>
+          <View style={styles.titleRow}>
+            <AppText variant="heading" role="heading" {...SINGLE_LINE} style={styles.fill}>
+              {title}
+            </AppText>
+            <AppText role="timer" color="textSecondary" {...SINGLE_LINE} style={styles.timer}>
+              {formatDuration(elapsedSeconds)}
+            </AppText>
+          </View>
+          <AppText variant="caption" color="textSecondary" {...SINGLE_LINE}>
+            {name} · {description}
+          </AppText>
+        </View>
+        <View
+          accessible
+          role="progressbar"
+          aria-label={`Step ${currentIndex + 1} of ${AI_JOB_PHASES.length}`}
+          style={styles.steps}
+        >
+          {AI_JOB_PHASES.map((phase, index) => (
+            <View key={phase} style={styles.fill}>
+              <View
+                style={[
+                  styles.stepBar,
+                  {backgroundColor: index < currentIndex ? palette.accent : palette.track},
+                ]}
+              >
+                {index === currentIndex && <Pulse color="accent" style={styles.fill} />}
+              </View>
+              <AppText
+                variant="caption"
+                color={index === currentIndex ? 'textPrimary' : 'textSecondary'}
+                {...SINGLE_LINE}
+              >
+                {PHASE_NAMES[phase]}
+              </AppText>
+            </View>
+          ))}
+        </View>
+        <Button label="Cancel" variant="secondary" onPress={onCancel} />
+      </View>
+    </DockSurface>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: {
+    flex: 1,
+    justifyContent: 'space-between',
+    paddingHorizontal: SPACING.xxl,
+    paddingTop: SPACING.xxl,
+    paddingBottom: SPACING.md,
+  },
+  titleRow: {flexDirection: 'row', alignItems: 'center', marginBottom: 2},
+  timer: {fontVariant: ['tabular-nums']},
+  fill: {flex: 1},
+  steps: {flexDirection: 'row', gap: 6},
+  stepBar: {height: 6, marginBottom: 6, borderRadius: RADIUS.pill, overflow: 'hidden'},
+});

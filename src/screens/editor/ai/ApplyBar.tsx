@@ -1,0 +1,106 @@
+import type {ReactNode} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {AESTHETIC_IDS, type AiEditId, isAestheticId} from '../../../catalog/aiEditIds';
+import {getAiEdit} from '../../../catalog/aiEdits';
+import {RETOUCHES} from '../../../catalog/retouches';
+import {AppText} from '../../../components/AppText';
+import {Card} from '../../../components/Card';
+import {formatCount} from '../../../components/formatting';
+import {Icon} from '../../../components/Icon';
+import {IconButton} from '../../../components/IconButton';
+import {PressableScale} from '../../../components/PressableScale';
+import {useAnnouncement} from '../../../hooks/useAnnouncement';
+import {useTheme} from '../../../providers/ThemeProvider';
+import {RADIUS, SIZE, SPACING} from '../../../theme/layout';
+import {TileImage} from '../dock/TileImage';
+import {useAestheticTiles} from '../dock/useTiles';
+import type {EditSession} from '../useEditSession';
+
+interface ApplyBarProps {
+  session: EditSession;
+  editId: AiEditId;
+  description: string;
+  cost: number;
+  onApply: () => void;
+  onDismiss: () => void;
+}
+
+export function ApplyBar({
+  session,
+  editId,
+  description,
+  cost,
+  onApply,
+  onDismiss,
+}: ApplyBarProps): ReactNode {
+  const {palette} = useTheme();
+  const tileUris = useAestheticTiles(session);
+  const {name} = getAiEdit(editId);
+  useAnnouncement(`${name}. ${description}`);
+  return (
+    <Card style={styles.bar}>
+      <View style={[styles.thumbnail, {backgroundColor: palette.tileSurface}]}>
+        {isAestheticId(editId) ? (
+          <TileImage uri={tileUris[AESTHETIC_IDS.indexOf(editId)]} />
+        ) : (
+          <Icon name={RETOUCHES[editId].icon} size={22} />
+        )}
+      </View>
+      <View style={styles.text}>
+        <AppText variant="buttonSmall">{name}</AppText>
+        <AppText variant="footnote" color="textSecondary">
+          {description}
+        </AppText>
+      </View>
+      <PressableScale
+        aria-label={`Apply ${name} for ${formatCount(cost, 'credit')}`}
+        onPress={onApply}
+        style={[styles.applyButton, {backgroundColor: palette.buttonFill}]}
+      >
+        <AppText variant="buttonSmall" color="buttonText">
+          Apply
+        </AppText>
+        {cost > 0 && (
+          <>
+            <Icon name="sparkles" size={13} color="buttonText" />
+            <AppText variant="buttonSmall" color="buttonText">
+              {cost}
+            </AppText>
+          </>
+        )}
+      </PressableScale>
+      <IconButton
+        icon="close"
+        label={`Remove ${name}`}
+        iconSize={18}
+        color="textSecondary"
+        onPress={onDismiss}
+      />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingLeft: SPACING.sm,
+    paddingVertical: SPACING.sm,
+  },
+  thumbnail: {
+    width: SIZE.touchTarget,
+    height: SIZE.touchTarget,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: 12,
+    overflow: 'hidden',
+  },
+  text: {flex: 1, gap: 1, marginLeft: 10, marginRight: SPACING.xs},
+  applyButton: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.xs,
+    paddingHorizontal: SPACING.md,
+    borderRadius: RADIUS.tile,
+  },
+});

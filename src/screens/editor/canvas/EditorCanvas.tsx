@@ -1,0 +1,47 @@
+import type {ReactNode} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {Pulse} from '../../../components/Pulse';
+import {useLayoutSize} from '../../../hooks/useLayoutSize';
+import {RADIUS, SPACING} from '../../../theme/layout';
+import type {EditSession} from '../useEditSession';
+import {InteractiveScene} from './InteractiveScene';
+import {StrengthSlider} from './StrengthSlider';
+import type {Scenes} from './useScenes';
+
+interface EditorCanvasProps {
+  session: EditSession;
+  scenes: Scenes | null;
+  isProcessing: boolean;
+  hasStrengthSlider: boolean;
+}
+
+/** The area between the header and the dock. */
+export function EditorCanvas({
+  session,
+  scenes,
+  isProcessing,
+  hasStrengthSlider,
+}: EditorCanvasProps): ReactNode {
+  const [viewSize, handleLayout] = useLayoutSize();
+  return (
+    <View testID="canvas-area" onLayout={handleLayout} style={styles.area}>
+      {scenes && viewSize ? (
+        <InteractiveScene
+          session={session}
+          scenes={scenes}
+          viewSize={viewSize}
+          isProcessing={isProcessing}
+        >
+          {hasStrengthSlider && <StrengthSlider session={session} />}
+        </InteractiveScene>
+      ) : (
+        <Pulse color="surface" style={styles.skeleton} />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  area: {flex: 1, overflow: 'hidden'},
+  skeleton: {flex: 1, margin: SPACING.md, borderRadius: RADIUS.card},
+});

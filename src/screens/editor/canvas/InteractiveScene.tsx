@@ -1,0 +1,144 @@
+import {type PropsWithChildren, type ReactNode, useEffect, useMemo} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {GestureDetector, useSimultaneousGestures} from 'react-native-gesture-handler';
+import Animated, {useAnimatedStyle, useDerivedValue, useSharedValue} from 'react-native-reanimated';
+import {AppText} from '../../../components/AppText';
+import {IconButton} from '../../../components/IconButton';
+import {Pulse} from '../../../components/Pulse';
+import type {Size} from '../../../project/geometry';
+import {computeZoomedRect, NO_ZOOM} from '../../../project/zoom';
+import {FIXED_COLORS} from '../../../theme/colors';
+import {RADIUS, SPACING} from '../../../theme/layout';
+import type {EditSession} from '../useEditSession';
+import {computeControlsPosition, computeRestRect, convertToPosition} from './canvasLayout';
+import {SceneCanvas} from './SceneCanvas';
+import {StickerAccessibilityTargets} from './StickerAccessibilityTargets';
+import {StickerSelection} from './StickerSelection';
+import type {Scenes} from './useScenes';
+import {useStickerGestures} from './useStickerGestures';
+import {useStickerTransform} from './useStickerTransform';
+import {useViewingGestures} from './useViewingGestures';
+
+interface InteractiveSceneProps extends PropsWithChildren {
+  session: EditSession;
+  scenes: Scenes;
+  viewSize: Size;
+  isProcessing: boolean;
+}
+
+/** The picture with its gestures and floating controls. Its children go beside the compare button. */
+export function InteractiveScene({
+  session,
+  scenes,
+  viewSize,
+  isProcessing,
+  children,
+}: InteractiveSceneProps): ReactNode {
+  const {width, height} = scenes.edited.size;
+  const restRect = useMemo(
+    () => computeRestRect({width, height}, viewSize),
+    [width, height, viewSize],
+  );
+  const zoom = useSharedValue(NO_ZOOM);
+  const isComparing = useSharedValue(false);
+  const outputRect = useDerivedValue(() => computeZoomedRect(restRect, zoom.get()));
+  useEffect(() => zoom.set(NO_ZOOM), [zoom, restRect, isProcessing]);
+
+  const stickerTransform = useStickerTransform(session);
+  const gesture = useSimultaneousGestures(
+    useStickerGestures(session, stickerTransform, outputRect),
+    useViewingGestures({
+      zoom,
+      isComparing,
+      restRect,
+      draggedSticker: stickerTransform.draggedSticker,
+    }),
+  );
+  const originalLabelStyle = useAnimatedStyle(() => ({
+    display: isComparing.get() ? 'flex' : 'none',
+  }));
+
+  return (
+    <>
+      <SceneCanvas
+        scenes={scenes}
+        viewSize={viewSize}
+        liveEdits={session.liveEdits}
+        zoom={zoom}
+        isComparing={isComparing}
+        isBlurred={isProcessing}
+      />
+      {isProcessing ? (
+        <Pulse color="overlayGlow" style={convertToPosition(restRect)} />
+      ) : (
+        <>
+          <GestureDetector gesture={gesture}>
+            <View
+              accessible
+              role="img"
+              aria-label="Your photo"
+              accessibilityActions={[
+                {name: 'zoom', label: 'Zoom in or out'},
+                {name: 'compare', label: 'Show or hide the original'},
+              ]}
+              onAccessibilityAction={({nativeEvent}) =>
+                nativeEvent.actionName === 'zoom'
+                  ? zoom.set({...NO_ZOOM, scale: zoom.get().scale > 1 ? 1 : 2})
+                  : isComparing.set(!isComparing.get())
+              }
+              style={styles.gestureArea}
+            />
+          </GestureDetector>
+          <StickerAccessibilityTargets session={session} restRect={restRect} />
+          <Animated.View style={[styles.originalLabel, originalLabelStyle]}>
+            <AppText variant="captionStrong" color="overlayText">
+              Original
+            </AppText>
+          </Animated.View>
+          <View style={[styles.controls, computeControlsPosition(restRect, viewSize)]}>
+            {children}
+            {session.project.ops.length > 0 && (
+              <IconButton
+                icon="contrast"
+                label="Hold to see the original"
+                iconSize={20}
+                color="overlayText"
+                fill="overlayFill"
+                style={styles.compareButton}
+                onPressIn={() => isComparing.set(true)}
+                onPressOut={() => isComparing.set(false)}
+              />
+            )}
+          </View>
+          <StickerSelection
+            session={session}
+            transform={stickerTransform}
+            outputRect={outputRect}
+            viewSize={viewSize}
+            isHidden={isComparing}
+          />
+        </>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  gestureArea: {flex: 1},
+  originalLabel: {
+    position: 'absolute',
+    top: SPACING.xxl,
+    alignSelf: 'center',
+    paddingHorizontal: SPACING.md,
+    paddingVertical: 6,
+    borderRadius: RADIUS.pill,
+    backgroundColor: FIXED_COLORS.overlayFill,
+  },
+  compareButton: {borderWidth: 1, borderColor: FIXED_COLORS.overlayBorder},
+  controls: {
+    flexDirection: 'row',
+    justifyContent: 'flex-end',
+    gap: SPACING.sm,
+    pointerEvents: 'box-none',
+  },
+});

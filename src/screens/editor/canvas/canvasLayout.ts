@@ -1,0 +1,39 @@
+import {PixelRatio, type ViewStyle} from 'react-native';
+import {fitRect, type Rect, type Size} from '../../../project/geometry';
+import {SIZE} from '../../../theme/layout';
+
+const CANVAS_MARGIN = 12;
+const MIN_CONTROLS_WIDTH = 280;
+
+export const PIXEL_RATIO = PixelRatio.get();
+
+/** Returns the largest centred rect with the aspect ratio of `content` and `margin` around it. */
+export function fitRectWithMargin(content: Size, viewSize: Size, margin: number): Rect {
+  'worklet';
+  const rect = fitRect(content, {
+    width: viewSize.width - 2 * margin,
+    height: viewSize.height - 2 * margin,
+  });
+  return {...rect, x: rect.x + margin, y: rect.y + margin};
+}
+
+/** Returns where the canvas shows a scene of `sceneSize` when it is not zoomed. */
+export function computeRestRect(sceneSize: Size, viewSize: Size): Rect {
+  'worklet';
+  return fitRectWithMargin(sceneSize, viewSize, CANVAS_MARGIN);
+}
+
+/** Places the floating controls below the picture where they fit, and otherwise inside it. */
+export function computeControlsPosition(restRect: Rect, viewSize: Size): ViewStyle {
+  const width = Math.max(restRect.width - 2 * CANVAS_MARGIN, MIN_CONTROLS_WIDTH);
+  const fitsBelow = restRect.y >= SIZE.touchTarget + CANVAS_MARGIN;
+  const bottom = fitsBelow
+    ? Math.min((restRect.y - SIZE.touchTarget) / 2, CANVAS_MARGIN)
+    : restRect.y + CANVAS_MARGIN;
+  return {position: 'absolute', left: (viewSize.width - width) / 2, bottom, width};
+}
+
+export function convertToPosition({x, y, width, height}: Rect): ViewStyle {
+  'worklet';
+  return {position: 'absolute', left: x, top: y, width, height};
+}

@@ -1,0 +1,113 @@
+import {type ReactNode, useState} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {useDerivedValue} from 'react-native-reanimated';
+import {ADJUST_NAMES} from '../../../catalog/adjustments';
+import {AppText} from '../../../components/AppText';
+import {formatSignedNumber} from '../../../components/formatting';
+import {LiveText} from '../../../components/LiveText';
+import {PressableScale} from '../../../components/PressableScale';
+import {ADJUST_KEYS, type AdjustKey} from '../../../project/params';
+import {useTheme} from '../../../providers/ThemeProvider';
+import {PAGE_MARGIN, RADIUS} from '../../../theme/layout';
+import {MAX_CONTROL_FONT_SCALE} from '../../../theme/typography';
+import {Slider} from '../Slider';
+import type {EditSession} from '../useEditSession';
+
+interface AdjustChipProps {
+  session: EditSession;
+  adjustKey: AdjustKey;
+  isSelected: boolean;
+  onPress: () => void;
+}
+
+function AdjustChip({
+  session: {state, liveEdits},
+  adjustKey,
+  isSelected,
+  onPress,
+}: AdjustChipProps): ReactNode {
+  const {palette} = useTheme();
+  const liveText = useDerivedValue(() => formatSignedNumber(liveEdits.get().adjust[adjustKey]));
+  const colors = isSelected
+    ? {backgroundColor: palette.accentSurface, borderColor: palette.accent}
+    : {backgroundColor: palette.tileSurface, borderColor: palette.tileSurface};
+  return (
+    <PressableScale
+      role="tab"
+      aria-label={ADJUST_NAMES[adjustKey]}
+      aria-valuetext={String(state.adjust[adjustKey])}
+      aria-selected={isSelected}
+      onPress={onPress}
+      style={[styles.chip, colors]}
+    >
+      <LiveText text={liveText} variant="subheading" style={styles.value} />
+      <AppText
+        variant="footnote"
+        color="textSecondary"
+        numberOfLines={1}
+        adjustsFontSizeToFit
+        maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+      >
+        {ADJUST_NAMES[adjustKey]}
+      </AppText>
+    </PressableScale>
+  );
+}
+
+interface AdjustPanelProps {
+  session: EditSession;
+}
+
+export function AdjustPanel({session}: AdjustPanelProps): ReactNode {
+  const {state, liveEdits, commitEdit} = session;
+  const [selectedKey, setSelectedKey] = useState<AdjustKey>('exposure');
+  const liveValue = useDerivedValue(() => liveEdits.get().adjust[selectedKey]);
+  const previewValue = (value: number): void => {
+    'worklet';
+    const edits = liveEdits.get();
+    const adjust = {...edits.adjust};
+    adjust[selectedKey] = value;
+    liveEdits.set({...edits, adjust});
+  };
+
+  return (
+    <View style={styles.panel}>
+      <View role="tablist" style={styles.chips}>
+        {ADJUST_KEYS.map(key => (
+          <AdjustChip
+            key={key}
+            session={session}
+            adjustKey={key}
+            isSelected={key === selectedKey}
+            onPress={() => setSelectedKey(key)}
+          />
+        ))}
+      </View>
+      <Slider
+        label={ADJUST_NAMES[selectedKey]}
+        minValue={-100}
+        defaultValue={0}
+        value={state.adjust[selectedKey]}
+        liveValue={liveValue}
+        onPreview={previewValue}
+        onCommit={value =>
+          commitEdit({kind: 'adjust', params: {...state.adjust, [selectedKey]: value}})
+        }
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: {gap: 6, paddingTop: 4, paddingHorizontal: PAGE_MARGIN},
+  chips: {flexDirection: 'row', gap: 6},
+  chip: {
+    flex: 1,
+    height: 54,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADIUS.tile,
+    borderWidth: 1.5,
+  },
+  value: {width: '100%'},
+});

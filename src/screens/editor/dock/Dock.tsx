@@ -1,0 +1,118 @@
+import type {PropsWithChildren, ReactNode} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {AppText} from '../../../components/AppText';
+import {Icon} from '../../../components/Icon';
+import {PressableScale} from '../../../components/PressableScale';
+import {useAppContext} from '../../../providers/AppContextProvider';
+import {useTheme} from '../../../providers/ThemeProvider';
+import {PAGE_MARGIN, RADIUS, SPACING} from '../../../theme/layout';
+import {MAX_CONTROL_FONT_SCALE} from '../../../theme/typography';
+import {DockSurface} from './DockSurface';
+import {type Tool, TOOL_GROUPS, TOOL_NAMES} from './tools';
+
+interface DockProps extends PropsWithChildren {
+  tool: Tool;
+  onSelectTool: (tool: Tool) => void;
+}
+
+/** The tool tabs, the selected tool's panel as `children`, and the switch between the two groups. */
+export function Dock({tool: selectedTool, onSelectTool, children}: DockProps): ReactNode {
+  const {palette} = useTheme();
+  const {haptics} = useAppContext().services;
+  const selectedGroup = TOOL_GROUPS.find(group => group.tools.includes(selectedTool));
+
+  function selectTool(tool: Tool): void {
+    if (tool !== selectedTool) {
+      haptics.playEffect('selection');
+      onSelectTool(tool);
+    }
+  }
+
+  return (
+    <DockSurface>
+      <View role="tablist" style={styles.tools}>
+        {selectedGroup?.tools.map(tool => (
+          <PressableScale
+            key={tool}
+            role="tab"
+            aria-selected={tool === selectedTool}
+            onPress={() => selectTool(tool)}
+            style={styles.tool}
+          >
+            <AppText
+              variant="buttonSmall"
+              color={tool === selectedTool ? 'textPrimary' : 'textSecondary'}
+              numberOfLines={1}
+              maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+            >
+              {TOOL_NAMES[tool]}
+            </AppText>
+            {tool === selectedTool && (
+              <View style={[styles.underline, {backgroundColor: palette.accent}]} />
+            )}
+          </PressableScale>
+        ))}
+      </View>
+      <View style={styles.panel}>{children}</View>
+      <View role="tablist" style={[styles.groups, {backgroundColor: palette.backgroundTop}]}>
+        {TOOL_GROUPS.map(group => {
+          const isSelected = group === selectedGroup;
+          const color = isSelected ? 'textPrimary' : 'textSecondary';
+          return (
+            <PressableScale
+              key={group.name}
+              role="tab"
+              aria-label={group.name}
+              accessibilityHint={`${group.badge} tools`}
+              aria-selected={isSelected}
+              onPress={() => selectTool(isSelected ? selectedTool : group.tools[0])}
+              style={[styles.group, isSelected && {backgroundColor: palette.tileSurface}]}
+            >
+              <Icon name={group.icon} size={16} color={color} />
+              <AppText
+                variant="buttonSmall"
+                color={color}
+                maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+              >
+                {group.name}
+              </AppText>
+              <AppText
+                variant="label"
+                color="textSecondary"
+                maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+              >
+                {group.badge}
+              </AppText>
+            </PressableScale>
+          );
+        })}
+      </View>
+    </DockSurface>
+  );
+}
+
+const styles = StyleSheet.create({
+  tools: {
+    flexDirection: 'row',
+    justifyContent: 'center',
+    marginTop: 6,
+    paddingHorizontal: SPACING.md,
+  },
+  tool: {flexGrow: 1, maxWidth: 96, alignItems: 'center', justifyContent: 'center'},
+  underline: {position: 'absolute', bottom: 6, width: 18, height: 3, borderRadius: RADIUS.pill},
+  panel: {flex: 1},
+  groups: {
+    flexDirection: 'row',
+    marginHorizontal: PAGE_MARGIN,
+    padding: 3,
+    borderRadius: RADIUS.button,
+  },
+  group: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 6,
+    borderRadius: 13,
+  },
+});

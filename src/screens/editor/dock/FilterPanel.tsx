@@ -1,0 +1,46 @@
+import type {ReactNode} from 'react';
+import {FILTER_IDS, FILTERS} from '../../../catalog/filters';
+import {Tile} from '../../../components/Tile';
+import {TileStrip} from '../../../components/TileStrip';
+import {type FilterParams, NO_FILTER} from '../../../project/params';
+import type {EditSession} from '../useEditSession';
+import {TileImage} from './TileImage';
+import {useEditTiles} from './useTiles';
+
+const CHOICES: FilterParams[] = [
+  NO_FILTER,
+  ...FILTER_IDS.map(filterId => ({...NO_FILTER, filterId})),
+];
+
+interface FilterPanelProps {
+  session: EditSession;
+}
+
+export function FilterPanel({session}: FilterPanelProps): ReactNode {
+  const tileUris = useEditTiles(
+    session,
+    CHOICES.map(filter => ({filter})),
+  );
+  const selectedIndex = CHOICES.findIndex(
+    ({filterId}) => filterId === session.state.filter.filterId,
+  );
+  return (
+    <TileStrip selectedIndex={selectedIndex}>
+      {CHOICES.map((filter, index) => (
+        <Tile
+          key={filter.filterId}
+          label={filter.filterId === 'none' ? 'None' : FILTERS[filter.filterId].name}
+          isSelected={index === selectedIndex}
+          onPress={() =>
+            session.commitEdit({
+              kind: 'filter',
+              params: index === selectedIndex ? session.state.filter : filter,
+            })
+          }
+        >
+          <TileImage uri={tileUris[index]} />
+        </Tile>
+      ))}
+    </TileStrip>
+  );
+}

@@ -1,0 +1,47 @@
+import {keepPreviousData, useQuery} from '@tanstack/react-query';
+import {AESTHETIC_IDS} from '../../../catalog/aiEditIds';
+import {selectAiInput} from '../../../project/aiInput';
+import {type EditState, getCrop} from '../../../project/editState';
+import {useAppContext} from '../../../providers/AppContextProvider';
+import {
+  renderAestheticTiles,
+  renderEditTiles,
+  renderStickerTiles,
+} from '../../../workflows/renderPreviews';
+import type {EditSession} from '../useEditSession';
+
+const CACHE_DURATION_MS = 60_000;
+
+/** Returns data URIs, or none while they render. `inputs` is everything that the tiles show. */
+function useTiles(inputs: unknown[], renderTiles: () => Promise<string[]>): string[] {
+  const {data = []} = useQuery({
+    queryKey: ['tiles', ...inputs],
+    queryFn: renderTiles,
+    staleTime: 'static',
+    gcTime: CACHE_DURATION_MS,
+    placeholderData: keepPreviousData,
+  });
+  return data;
+}
+
+export function useEditTiles(
+  {project, state}: EditSession,
+  variants: Partial<EditState>[],
+): string[] {
+  const context = useAppContext();
+  return useTiles([state.baseUri, getCrop(state), variants], () =>
+    renderEditTiles(context, project, variants),
+  );
+}
+
+export function useAestheticTiles({project, state}: EditSession): string[] {
+  const context = useAppContext();
+  // Every aesthetic starts from the same image.
+  const input = selectAiInput(state, AESTHETIC_IDS[0]);
+  return useTiles(['aesthetics', input], () => renderAestheticTiles(context, project, input));
+}
+
+export function useStickerTiles(): string[] {
+  const context = useAppContext();
+  return useTiles(['stickers'], () => renderStickerTiles(context));
+}

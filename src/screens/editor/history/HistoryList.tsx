@@ -1,0 +1,66 @@
+import type {ReactNode} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {AppText} from '../../../components/AppText';
+import {Button} from '../../../components/Button';
+import {ListCard} from '../../../components/Card';
+import {ListRow} from '../../../components/ListRow';
+import type {EditHistory} from '../../../project/history';
+import {useTheme} from '../../../providers/ThemeProvider';
+import {SIZE, SPACING} from '../../../theme/layout';
+import {describeHistory} from './describeHistory';
+
+interface HistoryListProps {
+  history: EditHistory;
+  onSeek: (appliedOpCount: number) => void;
+  onReport: (jobId: string) => void;
+}
+
+/** Lists the ops, newest first. */
+export function HistoryList({history, onSeek, onReport}: HistoryListProps): ReactNode {
+  const {palette} = useTheme();
+  const currentIndex = history.ops.length;
+  const rows = describeHistory(history).map(({icon, title, jobId}, index) => (
+    <View key={index} style={index === currentIndex && {backgroundColor: palette.tileSurface}}>
+      <ListRow
+        icon={icon}
+        title={title}
+        accessory={
+          index >= currentIndex && (
+            <AppText
+              variant="captionStrong"
+              color={index === currentIndex ? 'accent' : 'textSecondary'}
+            >
+              {index === currentIndex ? 'Current' : 'Undone'}
+            </AppText>
+          )
+        }
+        onPress={() => onSeek(index)}
+      />
+      {jobId && (
+        <Button
+          label="Report this result"
+          icon="flag-outline"
+          variant="text"
+          isCompact
+          onPress={() => onReport(jobId)}
+          style={styles.reportButton}
+        />
+      )}
+    </View>
+  ));
+  return (
+    <>
+      <View>
+        <AppText variant="heading" role="heading">
+          History
+        </AppText>
+        <AppText color="textSecondary">Tap a step to jump to it.</AppText>
+      </View>
+      <ListCard>{rows.reverse()}</ListCard>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  reportButton: {alignSelf: 'flex-start', marginLeft: SIZE.touchTarget, marginTop: -SPACING.md},
+});

@@ -1,0 +1,53 @@
+import type {ReactNode} from 'react';
+import type {ReportReason} from '../../../api/apiClient';
+import {AppText} from '../../../components/AppText';
+import {ListCard} from '../../../components/Card';
+import {ListRow} from '../../../components/ListRow';
+import {useWorkflow} from '../../../hooks/useWorkflow';
+import type {IconName} from '../../../theme/icons';
+import {showToast} from '../../../workflows/toasts';
+
+const CHOICES: {reason: ReportReason; title: string; icon: IconName}[] = [
+  {reason: 'offensive', title: "It's offensive or harmful", icon: 'warning'},
+  {reason: 'sexual', title: "It's sexual", icon: 'eye-off'},
+  {reason: 'changed_identity', title: "It's no longer the same person", icon: 'person'},
+  {reason: 'other', title: 'Something else', icon: 'ellipsis-horizontal'},
+];
+
+interface ReportFormProps {
+  jobId: string;
+  onSent: () => void;
+}
+
+export function ReportForm({jobId, onSent}: ReportFormProps): ReactNode {
+  const report = useWorkflow(async (context, reason: ReportReason) => {
+    await context.api.reportJob(jobId, reason);
+    showToast(context, {
+      tone: 'success',
+      title: 'Report sent',
+      detail: 'Thank you for telling us.',
+    });
+    onSent();
+  });
+  return (
+    <>
+      <AppText variant="heading" role="heading">
+        What's wrong with this result?
+      </AppText>
+      <ListCard>
+        {CHOICES.map(({reason, title, icon}) => (
+          <ListRow
+            key={reason}
+            icon={icon}
+            title={title}
+            isBusy={report.isPending && report.variables === reason}
+            onPress={() => report.mutate(reason)}
+          />
+        ))}
+      </ListCard>
+      <AppText variant="caption" color="textSecondary" align="center">
+        We receive the edit's name and your reason, not the photo.
+      </AppText>
+    </>
+  );
+}

@@ -1,0 +1,74 @@
+import {ADJUST_NAMES} from '../../../catalog/adjustments';
+import {getAiEdit} from '../../../catalog/aiEdits';
+import {FILTERS} from '../../../catalog/filters';
+import {FRAME_NAMES} from '../../../catalog/frames';
+import {STICKER_NAMES} from '../../../catalog/stickers';
+import {formatSignedNumber} from '../../../components/formatting';
+import {computeEditState, type EditState} from '../../../project/editState';
+import {type EditHistory, listAllOps} from '../../../project/history';
+import {isAiOp, type Op} from '../../../project/op';
+import {ADJUST_KEYS, type AdjustParams, type FilterParams} from '../../../project/params';
+import type {IconName} from '../../../theme/icons';
+
+export interface HistoryItem {
+  icon: IconName;
+  title: string;
+  /** Set for an AI result, which the user can report. */
+  jobId?: string;
+}
+
+const ICON_BY_KIND: Record<Op['kind'], IconName> = {
+  ai_aesthetic: 'sparkles',
+  ai_retouch: 'sparkles',
+  filter: 'color-filter',
+  adjust: 'options',
+  frame: 'film',
+  sticker: 'happy',
+  crop: 'crop',
+};
+
+const STICKER_VERBS = {add: 'Added', transform: 'Moved', remove: 'Removed'};
+
+function describeFilter({filterId, strength}: FilterParams): string {
+  if (filterId === 'none') {
+    return 'No filter';
+  }
+  return strength === 100 ? FILTERS[filterId].name : `${FILTERS[filterId].name} at ${strength}`;
+}
+
+function describeAdjustChange(previous: AdjustParams, next: AdjustParams): string {
+  return ADJUST_KEYS.filter(key => next[key] !== previous[key])
+    .map(key => `${ADJUST_NAMES[key]} ${formatSignedNumber(next[key])}`)
+    .join(', ');
+}
+
+function describeOp(op: Op, previousState: EditState): string {
+  switch (op.kind) {
+    case 'ai_aesthetic':
+    case 'ai_retouch':
+      return getAiEdit(op.params.editId).name;
+    case 'filter':
+      return describeFilter(op.params);
+    case 'adjust':
+      return describeAdjustChange(previousState.adjust, op.params);
+    case 'frame':
+      return `${op.params.frameId === 'none' ? 'No' : FRAME_NAMES[op.params.frameId]} frame`;
+    case 'sticker':
+      return `${STICKER_VERBS[op.params.action]} ${STICKER_NAMES[op.params.stickerId]}`;
+    case 'crop':
+      return op.params.ratio === 'free' ? 'Crop' : `Crop to ${op.params.ratio}`;
+  }
+}
+
+/** Returns the starting point and then every op, so an item's index is its count of applied ops. */
+export function describeHistory(history: EditHistory): HistoryItem[] {
+  const ops = listAllOps(history);
+  return [
+    {icon: 'image', title: 'Starting point'},
+    ...ops.map((op, index) => ({
+      icon: ICON_BY_KIND[op.kind],
+      title: describeOp(op, computeEditState(history.baseState, ops.slice(0, index))),
+      jobId: isAiOp(op) ? op.id : undefined,
+    })),
+  ];
+}

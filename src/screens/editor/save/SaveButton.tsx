@@ -1,0 +1,55 @@
+import {useNavigation} from '@react-navigation/native';
+import {type ReactNode, useState} from 'react';
+import {BusyOverlay} from '../../../components/BusyOverlay';
+import {Button} from '../../../components/Button';
+import {Sheet} from '../../../components/Sheet';
+import {useWorkflow} from '../../../hooks/useWorkflow';
+import type {Project} from '../../../project/project';
+import {type SavePhase, saveProject} from '../../../workflows/saveProject';
+import {SavedSummary} from './SavedSummary';
+
+const PHASE_LABELS: Record<SavePhase, string> = {
+  rendering: 'Printing at full size',
+  writing: 'Adding to your gallery',
+};
+
+interface SaveButtonProps {
+  project: Project;
+  isDisabled: boolean;
+}
+
+/** Saves the project, shows the progress, and then opens the Saved sheet. */
+export function SaveButton({project, isDisabled}: SaveButtonProps): ReactNode {
+  const navigation = useNavigation();
+  const [phase, setPhase] = useState<SavePhase>('rendering');
+  const save = useWorkflow(async context => {
+    const result = await saveProject(context, project.id, setPhase);
+    context.services.haptics.playEffect(result.galleryError ? 'error' : 'success');
+    return result;
+  });
+
+  return (
+    <>
+      <Button
+        label="Save"
+        isCompact
+        isDisabled={isDisabled || save.isPending}
+        onPress={save.mutate}
+      />
+      {save.isPending && <BusyOverlay label={PHASE_LABELS[phase]} />}
+      <Sheet label="Saved" isVisible={save.isSuccess} onClose={save.reset}>
+        {save.data && (
+          <SavedSummary
+            project={project}
+            result={save.data}
+            onCompare={() => {
+              save.reset();
+              navigation.navigate('Comparison', {projectId: project.id});
+            }}
+            onDone={save.reset}
+          />
+        )}
+      </Sheet>
+    </>
+  );
+}

@@ -1,0 +1,91 @@
+import type {ReactNode} from 'react';
+import {Image, StyleSheet, View} from 'react-native';
+import {useSafeAreaFrame} from 'react-native-safe-area-context';
+import {AppText} from '../../../components/AppText';
+import {Button} from '../../../components/Button';
+import {ListCard} from '../../../components/Card';
+import {formatPixelSize} from '../../../components/formatting';
+import {ListRow} from '../../../components/ListRow';
+import {Notice} from '../../../components/Notice';
+import {useAnnouncement} from '../../../hooks/useAnnouncement';
+import {useWorkflow} from '../../../hooks/useWorkflow';
+import {fitRect} from '../../../project/geometry';
+import type {Project} from '../../../project/project';
+import {useAppContext} from '../../../providers/AppContextProvider';
+import {SPACING} from '../../../theme/layout';
+import {getErrorMessage} from '../../../workflows/errorMessages';
+import type {SaveResult} from '../../../workflows/saveProject';
+import {shareProjects} from '../../../workflows/shareProjects';
+
+const THUMBNAIL_MAX_WIDTH = 280;
+
+function GalleryErrorNotice({error}: {error: unknown}): ReactNode {
+  const {systemSettings} = useAppContext().services;
+  const {title, detail, needsSettings} = getErrorMessage(error);
+  return (
+    <Notice tone="error" title={title} detail={detail}>
+      {needsSettings && (
+        <Button label="Open settings" isCompact onPress={() => systemSettings.openAppSettings()} />
+      )}
+    </Notice>
+  );
+}
+
+interface SavedSummaryProps {
+  project: Project;
+  result: SaveResult;
+  onCompare: () => void;
+  onDone: () => void;
+}
+
+export function SavedSummary({
+  project,
+  result: {image, galleryError},
+  onCompare,
+  onDone,
+}: SavedSummaryProps): ReactNode {
+  const {fileStorage} = useAppContext().services;
+  const share = useWorkflow(shareProjects);
+  const thumbnailMaxHeight = useSafeAreaFrame().height * (galleryError ? 0.15 : 0.29);
+  const {width, height} = fitRect(image, {width: THUMBNAIL_MAX_WIDTH, height: thumbnailMaxHeight});
+  const destination = galleryError ? 'In Prints only' : 'In your gallery and in Prints';
+  useAnnouncement(`Saved. ${destination}`);
+
+  return (
+    <>
+      <Image
+        source={{uri: fileStorage.getUri(project.thumbnailUri)}}
+        style={[styles.thumbnail, {width, height}]}
+      />
+      <View style={styles.caption}>
+        <AppText variant="heading" role="heading" align="center">
+          Saved
+        </AppText>
+        <AppText color="textSecondary" align="center">
+          {destination} · {formatPixelSize(image)}
+        </AppText>
+      </View>
+      {galleryError !== null && <GalleryErrorNotice error={galleryError} />}
+      <Button
+        label="Share"
+        icon="share-outline"
+        isBusy={share.isPending}
+        onPress={() => share.mutate([project.id])}
+      />
+      <ListCard>
+        <ListRow
+          icon="git-compare-outline"
+          title="Share before and after"
+          hasChevron
+          onPress={onCompare}
+        />
+      </ListCard>
+      <Button label="Done" variant="text" onPress={onDone} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  thumbnail: {alignSelf: 'center', marginVertical: SPACING.md, transform: [{rotate: '-2.5deg'}]},
+  caption: {gap: 2, marginBottom: SPACING.xs},
+});
