@@ -14,6 +14,8 @@ export default defineConfig(
       '@typescript-eslint/no-non-null-assertion': 'error',
       curly: 'error',
       eqeqeq: 'error',
+      // Vitest requires a fixture to destructure its first parameter, even when it needs nothing.
+      'no-empty-pattern': ['error', {allowObjectPatternsAsParameters: true}],
       'no-nested-ternary': 'error',
     },
   },

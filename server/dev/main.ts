@@ -6,6 +6,7 @@ import {
   listenerVariablesSchema,
   parseEnvironment,
 } from '../src/config.js';
+import {openDatabase} from '../src/db/openDatabase.js';
 import {startExpirySweep} from '../src/expirySweep.js';
 import {startHttpServer} from '../src/http/httpServer.js';
 import {createLogger} from '../src/logger.js';
@@ -36,8 +37,9 @@ try {
   );
 
   await createDatabaseIfMissing(variables.DATABASE_URL);
-  const fakes = await createFakeDependencies(variables.DATABASE_URL, createLogger('warn'));
-  const dependencies = {...fakes, imageModel, mailer};
+  const logger = createLogger('warn');
+  const pool = await openDatabase(variables.DATABASE_URL, logger);
+  const dependencies = {...createFakeDependencies(pool, logger), imageModel, mailer};
 
   const app = express()
     .use('/dev', createDevRoutes(fakeImageModel, mailer))

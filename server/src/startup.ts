@@ -1,6 +1,5 @@
 import {ConfigError, type Config, type ImageModelVariables} from './config.js';
-import {migrateDatabase} from './db/migrate.js';
-import {createPool} from './db/pool.js';
+import {openDatabase} from './db/openDatabase.js';
 import type {Dependencies} from './dependencies.js';
 import {createHttpImageModel} from './imageModel/httpImageModel.js';
 import type {ImageModel} from './imageModel/imageModel.js';
@@ -21,10 +20,8 @@ export function createConfiguredImageModel(variables: ImageModelVariables): Imag
 /** Connects to the database, migrates it, and creates the real service clients. */
 export async function createProductionDependencies(config: Config): Promise<Dependencies> {
   const logger = createLogger(config.LOG_LEVEL);
-  const pool = createPool(config.DATABASE_URL, logger, config.DATABASE_POOL_SIZE);
-  await migrateDatabase(pool, logger);
   return {
-    pool,
+    pool: await openDatabase(config.DATABASE_URL, logger, config.DATABASE_POOL_SIZE),
     logger,
     imageModel: createConfiguredImageModel(config),
     mailer: createSmtpMailer({smtpUrl: config.SMTP_URL, sender: config.MAIL_FROM}),
@@ -35,10 +32,10 @@ export async function createProductionDependencies(config: Config): Promise<Depe
         rootCertificate: config.APP_STORE_ROOT_CERTIFICATE_FILE,
         checksRevocation: true,
       }),
-      play_store: createPlayStoreVerifier(
-        {packageName: config.PLAY_PACKAGE_NAME, serviceAccount: config.PLAY_SERVICE_ACCOUNT_FILE},
-        fetch,
-      ),
+      play_store: createPlayStoreVerifier({
+        packageName: config.PLAY_PACKAGE_NAME,
+        serviceAccount: config.PLAY_SERVICE_ACCOUNT_FILE,
+      }),
     },
     settings: {
       hashSecret: config.HASH_SECRET,

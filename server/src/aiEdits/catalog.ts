@@ -29,5 +29,5 @@ export const EDIT_IDS = Object.keys(PROMPTS) as EditId[];
 export function getAiEdit(id: EditId): AiEdit {
   const kind = id in AESTHETIC_PROMPTS ? 'aesthetic' : 'retouch';
   const {cost, instruction} = EDIT_KINDS[kind];
-  return {id, kind, cost, prompt: [instruction, ...PROMPTS[id], ...COMMON_CONSTRAINTS].join('\n')};
+  return {id, kind, cost, prompt: [instruction, ...PROMPTS[id], ...COMMON_CONSTRAINTS].join(' ')};
 }

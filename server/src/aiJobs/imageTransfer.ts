@@ -38,10 +38,11 @@ export async function receiveUpload(request: Request, response: Response): Promi
 
 /** Resolves to false when the connection closed before the whole body was sent. */
 export async function sendJpeg(response: Response, jpeg: Buffer): Promise<boolean> {
-  try {
-    await finished(response.type('image/jpeg').send(jpeg));
-    return true;
-  } catch {
-    return false;
-  }
+  let isSent = false;
+  // Node also emits 'finish' when a reset connection discards the rest of the body.
+  response.once('finish', () => {
+    isSent = !response.req.socket.destroyed;
+  });
+  await Promise.allSettled([finished(response.type('image/jpeg').send(jpeg))]);
+  return isSent;
 }

@@ -5,6 +5,7 @@ const EDGE_MULTIPLE_PX = 16;
 const MAX_ASPECT_RATIO = 3;
 const MIN_PIXEL_COUNT = 655_360;
 
+const CANDIDATE_SIZE_COUNT = 8;
 const JPEG_QUALITY = 95;
 
 interface Size {
@@ -12,6 +13,7 @@ interface Size {
   height: number;
 }
 
+/** The image to send, and the size to request. */
 interface ModelInput extends Size {
   jpeg: Buffer;
 }
@@ -30,14 +32,32 @@ function growToAllowedShape(size: Size): Size {
   };
 }
 
-/** Returns a size that the protocol allows and that holds the image without downscaling. */
-export function getModelSize({width, height}: Size): Size {
-  const paddedPixelCount = Math.max(
-    width * height,
-    Math.max(width, height) ** 2 / MAX_ASPECT_RATIO,
+function scaleToFit(image: Size, canvas: Size): Size {
+  const scale = Math.min(canvas.width / image.width, canvas.height / image.height);
+  return {width: Math.round(image.width * scale), height: Math.round(image.height * scale)};
+}
+
+/** Compares the aspect ratios to within one pixel. */
+function fillsCanvas(image: Size, canvas: Size): boolean {
+  const {width, height} = scaleToFit(image, canvas);
+  return canvas.width - width <= 1 && canvas.height - height <= 1;
+}
+
+/**
+ * Returns an allowed size that holds the image without downscaling. A size slightly above the
+ * smallest one is preferred when it has the image's aspect ratio, because it needs no padding.
+ */
+export function getModelSize(image: Size): Size {
+  const {width, height} = image;
+  const longEdge = Math.max(width, height);
+  const paddedPixelCount = Math.max(width * height, longEdge ** 2 / MAX_ASPECT_RATIO);
+  const minScale = Math.max(1, Math.sqrt(MIN_PIXEL_COUNT / paddedPixelCount));
+  const getSizeAtScale = (scale: number): Size =>
+    growToAllowedShape({width: width * scale, height: height * scale});
+  const candidates = Array.from({length: CANDIDATE_SIZE_COUNT}, (_, index) =>
+    getSizeAtScale(minScale + (index * EDGE_MULTIPLE_PX) / longEdge),
   );
-  const scale = Math.max(1, Math.sqrt(MIN_PIXEL_COUNT / paddedPixelCount));
-  return growToAllowedShape({width: width * scale, height: height * scale});
+  return candidates.find(canvas => fillsCanvas(image, canvas)) ?? getSizeAtScale(minScale);
 }
 
 /**
@@ -47,12 +67,10 @@ export function getModelSize({width, height}: Size): Size {
 export async function createModelInput(jpeg: Buffer): Promise<ModelInput> {
   const image = await sharp(jpeg).metadata();
   const canvas = getModelSize(image);
-  if (canvas.width === image.width && canvas.height === image.height) {
+  if (fillsCanvas(image, canvas)) {
     return {...canvas, jpeg};
   }
-  const scale = Math.min(canvas.width / image.width, canvas.height / image.height);
-  const width = Math.round(image.width * scale);
-  const height = Math.round(image.height * scale);
+  const {width, height} = scaleToFit(image, canvas);
   const left = Math.round((canvas.width - width) / 2);
   const top = Math.round((canvas.height - height) / 2);
   const paddedJpeg = await sharp(jpeg)

@@ -45,7 +45,7 @@ function rejectRequest(error: unknown): never {
 
 export function createPlayStoreVerifier(
   {packageName, serviceAccount}: PlayStoreOptions,
-  fetchImplementation: typeof fetch,
+  fetchImplementation?: typeof fetch,
 ): PlayStoreVerifier {
   const client = new JWT({
     ...serviceAccount,

@@ -35,7 +35,11 @@ function createSaturationMatrix(saturation: number): [Rgb, Rgb, Rgb] {
   ];
 }
 
-function createOverlays(grade: ColorGrade, width: number, height: number): OverlayOptions[] {
+async function createOverlays(
+  grade: ColorGrade,
+  width: number,
+  height: number,
+): Promise<OverlayOptions[]> {
   function drawGradient(element: 'linearGradient' | 'radialGradient', colors: string[]): Buffer {
     const stops = colors.map(
       (color, index) => `<stop offset="${index / (colors.length - 1)}" stop-color="${color}"/>`,
@@ -62,7 +66,8 @@ function createOverlays(grade: ColorGrade, width: number, height: number): Overl
     const tilePx = Math.min(GRAIN_TILE_PX, width, height);
     const noise = {type: 'gaussian', mean: 128, sigma: grade.grainSigma} as const;
     const create = {width: tilePx, height: tilePx, channels: 3, background: 'gray', noise} as const;
-    overlays.push({input: {create}, tile: true, blend: 'overlay'});
+    const input = await sharp({create}).greyscale().png().toBuffer();
+    overlays.push({input, tile: true, blend: 'overlay'});
   }
   return overlays;
 }
@@ -81,7 +86,7 @@ export async function applyColorGrade(jpeg: Buffer, grade: ColorGrade): Promise<
   }
   return image
     .recomb(createSaturationMatrix(grade.saturation ?? 1))
-    .composite(createOverlays(grade, width, height))
+    .composite(await createOverlays(grade, width, height))
     .linear(grade.gain, grade.offset)
     .jpeg({quality: 92})
     .toBuffer();

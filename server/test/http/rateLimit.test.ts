@@ -1,0 +1,69 @@
+import {randomUUID} from 'node:crypto';
+import {expect} from 'vitest';
+import {ApiClient} from '../support/apiClient.js';
+import {advanceTime} from '../support/databaseState.js';
+import {it} from '../support/fixtures.js';
+import type {TestServer} from '../support/testServer.js';
+
+/** Returns the status of a write request from a new device. */
+async function sendWrite({url}: TestServer, forwardedFor = '192.0.2.1'): Promise<number> {
+  const headers = {'X-Forwarded-For': forwardedFor};
+  const path = `/ai/jobs/${randomUUID()}/cancel`;
+  return (await new ApiClient(url).sendRequest('POST', path, {headers})).status;
+}
+
+it('charges nothing for a job above the limit', async ({startServer}) => {
+  const server = await startServer({settings: {writesPerIpPerMinute: 1}});
+  const client = await server.createClient({balance: 20});
+  await client.createJob();
+
+  expect(await client.postJob()).toMatchObject({status: 429, code: 'rate_limited'});
+  expect(await client.getBalance()).toBe(18);
+});
+
+it('allows writes again after a minute', async ({startServer}) => {
+  const server = await startServer({settings: {writesPerIpPerMinute: 1}});
+  await sendWrite(server);
+
+  await advanceTime(server.pool, '1 minute');
+
+  expect(await sendWrite(server)).toBe(200);
+});
+
+it('shares a counter between servers', async ({startServer}) => {
+  const options = {settings: {writesPerIpPerMinute: 1}};
+  await sendWrite(await startServer(options));
+
+  expect(await sendWrite(await startServer(options))).toBe(429);
+});
+
+it('ignores X-Forwarded-For by default', async ({startServer}) => {
+  const server = await startServer({settings: {writesPerIpPerMinute: 1}});
+  await sendWrite(server, '192.0.2.1');
+
+  expect(await sendWrite(server, '192.0.2.2')).toBe(429);
+});
+
+it('counts each forwarded address behind a trusted proxy', async ({startServer}) => {
+  const server = await startServer({settings: {writesPerIpPerMinute: 1, trustedProxyCount: 1}});
+  await sendWrite(server, '192.0.2.1');
+
+  expect(await sendWrite(server, '192.0.2.2')).toBe(200);
+});
+
+it('counts an IPv6 /64 network as one address', async ({startServer}) => {
+  const server = await startServer({settings: {writesPerIpPerMinute: 1, trustedProxyCount: 1}});
+  await sendWrite(server, '2001:db8::1');
+
+  expect(await sendWrite(server, '2001:db8::2')).toBe(429);
+});
+
+it('limits code requests from one IP address across email addresses', async ({startServer}) => {
+  const server = await startServer({settings: {signInsPerIpPerHour: 1}});
+  const client = await server.createClient();
+  await client.sendJson('POST', '/auth/code', {email: 'first@example.com'});
+
+  const response = await client.sendJson('POST', '/auth/code', {email: 'second@example.com'});
+
+  expect(response).toMatchObject({status: 429, code: 'rate_limited'});
+});

@@ -1,0 +1,62 @@
+import fc from 'fast-check';
+import sharp from 'sharp';
+import {expect, it} from 'vitest';
+import {normalizeResult} from '../../src/aiJobs/imageProcessing.js';
+import {createModelInput, getModelSize} from '../../src/imageModel/modelInput.js';
+import {isAllowedSize} from '../mocks/modelServer.js';
+import {createImage, createJpeg} from '../support/images.js';
+
+/** A white image with a black 40 px square at (`left`, `top`). */
+function drawMarker(width: number, height: number, left: number, top: number): Promise<Buffer> {
+  return createImage(40, 40, 'black')
+    .extend({left, top, right: width - left - 40, bottom: height - top - 40, background: 'white'})
+    .jpeg()
+    .toBuffer();
+}
+
+async function findMarker(image: Buffer): Promise<object> {
+  const {info} = await sharp(image).trim({threshold: 128}).toBuffer({resolveWithObject: true});
+  const {trimOffsetLeft = 0, trimOffsetTop = 0, width, height} = info;
+  return {left: -trimOffsetLeft, top: -trimOffsetTop, width, height};
+}
+
+it('chooses an allowed size for every upload size', () => {
+  const edgeArbitrary = fc.integer({min: 1, max: 2048});
+
+  fc.assert(
+    fc.property(fc.record({width: edgeArbitrary, height: edgeArbitrary}), uploadSize => {
+      const {width, height} = getModelSize(uploadSize);
+      expect(`${width}x${height}`).toSatisfy(isAllowedSize);
+    }),
+    {seed: 1, numRuns: 5000},
+  );
+});
+
+it.for([
+  {ratio: '4:3', upload: {width: 2048, height: 1536}, expected: {width: 2048, height: 1536}},
+  {ratio: '3:2', upload: {width: 2048, height: 1365}, expected: {width: 2064, height: 1376}},
+  {ratio: '4:5', upload: {width: 1638, height: 2048}, expected: {width: 1664, height: 2080}},
+  {ratio: '1:1', upload: {width: 128, height: 128}, expected: {width: 816, height: 816}},
+])('chooses a size with the exact ratio $ratio', ({upload, expected}) => {
+  expect(getModelSize(upload)).toEqual(expected);
+});
+
+it.for([
+  {shape: 'a nearly square image', width: 1024, height: 1016},
+  {shape: 'a 5:1 panorama', width: 2000, height: 400},
+  {shape: 'a 1:5 panorama', width: 400, height: 2000},
+])('restores the geometry of $shape after padding it', async ({width, height}) => {
+  const upload = await drawMarker(width, height, 16, 24);
+
+  const result = await normalizeResult((await createModelInput(upload)).jpeg, upload);
+
+  expect(await findMarker(result)).toEqual({left: 16, top: 24, width: 40, height: 40});
+});
+
+it('crops a model output of another aspect ratio instead of stretching it', async () => {
+  const squareOutput = await drawMarker(200, 200, 80, 80);
+
+  const result = await normalizeResult(squareOutput, await createJpeg(200, 100));
+
+  expect(await findMarker(result)).toEqual({left: 80, top: 30, width: 40, height: 40});
+});
