@@ -36,6 +36,7 @@ export class FakeJobApi {
   readonly uploads: ReceivedUpload[] = [];
   readonly jobById = new Map<string, AiJob>();
   readonly resultByJobId = new Map<string, Buffer>();
+  private readonly downloadedJobIds = new Set<string>();
   private readonly queuedOutcomes: JobOutcome[] = [];
   private readonly server: FakeServer;
 
@@ -46,11 +47,7 @@ export class FakeJobApi {
     server.setRoute('GET /ai/jobs/:id', (_request, jobId) => {
       return this.jobById.get(jobId) ?? createErrorResponse(404, 'not_found');
     });
-    server.setRoute('GET /ai/jobs/:id/result', (_request, jobId) =>
-      this.jobById.get(jobId)?.resultUrl
-        ? new Response(this.resultByJobId.get(jobId))
-        : createErrorResponse(404, 'not_found'),
-    );
+    server.setRoute('GET /ai/jobs/:id/result', (_request, jobId) => this.downloadResult(jobId));
     server.setRoute('DELETE /ai/jobs/:id/result', (_request, jobId) => {
       this.updateJob(jobId, {resultUrl: null});
     });
@@ -73,9 +70,13 @@ export class FakeJobApi {
     }
   }
 
-  /** Deletes a result that was never downloaded and refunds it, as happens after 24 hours. */
+  /** Deletes the result, as happens after 24 hours, and refunds it unless it was ever sent. */
   expireResult(jobId: string): void {
-    this.refundJob(jobId, 'failed', 'result_expired');
+    if (this.downloadedJobIds.has(jobId)) {
+      this.updateJob(jobId, {resultUrl: null});
+    } else {
+      this.refundJob(jobId, 'failed', 'result_expired');
+    }
   }
 
   private async createJob(request: Request): Promise<AiJob | Response> {
@@ -111,6 +112,14 @@ export class FakeJobApi {
       this.refundJob(jobId, 'cancelled', null);
     }
     return this.jobById.get(jobId);
+  }
+
+  private downloadResult(jobId: string): Response {
+    if (!this.jobById.get(jobId)?.resultUrl) {
+      return createErrorResponse(404, 'not_found');
+    }
+    this.downloadedJobIds.add(jobId);
+    return new Response(this.resultByJobId.get(jobId));
   }
 
   private refundJob(jobId: string, status: AiJob['status'], error: AiJob['error']): void {

@@ -42,6 +42,11 @@ export function listAllOps(history: EditHistory): Op[] {
   return [...history.ops, ...[...history.redo].reverse()];
 }
 
+/** Identifies the history by its last applied op and its newest undone op. */
+export function getHistoryRevision({ops, redo}: EditHistory): string {
+  return [ops.at(-1)?.id, redo[0]?.id].join('/');
+}
+
 /** Undoes or redoes until `appliedOpCount` ops are applied. Ignores a count out of range. */
 export function seekHistory(history: EditHistory, appliedOpCount: number): EditHistory {
   const allOps = listAllOps(history);

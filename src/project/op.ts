@@ -53,8 +53,9 @@ type WithoutMetadata<T> = T extends LocalOp ? Pick<T, 'kind' | 'params'> : never
 /** An on-device edit before it has an id and a timestamp. */
 export type LocalEdit = WithoutMetadata<LocalOp>;
 
+/** Throws for parameters that would make the whole stored record unreadable, such as NaN. */
 export function createOp(edit: LocalEdit): Op {
-  return {...edit, id: createUuid(), createdAt: new Date().toISOString()};
+  return localOpSchema.parse({...edit, id: createUuid(), createdAt: new Date().toISOString()});
 }
 
 export function isAiOp(op: Op): op is AiOp {

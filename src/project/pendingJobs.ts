@@ -1,9 +1,28 @@
-import {isAestheticId} from '../catalog/aiEditIds';
+import {type AiEditId, isAestheticId} from '../catalog/aiEditIds';
+import {getSourceCrop} from './editState';
 import type {Size} from './geometry';
-import {appendOp} from './history';
+import {appendOp, getHistoryRevision} from './history';
 import type {AiOp} from './op';
-import {type PendingJob, type Project, updateHistory} from './project';
-import {getRevision} from './projectFiles';
+import {getEditState, type PendingJob, type Project, updateHistory} from './project';
+import {getProjectFilePath} from './projectFiles';
+
+type JobIdentity = Pick<PendingJob, 'jobId' | 'editId' | 'startedAt'>;
+
+export function createPendingJob(project: Project, identity: JobIdentity): PendingJob {
+  return {
+    ...identity,
+    inputUri: getProjectFilePath(project.id, `input-${identity.jobId}`),
+    sourceRegion: getSourceCrop(getEditState(project)),
+    revision: getHistoryRevision(project),
+    isCancelRequested: false,
+  };
+}
+
+/** Returns the pending job that a new job of `editId` would repeat. */
+export function findEquivalentJob(project: Project, editId: AiEditId): PendingJob | undefined {
+  const revision = getHistoryRevision(project);
+  return project.pendingJobs.find(job => job.editId === editId && job.revision === revision);
+}
 
 export function addPendingJob(project: Project, job: PendingJob): Project {
   return {...project, pendingJobs: [...project.pendingJobs, job]};
@@ -29,7 +48,7 @@ function createAiOp(job: PendingJob, resultUri: string, resultSize: Size): AiOp 
     : {...fields, kind: 'ai_retouch', params: {editId}};
 }
 
-/** Applies the result if the picture is as it was when the job began, and otherwise keeps it. */
+/** Applies the result if the history is as it was when the job began, and otherwise keeps it. */
 export function completePendingJob(
   project: Project,
   job: PendingJob,
@@ -38,7 +57,7 @@ export function completePendingJob(
 ): Project {
   const op = createAiOp(job, resultUri, resultSize);
   const completed = removePendingJob(project, job.jobId);
-  return getRevision(project) === job.revision
+  return getHistoryRevision(project) === job.revision
     ? updateHistory(completed, history => appendOp(history, op))
     : {...completed, unappliedOps: [...project.unappliedOps, op]};
 }

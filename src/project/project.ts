@@ -12,7 +12,7 @@ const pendingJobSchema = z.object({
   editId: z.enum(AI_EDIT_IDS),
   inputUri: z.string(),
   sourceRegion: cropSchema,
-  /** The project's revision when the job began. */
+  /** The history's revision when the job began. */
   revision: z.string(),
   startedAt: z.iso.datetime(),
   isCancelRequested: z.boolean(),

@@ -12,7 +12,7 @@ export function getProjectFilePath(projectId: string, baseName: string): string 
 }
 
 /** Returns a hash of the edit state. Parsing puts the state's keys in one order first. */
-export function getRevision(project: Project): string {
+function getRevision(project: Project): string {
   const serializedState = JSON.stringify(editStateSchema.parse(getEditState(project)));
   return createNameBasedUuid(serializedState, createNameBasedUuid.URL);
 }

@@ -50,6 +50,10 @@ export function createAiJobStore(): AiJobStore {
   }));
 }
 
+export function findRun(state: AiJobState, jobId: string): AiJobRun | undefined {
+  return state.runs.find(run => run.jobId === jobId);
+}
+
 export function findForegroundRun(state: AiJobState, projectId: string): AiJobRun | undefined {
   return state.runs.find(run => run.projectId === projectId && run.isForeground);
 }

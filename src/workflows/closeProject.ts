@@ -1,13 +1,15 @@
 import {isDiscardable} from '../project/project';
-import {findForegroundRun} from '../store/aiJobStore';
 import type {AppContext} from './AppContext';
-import {deleteProject} from './deleteProject';
 
 /** Discards a library import that the user leaves without editing. */
-export async function closeProject(context: AppContext, projectId: string): Promise<void> {
+export function closeProject(context: AppContext, projectId: string): Promise<void> {
   const {aiJobs, projects} = context.stores;
-  const {project} = projects.getEntry(projectId).getState();
-  if (project && isDiscardable(project) && !findForegroundRun(aiJobs.getState(), projectId)) {
-    await deleteProject(context, projectId);
-  }
+  // The check is inside the task, because the project can be reopened while the queue is busy.
+  return context.enqueueImageTask(async () => {
+    const {project} = projects.getEntry(projectId).getState();
+    const hasRun = aiJobs.getState().runs.some(run => run.projectId === projectId);
+    if (project && isDiscardable(project) && !hasRun) {
+      await projects.deleteProject(projectId);
+    }
+  });
 }

@@ -88,6 +88,14 @@ const AI_JOB_MESSAGES: Record<AiJobErrorCode, ErrorMessage> = {
   model_error: {title: "That edit didn't work", detail: REFUNDED},
   timeout: {title: 'That edit took too long', detail: REFUNDED},
   result_expired: {title: 'That result has expired', detail: REFUNDED},
+  sent_result_expired: {
+    title: 'That result has expired',
+    detail: 'We keep a result for 24 hours. Running the edit again costs credits.',
+  },
+  owner_changed: {
+    title: 'Your sign-in changed during that edit',
+    detail: 'Your photo is unchanged. The credits come back in about a day.',
+  },
   unknown_job: {
     title: "That edit didn't reach us",
     detail: 'Your photo is unchanged and no credits were spent.',

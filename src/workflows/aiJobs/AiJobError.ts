@@ -1,7 +1,14 @@
 import type {AiJob} from '../../api/apiClient';
 
 export type AiJobErrorCode =
-  NonNullable<AiJob['error']> | 'unknown_job' | 'download_failed' | 'consent_required';
+  | NonNullable<AiJob['error']>
+  | 'unknown_job'
+  | 'download_failed'
+  | 'consent_required'
+  // The job belongs to an earlier owner. The server refunds it when its result expires.
+  | 'owner_changed'
+  // The result expired after the server had sent it, so the server does not refund it.
+  | 'sent_result_expired';
 
 export class AiJobError extends Error {
   readonly code: AiJobErrorCode;
@@ -11,4 +18,8 @@ export class AiJobError extends Error {
     this.name = 'AiJobError';
     this.code = code;
   }
+}
+
+export function hasAiJobErrorCode(error: unknown, codes: AiJobErrorCode[]): boolean {
+  return error instanceof AiJobError && codes.includes(error.code);
 }

@@ -1,17 +1,27 @@
 import {onlineManager} from '@tanstack/react-query';
 import type {PendingJob} from '../../project/project';
-import type {AiJobOutcome} from '../../store/aiJobStore';
+import {type AiJobOutcome, findRun} from '../../store/aiJobStore';
 import type {AppContext} from '../AppContext';
+import {type AiJobErrorCode, hasAiJobErrorCode} from './AiJobError';
+import {getPendingJobs} from './pendingJobRecords';
 import {settleJob} from './settleJob';
 import {trackRun} from './trackRun';
 
+const UNCHARGED_ERROR_CODES: AiJobErrorCode[] = [
+  'refused',
+  'model_error',
+  'timeout',
+  'result_expired',
+  'unknown_job',
+];
+
 /** Returns no jobs for a project whose record is unreadable. */
 export async function listPendingJobs(
-  {stores}: AppContext,
+  context: AppContext,
   projectId: string,
 ): Promise<PendingJob[]> {
-  await stores.projects.loadProjects([projectId]);
-  return stores.projects.getEntry(projectId).getState().project?.pendingJobs ?? [];
+  await context.stores.projects.loadProjects([projectId]);
+  return getPendingJobs(context, projectId);
 }
 
 /** Settles a stored job, or joins the run that is already settling it. */
@@ -22,7 +32,7 @@ export function resumeJob(
   {isForeground}: {isForeground: boolean},
 ): Promise<AiJobOutcome> {
   const {jobId, editId, startedAt} = job;
-  const currentRun = context.stores.aiJobs.getState().runs.find(run => run.jobId === jobId);
+  const currentRun = findRun(context.stores.aiJobs.getState(), jobId);
   const run = {projectId, jobId, editId, startedAt, phase: 'processing', isForeground} as const;
   return (
     currentRun?.outcome ??
@@ -53,13 +63,17 @@ export async function recoverFailedJob(
   projectId: string,
   editId: PendingJob['editId'],
 ): Promise<AiJobOutcome | null> {
-  const findJob = async (): Promise<PendingJob | undefined> =>
-    (await listPendingJobs(context, projectId)).find(job => job.editId === editId);
-  const job = await findJob();
+  const jobs = await listPendingJobs(context, projectId);
+  const job = jobs.filter(candidate => candidate.editId === editId).at(-1);
   if (!job) {
     return null;
   }
+  // A background run may be settling the job already. The user now waits for it.
+  const {setFailure, updateRun} = context.stores.aiJobs.getState();
+  setFailure(projectId, undefined);
+  updateRun(job.jobId, {isForeground: true});
   const outcome = await resumeJob(context, projectId, job, {isForeground: true});
-  const hasEndedWithoutResult = outcome.status === 'failed' && !(await findJob());
-  return hasEndedWithoutResult ? null : outcome;
+  const isUncharged =
+    outcome.status === 'failed' && hasAiJobErrorCode(outcome.error, UNCHARGED_ERROR_CODES);
+  return isUncharged ? null : outcome;
 }

@@ -1,9 +1,9 @@
 import type {AiJob} from '../../api/apiClient';
 import {hasApiErrorCode} from '../../api/errors';
-import {markCancelRequested, removePendingJob} from '../../project/pendingJobs';
 import type {PendingJob} from '../../project/project';
 import type {AppContext} from '../AppContext';
 import {AiJobError, type AiJobErrorCode} from './AiJobError';
+import {discardPendingJob, isJobPending, recordCancelRequest} from './pendingJobRecords';
 import {storeJobResult} from './storeJobResult';
 import {waitForJob} from './waitForJob';
 
@@ -13,10 +13,7 @@ async function requestCancellation(
   projectId: string,
   jobId: string,
 ): Promise<AiJob | null> {
-  // A full device must not keep the cancellation from the server.
-  await context.stores.projects
-    .updateProject(projectId, project => markCancelRequested(project, jobId))
-    .catch(() => {});
+  await recordCancelRequest(context, projectId, jobId);
   try {
     return await context.api.cancelJob(jobId);
   } catch (error) {
@@ -28,10 +25,13 @@ async function requestCancellation(
 }
 
 function getFailureCode(job: AiJob | null): AiJobErrorCode {
-  if (!job?.editId) {
+  if (!job) {
+    return 'owner_changed';
+  }
+  if (!job.editId) {
     return 'unknown_job';
   }
-  return job.status === 'succeeded' ? 'result_expired' : (job.error ?? 'timeout');
+  return job.status === 'succeeded' ? 'sent_result_expired' : (job.error ?? 'timeout');
 }
 
 /**
@@ -44,15 +44,19 @@ export async function settleJob(
   pendingJob: PendingJob,
   signal: AbortSignal,
 ): Promise<void> {
-  const {aiJobs, projects} = context.stores;
+  const {updateRun} = context.stores.aiJobs.getState();
   const {jobId, isCancelRequested} = pendingJob;
-  aiJobs.getState().updateRun(jobId, {phase: 'processing'});
+  updateRun(jobId, {phase: 'processing'});
   const endedJob = isCancelRequested ? null : await waitForJob(context, jobId, signal);
   const job = endedJob ?? (await requestCancellation(context, projectId, jobId));
   if (!job?.resultUrl) {
-    await projects.updateProject(projectId, project => removePendingJob(project, jobId));
+    await discardPendingJob(context, projectId, pendingJob);
     throw new AiJobError(getFailureCode(job), jobId);
   }
-  aiJobs.getState().updateRun(jobId, {phase: 'downloading'});
+  if (!isJobPending(context, projectId, jobId)) {
+    // A download would end the right to a refund.
+    throw new Error(`job ${jobId} was discarded with project ${projectId}`);
+  }
+  updateRun(jobId, {phase: 'downloading'});
   await storeJobResult(context, projectId, pendingJob, job.resultUrl);
 }

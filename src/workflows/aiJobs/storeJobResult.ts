@@ -6,6 +6,7 @@ import type {Size} from '../../project/geometry';
 import {DeviceError} from '../../services/DeviceError';
 import type {AppContext} from '../AppContext';
 import {runWithImage} from '../imageFiles';
+import {showErrorToast} from '../toasts';
 import {AiJobError} from './AiJobError';
 
 /** Returns the size of the downloaded image, or null when no complete image arrived. */
@@ -34,9 +35,15 @@ export async function storeJobResult(
   if (!resultSize) {
     throw new AiJobError('download_failed', job.jobId);
   }
-  await context.stores.projects.updateProject(projectId, project =>
-    completePendingJob(project, job, resultPath, resultSize),
-  );
+  try {
+    await context.stores.projects.updateProject(projectId, project =>
+      completePendingJob(project, job, resultPath, resultSize),
+    );
+  } catch (error) {
+    // The project in memory has the result. A failed outcome would offer to pay for it again.
+    showErrorToast(context, error);
+    return;
+  }
   // If this request fails, the server deletes its copy after 24 hours.
   context.api.deleteJobResult(job.jobId).catch(() => {});
 }

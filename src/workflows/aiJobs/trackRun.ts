@@ -1,31 +1,35 @@
-import {markCancelRequested} from '../../project/pendingJobs';
-import type {AiJobOutcome, AiJobRun} from '../../store/aiJobStore';
+import {type AiJobOutcome, type AiJobRun, findRun} from '../../store/aiJobStore';
 import type {AppContext} from '../AppContext';
 import {refreshCredits} from '../balance';
+import {hasAiJobErrorCode} from './AiJobError';
+import {recordCancelRequest} from './pendingJobRecords';
 
 type RunDescription = Omit<AiJobRun, 'abortController' | 'outcome'>;
 type RunTask = (signal: AbortSignal) => Promise<void>;
 
 async function executeRun(
   context: AppContext,
-  {projectId, jobId, editId, isForeground}: RunDescription,
+  {projectId, jobId, editId}: RunDescription,
   task: RunTask,
   signal: AbortSignal,
 ): Promise<AiJobOutcome> {
-  const {removeRun, setFailure} = context.stores.aiJobs.getState();
+  const {aiJobs} = context.stores;
+  const {removeRun, setFailure} = aiJobs.getState();
   try {
     await task(signal);
-    setFailure(projectId, undefined);
+    if (aiJobs.getState().failureByProjectId[projectId]?.editId === editId) {
+      setFailure(projectId, undefined);
+    }
     return {status: 'succeeded'};
   } catch (error) {
     // A job that is still pending has no known end. The background sync settles it later.
-    await context.stores.projects
-      .updateProject(projectId, project => markCancelRequested(project, jobId))
-      .catch(() => {});
+    await recordCancelRequest(context, projectId, jobId);
     if (signal.aborted) {
       return {status: 'cancelled'};
     }
-    if (isForeground) {
+    // An expiry ends the offer of a free retry, so a background run reports it too.
+    const isExpired = hasAiJobErrorCode(error, ['result_expired', 'sent_result_expired']);
+    if (isExpired || findRun(aiJobs.getState(), jobId)?.isForeground) {
       setFailure(projectId, {editId, error});
     }
     return {status: 'failed', error};

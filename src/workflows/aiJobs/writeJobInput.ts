@@ -38,6 +38,10 @@ export function writeJobInput(
       return {...size, uri: fileStorage.getUri(outputPath)};
     });
     const upload = await imageResizer.resizeImage(cropped, UPLOAD_MAX_EDGE_PX, UPLOAD_ENCODING);
-    await fileStorage.moveFile(upload.uri, outputPath);
+    try {
+      await fileStorage.moveFile(upload.uri, outputPath);
+    } finally {
+      await fileStorage.deleteTemporaryFile(upload.uri);
+    }
   });
 }

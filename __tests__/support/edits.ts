@@ -1,0 +1,42 @@
+import type {LocalEdit} from '../../src/project/op';
+import {type Crop, NO_ADJUST, NO_CROP, type StickerParams} from '../../src/project/params';
+import {commitEdit} from '../../src/workflows/editProject';
+import type {TestContext} from './testContext';
+
+export const SEPIA_EDIT: LocalEdit = {kind: 'filter', params: {filterId: 'sepia', strength: 100}};
+export const LEFT_HALF = {x: 0, y: 0, w: 0.5, h: 1};
+export const TOP_HALF = {x: 0, y: 0, w: 1, h: 0.5};
+
+export function createWarmthEdit(warmth: number): LocalEdit {
+  return {kind: 'adjust', params: {...NO_ADJUST, warmth}};
+}
+
+/** By default a heart at the centre. */
+export function createStickerParams(overrides: Partial<StickerParams> = {}): StickerParams {
+  return {
+    instanceId: 'first',
+    stickerId: 'heart',
+    x: 0.5,
+    y: 0.5,
+    scale: 1,
+    rotation: 0,
+    ...overrides,
+  };
+}
+
+export function createStickerEdit(
+  action: 'add' | 'transform' | 'remove',
+  overrides?: Partial<StickerParams>,
+): LocalEdit {
+  return {kind: 'sticker', params: {...createStickerParams(overrides), action}};
+}
+
+/** Crops the project's current base. */
+export async function commitCrop(
+  context: TestContext,
+  projectId: string,
+  crop: Partial<Crop>,
+): Promise<void> {
+  const {baseUri} = await context.stores.projects.getProject(projectId);
+  await commitEdit(context, projectId, {kind: 'crop', params: {...NO_CROP, ...crop, baseUri}});
+}

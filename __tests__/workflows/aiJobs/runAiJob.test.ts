@@ -1,0 +1,187 @@
+import {onlineManager} from '@tanstack/react-query';
+import {undoLastOp} from '../../../src/project/history';
+import {changeHistory} from '../../../src/workflows/editProject';
+import {createErrorResponse} from '../../support/FakeServer';
+import {dropRequests, dropResponses, installFakeClock} from '../../support/faults';
+import {
+  CHARGED_RESULT,
+  CHARGED_SOURCE,
+  CONFIRM_ROUTE,
+  CREATE_ROUTE,
+  JobFixture,
+  POLL_ROUTE,
+  UNCHARGED_SOURCE,
+} from './JobFixture';
+
+const REFUND_DETAIL = 'Your photo is unchanged and your credits are back.';
+
+let fixture: JobFixture;
+
+installFakeClock();
+beforeEach(async () => {
+  fixture = await JobFixture.create();
+});
+
+describe('a job that succeeds', () => {
+  it('charges its cost and stores the result as the base', async () => {
+    const outcome = await fixture.runJob();
+
+    expect(outcome).toEqual({status: 'succeeded'});
+    expect(await (await fixture.relaunchApp()).getBalanceAndBase()).toEqual(CHARGED_RESULT);
+  });
+
+  it('reports its phases in order, and then ends its run', async () => {
+    const phases = new Set<string | undefined>();
+    fixture.context.stores.aiJobs.subscribe((state, previousState) => {
+      if (state.runs !== previousState.runs) {
+        phases.add(state.runs[0]?.phase);
+      }
+    });
+
+    await fixture.runJob();
+
+    expect([...phases]).toEqual(['uploading', 'processing', 'downloading', undefined]);
+  });
+
+  it('asks the server to delete the stored result', async () => {
+    await fixture.runJob();
+    await jest.advanceTimersByTimeAsync(0);
+
+    expect(fixture.countRequests(CONFIRM_ROUTE)).toBe(1);
+  });
+
+  it('is undone without a refund', async () => {
+    await fixture.runJob();
+
+    await changeHistory(fixture.context, fixture.projectId, undoLastOp);
+
+    expect(await fixture.getBalanceAndBase()).toEqual(CHARGED_SOURCE);
+  });
+
+  it('charges once for a double tap', async () => {
+    await Promise.all([fixture.runJob(), fixture.runJob()]);
+
+    expect(await fixture.getBalanceAndBase()).toEqual(CHARGED_RESULT);
+  });
+
+  it('charges once when the response to its creation is lost', async () => {
+    dropResponses(fixture.server, CREATE_ROUTE, 1);
+
+    await fixture.runJob();
+
+    expect(fixture.countRequests(CREATE_ROUTE)).toBe(2);
+    expect(await fixture.getBalanceAndBase()).toEqual(CHARGED_RESULT);
+  });
+});
+
+describe('a job that fails on the server', () => {
+  it.each([
+    ['a model error or an invalid image from the model', 'error', "That edit didn't work"],
+    ['a refusal', 'refused', "This edit couldn't be made for this photo"],
+    ['the deadline of a killed worker', 'timeout', 'That edit took too long'],
+  ] as const)('keeps the credits and the base after %s', async (_cause, outcome, title) => {
+    fixture.jobApi.queueOutcomes(outcome);
+
+    await fixture.runJob();
+
+    expect(fixture.getFailureMessage()).toEqual({title, detail: REFUND_DETAIL});
+    expect(await fixture.getBalanceAndBase()).toEqual(UNCHARGED_SOURCE);
+  });
+
+  it('leaves no pending job and no input file', async () => {
+    fixture.jobApi.queueOutcomes('error');
+
+    await fixture.runJob();
+
+    expect((await fixture.getProject()).pendingJobs).toEqual([]);
+    expect(fixture.listFileNames()).toEqual(['source.jpg']);
+  });
+
+  it('is repeated under a new key', async () => {
+    fixture.jobApi.queueOutcomes('error');
+    await fixture.runJob();
+
+    await fixture.runJob();
+
+    expect(fixture.jobApi.jobById.size).toBe(2);
+    expect(fixture.getFailureMessage()).toBeUndefined();
+    expect(await fixture.getBalanceAndBase()).toEqual(CHARGED_RESULT);
+  });
+});
+
+describe('a job that the server never created', () => {
+  it.each([
+    ["You're offline", () => onlineManager.setOnline(false)],
+    ['Not enough credits', () => Object.assign(fixture.server, {balance: 1})],
+    [
+      'Too many requests',
+      () => fixture.server.setRoute(CREATE_ROUTE, () => createErrorResponse(429, 'rate_limited')),
+    ],
+  ])('leaves nothing in the project after "%s"', async (title, injectFault) => {
+    injectFault();
+
+    await fixture.runJob();
+
+    expect(fixture.getFailureMessage()?.title).toBe(title);
+    expect((await fixture.getProject()).pendingJobs).toEqual([]);
+    expect(fixture.listFileNames()).toEqual(['source.jpg']);
+  });
+});
+
+describe('polling', () => {
+  it('runs every 2 s', async () => {
+    await fixture.startHangingJob();
+
+    await jest.advanceTimersByTimeAsync(5_999);
+    expect(fixture.countRequests(POLL_ROUTE)).toBe(3);
+    await jest.advanceTimersByTimeAsync(1);
+    expect(fixture.countRequests(POLL_ROUTE)).toBe(4);
+  });
+
+  it('continues after failed polls', async () => {
+    const {jobId, outcome} = await fixture.startHangingJob();
+    const restoreRoute = dropRequests(fixture.server, POLL_ROUTE);
+    await jest.advanceTimersByTimeAsync(10_000);
+
+    restoreRoute();
+    fixture.jobApi.finishJob(jobId, 'success');
+    await jest.advanceTimersByTimeAsync(2_000);
+    await outcome;
+
+    expect(await fixture.getBalanceAndBase()).toEqual(CHARGED_RESULT);
+  });
+
+  it('cancels a job that hangs for 90 s', async () => {
+    const {outcome} = await fixture.startHangingJob();
+
+    await jest.advanceTimersByTimeAsync(89_999);
+    expect(fixture.isProgressVisible()).toBe(true);
+    await jest.advanceTimersByTimeAsync(1);
+    await outcome;
+
+    expect(fixture.getFailureMessage()?.title).toBe('That edit took too long');
+    expect(await fixture.getBalanceAndBase()).toEqual(UNCHARGED_SOURCE);
+  });
+
+  it('applies a success that it first sees at the timeout', async () => {
+    const {jobId, outcome} = await fixture.startHangingJob();
+    dropRequests(fixture.server, POLL_ROUTE);
+    fixture.jobApi.finishJob(jobId, 'success');
+
+    await jest.advanceTimersByTimeAsync(90_000);
+
+    expect(await outcome).toEqual({status: 'succeeded'});
+    expect(await fixture.getBalanceAndBase()).toEqual(CHARGED_RESULT);
+  });
+
+  it('claims no refund at the timeout while the device is offline', async () => {
+    const {outcome} = await fixture.startHangingJob();
+    onlineManager.setOnline(false);
+
+    await jest.advanceTimersByTimeAsync(90_000);
+    await outcome;
+
+    expect(fixture.getFailureMessage()?.title).toBe("You're offline");
+    expect((await fixture.getProject()).pendingJobs).toHaveLength(1);
+  });
+});

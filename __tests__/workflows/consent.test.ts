@@ -1,0 +1,103 @@
+import {resumePendingJobs} from '../../src/workflows/aiJobs/resumeAiJobs';
+import {runAiJob} from '../../src/workflows/aiJobs/runAiJob';
+import {grantAiConsent, withdrawAiConsent} from '../../src/workflows/consent';
+import {installFakeClock, setStorageFull} from '../support/faults';
+import {createTestContext, importTestPhoto, relaunchApp} from '../support/testContext';
+import {CHARGED_RESULT, CREATE_ROUTE, JobFixture, UNCHARGED_SOURCE} from './aiJobs/JobFixture';
+
+installFakeClock();
+
+it('sends nothing from a fresh install', async () => {
+  const context = await createTestContext();
+
+  const outcome = await runAiJob(context, await importTestPhoto(context), 'sky');
+
+  expect(outcome).toMatchObject({status: 'failed', error: {code: 'consent_required'}});
+  expect(context.services.server.requestLog).toEqual([]);
+});
+
+it('stores the consent with its time', async () => {
+  const context = await createTestContext();
+  jest.setSystemTime(new Date('2027-01-09T12:00:00Z'));
+
+  await grantAiConsent(context);
+
+  expect((await relaunchApp(context)).stores.settings.getState()).toEqual({
+    aiConsent: true,
+    consentAt: '2027-01-09T12:00:00.000Z',
+  });
+});
+
+describe('withdrawAiConsent', () => {
+  let fixture: JobFixture;
+
+  beforeEach(async () => {
+    fixture = await JobFixture.create();
+  });
+
+  it('blocks every request of a new job, also after a relaunch', async () => {
+    await withdrawAiConsent(fixture.context);
+    const relaunched = await fixture.relaunchApp();
+
+    await relaunched.runJob();
+    await resumePendingJobs(relaunched.context);
+
+    expect(relaunched.getFailureMessage()?.title).toBe('AI sharing is off');
+    expect(fixture.server.requestLog).toEqual([]);
+  });
+
+  it('stops a job whose image is still being prepared', async () => {
+    fixture.runJob();
+
+    await withdrawAiConsent(fixture.context);
+
+    expect(fixture.isProgressVisible()).toBe(false);
+    expect(fixture.countRequests(CREATE_ROUTE)).toBe(0);
+  });
+
+  it('stops the repeat of an upload whose connection dropped', async () => {
+    fixture.server.setRoute(CREATE_ROUTE, () => {
+      withdrawAiConsent(fixture.context);
+      throw new Error('connection reset');
+    });
+
+    await fixture.runJob();
+
+    expect(fixture.countRequests(CREATE_ROUTE)).toBe(1);
+  });
+
+  it('cancels and refunds a running job', async () => {
+    await fixture.startHangingJob();
+
+    await withdrawAiConsent(fixture.context);
+
+    expect(await fixture.getBalanceAndBase()).toEqual(UNCHARGED_SOURCE);
+  });
+
+  it('cancels a stored job that was not resumed', async () => {
+    await fixture.startHangingJob();
+    const relaunched = await fixture.relaunchApp();
+
+    await withdrawAiConsent(relaunched.context);
+
+    expect(await relaunched.getBalanceAndBase()).toEqual(UNCHARGED_SOURCE);
+  });
+
+  it('cancels a running job on a full device', async () => {
+    const {outcome} = await fixture.startHangingJob();
+    setStorageFull(fixture.context.services, true);
+
+    await expect(withdrawAiConsent(fixture.context)).rejects.toMatchObject({code: 'storage_full'});
+
+    expect(await outcome).toEqual({status: 'cancelled'});
+    expect(await fixture.getBalanceAndBase()).toEqual(UNCHARGED_SOURCE);
+  });
+
+  it('keeps past results', async () => {
+    await fixture.runJob();
+
+    await withdrawAiConsent(fixture.context);
+
+    expect(await fixture.getBalanceAndBase()).toEqual(CHARGED_RESULT);
+  });
+});

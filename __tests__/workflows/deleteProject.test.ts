@@ -1,0 +1,119 @@
+import {onlineManager} from '@tanstack/react-query';
+import {resumePendingJobs} from '../../src/workflows/aiJobs/resumeAiJobs';
+import {deleteProject} from '../../src/workflows/deleteProject';
+import {exportProject} from '../../src/workflows/renderProject';
+import {saveProject} from '../../src/workflows/saveProject';
+import {blockResponses, createDeferred, dropRequests, installFakeClock} from '../support/faults';
+import {importTestPhoto} from '../support/testContext';
+import {CANCEL_ROUTE, DOWNLOAD_ROUTE, JobFixture} from './aiJobs/JobFixture';
+
+let fixture: JobFixture;
+
+installFakeClock();
+beforeEach(async () => {
+  fixture = await JobFixture.create();
+});
+
+/** Returns the stored keys and the file paths that name the project. */
+function listProjectData(projectId = fixture.projectId): string[] {
+  const {fileStorage, keyValueStorage} = fixture.context.services;
+  const names = [...keyValueStorage.valueByKey.keys(), ...fileStorage.fileByPath.keys()];
+  return names.filter(name => name.includes(projectId));
+}
+
+it('removes the record and the directory of that project only', async () => {
+  const otherId = await importTestPhoto(fixture.context);
+  await saveProject(fixture.context, fixture.projectId);
+
+  await deleteProject(fixture.context, fixture.projectId);
+
+  expect(listProjectData()).toEqual([]);
+  expect(listProjectData(otherId)).toEqual([`draft:${otherId}`, `projects/${otherId}/source.jpg`]);
+});
+
+it('removes a project whose record is unreadable', async () => {
+  await fixture.context.services.keyValueStorage.setItem(`draft:${fixture.projectId}`, '{');
+  fixture = await fixture.relaunchApp();
+
+  await deleteProject(fixture.context, fixture.projectId);
+
+  expect(listProjectData()).toEqual([]);
+});
+
+it('leaves no file of an export in progress', async () => {
+  const {context, projectId} = fixture;
+
+  await Promise.all([exportProject(context, projectId), deleteProject(context, projectId)]);
+
+  expect(listProjectData()).toEqual([]);
+});
+
+it('cancels and refunds a running job', async () => {
+  const {outcome} = await fixture.startHangingJob();
+
+  await deleteProject(fixture.context, fixture.projectId);
+
+  expect(fixture.server.balance).toBe(20);
+  expect(await outcome).toEqual({status: 'cancelled'});
+});
+
+it('cancels and refunds a stored job that was not resumed', async () => {
+  await fixture.startHangingJob();
+  fixture = await fixture.relaunchApp();
+
+  await deleteProject(fixture.context, fixture.projectId);
+
+  expect(fixture.server.balance).toBe(20);
+});
+
+it('works offline with a pending job', async () => {
+  await fixture.startHangingJob();
+  onlineManager.setOnline(false);
+
+  await deleteProject(fixture.context, fixture.projectId);
+
+  expect(listProjectData()).toEqual([]);
+});
+
+it('leaves an undelivered result to be refunded at its expiry', async () => {
+  await fixture.runJobWithFailedDownload();
+
+  await deleteProject(fixture.context, fixture.projectId);
+  fixture.jobApi.expireResult(fixture.getLastJobId());
+
+  expect(fixture.server.balance).toBe(20);
+});
+
+it('leaves no file of a download in progress', async () => {
+  const download = blockResponses(fixture.server, DOWNLOAD_ROUTE);
+  const outcome = fixture.runJob();
+  await download.requestHandled;
+
+  const deletion = deleteProject(fixture.context, fixture.projectId);
+  await jest.advanceTimersByTimeAsync(0);
+  download.releaseResponses();
+  await Promise.all([deletion, outcome]);
+
+  expect(listProjectData()).toEqual([]);
+});
+
+it('leaves no file of a background retry that starts while it waits for a render', async () => {
+  const {context, projectId, server} = fixture;
+  await fixture.runJobWithFailedDownload();
+  const render = createDeferred();
+  context.enqueueImageTask(() => render.promise);
+  const restoreRoute = dropRequests(server, CANCEL_ROUTE);
+  const deletion = deleteProject(context, projectId);
+  await jest.advanceTimersByTimeAsync(0);
+  restoreRoute();
+
+  const download = blockResponses(server, DOWNLOAD_ROUTE);
+  const retry = resumePendingJobs(context);
+  await jest.advanceTimersByTimeAsync(0);
+  render.resolve();
+  await deletion;
+  download.releaseResponses();
+  await retry;
+
+  expect(listProjectData()).toEqual([]);
+});
