@@ -7,6 +7,7 @@ module.exports = {
   resolver: 'react-native-reanimated/jest/resolver.js',
   setupFiles: [
     'react-native-gesture-handler/jestSetup.js',
+    '@shopify/flash-list/jestSetup.js',
     '@shopify/react-native-skia/jestSetup.js',
   ],
   setupFilesAfterEnv: [

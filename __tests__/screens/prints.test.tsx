@@ -1,0 +1,154 @@
+import {fireEventAsync, screen, waitFor} from '@testing-library/react-native';
+import {v7 as createUuid} from 'uuid';
+import {getRenderedFilePath} from '../../src/project/projectFiles';
+import {commitEdit} from '../../src/workflows/editProject';
+import {decodeBitmap} from '../support/pixels';
+import {pressButton, renderApp, selectTab} from '../support/renderApp';
+import {createSavedProject, SEPIA_EDIT} from '../support/savedProjects';
+import {createTestContext, importTestPhoto, type TestContext} from '../support/testContext';
+
+let context: TestContext;
+
+beforeEach(async () => {
+  context = await createTestContext();
+});
+
+async function openPrints(): Promise<void> {
+  await renderApp(context.services);
+  await selectTab('Prints');
+}
+
+async function listCellLabels(): Promise<string[]> {
+  return (await screen.findAllByTestId('print-cell')).map(cell => cell.props.accessibilityLabel);
+}
+
+it('leads from the empty state to the Re-shoot tab', async () => {
+  await openPrints();
+
+  await pressButton('Pick a look');
+
+  expect(screen.getByRole('tab', {name: 'Re-shoot'})).toBeSelected();
+});
+
+it('lists saved projects newest first, each with its title and date', async () => {
+  await createSavedProject(context);
+  await createSavedProject(context, {kind: 'frame', params: {frameId: 'vhs'}});
+  await createSavedProject(context, {kind: 'frame', params: {frameId: 'vhs'}}, SEPIA_EDIT);
+
+  await openPrints();
+
+  expect(await listCellLabels()).toEqual(['Sepia. Today', 'VHS. Today', 'Print. Today']);
+});
+
+it('reads one page of 2,000 projects, in one storage call', async () => {
+  const {keyValueStorage} = context.services;
+  const project = await context.stores.projects.getProject(await createSavedProject(context));
+  for (const id of Array.from({length: 1999}, () => createUuid())) {
+    await keyValueStorage.setItem(`project:${id}`, JSON.stringify({...project, id}));
+  }
+  const getMany = jest.spyOn(keyValueStorage, 'getMany');
+
+  await openPrints();
+  await screen.findAllByTestId('print-cell');
+
+  const recordCounts = getMany.mock.calls.map(
+    ([keys]) => keys.filter(key => key.startsWith('project:')).length,
+  );
+  expect(recordCounts).toEqual([30]);
+});
+
+it('shows two of many drafts until the user asks for all', async () => {
+  await Promise.all([1, 2, 3].map(() => importTestPhoto(context)));
+  await openPrints();
+  await waitFor(() => expect(screen.getAllByTestId('thumbnail')).toHaveLength(2));
+  expect(screen.getAllByTestId('draft-row')).toHaveLength(2);
+
+  await pressButton('Show all');
+
+  await waitFor(() => expect(screen.getAllByTestId('thumbnail')).toHaveLength(3));
+});
+
+it('renders a new thumbnail for a saved project that was edited again', async () => {
+  const projectId = await createSavedProject(context);
+  await commitEdit(context, projectId, SEPIA_EDIT);
+  const project = await context.stores.projects.getProject(projectId);
+  const uri = context.services.fileStorage.getUri(getRenderedFilePath(project, 'thumbnail'));
+
+  await openPrints();
+
+  await waitFor(() => expect(screen.getByTestId('thumbnail')).toHaveProp('source', {uri}));
+});
+
+it('renders a thumbnail again when its file is missing', async () => {
+  const {fileStorage} = context.services;
+  const project = await context.stores.projects.getProject(await createSavedProject(context));
+  await fileStorage.deletePath(project.thumbnailUri);
+
+  await openPrints();
+
+  await waitFor(() => expect(fileStorage.fileByPath.has(project.thumbnailUri)).toBe(true));
+});
+
+it('shares the full-size image from the long-press actions', async () => {
+  const {fileStorage, shareSheet} = context.services;
+  await createSavedProject(context);
+  await openPrints();
+
+  await fireEventAsync(await screen.findByTestId('print-cell'), 'longPress');
+  await pressButton('Share');
+
+  await waitFor(() => expect(shareSheet.shareImages).toHaveBeenCalledTimes(1));
+  const [uri] = shareSheet.shareImages.mock.calls[0]![0];
+  expect(await decodeBitmap(fileStorage.getBytes(uri!))).toMatchObject({width: 120, height: 80});
+});
+
+it('keeps a project when its deletion is declined', async () => {
+  await createSavedProject(context, SEPIA_EDIT);
+  await openPrints();
+
+  await pressButton('Actions for Sepia');
+  await pressButton('Delete');
+  await pressButton('Keep it');
+
+  expect(await listCellLabels()).toEqual(['Sepia. Today']);
+});
+
+it.each([
+  ['saved project', createSavedProject, 'Actions for Print', 'Delete print'],
+  ['draft', importTestPhoto, 'Actions for Unsaved edit', 'Delete edit'],
+])('deletes a %s with its files', async (_kind, createProject, actionsLabel, confirmLabel) => {
+  await createProject(context);
+  await openPrints();
+
+  await pressButton(actionsLabel);
+  await pressButton('Delete');
+  await pressButton(confirmLabel);
+
+  await screen.findByText('No prints yet');
+  expect(context.services.fileStorage.fileByPath.size).toBe(0);
+});
+
+it('marks only the project whose photo file is missing', async () => {
+  await createSavedProject(context);
+  const projectId = await createSavedProject(context, SEPIA_EDIT);
+  await context.services.fileStorage.deletePath(`projects/${projectId}/source.jpg`);
+
+  await openPrints();
+
+  await screen.findByText('Photo file missing');
+  expect(await listCellLabels()).toEqual(['Sepia. Photo file missing', 'Print. Today']);
+});
+
+it('deletes a project whose record is unreadable, and keeps the others', async () => {
+  await createSavedProject(context, SEPIA_EDIT);
+  const projectId = await createSavedProject(context);
+  await context.services.keyValueStorage.setItem(`project:${projectId}`, '{"schemaVersion":');
+  await openPrints();
+
+  await pressButton("Print. Can't be opened");
+  await pressButton('Delete');
+  await pressButton('Delete print');
+
+  await screen.findByText('1 print');
+  expect(await listCellLabels()).toEqual(['Sepia. Today']);
+});

@@ -1,0 +1,19 @@
+import type {LocalEdit} from '../../src/project/op';
+import {commitEdit} from '../../src/workflows/editProject';
+import {markProjectSaved} from '../../src/workflows/saveProject';
+import {importTestPhoto, type TestContext} from './testContext';
+
+export const SEPIA_EDIT: LocalEdit = {kind: 'filter', params: {filterId: 'sepia', strength: 100}};
+
+/** Imports a photo, applies `edits`, saves the project and returns its id. */
+export async function createSavedProject(
+  context: TestContext,
+  ...edits: LocalEdit[]
+): Promise<string> {
+  const projectId = await importTestPhoto(context);
+  for (const edit of edits) {
+    await commitEdit(context, projectId, edit);
+  }
+  await markProjectSaved(context, projectId);
+  return projectId;
+}

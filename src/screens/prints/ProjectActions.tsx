@@ -1,0 +1,114 @@
+import {type ReactNode, useState} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {AppText} from '../../components/AppText';
+import {BusyOverlay} from '../../components/BusyOverlay';
+import {ListCard} from '../../components/Card';
+import {ConfirmSheet} from '../../components/ConfirmSheet';
+import {formatCount, formatRelativeDate} from '../../components/formatting';
+import {ListRow} from '../../components/ListRow';
+import {Notice} from '../../components/Notice';
+import {Sheet} from '../../components/Sheet';
+import {ThumbnailImage} from '../../components/ThumbnailImage';
+import {useProject} from '../../hooks/useProject';
+import {type Thumbnail, useThumbnail} from '../../hooks/useThumbnail';
+import {useWorkflow} from '../../hooks/useWorkflow';
+import type {Project} from '../../project/project';
+import {RADIUS, SPACING} from '../../theme/layout';
+import {deleteProject} from '../../workflows/deleteProject';
+import {getErrorMessage} from '../../workflows/errorMessages';
+import {shareProjects} from '../../workflows/shareProjects';
+import {DRAFT_TITLE, getProjectTitle} from './projectText';
+
+interface ProjectSummaryProps {
+  project: Project;
+  thumbnail: Thumbnail;
+}
+
+function ProjectSummary({project, thumbnail}: ProjectSummaryProps): ReactNode {
+  return (
+    <View style={styles.summary}>
+      <ThumbnailImage
+        thumbnail={thumbnail}
+        size={{width: 72, height: 72}}
+        borderRadius={RADIUS.tile}
+        padding={6}
+      />
+      <View style={styles.summaryText}>
+        <AppText variant="subheading" role="heading">
+          {project.savedAt ? getProjectTitle(project) : DRAFT_TITLE}
+        </AppText>
+        <AppText variant="caption" color="textSecondary">
+          {formatRelativeDate(project.createdAt)} · {formatCount(project.ops.length, 'edit')}
+        </AppText>
+      </View>
+    </View>
+  );
+}
+
+interface ProjectActionsProps {
+  projectId: string;
+  isVisible: boolean;
+  onClose: () => void;
+}
+
+/** The sheet of a project's actions, and the confirmation of its deletion. */
+export function ProjectActions({projectId, isVisible, onClose}: ProjectActionsProps): ReactNode {
+  const entry = useProject(projectId);
+  const thumbnail = useThumbnail(projectId, entry);
+  const sharing = useWorkflow(shareProjects);
+  const deletion = useWorkflow(deleteProject);
+  const [isConfirmingDeletion, setIsConfirmingDeletion] = useState(false);
+  const closeConfirmation = (): void => setIsConfirmingDeletion(false);
+  const noun = entry.project?.savedAt === null ? 'edit' : 'print';
+
+  function closeAndRun(action: () => void): void {
+    onClose();
+    action();
+  }
+
+  return (
+    <>
+      <Sheet label="Actions" isVisible={isVisible} onClose={onClose}>
+        {thumbnail.status === 'damaged' ? (
+          <Notice tone="error" {...getErrorMessage(thumbnail.error)} />
+        ) : (
+          <>
+            {entry.project && <ProjectSummary project={entry.project} thumbnail={thumbnail} />}
+            <ListCard>
+              <ListRow
+                icon="share-outline"
+                title="Share"
+                onPress={() => closeAndRun(() => sharing.mutate([projectId]))}
+              />
+            </ListCard>
+          </>
+        )}
+        <ListCard>
+          <ListRow
+            icon="trash-outline"
+            title="Delete"
+            isDestructive
+            onPress={() => closeAndRun(() => setIsConfirmingDeletion(true))}
+          />
+        </ListCard>
+      </Sheet>
+      <ConfirmSheet
+        isVisible={isConfirmingDeletion}
+        icon="trash-outline"
+        title={`Delete this ${noun}?`}
+        message="It will be removed from Safelight for good, with its history. The photos in your gallery stay as they are."
+        confirmLabel={`Delete ${noun}`}
+        cancelLabel="Keep it"
+        isBusy={deletion.isPending}
+        onConfirm={() => deletion.mutate(projectId, {onSettled: closeConfirmation})}
+        onClose={closeConfirmation}
+      />
+      {sharing.isPending && <BusyOverlay label="Preparing your photo" />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: {flexDirection: 'row', alignItems: 'center', gap: 14},
+  summaryText: {flex: 1, gap: SPACING.xs / 2},
+});

@@ -1,0 +1,78 @@
+import type {ReactNode} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {useSafeAreaFrame} from 'react-native-safe-area-context';
+import {AppText} from '../../components/AppText';
+import {formatRelativeDate} from '../../components/formatting';
+import {Pulse} from '../../components/Pulse';
+import {ThumbnailImage} from '../../components/ThumbnailImage';
+import {useThumbnail} from '../../hooks/useThumbnail';
+import {GRID_GAP, PAGE_MARGIN, RADIUS, SPACING} from '../../theme/layout';
+import {ProjectButton, type ProjectItemProps} from './ProjectButton';
+import {getDamageLabel, getProjectTitle} from './projectText';
+import {usePagedProject} from './usePagedProject';
+
+export const COLUMN_COUNT = 2;
+const TILE_ASPECT_RATIO = 0.93;
+
+export function ProjectCell({projectId, pageIds, onShowActions}: ProjectItemProps): ReactNode {
+  const entry = usePagedProject(projectId, pageIds);
+  const thumbnail = useThumbnail(projectId, entry);
+  const width = (useSafeAreaFrame().width - 2 * PAGE_MARGIN + GRID_GAP) / COLUMN_COUNT - GRID_GAP;
+  const isDamaged = thumbnail.status === 'damaged';
+  const title = getProjectTitle(entry.project);
+  const detail = isDamaged
+    ? getDamageLabel(thumbnail.error)
+    : entry.project && formatRelativeDate(entry.project.createdAt);
+  const tile = (
+    <ThumbnailImage
+      thumbnail={thumbnail}
+      size={{width, height: Math.round(width / TILE_ASPECT_RATIO)}}
+      borderRadius={RADIUS.card}
+      padding={SPACING.md}
+    />
+  );
+
+  if (detail === undefined) {
+    return (
+      <View aria-hidden style={styles.cell}>
+        {tile}
+        <Pulse style={styles.titleSkeleton} />
+        <Pulse style={styles.detailSkeleton} />
+      </View>
+    );
+  }
+  return (
+    <View style={styles.cell}>
+      <ProjectButton
+        testID="print-cell"
+        projectId={projectId}
+        title={title}
+        detail={detail}
+        isDamaged={isDamaged}
+        onShowActions={onShowActions}
+        actionsButtonStyle={styles.actionsButton}
+      >
+        {tile}
+        <AppText variant="captionStrong" numberOfLines={1} style={styles.title}>
+          {title}
+        </AppText>
+        <AppText
+          variant="caption"
+          color={isDamaged ? 'error' : 'textSecondary'}
+          style={styles.detail}
+        >
+          {detail}
+        </AppText>
+      </ProjectButton>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  cell: {padding: GRID_GAP / 2},
+  title: {marginTop: SPACING.sm, marginHorizontal: SPACING.xs},
+  detail: {marginLeft: SPACING.xs, marginRight: SPACING.xxxl},
+  actionsButton: {position: 'absolute', right: 0, bottom: 0, paddingTop: 14},
+  titleSkeleton: {width: '64%', height: 12, margin: SPACING.xs, marginTop: 11, borderRadius: 6},
+  detailSkeleton: {width: '30%', height: 10, margin: SPACING.xs, marginTop: 3, borderRadius: 5},
+});

@@ -1,0 +1,66 @@
+import {useScrollToTop} from '@react-navigation/native';
+import {FlashList, type FlashListRef} from '@shopify/flash-list';
+import {type ReactNode, useMemo, useRef, useState} from 'react';
+import {StyleSheet} from 'react-native';
+import {GRID_GAP, PAGE_MARGIN, SPACING} from '../../theme/layout';
+import {DraftRow} from './DraftRow';
+import {DraftsHeader} from './DraftsHeader';
+import {COLUMN_COUNT, ProjectCell} from './ProjectCell';
+import {getPageIds} from './usePagedProject';
+
+const COLLAPSED_DRAFT_COUNT = 2;
+
+interface ProjectListProps {
+  draftIds: string[];
+  savedIds: string[];
+  onShowActions: (projectId: string) => void;
+}
+
+/** The drafts as full-width rows and then the grid of saved projects, in one recycling list. */
+export function ProjectList({draftIds, savedIds, onShowActions}: ProjectListProps): ReactNode {
+  const listRef = useRef<FlashListRef<string>>(null);
+  useScrollToTop(listRef);
+  const [isExpanded, setIsExpanded] = useState(false);
+  const isCollapsible = draftIds.length > COLLAPSED_DRAFT_COUNT;
+  const draftRowCount = isCollapsible && !isExpanded ? COLLAPSED_DRAFT_COUNT : draftIds.length;
+  const projectIds = useMemo(
+    () => draftIds.slice(0, draftRowCount).concat(savedIds),
+    [draftIds, draftRowCount, savedIds],
+  );
+  const isDraftIndex = (index: number): boolean => index < draftRowCount;
+
+  return (
+    <FlashList
+      ref={listRef}
+      testID="project-list"
+      data={projectIds}
+      numColumns={COLUMN_COUNT}
+      keyExtractor={projectId => projectId}
+      getItemType={(_projectId, index) => (isDraftIndex(index) ? 'draft' : 'saved')}
+      overrideItemLayout={(layout, _projectId, index) => {
+        layout.span = isDraftIndex(index) ? COLUMN_COUNT : 1;
+      }}
+      renderItem={({item, index}) => {
+        const Item = isDraftIndex(index) ? DraftRow : ProjectCell;
+        const pageIds = getPageIds(projectIds, index);
+        return <Item projectId={item} pageIds={pageIds} onShowActions={onShowActions} />;
+      }}
+      ListHeaderComponent={
+        isCollapsible ? (
+          <DraftsHeader
+            draftCount={draftIds.length}
+            isExpanded={isExpanded}
+            onToggle={() => setIsExpanded(!isExpanded)}
+          />
+        ) : null
+      }
+      // By default a new first item would be inserted above the visible area.
+      maintainVisibleContentPosition={{disabled: true}}
+      contentContainerStyle={styles.content}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: {paddingHorizontal: PAGE_MARGIN - GRID_GAP / 2, paddingBottom: SPACING.sm},
+});

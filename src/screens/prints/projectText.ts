@@ -1,0 +1,15 @@
+import {createEditPreset, getPresetName} from '../../project/editPreset';
+import {getEditState, type Project} from '../../project/project';
+import type {DeviceError} from '../../services/DeviceError';
+
+export const DRAFT_TITLE = 'Unsaved edit';
+
+/** `project` is undefined when its record is unreadable. */
+export function getProjectTitle(project: Project | undefined): string {
+  return (project && getPresetName(createEditPreset(getEditState(project)))) ?? 'Print';
+}
+
+/** Short enough for one line of a cell. The actions sheet shows the full message. */
+export function getDamageLabel(error: DeviceError): string {
+  return error.code === 'file_missing' ? 'Photo file missing' : "Can't be opened";
+}
