@@ -4,13 +4,17 @@ import {DeviceError} from '../src/services/DeviceError';
 import type {KeyValueStorage} from '../src/services/KeyValueStorage';
 import type {Unsubscribe} from '../src/services/system';
 
-/** `hang` leaves the payment sheet open. `unavailable` fails every call until it is changed. */
+/**
+ * `hang` leaves the payment sheet open, and `loading` never returns the prices. `unavailable` fails
+ * every call until it is changed.
+ */
 export const PURCHASE_OUTCOMES = [
   'success',
   'pending',
   'cancelled',
   'failed',
   'hang',
+  'loading',
   'unavailable',
 ] as const;
 export type PurchaseOutcome = (typeof PURCHASE_OUTCOMES)[number];
@@ -36,7 +40,7 @@ export class FakeBilling implements Billing {
 
   async listPacks(): Promise<PackOffer[]> {
     this.assertAvailable();
-    return OFFERS;
+    return this.outcome === 'loading' ? new Promise(() => {}) : OFFERS;
   }
 
   async buy(packId: string): Promise<PurchaseResult> {

@@ -10,7 +10,7 @@ import {Icon} from './Icon';
 import {PressableScale} from './PressableScale';
 import {Spinner} from './Spinner';
 
-type ButtonVariant = 'primary' | 'secondary' | 'destructive' | 'text' | 'overlay';
+type ButtonVariant = 'primary' | 'secondary' | 'destructive' | 'text' | 'link' | 'overlay';
 
 const VARIANT_COLORS: Record<
   ButtonVariant,
@@ -20,6 +20,7 @@ const VARIANT_COLORS: Record<
   secondary: {text: 'textPrimary', fill: 'surface', border: 'border'},
   destructive: {text: 'buttonText', fill: 'destructiveFill'},
   text: {text: 'textSecondary'},
+  link: {text: 'accent'},
   overlay: {text: 'overlayText', fill: 'overlayFill'},
 };
 

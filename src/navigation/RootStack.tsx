@@ -1,11 +1,15 @@
 import type {StaticParamList} from '@react-navigation/native';
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import {ThemeProvider} from '../providers/ThemeProvider';
+import {AboutScreen} from '../screens/about/AboutScreen';
 import {CameraScreen} from '../screens/camera/CameraScreen';
 import {ComparisonScreen} from '../screens/comparison/ComparisonScreen';
 import {ConsentScreen} from '../screens/consent/ConsentScreen';
+import {CreditHistoryScreen} from '../screens/creditHistory/CreditHistoryScreen';
 import {CreditStoreScreen} from '../screens/creditStore/CreditStoreScreen';
 import {EditorScreen} from '../screens/editor/EditorScreen';
+import {SignInCodeScreen} from '../screens/signIn/SignInCodeScreen';
+import {SignInEmailScreen} from '../screens/signIn/SignInEmailScreen';
 import {MOTION} from '../theme/motion';
 import {Tabs} from './Tabs';
 
@@ -15,6 +19,10 @@ export const RootStack = createNativeStackNavigator({
   screenOptions: {headerShown: false, animationDuration: MOTION.pageDurationMs},
   screens: {
     Tabs,
+    About: AboutScreen,
+    CreditHistory: CreditHistoryScreen,
+    SignInCode: SignInCodeScreen,
+    SignInEmail: SignInEmailScreen,
   },
   groups: {
     Dark: {

@@ -3,9 +3,17 @@ import {z} from 'zod';
 import type {KeyValueStorage} from '../services/KeyValueStorage';
 import {loadPersistedStore, type PersistedStore} from './persistedStore';
 
+const accountSchema = z.object({
+  userId: z.string(),
+  email: z.string(),
+  token: z.string(),
+  /** True until the server confirms that the device's credits and jobs are in the account. */
+  isMergePending: z.boolean().optional(),
+});
+
 const sessionSchema = z.object({
   deviceId: z.string(),
-  account: z.object({userId: z.string(), email: z.string(), token: z.string()}).nullable(),
+  account: accountSchema.nullable(),
 });
 
 export type Session = z.infer<typeof sessionSchema>;

@@ -6,6 +6,7 @@ import type {Services} from '../services/Services';
 import {getCredentialHeaders} from '../store/sessionStore';
 import {loadStores} from '../store/stores';
 import {endInvalidSession} from './account/endInvalidSession';
+import {sendAfterMerge} from './account/mergeDevice';
 import type {AppContext} from './AppContext';
 
 export async function createAppContext(services: Services): Promise<AppContext> {
@@ -15,11 +16,15 @@ export async function createAppContext(services: Services): Promise<AppContext> 
   ]);
   // The API client rejects at once when offline, which gives screens a state to show.
   const requestDefaults = {networkMode: 'always', retry: false} as const;
+  const sendRequest = (request: Request): Promise<Response> => sendAfterMerge(context, request);
   const context: AppContext = {
-    api: createApiClient(services, {
-      getHeaders: () => getCredentialHeaders(stores.session.getState()),
-      onInvalidToken: () => endInvalidSession(context),
-    }),
+    api: createApiClient(
+      {...services, sendRequest},
+      {
+        getHeaders: () => getCredentialHeaders(stores.session.getState()),
+        onInvalidToken: () => endInvalidSession(context),
+      },
+    ),
     queryClient: new QueryClient({
       defaultOptions: {
         queries: {...requestDefaults, refetchOnReconnect: 'always'},

@@ -75,6 +75,16 @@ const API_MESSAGES: Partial<Record<ApiErrorCode, ErrorMessage>> = {
     detail: 'If you were charged, try again later or ask your app store for a refund.',
   },
   store_unavailable: {title: "Your app store isn't answering", detail: 'Try again soon.'},
+  invalid_email: {title: 'Email address not valid', detail: 'It should look like you@example.com.'},
+  mail_unavailable: {
+    title: "We couldn't send the email",
+    detail: 'Check the address, or try again soon.',
+  },
+  invalid_code: {title: 'Code not valid', detail: 'Use the latest email, or send a new code.'},
+  too_many_attempts: {
+    title: 'Too many attempts',
+    detail: 'That code no longer works. Send a new one.',
+  },
   invalid_token: {
     title: "You've been signed out",
     detail: 'Sign in again in Me to reach your credits.',

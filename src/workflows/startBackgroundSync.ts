@@ -1,6 +1,7 @@
 import {focusManager, onlineManager} from '@tanstack/react-query';
 import {AppState} from 'react-native';
 import type {Unsubscribe} from '../services/system';
+import {resumeSession} from './account/resumeSession';
 import {resumePendingJobs} from './aiJobs/resumeAiJobs';
 import type {AppContext} from './AppContext';
 import {resumeUnfinishedPurchases} from './purchases/restorePurchases';
@@ -10,7 +11,11 @@ const JOB_RETRY_INTERVAL_MS = 20_000;
 /** Each task keeps what it could not finish, and does nothing when nothing is unfinished. */
 async function resumeUnfinishedWork(context: AppContext): Promise<void> {
   if (onlineManager.isOnline() && focusManager.isFocused()) {
-    await Promise.allSettled([resumeUnfinishedPurchases(context), resumePendingJobs(context)]);
+    await Promise.allSettled([
+      resumeSession(context),
+      resumeUnfinishedPurchases(context),
+      resumePendingJobs(context),
+    ]);
   }
 }
 

@@ -30,7 +30,7 @@ export function useCheckout(): Checkout {
   const {outstandingPurchase} = useStore(context.stores.purchases);
 
   function completeCheckout(creditCount: number): void {
-    showCreditedToast(context, creditCount);
+    showCreditedToast(context, creditCount, () => navigation.navigate('SignInEmail'));
     if (navigation.isFocused()) {
       navigation.goBack();
     }

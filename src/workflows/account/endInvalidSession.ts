@@ -1,12 +1,15 @@
 import type {AppContext} from '../AppContext';
 import {showToast} from '../toasts';
+import {clearSession} from './clearSession';
 
-/** Signs out after the server has rejected the token, and tells the user why. */
+/** Signs out after the server has rejected the token, and tells the user why. Never rejects. */
 export async function endInvalidSession(context: AppContext): Promise<void> {
   showToast(context, {
     tone: 'info',
     title: "You've been signed out",
-    detail: 'This sign-in is no longer valid. Sign in again in Me to reach your credits.',
+    detail:
+      'This sign-in is no longer valid, or its account was deleted. You can sign in again in Me.',
   });
-  await context.stores.session.saveState({account: null});
+  // If the write fails, the server rejects the stored token again at the next launch.
+  await clearSession(context).catch(() => {});
 }

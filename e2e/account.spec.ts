@@ -1,0 +1,68 @@
+import {AppDriver} from './support/AppDriver';
+import {expect, test} from './support/fixtures';
+import {completeSignIn, openSignIn} from './support/signIn';
+
+async function expectBannerBalance(app: AppDriver, creditCount: number): Promise<void> {
+  await expect(app.root.getByRole('group', {name: /^Your balance/})).toHaveAccessibleName(
+    `Your balance: ${creditCount} credits`,
+  );
+}
+
+test('acceptance 10: deleting the account signs out, and the server no longer finds it', async ({
+  app,
+  server,
+  request,
+}) => {
+  await openSignIn(app);
+  const token = await completeSignIn(app, server, 'deletion@example.com');
+  const getLookupStatus = async (): Promise<number> =>
+    (await request.get('/api/account', {headers: {Authorization: `Bearer ${token}`}})).status();
+  expect(await getLookupStatus()).toBe(200);
+
+  await app.tapButton('Delete account');
+  await app.root.getByRole('dialog').getByRole('button', {name: 'Delete account'}).click();
+
+  await expect(app.getButton(/^Sign in/)).toBeVisible();
+  expect(await getLookupStatus()).toBe(404);
+});
+
+test('credits bought anonymously survive a reinstall after sign-in', async ({
+  app,
+  server,
+  browser,
+}) => {
+  await app.tapButton(/^Balance: /);
+  await app.tapButton(/^Buy 60 credits/);
+  await app.tapButton('Sign in');
+  await completeSignIn(app, server, 'reinstall@example.com');
+  await app.expectBalance(60);
+
+  // A page of its own context has empty storage, and so a new device id.
+  const reinstalledApp = new AppDriver(await browser.newPage());
+  await reinstalledApp.launch();
+  await reinstalledApp.expectBalance(0);
+  await openSignIn(reinstalledApp);
+  await completeSignIn(reinstalledApp, server, ' Reinstall@Example.COM ');
+
+  await expectBannerBalance(reinstalledApp, 60);
+  await reinstalledApp.page.close();
+});
+
+test('credits bought while signed out join the account at the next sign-in', async ({
+  app,
+  server,
+}) => {
+  await app.buyCredits(60);
+  await openSignIn(app);
+  await completeSignIn(app, server, 'second-merge@example.com');
+  await app.tapButton('Sign out');
+  await app.tapButton('Dismiss');
+  await expectBannerBalance(app, 0);
+
+  await app.selectTabs('Re-shoot');
+  await app.buyCredits(20);
+  await openSignIn(app);
+  await completeSignIn(app, server, 'second-merge@example.com');
+
+  await expectBannerBalance(app, 80);
+});

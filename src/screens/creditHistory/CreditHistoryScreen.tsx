@@ -1,0 +1,29 @@
+import type {ReactNode} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {AppText} from '../../components/AppText';
+import {BalanceChip} from '../../components/BalanceChip';
+import {StackPage} from '../../components/StackPage';
+import {SPACING} from '../../theme/layout';
+import {LedgerList} from './LedgerList';
+
+export function CreditHistoryScreen(): ReactNode {
+  return (
+    <StackPage exitButton="back" isScrollable={false}>
+      <View style={styles.content}>
+        <View style={styles.header}>
+          <AppText variant="title" role="heading" style={styles.title}>
+            Credit history
+          </AppText>
+          <BalanceChip />
+        </View>
+        <LedgerList />
+      </View>
+    </StackPage>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: {flex: 1, gap: SPACING.sm, paddingHorizontal: SPACING.xl},
+  header: {flexDirection: 'row', alignItems: 'center', gap: SPACING.sm},
+  title: {flex: 1},
+});

@@ -1,0 +1,30 @@
+import {useNavigation} from '@react-navigation/native';
+import type {ReactNode} from 'react';
+import {useStore} from 'zustand';
+import {formatDate} from '../../components/formatting';
+import {ListRow} from '../../components/ListRow';
+import {useWorkflow} from '../../hooks/useWorkflow';
+import {useAppContext} from '../../providers/AppContextProvider';
+import {withdrawAiConsent} from '../../workflows/consent';
+import {Switch} from './Switch';
+
+/** Only the consent screen can switch AI sharing on. */
+export function AiSharingRow(): ReactNode {
+  const navigation = useNavigation();
+  const {aiConsent, consentAt} = useStore(useAppContext().stores.settings);
+  const {mutate: withdrawConsent} = useWorkflow(withdrawAiConsent);
+  return (
+    <ListRow
+      icon="sparkles"
+      title="AI sharing"
+      detail={consentAt ? `On since ${formatDate(consentAt)}` : 'Off. No photo is sent.'}
+      accessory={
+        <Switch
+          label="AI sharing"
+          isOn={aiConsent}
+          onChange={isOn => (isOn ? navigation.navigate('Consent') : withdrawConsent())}
+        />
+      }
+    />
+  );
+}

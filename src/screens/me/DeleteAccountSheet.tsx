@@ -1,0 +1,71 @@
+import {useMutation} from '@tanstack/react-query';
+import {type ReactNode, useState} from 'react';
+import {useStore} from 'zustand';
+import {AppText} from '../../components/AppText';
+import {ConfirmSheet} from '../../components/ConfirmSheet';
+import {formatCount} from '../../components/formatting';
+import {Notice} from '../../components/Notice';
+import {useBalance} from '../../hooks/queries/useBalance';
+import {useAppContext} from '../../providers/AppContextProvider';
+import {deleteAccount} from '../../workflows/account/deleteAccount';
+import {getErrorMessage} from '../../workflows/errorMessages';
+import {CheckboxCard} from './CheckboxCard';
+
+interface DeleteAccountSheetProps {
+  isVisible: boolean;
+  onClose: () => void;
+}
+
+export function DeleteAccountSheet({isVisible, onClose}: DeleteAccountSheetProps): ReactNode {
+  const context = useAppContext();
+  const {balance, isStale} = useBalance();
+  const {savedIds, draftIds} = useStore(context.stores.projects.index);
+  const [shouldDeleteProjects, setShouldDeleteProjects] = useState(false);
+  const {mutate, reset, error, isPending} = useMutation({
+    mutationFn: () => deleteAccount(context, {shouldDeleteProjects}),
+    onError: () => context.services.haptics.playEffect('error'),
+  });
+
+  function closeSheet(): void {
+    // A request that was sent cannot be withdrawn, so the sheet stays to show its result.
+    if (!isPending) {
+      setShouldDeleteProjects(false);
+      reset();
+      onClose();
+    }
+  }
+
+  const lostCredits =
+    balance > 0 && !isStale
+      ? `Your ${formatCount(balance, 'unused credit')}`
+      : 'Any unused credits';
+  const draftText =
+    draftIds.length > 0 ? ` and ${formatCount(draftIds.length, 'unsaved edit')}` : '';
+  return (
+    <ConfirmSheet
+      isVisible={isVisible}
+      icon="trash"
+      title="Delete your account?"
+      message={
+        <>
+          Your account and credit history are removed for good.{' '}
+          <AppText variant="bodyStrong">{lostCredits} will be lost.</AppText>
+        </>
+      }
+      confirmLabel={error ? 'Retry' : 'Delete account'}
+      cancelLabel="Keep my account"
+      isBusy={isPending}
+      onConfirm={mutate}
+      onClose={closeSheet}
+    >
+      <CheckboxCard
+        label="Delete local prints"
+        detail={`${formatCount(savedIds.length, 'print')}${draftText}. Your gallery is not touched.`}
+        isChecked={shouldDeleteProjects}
+        isDisabled={isPending}
+        onChange={setShouldDeleteProjects}
+      />
+      {error && <Notice tone="error" {...getErrorMessage(error)} />}
+    </ConfirmSheet>
+  );
+}

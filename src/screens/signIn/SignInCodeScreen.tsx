@@ -1,0 +1,101 @@
+import type {StaticScreenProps} from '@react-navigation/native';
+import {useMutation} from '@tanstack/react-query';
+import {type ReactNode, useState} from 'react';
+import {StyleSheet} from 'react-native';
+import {hasApiErrorCode, NetworkError} from '../../api/errors';
+import {AppText} from '../../components/AppText';
+import {Button} from '../../components/Button';
+import {formatDuration} from '../../components/formatting';
+import {useAppContext} from '../../providers/AppContextProvider';
+import {SPACING} from '../../theme/layout';
+import {signIn} from '../../workflows/account/signIn';
+import {CODE_LENGTH, parseCodeInput} from '../../workflows/account/signInInput';
+import {showToast} from '../../workflows/toasts';
+import {CodeInput} from './CodeInput';
+import {SignInPage} from './SignInPage';
+import {useCountdown} from './useCountdown';
+
+const RESEND_DELAY_SECONDS = 30;
+
+export function SignInCodeScreen({route}: StaticScreenProps<{email: string}>): ReactNode {
+  const {email} = route.params;
+  const context = useAppContext();
+  const [code, setCode] = useState('');
+  const [secondsUntilResend, restartCountdown] = useCountdown(RESEND_DELAY_SECONDS);
+
+  const verification = useMutation({
+    mutationFn: (enteredCode: string) => signIn(context, email, enteredCode),
+    onError: () => context.services.haptics.playEffect('error'),
+  });
+  const resend = useMutation({
+    mutationFn: () => context.api.requestSignInCode(email),
+    onSuccess() {
+      setCode('');
+      verification.reset();
+      restartCountdown();
+      showToast(context, {tone: 'success', title: 'New code sent'});
+    },
+  });
+
+  function submitCode(enteredCode: string): void {
+    resend.reset();
+    verification.mutate(enteredCode);
+  }
+
+  function changeText(text: string): void {
+    const nextCode = parseCodeInput(code, text);
+    if (nextCode === code || verification.isPending) {
+      return;
+    }
+    setCode(nextCode);
+    verification.reset();
+    if (nextCode.length === CODE_LENGTH) {
+      submitCode(nextCode);
+    }
+  }
+
+  const isLockedOut = hasApiErrorCode(verification.error, 'too_many_attempts');
+  const isInvalid = isLockedOut || hasApiErrorCode(verification.error, 'invalid_code');
+  return (
+    <SignInPage
+      icon="mail-open"
+      title="Check your email"
+      description={
+        <>
+          We sent a six-digit code to <AppText variant="bodyStrong">{email}</AppText>. It works for
+          10 minutes.
+        </>
+      }
+      field={<CodeInput code={code} isInvalid={isInvalid} onChangeText={changeText} />}
+      error={resend.error ?? verification.error}
+    >
+      <Button
+        label={verification.error instanceof NetworkError ? 'Retry' : 'Sign in'}
+        isDisabled={code.length < CODE_LENGTH || isLockedOut}
+        isBusy={verification.isPending}
+        onPress={() => submitCode(code)}
+      />
+      {secondsUntilResend > 0 ? (
+        <AppText
+          variant="buttonSmall"
+          color="textSecondary"
+          align="center"
+          style={styles.countdown}
+        >
+          Send a new code in {formatDuration(secondsUntilResend)}
+        </AppText>
+      ) : (
+        <Button
+          label="Send a new code"
+          variant="link"
+          isBusy={resend.isPending}
+          onPress={resend.mutate}
+        />
+      )}
+    </SignInPage>
+  );
+}
+
+const styles = StyleSheet.create({
+  countdown: {paddingVertical: SPACING.lg, fontVariant: ['tabular-nums']},
+});

@@ -1,0 +1,125 @@
+import {CommonActions, useNavigation} from '@react-navigation/native';
+import {useMutation} from '@tanstack/react-query';
+import {type ReactNode, useEffect, useState} from 'react';
+import {StyleSheet, TextInput, View} from 'react-native';
+import {useStore} from 'zustand';
+import {hasApiErrorCode, NetworkError} from '../../api/errors';
+import {AppText} from '../../components/AppText';
+import {Button} from '../../components/Button';
+import {useAppContext} from '../../providers/AppContextProvider';
+import {useTheme} from '../../providers/ThemeProvider';
+import {RADIUS, SIZE, SPACING} from '../../theme/layout';
+import {FONT_FAMILIES} from '../../theme/typography';
+import {normalizeEmail} from '../../workflows/account/signInInput';
+import {SignInPage} from './SignInPage';
+
+const SIGN_IN_ROUTE_NAMES = ['SignInEmail', 'SignInCode'];
+
+/** Removes both sign-in screens once there is a session, whichever of them is on top by then. */
+function useExitOnSignIn(): void {
+  const navigation = useNavigation();
+  const isSignedIn = useStore(useAppContext().stores.session, ({account}) => account !== null);
+  useEffect(() => {
+    if (isSignedIn) {
+      navigation.dispatch(state => {
+        const routes = state.routes.filter(({name}) => !SIGN_IN_ROUTE_NAMES.includes(name));
+        return CommonActions.reset({...state, routes, index: routes.length - 1});
+      });
+    }
+  }, [isSignedIn, navigation]);
+}
+
+export function SignInEmailScreen(): ReactNode {
+  const navigation = useNavigation();
+  const {api, services} = useAppContext();
+  const {palette} = useTheme();
+  const [text, setText] = useState('');
+  const email = normalizeEmail(text);
+  const {mutate, reset, error, isPending} = useMutation({
+    mutationFn: () => api.requestSignInCode(email),
+    onError: () => services.haptics.playEffect('error'),
+  });
+  useExitOnSignIn();
+
+  function openCodeScreen(): void {
+    navigation.navigate('SignInCode', {email});
+  }
+
+  function requestCode(): void {
+    if (email !== '' && !isPending) {
+      mutate(undefined, {onSuccess: openCodeScreen});
+    }
+  }
+
+  function changeText(nextText: string): void {
+    setText(nextText);
+    reset();
+  }
+
+  const borderColor = hasApiErrorCode(error, 'invalid_email')
+    ? palette.error
+    : palette.textSecondary;
+  const field = (
+    <View style={styles.field}>
+      <AppText variant="captionStrong" color="textSecondary" aria-hidden>
+        Email address
+      </AppText>
+      <TextInput
+        aria-label="Email address"
+        value={text}
+        placeholder="you@example.com"
+        placeholderTextColor={palette.textSecondary}
+        inputMode="email"
+        autoComplete="email"
+        autoCapitalize="none"
+        autoCorrect={false}
+        autoFocus
+        enterKeyHint="send"
+        submitBehavior="submit"
+        onChangeText={changeText}
+        onSubmitEditing={requestCode}
+        style={[
+          styles.input,
+          {borderColor, color: palette.textPrimary, backgroundColor: palette.surface},
+        ]}
+      />
+    </View>
+  );
+
+  return (
+    <SignInPage
+      icon="mail"
+      title="Keep your credits"
+      description="Sign in and they survive a reinstall or a new phone. We email you a code, so there's no password."
+      field={field}
+      error={error}
+    >
+      <Button
+        label={error instanceof NetworkError ? 'Retry' : 'Send code'}
+        isDisabled={email === ''}
+        isBusy={isPending}
+        onPress={requestCode}
+      />
+      {hasApiErrorCode(error, 'rate_limited') ? (
+        <Button label="I already have a code" variant="link" onPress={openCodeScreen} />
+      ) : (
+        <AppText variant="caption" color="textSecondary" align="center" style={styles.note}>
+          New here? This also creates your account.
+        </AppText>
+      )}
+    </SignInPage>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: {gap: 6},
+  input: {
+    minHeight: SIZE.button,
+    paddingHorizontal: SPACING.lg,
+    borderWidth: 1,
+    borderRadius: RADIUS.button,
+    fontFamily: FONT_FAMILIES.regular,
+    fontSize: 16,
+  },
+  note: {marginTop: SPACING.lg},
+});

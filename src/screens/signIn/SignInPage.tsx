@@ -1,0 +1,52 @@
+import type {PropsWithChildren, ReactNode} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {useSafeAreaFrame} from 'react-native-safe-area-context';
+import {IconBadge} from '../../components/IconBadge';
+import {PageHeading} from '../../components/PageHeading';
+import {StackPage} from '../../components/StackPage';
+import type {IconName} from '../../theme/icons';
+import {SPACING} from '../../theme/layout';
+import {FieldError} from './FieldError';
+
+/** A shorter screen needs the badge's space to keep the button above the keyboard. */
+const MIN_HEIGHT_FOR_BADGE = 800;
+
+interface SignInPageProps extends PropsWithChildren {
+  icon: IconName;
+  title: string;
+  description: ReactNode;
+  field: ReactNode;
+  error: Error | null;
+}
+
+/** A form with one field. Its children are the buttons. */
+export function SignInPage({
+  icon,
+  title,
+  description,
+  field,
+  error,
+  children,
+}: SignInPageProps): ReactNode {
+  const hasBadge = useSafeAreaFrame().height >= MIN_HEIGHT_FOR_BADGE;
+  return (
+    <StackPage exitButton="back">
+      {hasBadge && (
+        <View style={styles.badge}>
+          <IconBadge icon={icon} isLarge />
+        </View>
+      )}
+      <PageHeading title={title}>{description}</PageHeading>
+      <View style={styles.field}>
+        {field}
+        {error && <FieldError error={error} />}
+      </View>
+      <View>{children}</View>
+    </StackPage>
+  );
+}
+
+const styles = StyleSheet.create({
+  badge: {marginTop: SPACING.md, marginBottom: SPACING.xs},
+  field: {gap: 10, marginVertical: 6},
+});

@@ -1,0 +1,40 @@
+import type {AppContext} from '../AppContext';
+
+/** The routes whose rows the merge moves from the device to the account. */
+const OWNER_PATH_PREFIXES = ['/credits', '/ai/jobs'];
+
+/**
+ * Moves the device's credits and jobs into the account, unless that is already done. Concurrent
+ * calls are safe, because the server counts a repeated merge once.
+ */
+export async function completePendingMerge({api, stores}: AppContext): Promise<void> {
+  const {account} = stores.session.getState();
+  if (!account?.isMergePending) {
+    return;
+  }
+  await api.mergeDeviceLedger();
+  if (stores.session.getState().account === account) {
+    // If the write fails, the next launch repeats the merge.
+    await stores.session.saveState({account: {...account, isMergePending: false}}).catch(() => {});
+  }
+}
+
+/**
+ * Sends `request` so that its caller never sees one side of the merge with the credentials of the
+ * other. The server would answer 404 for a running job, and the app would discard that job.
+ */
+export async function sendAfterMerge(context: AppContext, request: Request): Promise<Response> {
+  const {apiBaseUrl, sendRequest} = context.services;
+  if (!OWNER_PATH_PREFIXES.some(prefix => request.url.startsWith(apiBaseUrl + prefix))) {
+    return sendRequest(request);
+  }
+  if (request.headers.has('Authorization')) {
+    await completePendingMerge(context);
+    return sendRequest(request);
+  }
+  const response = await sendRequest(request);
+  if (!response.ok && context.stores.session.getState().account) {
+    throw new Error(`status ${response.status} answers a request that was sent before sign-in`);
+  }
+  return response;
+}
