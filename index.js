@@ -1,0 +1,10 @@
+// uuid needs this polyfill, so it is the first import.
+import 'react-native-get-random-values';
+import {AppRegistry} from 'react-native';
+import {App} from './App';
+import {name as appName} from './app.json';
+import {createNativeServices} from './src/native/createNativeServices';
+
+const services = createNativeServices();
+
+AppRegistry.registerComponent(appName, () => () => <App services={services} />);
