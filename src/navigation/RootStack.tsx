@@ -2,6 +2,7 @@ import type {StaticParamList} from '@react-navigation/native';
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import {ThemeProvider} from '../providers/ThemeProvider';
 import {AboutScreen} from '../screens/about/AboutScreen';
+import {BatchScreen} from '../screens/batch/BatchScreen';
 import {CameraScreen} from '../screens/camera/CameraScreen';
 import {ComparisonScreen} from '../screens/comparison/ComparisonScreen';
 import {ConsentScreen} from '../screens/consent/ConsentScreen';
@@ -38,6 +39,7 @@ export const RootStack = createNativeStackNavigator({
     Modal: {
       screenOptions: {animation: 'slide_from_bottom'},
       screens: {
+        Batch: BatchScreen,
         Consent: ConsentScreen,
         CreditStore: CreditStoreScreen,
       },

@@ -1,10 +1,14 @@
+import isEqual from 'fast-deep-equal';
 import {z} from 'zod';
 import {AESTHETICS} from '../catalog/aesthetics';
 import {CROP_RATIOS} from '../catalog/cropRatios';
 import {FILTERS} from '../catalog/filters';
 import {FRAME_NAMES} from '../catalog/frames';
+import {applyCropRatio} from './cropEditing';
 import {type EditState, editStateSchema, getVisibleFrameId} from './editState';
-import {frameChoiceSchema} from './params';
+import {createOp, type LocalEdit} from './op';
+import {frameChoiceSchema, NO_ADJUST, NO_CROP} from './params';
+import {type Project, updateHistory} from './project';
 
 export const editPresetSchema = editStateSchema
   .pick({aestheticId: true, filter: true, adjust: true})
@@ -29,4 +33,35 @@ export function getPresetName({aestheticId, filter, frameId}: EditPreset): strin
     return FILTERS[filter.filterId].name;
   }
   return frameId === 'none' ? null : FRAME_NAMES[frameId];
+}
+
+export function isEmptyPreset(preset: EditPreset): boolean {
+  return !getPresetName(preset) && isEqual(preset.adjust, NO_ADJUST) && preset.cropRatio === 'free';
+}
+
+function listLocalEdits(preset: EditPreset, {baseUri, baseSize}: EditState): LocalEdit[] {
+  const {aestheticId, cropRatio, filter, adjust, frameId} = preset;
+  const edits: LocalEdit[] = [];
+  if (cropRatio !== 'free') {
+    edits.push({kind: 'crop', params: {...applyCropRatio(NO_CROP, cropRatio, baseSize), baseUri}});
+  }
+  if (filter.filterId !== 'none') {
+    edits.push({kind: 'filter', params: filter});
+  }
+  if (!isEqual(adjust, NO_ADJUST)) {
+    edits.push({kind: 'adjust', params: adjust});
+  }
+  // "None" needs an op too when the aesthetic would bring a frame of its own.
+  if (frameId !== getVisibleFrameId({aestheticId, frameId: null})) {
+    edits.push({kind: 'frame', params: {frameId}});
+  }
+  return edits;
+}
+
+/** Gives an unedited project the preset's on-device edits, each as an op. The crop is centred. */
+export function applyEditPreset(project: Project, preset: EditPreset): Project {
+  return updateHistory(project, history => ({
+    ...history,
+    ops: listLocalEdits(preset, history.baseState).map(createOp),
+  }));
 }

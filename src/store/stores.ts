@@ -1,6 +1,7 @@
 import type {Services} from '../services/Services';
 import {type AiJobStore, createAiJobStore} from './aiJobStore';
 import {type BalanceCacheStore, loadBalanceCacheStore} from './balanceCacheStore';
+import {type BatchStore, loadBatchStore} from './batchStore';
 import {readProjectIndex} from './projectRecords';
 import {ProjectStore} from './ProjectStore';
 import {createPurchaseStore, type PurchaseStore} from './purchaseStore';
@@ -11,6 +12,7 @@ import {createToastStore, type ToastStore} from './toastStore';
 export interface Stores {
   aiJobs: AiJobStore;
   balanceCache: BalanceCacheStore;
+  batches: BatchStore;
   projects: ProjectStore;
   purchases: PurchaseStore;
   session: SessionStore;
@@ -20,8 +22,9 @@ export interface Stores {
 
 export async function loadStores(services: Services): Promise<Stores> {
   const storage = services.keyValueStorage;
-  const [balanceCache, projectIndex, session, settings] = await Promise.all([
+  const [balanceCache, batches, projectIndex, session, settings] = await Promise.all([
     loadBalanceCacheStore(storage),
+    loadBatchStore(storage),
     readProjectIndex(storage),
     loadSessionStore(storage),
     loadSettingsStore(storage),
@@ -29,6 +32,7 @@ export async function loadStores(services: Services): Promise<Stores> {
   return {
     aiJobs: createAiJobStore(),
     balanceCache,
+    batches,
     projects: new ProjectStore(services, projectIndex),
     purchases: createPurchaseStore(),
     session,

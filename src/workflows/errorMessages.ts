@@ -120,6 +120,22 @@ const AI_JOB_MESSAGES: Record<AiJobErrorCode, ErrorMessage> = {
   },
 };
 
+export const BATCH_MESSAGES = {
+  already_running: {
+    title: 'A set is still in progress',
+    detail: 'Let it finish, or cancel the rest, before you start another.',
+  },
+  empty_preset: {
+    title: 'No look to duplicate yet',
+    detail: 'Give this photo a look, a filter, an adjustment, a frame or a crop ratio first.',
+  },
+  import_interrupted: {
+    title: 'Not opened',
+    detail: 'Safelight closed before it was done. Your originals are unchanged.',
+  },
+  offline: {title: "You're offline", detail: 'Your set will carry on when you reconnect.'},
+} satisfies Record<string, ErrorMessage>;
+
 export function getErrorMessage(error: unknown): ErrorMessage {
   if (error instanceof DeviceError) {
     return DEVICE_MESSAGES[error.code];

@@ -97,9 +97,9 @@ export async function importPhoto(
   context: AppContext,
   photo: SourcePhoto,
   sourceType: Project['sourceType'],
+  id: string = createUuid(),
 ): Promise<Project> {
   const {fileStorage} = context.services;
-  const id = createUuid();
   try {
     assertWithinInputLimits(photo);
     const project = await context.enqueueImageTask(async () => {

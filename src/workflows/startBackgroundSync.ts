@@ -4,6 +4,7 @@ import type {Unsubscribe} from '../services/system';
 import {resumeSession} from './account/resumeSession';
 import {resumePendingJobs} from './aiJobs/resumeAiJobs';
 import type {AppContext} from './AppContext';
+import {startBatchSync} from './batch/resumeBatch';
 import {resumeUnfinishedPurchases} from './purchases/restorePurchases';
 
 const JOB_RETRY_INTERVAL_MS = 20_000;
@@ -32,6 +33,7 @@ export function startBackgroundSync(context: AppContext): Unsubscribe {
     context.services.billing.addPurchaseListener(() => resumeUnfinishedPurchases(context)),
     onlineManager.subscribe(() => resumeUnfinishedWork(context)),
     focusManager.subscribe(() => resumeUnfinishedWork(context)),
+    startBatchSync(context),
   ];
   resumeUnfinishedWork(context);
   return () => subscriptions.forEach(unsubscribe => unsubscribe());

@@ -1,4 +1,4 @@
-import {type ReactNode, useState} from 'react';
+import {type ReactNode, useMemo, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useStore} from 'zustand';
 import {AdSlot} from '../../components/AdSlot';
@@ -6,15 +6,22 @@ import {AppText} from '../../components/AppText';
 import {formatCount} from '../../components/formatting';
 import {Screen} from '../../components/Screen';
 import {useAppContext} from '../../providers/AppContextProvider';
+import {isBatchProject} from '../../store/batchStore';
 import {PAGE_MARGIN, SIZE, SPACING} from '../../theme/layout';
 import {EmptyState} from './EmptyState';
 import {ProjectActions} from './ProjectActions';
 import {ProjectList} from './ProjectList';
 
 export function PrintsScreen(): ReactNode {
-  const {projects} = useAppContext().stores;
+  const {batches, projects} = useAppContext().stores;
   const savedIds = useStore(projects.index, index => index.savedIds);
-  const draftIds = useStore(projects.index, index => index.draftIds);
+  const unsavedIds = useStore(projects.index, index => index.draftIds);
+  const batchState = useStore(batches);
+  const draftIds = useMemo(
+    () => unsavedIds.filter(projectId => !isBatchProject(batchState, projectId)),
+    [batchState, unsavedIds],
+  );
+  const isEmpty = savedIds.length + draftIds.length === 0 && !batchState.batch;
   const [actions, setActions] = useState<{projectId: string; isVisible: boolean} | null>(null);
 
   return (
@@ -29,10 +36,11 @@ export function PrintsScreen(): ReactNode {
           </AppText>
         )}
       </View>
-      {savedIds.length + draftIds.length === 0 ? (
+      {isEmpty ? (
         <EmptyState />
       ) : (
         <ProjectList
+          batch={batchState.batch}
           draftIds={draftIds}
           savedIds={savedIds}
           onShowActions={projectId => setActions({projectId, isVisible: true})}

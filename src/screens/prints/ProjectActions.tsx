@@ -10,6 +10,7 @@ import {Notice} from '../../components/Notice';
 import {Sheet} from '../../components/Sheet';
 import {ThumbnailImage} from '../../components/ThumbnailImage';
 import {useProject} from '../../hooks/useProject';
+import {useStartBatch} from '../../hooks/useStartBatch';
 import {type Thumbnail, useThumbnail} from '../../hooks/useThumbnail';
 import {useWorkflow} from '../../hooks/useWorkflow';
 import type {Project} from '../../project/project';
@@ -55,6 +56,7 @@ interface ProjectActionsProps {
 export function ProjectActions({projectId, isVisible, onClose}: ProjectActionsProps): ReactNode {
   const entry = useProject(projectId);
   const thumbnail = useThumbnail(projectId, entry);
+  const startBatch = useStartBatch();
   const sharing = useWorkflow(shareProjects);
   const deletion = useWorkflow(deleteProject);
   const [isConfirmingDeletion, setIsConfirmingDeletion] = useState(false);
@@ -79,6 +81,11 @@ export function ProjectActions({projectId, isVisible, onClose}: ProjectActionsPr
                 icon="share-outline"
                 title="Share"
                 onPress={() => closeAndRun(() => sharing.mutate([projectId]))}
+              />
+              <ListRow
+                icon="copy-outline"
+                title="Duplicate look to other photos"
+                onPress={() => closeAndRun(() => startBatch(projectId))}
               />
             </ListCard>
           </>

@@ -2,7 +2,9 @@ import {useScrollToTop} from '@react-navigation/native';
 import {FlashList, type FlashListRef} from '@shopify/flash-list';
 import {type ReactNode, useMemo, useRef, useState} from 'react';
 import {StyleSheet} from 'react-native';
+import type {Batch} from '../../store/batchStore';
 import {GRID_GAP, PAGE_MARGIN, SPACING} from '../../theme/layout';
+import {BatchRow} from './BatchRow';
 import {DraftRow} from './DraftRow';
 import {DraftsHeader} from './DraftsHeader';
 import {COLUMN_COUNT, ProjectCell} from './ProjectCell';
@@ -11,13 +13,19 @@ import {getPageIds} from './usePagedProject';
 const COLLAPSED_DRAFT_COUNT = 2;
 
 interface ProjectListProps {
+  batch: Batch | null;
   draftIds: string[];
   savedIds: string[];
   onShowActions: (projectId: string) => void;
 }
 
 /** The drafts as full-width rows and then the grid of saved projects, in one recycling list. */
-export function ProjectList({draftIds, savedIds, onShowActions}: ProjectListProps): ReactNode {
+export function ProjectList({
+  batch,
+  draftIds,
+  savedIds,
+  onShowActions,
+}: ProjectListProps): ReactNode {
   const listRef = useRef<FlashListRef<string>>(null);
   useScrollToTop(listRef);
   const [isExpanded, setIsExpanded] = useState(false);
@@ -46,13 +54,16 @@ export function ProjectList({draftIds, savedIds, onShowActions}: ProjectListProp
         return <Item projectId={item} pageIds={pageIds} onShowActions={onShowActions} />;
       }}
       ListHeaderComponent={
-        isCollapsible ? (
-          <DraftsHeader
-            draftCount={draftIds.length}
-            isExpanded={isExpanded}
-            onToggle={() => setIsExpanded(!isExpanded)}
-          />
-        ) : null
+        <>
+          {batch && <BatchRow batch={batch} />}
+          {isCollapsible && (
+            <DraftsHeader
+              draftCount={draftIds.length}
+              isExpanded={isExpanded}
+              onToggle={() => setIsExpanded(!isExpanded)}
+            />
+          )}
+        </>
       }
       // By default a new first item would be inserted above the visible area.
       maintainVisibleContentPosition={{disabled: true}}

@@ -2,6 +2,7 @@ import type {PendingJob} from '../../project/project';
 import type {AiJobOutcome} from '../../store/aiJobStore';
 import type {AppContext} from '../AppContext';
 import {discardPendingJob} from './pendingJobRecords';
+import {stopAiBatch} from '../batch/batchState';
 import {listPendingJobs, resumeJob} from './resumeAiJobs';
 
 /** An aborted run hides its progress and cancels its job. */
@@ -48,5 +49,8 @@ export async function cancelAllJobs(context: AppContext): Promise<void> {
     ...aiJobs.getState().runs.map(run => run.projectId),
     ...projects.index.getState().idsWithPendingJobs,
   ]);
-  await Promise.all([...projectIds].map(projectId => cancelProjectJobs(context, projectId)));
+  await Promise.all([
+    stopAiBatch(context),
+    ...[...projectIds].map(projectId => cancelProjectJobs(context, projectId)),
+  ]);
 }

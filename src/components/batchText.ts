@@ -1,0 +1,26 @@
+import {type Batch, getBatchPhase, listItemIds} from '../store/batchStore';
+import {formatCount} from './formatting';
+
+/** The heading of the Batch screen, and of the row in Prints that leads to it. */
+export function describeBatch(batch: Batch): {title: string; detail: string} {
+  const itemCount = batch.items.length;
+  const succeededCount = listItemIds(batch, ['succeeded']).length;
+  const progress = `${succeededCount} of ${itemCount} done`;
+  switch (getBatchPhase(batch)) {
+    case 'importing': {
+      const photoNumber = itemCount - listItemIds(batch, ['importing']).length + 1;
+      return {title: 'Match your set', detail: `Opening photo ${photoNumber} of ${itemCount}`};
+    }
+    case 'review': {
+      const photoCount = formatCount(listItemIds(batch, ['imported']).length, 'photo');
+      return {title: 'Match your set', detail: `${photoCount} ready for this look`};
+    }
+    case 'running':
+      return {title: 'Matching your set', detail: progress};
+    case 'finished':
+      return {
+        title: succeededCount > 0 ? 'Your set is ready' : 'No prints were made',
+        detail: progress,
+      };
+  }
+}

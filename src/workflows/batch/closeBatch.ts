@@ -1,0 +1,59 @@
+import {listItemIds} from '../../store/batchStore';
+import type {AppContext} from '../AppContext';
+import {deleteProject} from '../deleteProject';
+import {markProjectSaved} from '../saveProject';
+import {getBatch} from './batchState';
+
+/** A paid result is saved and not deleted, so a project with a pending job has to wait for it. */
+async function cleanUpProject(context: AppContext, projectId: string): Promise<void> {
+  const {batches, projects} = context.stores;
+  await projects.loadProjects([projectId]);
+  const {project} = projects.getEntry(projectId).getState();
+  if (project?.pendingJobs.length) {
+    return;
+  }
+  if (project?.aestheticId) {
+    await markProjectSaved(context, projectId);
+  } else {
+    await deleteProject(context, projectId);
+  }
+  const discardedProjectIds = batches.getState().discardedProjectIds.filter(id => id !== projectId);
+  await batches.saveState({discardedProjectIds});
+}
+
+/** Never rejects: a project whose cleanup fails stays discarded until the next call. */
+export async function cleanUpDiscardedProjects(context: AppContext): Promise<void> {
+  const {batches} = context.stores;
+  await batches.enqueueCleanup(() =>
+    Promise.allSettled(
+      batches.getState().discardedProjectIds.map(projectId => cleanUpProject(context, projectId)),
+    ),
+  );
+}
+
+/**
+ * Removes items that are not queued or running, and discards the projects of those that have not
+ * succeeded. The batch is removed with its last item.
+ */
+export async function removeItems(context: AppContext, projectIds: string[]): Promise<void> {
+  const {batch, discardedProjectIds} = context.stores.batches.getState();
+  if (!batch || projectIds.length === 0) {
+    return;
+  }
+  const items = batch.items.filter(item => !projectIds.includes(item.projectId));
+  const succeededIds = listItemIds(batch, ['succeeded']);
+  const unfinishedIds = projectIds.filter(projectId => !succeededIds.includes(projectId));
+  // A full device must not block the cleanup, which frees space and then writes the state again.
+  await context.stores.batches
+    .saveState({
+      batch: items.length > 0 ? {...batch, items} : null,
+      discardedProjectIds: [...discardedProjectIds, ...unfinishedIds],
+    })
+    .catch(() => {});
+  await cleanUpDiscardedProjects(context);
+}
+
+/** Closes a batch that is not running. Its saved projects remain. */
+export function closeBatch(context: AppContext): Promise<void> {
+  return removeItems(context, getBatch(context)?.items.map(item => item.projectId) ?? []);
+}
