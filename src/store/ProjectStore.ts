@@ -81,14 +81,13 @@ export class ProjectStore {
    * failed write the change stays in memory, and the next write includes it.
    */
   async updateProject(id: string, update: (project: Project) => Project): Promise<void> {
-    const entry = this.getEntry(id);
-    entry.setState({status: 'ready', project: update(this.getLoadedProject(id))});
-    await this.enqueueWrite(async () => {
-      const {project} = entry.getState();
-      if (project && project !== this.storedRecordById.get(id)) {
-        await this.writeProject(project);
-      }
-    });
+    this.getEntry(id).setState({status: 'ready', project: update(this.getLoadedProject(id))});
+    await this.writeChanges(id);
+  }
+
+  /** Writes the changes that are only in memory because their write failed. Never rejects. */
+  async retryFailedWrites(): Promise<void> {
+    await Promise.allSettled([...this.storedRecordById.keys()].map(id => this.writeChanges(id)));
   }
 
   async deleteProject(id: string): Promise<void> {
@@ -109,6 +108,15 @@ export class ProjectStore {
     return project;
   }
 
+  private writeChanges(id: string): Promise<void> {
+    return this.enqueueWrite(async () => {
+      const {project} = this.getEntry(id).getState();
+      if (project && project !== this.storedRecordById.get(id)) {
+        await this.writeProject(project);
+      }
+    });
+  }
+
   /** Writes the record, and then deletes the files that only its previous version named. */
   private async writeProject(project: Project): Promise<void> {
     const previous = this.storedRecordById.get(project.id);
@@ -120,7 +128,8 @@ export class ProjectStore {
     const obsoletePaths = [...listProjectFiles(previous ?? project)].filter(
       path => !currentPaths.has(path),
     );
-    await Promise.all(obsoletePaths.map(path => this.storage.fileStorage.deletePath(path)));
+    // The change is stored, so a file that cannot be deleted must not report it as failed.
+    await Promise.allSettled(obsoletePaths.map(path => this.storage.fileStorage.deletePath(path)));
   }
 
   private updateIndex(id: string, project: Project | undefined): void {

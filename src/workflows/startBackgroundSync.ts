@@ -33,6 +33,7 @@ export function startBackgroundSync(context: AppContext): Unsubscribe {
     context.services.billing.addPurchaseListener(() => resumeUnfinishedPurchases(context)),
     onlineManager.subscribe(() => resumeUnfinishedWork(context)),
     focusManager.subscribe(() => resumeUnfinishedWork(context)),
+    focusManager.subscribe(() => context.stores.projects.retryFailedWrites()),
     startBatchSync(context),
   ];
   resumeUnfinishedWork(context);

@@ -1,0 +1,223 @@
+import {focusManager} from '@tanstack/react-query';
+import {appendOp, undoLastOp} from '../../src/project/history';
+import type {AiOp} from '../../src/project/op';
+import {addPendingJob, createPendingJob, removePendingJob} from '../../src/project/pendingJobs';
+import type {Project} from '../../src/project/project';
+import type {ProjectIndex} from '../../src/store/projectRecords';
+import {changeHistory, commitEdit} from '../../src/workflows/editProject';
+import {startBackgroundSync} from '../../src/workflows/startBackgroundSync';
+import {createAiOp} from '../project/ops';
+import {createStickerEdit, createWarmthEdit, SEPIA_EDIT} from '../support/edits';
+import {installFakeClock} from '../support/faults';
+import {
+  createTestContext,
+  importTestPhoto,
+  readBitmap,
+  relaunchApp,
+  type TestContext,
+} from '../support/testContext';
+
+const SAVED_AT = '2027-01-09T12:00:00.000Z';
+
+let context: TestContext;
+let projectId: string;
+
+installFakeClock();
+beforeEach(async () => {
+  context = await createTestContext();
+  projectId = await importTestPhoto(context);
+});
+
+async function readStoredProject(id = projectId): Promise<Project> {
+  return (await relaunchApp(context)).stores.projects.getProject(id);
+}
+
+async function readStoredIndex(): Promise<ProjectIndex> {
+  return (await relaunchApp(context)).stores.projects.index.getState();
+}
+
+function updateProject(update: (project: Project) => Project): Promise<void> {
+  return context.stores.projects.updateProject(projectId, update);
+}
+
+describe('an op', () => {
+  it('is in memory before its write ends', () => {
+    commitEdit(context, projectId, SEPIA_EDIT);
+
+    expect(context.stores.projects.getEntry(projectId).getState().project?.ops).toHaveLength(1);
+  });
+
+  it('is stored with the redo stack when writes overlap', async () => {
+    await Promise.all([
+      commitEdit(context, projectId, SEPIA_EDIT),
+      commitEdit(context, projectId, createWarmthEdit(40)),
+      changeHistory(context, projectId, undoLastOp),
+    ]);
+
+    expect(await readStoredProject()).toMatchObject({
+      ops: [{kind: 'filter'}],
+      redo: [{kind: 'adjust'}],
+    });
+  });
+
+  it.each([createWarmthEdit(0.5), createStickerEdit('add', {rotation: NaN})])(
+    'of kind $kind with an invalid value does not make the record unreadable',
+    async invalidEdit => {
+      await commitEdit(context, projectId, SEPIA_EDIT);
+
+      await commitEdit(context, projectId, invalidEdit);
+
+      expect((await readStoredProject()).ops).toMatchObject([{kind: 'filter'}]);
+    },
+  );
+});
+
+describe('the index', () => {
+  it('moves a draft to the saved projects on its first save', async () => {
+    await updateProject(project => ({...project, savedAt: SAVED_AT}));
+
+    expect(context.stores.projects.index.getState()).toMatchObject({
+      savedIds: [projectId],
+      draftIds: [],
+    });
+    expect(await context.services.keyValueStorage.getItem(`draft:${projectId}`)).toBeNull();
+  });
+
+  it('lists a project once, as saved, after a kill during its first save', async () => {
+    jest
+      .spyOn(context.services.keyValueStorage, 'removeItem')
+      .mockReturnValue(new Promise(() => {}));
+
+    updateProject(project => ({...project, savedAt: SAVED_AT}));
+    await jest.advanceTimersByTimeAsync(0);
+
+    expect(await readStoredIndex()).toMatchObject({savedIds: [projectId], draftIds: []});
+    expect((await readStoredProject()).savedAt).toBe(SAVED_AT);
+  });
+
+  it('lists a project as pending only while it has a pending job', async () => {
+    const identity = {jobId: 'job', editId: 'hair', startedAt: SAVED_AT} as const;
+
+    await updateProject(project => addPendingJob(project, createPendingJob(project, identity)));
+    expect((await readStoredIndex()).idsWithPendingJobs).toEqual([projectId]);
+    await updateProject(project => removePendingJob(project, 'job'));
+    expect((await readStoredIndex()).idsWithPendingJobs).toEqual([]);
+  });
+});
+
+describe.each([
+  ['truncated', '{"schemaVersion":1,"id'],
+  ['of a later schema', '{"schemaVersion":2}'],
+])('a record that is %s', (_defect, json) => {
+  beforeEach(async () => {
+    await context.services.keyValueStorage.setItem('project:unreadable', json);
+    context = await relaunchApp(context);
+    await context.stores.projects.loadProjects(['unreadable', projectId]);
+  });
+
+  it('does not affect the other records of its page', () => {
+    expect(context.stores.projects.getEntry(projectId).getState().status).toBe('ready');
+  });
+
+  it('is reported and never overwritten', async () => {
+    const update = context.stores.projects.updateProject('unreadable', project => project);
+
+    await expect(update).rejects.toMatchObject({code: 'project_unreadable'});
+    expect(await context.services.keyValueStorage.getItem('project:unreadable')).toBe(json);
+  });
+});
+
+describe('an op on a full device', () => {
+  beforeEach(async () => {
+    context.services.keyValueStorage.isFull = true;
+    await commitEdit(context, projectId, SEPIA_EDIT);
+    context.services.keyValueStorage.isFull = false;
+  });
+
+  it('names the cause and leaves the stored record unchanged', async () => {
+    expect(context.stores.toasts.getState().toast?.title).toBe('Your storage is full');
+    expect((await readStoredProject()).ops).toEqual([]);
+  });
+
+  it('is stored with the next op', async () => {
+    await commitEdit(context, projectId, createWarmthEdit(40));
+
+    expect((await readStoredProject()).ops).toMatchObject([{kind: 'filter'}, {kind: 'adjust'}]);
+  });
+
+  it('is stored when the user returns to the app after freeing space', async () => {
+    const stopSync = startBackgroundSync(context);
+
+    focusManager.setFocused(true);
+    await jest.advanceTimersByTimeAsync(0);
+    stopSync();
+
+    expect((await readStoredProject()).ops).toMatchObject([{kind: 'filter'}]);
+  });
+});
+
+describe('the files of an AI op', () => {
+  async function appendAiOp(op: AiOp): Promise<void> {
+    await context.services.fileStorage.writeFile(op.inputUri, '');
+    await context.services.fileStorage.writeFile(op.resultUri, '');
+    await changeHistory(context, projectId, history => appendOp(history, op));
+  }
+
+  function listAestheticFiles(): string[] {
+    return [...context.services.fileStorage.fileByPath.keys()].filter(path =>
+      path.includes('movie-still'),
+    );
+  }
+
+  beforeEach(() => appendAiOp(createAiOp('movie-still')));
+
+  it('stay while it can be redone', async () => {
+    await changeHistory(context, projectId, undoLastOp);
+
+    expect(listAestheticFiles()).toEqual(['input-movie-still.jpg', 'result-movie-still.jpg']);
+  });
+
+  it('stay when the cap merges it into the base state', async () => {
+    for (let index = 0; index < 50; index++) {
+      await appendAiOp(createAiOp('hair', String(index)));
+    }
+
+    expect(listAestheticFiles()).toEqual(['input-movie-still.jpg', 'result-movie-still.jpg']);
+  });
+
+  it('are deleted when a new op clears it from the redo stack', async () => {
+    await changeHistory(context, projectId, undoLastOp);
+
+    await commitEdit(context, projectId, SEPIA_EDIT);
+
+    expect(listAestheticFiles()).toEqual([]);
+  });
+
+  it('stay while the stored record still names them', async () => {
+    await changeHistory(context, projectId, undoLastOp);
+    context.services.keyValueStorage.isFull = true;
+
+    await commitEdit(context, projectId, SEPIA_EDIT);
+
+    expect(listAestheticFiles()).toHaveLength(2);
+  });
+
+  it('do not fail a stored edit when they cannot be deleted', async () => {
+    await changeHistory(context, projectId, undoLastOp);
+    jest.spyOn(context.services.fileStorage, 'deletePath').mockRejectedValue(new Error('EBUSY'));
+
+    await commitEdit(context, projectId, SEPIA_EDIT);
+
+    expect(context.stores.toasts.getState().toast).toBeNull();
+  });
+});
+
+it('opens a project after the documents directory has moved', async () => {
+  const relaunched = await relaunchApp(context);
+
+  const {baseUri} = await relaunched.stores.projects.getProject(projectId);
+
+  const uri = relaunched.services.fileStorage.getUri(baseUri);
+  expect(uri).not.toBe(context.services.fileStorage.getUri(baseUri));
+  expect(await readBitmap(relaunched, uri)).toMatchObject({width: 120, height: 80});
+});

@@ -1,0 +1,45 @@
+import {z} from 'zod';
+import {loadPersistedStore, type PersistedStore} from '../../src/store/persistedStore';
+import {MemoryKeyValueStorage} from '../support/MemoryKeyValueStorage';
+
+const schema = z.object({deviceId: z.string(), launchCount: z.int()});
+
+let storage: MemoryKeyValueStorage;
+
+beforeEach(() => {
+  storage = new MemoryKeyValueStorage();
+});
+
+function loadStore(initialDeviceId: string): Promise<PersistedStore<z.infer<typeof schema>>> {
+  return loadPersistedStore(storage, 'state', schema, {deviceId: initialDeviceId, launchCount: 0});
+}
+
+it('keeps the initial state of the first launch', async () => {
+  await loadStore('first');
+
+  expect((await loadStore('second')).getState().deviceId).toBe('first');
+});
+
+it('stores a change together with the other fields', async () => {
+  await (await loadStore('first')).saveState({launchCount: 3});
+
+  expect((await loadStore('second')).getState()).toEqual({deviceId: 'first', launchCount: 3});
+});
+
+it('rejects a failed read and keeps the stored state', async () => {
+  await loadStore('first');
+  jest.spyOn(storage, 'getItem').mockRejectedValueOnce(new Error('database is locked'));
+
+  await expect(loadStore('second')).rejects.toThrow('database is locked');
+
+  expect((await loadStore('third')).getState().deviceId).toBe('first');
+});
+
+it('keeps a change in memory when it cannot be written', async () => {
+  const store = await loadStore('first');
+  storage.isFull = true;
+
+  await expect(store.saveState({launchCount: 3})).rejects.toMatchObject({code: 'storage_full'});
+
+  expect(store.getState().launchCount).toBe(3);
+});
