@@ -2,6 +2,30 @@ import sharp, {type Sharp} from 'sharp';
 import type {Size} from '../../src/project/geometry';
 import {createQuadrantJpeg} from './testContext';
 
+/** The mirror, and then the clockwise rotation, that each EXIF orientation reverses. */
+const STORED_TRANSFORMS = {
+  1: {isMirrored: false, degrees: 0},
+  2: {isMirrored: true, degrees: 0},
+  3: {isMirrored: false, degrees: 180},
+  4: {isMirrored: true, degrees: 180},
+  5: {isMirrored: true, degrees: 270},
+  6: {isMirrored: false, degrees: 270},
+  7: {isMirrored: true, degrees: 90},
+  8: {isMirrored: false, degrees: 90},
+};
+
+/** Returns a JPEG that shows the quadrant image once its orientation tag is applied. */
+export async function createOrientedJpeg(
+  orientation: keyof typeof STORED_TRANSFORMS,
+): Promise<Buffer> {
+  const {isMirrored, degrees} = STORED_TRANSFORMS[orientation];
+  return sharp(await createQuadrantJpeg())
+    .flop(isMirrored)
+    .rotate(degrees)
+    .withMetadata({orientation})
+    .toBuffer();
+}
+
 /** Builds the image inside sharp, which keeps a photo of many megapixels cheap. */
 export function createSolidImage(size: Size, background = 'grey'): Sharp {
   return sharp({create: {...size, channels: 4, background}});

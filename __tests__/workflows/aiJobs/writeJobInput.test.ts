@@ -12,7 +12,7 @@ import {
   SEPIA_EDIT,
   TOP_HALF,
 } from '../../support/edits';
-import {createGeotaggedJpeg} from '../../support/photoFiles';
+import {createGeotaggedJpeg, createOrientedJpeg} from '../../support/photoFiles';
 import {
   type Bitmap,
   BLUE,
@@ -75,6 +75,14 @@ describe('an upload', () => {
     await fixture.runJob();
 
     expect((await sharp(fixture.jobApi.uploads[0]!.image).metadata()).exif).toBeUndefined();
+  });
+
+  it('is upright when the pixels of the photo were stored rotated', async () => {
+    fixture = await JobFixture.create(await createOrientedJpeg(6));
+
+    await fixture.runJob();
+
+    expect(getQuadrantColors(await decodeLastUpload())).toEqual([RED, GREEN, BLUE, WHITE]);
   });
 
   it('has the flip and the rotation of the crop', async () => {

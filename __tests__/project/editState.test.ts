@@ -1,0 +1,113 @@
+import {getCrop, getVisibleFrameId} from '../../src/project/editState';
+import {undoLastOp} from '../../src/project/history';
+import type {LocalEdit} from '../../src/project/op';
+import {type FrameChoice, NO_CROP, type NormalizedRect} from '../../src/project/params';
+import {
+  createStickerEdit,
+  createWarmthEdit,
+  LEFT_HALF,
+  SEPIA_EDIT,
+  TOP_HALF,
+} from '../support/edits';
+import {createAiOp, createHistory, getState} from './ops';
+
+function createFrameEdit(frameId: FrameChoice): LocalEdit {
+  return {kind: 'frame', params: {frameId}};
+}
+
+function createCropEdit(rect: NormalizedRect): LocalEdit {
+  return {kind: 'crop', params: {...NO_CROP, rect, baseUri: 'source.jpg'}};
+}
+
+it('takes the latest filter, adjust, frame and crop', () => {
+  const history = createHistory(
+    SEPIA_EDIT,
+    createWarmthEdit(40),
+    createFrameEdit('vhs'),
+    createCropEdit(LEFT_HALF),
+    {kind: 'filter', params: {filterId: 'arctic', strength: 60}},
+    createWarmthEdit(-10),
+    createFrameEdit('film-strip'),
+    createCropEdit(TOP_HALF),
+  );
+
+  expect(getState(history)).toMatchObject({
+    filter: {filterId: 'arctic', strength: 60},
+    adjust: {warmth: -10},
+    frameId: 'film-strip',
+    cropByBaseUri: {'source.jpg': {rect: TOP_HALF}},
+  });
+});
+
+describe('an AI op', () => {
+  it('replaces the base and keeps the local edits', () => {
+    const history = createHistory(
+      SEPIA_EDIT,
+      createFrameEdit('vhs'),
+      createStickerEdit('add'),
+      createAiOp('movie-still'),
+    );
+
+    expect(getState(history)).toMatchObject({
+      baseUri: 'result-movie-still.jpg',
+      baseSize: {width: 2048, height: 1536},
+      aestheticId: 'movie-still',
+      filter: {filterId: 'sepia'},
+      frameId: 'vhs',
+      stickers: [{stickerId: 'heart'}],
+    });
+  });
+
+  it('has no crop of its own', () => {
+    expect(getCrop(getState(createHistory(createCropEdit(LEFT_HALF), createAiOp('sky'))))).toEqual(
+      NO_CROP,
+    );
+  });
+});
+
+describe('sticker ops', () => {
+  const additions = [createStickerEdit('add'), createStickerEdit('add', {instanceId: 'second'})];
+
+  it('transform one instance and keep the stacking order', () => {
+    const history = createHistory(...additions, createStickerEdit('transform', {x: 0.2}));
+
+    expect(getState(history).stickers).toMatchObject([
+      {instanceId: 'first', x: 0.2},
+      {instanceId: 'second', x: 0.5},
+    ]);
+  });
+
+  it('remove one instance', () => {
+    const history = createHistory(...additions, createStickerEdit('remove'));
+
+    expect(getState(history).stickers).toMatchObject([{instanceId: 'second'}]);
+  });
+
+  it('return a dragged sticker to its first position on undo', () => {
+    const history = createHistory(
+      createStickerEdit('add'),
+      createStickerEdit('transform', {x: 0.2, y: 0.9}),
+    );
+
+    expect(getState(undoLastOp(history)).stickers).toMatchObject([{x: 0.5, y: 0.5}]);
+  });
+});
+
+describe("Summer Instant's frame", () => {
+  const summerInstant = createAiOp('summer-instant');
+
+  it.each([
+    ['instant-film', 'by default', [summerInstant]],
+    ['instant-film', 'after a retouch', [summerInstant, createAiOp('hair')]],
+    ['vhs', 'when the user chose it before', [createFrameEdit('vhs'), summerInstant]],
+    ['vhs', 'when the user chooses it after', [summerInstant, createFrameEdit('vhs')]],
+    ['none', 'when the user chooses None', [summerInstant, createFrameEdit('none')]],
+    ['none', 'after another aesthetic', [summerInstant, createAiOp('movie-still')]],
+  ])('is %s %s', (expectedFrameId, _condition, edits) => {
+    expect(getVisibleFrameId(getState(createHistory(...edits)))).toBe(expectedFrameId);
+  });
+
+  it('is undone with the aesthetic', () => {
+    expect(getVisibleFrameId(getState(undoLastOp(createHistory(summerInstant))))).toBe('none');
+  });
+});

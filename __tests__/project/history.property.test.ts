@@ -1,0 +1,145 @@
+import fc from 'fast-check';
+import {AI_EDIT_IDS} from '../../src/catalog/aiEditIds';
+import {FILTER_IDS} from '../../src/catalog/filters';
+import {FRAME_IDS} from '../../src/catalog/frames';
+import {computeEditState, type EditState} from '../../src/project/editState';
+import {
+  appendOp,
+  type EditHistory,
+  redoNextOp,
+  seekHistory,
+  undoLastOp,
+} from '../../src/project/history';
+import {createOp, type Op} from '../../src/project/op';
+import {createStickerEdit, createWarmthEdit} from '../support/edits';
+import {cropArbitrary, PROPERTY_OPTIONS} from './arbitraries';
+import {createAiOp, createHistory, getState, SOURCE_STATE} from './ops';
+
+/** Creates an op that is valid in `state`. `name` is unique within a sequence. */
+type OpFactory = (state: EditState, name: string) => Op;
+
+const aiOpArbitrary = fc
+  .constantFrom(...AI_EDIT_IDS)
+  .map<OpFactory>(editId => (_state, name) => createAiOp(editId, name));
+
+const stickerOpArbitrary = fc
+  .tuple(fc.constantFrom('add', 'transform', 'remove'), fc.nat(2), fc.nat(100))
+  .map<OpFactory>(([action, stickerIndex, percent]) => (state, name) => {
+    const sticker = state.stickers[stickerIndex];
+    return createOp(
+      sticker && action !== 'add'
+        ? createStickerEdit(action, {...sticker, x: percent / 100})
+        : createStickerEdit('add', {instanceId: name}),
+    );
+  });
+
+const localOpArbitrary = fc.oneof(
+  stickerOpArbitrary,
+  fc
+    .integer({min: -100, max: 100})
+    .map<OpFactory>(warmth => () => createOp(createWarmthEdit(warmth))),
+  fc
+    .constantFrom(...FILTER_IDS, 'none')
+    .map<OpFactory>(
+      filterId => () => createOp({kind: 'filter', params: {filterId, strength: 100}}),
+    ),
+  fc
+    .constantFrom(...FRAME_IDS, 'none')
+    .map<OpFactory>(frameId => () => createOp({kind: 'frame', params: {frameId}})),
+  cropArbitrary.map<OpFactory>(
+    crop => state => createOp({kind: 'crop', params: {...crop, baseUri: state.baseUri}}),
+  ),
+);
+
+/** Half of the sequences are nearly all AI ops, so that the cap also has to merge those. */
+const sequenceArbitrary = fc.constantFrom(1, 50).chain(aiWeight => {
+  const opArbitrary = fc.oneof(
+    {arbitrary: aiOpArbitrary, weight: aiWeight},
+    {arbitrary: localOpArbitrary, weight: 5},
+  );
+  return fc.array(opArbitrary, {minLength: 1, maxLength: 120, size: 'max'});
+});
+
+/** Returns the capped history, and every op that it accepted. */
+function appendSequence(factories: OpFactory[]): {history: EditHistory; acceptedOps: Op[]} {
+  let history = createHistory();
+  const acceptedOps: Op[] = [];
+  for (const [index, createNextOp] of factories.entries()) {
+    const op = createNextOp(getState(history), String(index));
+    history = appendOp(history, op);
+    if (history.ops.includes(op)) {
+      acceptedOps.push(op);
+    }
+  }
+  return {history, acceptedOps};
+}
+
+const historyArbitrary = fc.tuple(sequenceArbitrary, fc.nat()).map(([factories, position]) => {
+  const {history} = appendSequence(factories);
+  return seekHistory(history, position % (history.ops.length + 1));
+});
+
+it('redo reverses undo', () => {
+  fc.assert(
+    fc.property(historyArbitrary, history => {
+      fc.pre(history.ops.length > 0);
+      const undone = undoLastOp(history);
+
+      expect(getState(undone)).not.toEqual(getState(history));
+      expect(redoNextOp(undone)).toEqual(history);
+    }),
+    PROPERTY_OPTIONS,
+  );
+});
+
+it('undo reverses redo', () => {
+  fc.assert(
+    fc.property(historyArbitrary, history => {
+      fc.pre(history.redo.length > 0);
+
+      expect(undoLastOp(redoNextOp(history))).toEqual(history);
+    }),
+    PROPERTY_OPTIONS,
+  );
+});
+
+it('a new op clears redo', () => {
+  fc.assert(
+    fc.property(
+      historyArbitrary,
+      fc.oneof(aiOpArbitrary, localOpArbitrary),
+      (history, createNextOp) => {
+        const op = createNextOp(getState(history), 'new');
+        const appended = appendOp(history, op);
+        fc.pre(appended.ops.includes(op));
+
+        expect(appended.redo).toEqual([]);
+      },
+    ),
+    PROPERTY_OPTIONS,
+  );
+});
+
+it('the cap keeps 50 ops and never changes the edit state', () => {
+  fc.assert(
+    fc.property(sequenceArbitrary, factories => {
+      const {history, acceptedOps} = appendSequence(factories);
+
+      expect(history.ops).toHaveLength(Math.min(acceptedOps.length, 50));
+      expect(getState(history)).toEqual(computeEditState(SOURCE_STATE, acceptedOps));
+    }),
+    PROPERTY_OPTIONS,
+  );
+});
+
+it('undo restores the state before the newest op, also at the cap', () => {
+  fc.assert(
+    fc.property(sequenceArbitrary, factories => {
+      const {history, acceptedOps} = appendSequence(factories);
+      const previousState = computeEditState(SOURCE_STATE, acceptedOps.slice(0, -1));
+
+      expect(getState(undoLastOp(history))).toEqual(previousState);
+    }),
+    PROPERTY_OPTIONS,
+  );
+});

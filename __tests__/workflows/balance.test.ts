@@ -1,0 +1,80 @@
+import {onlineManager, QueryObserver} from '@tanstack/react-query';
+import {getOwnerId} from '../../src/store/sessionStore';
+import {cancelProjectJobs} from '../../src/workflows/aiJobs/cancelAiJobs';
+import {createBalanceQuery, hasEnoughCredits} from '../../src/workflows/balance';
+import {installFakeClock} from '../support/faults';
+import {JobFixture} from './aiJobs/JobFixture';
+
+let fixture: JobFixture;
+
+installFakeClock();
+beforeEach(async () => {
+  fixture = await JobFixture.create();
+});
+
+/** Follows the balance as a mounted screen does, and waits for the first response. */
+async function observeBalance(): Promise<QueryObserver<number>> {
+  const {context} = fixture;
+  const query = createBalanceQuery(context, getOwnerId(context.stores.session.getState()));
+  const observer = new QueryObserver(context.queryClient, query);
+  observer.subscribe(() => {});
+  await jest.advanceTimersByTimeAsync(0);
+  return observer;
+}
+
+describe('the shown balance', () => {
+  it('is the cached value, unconfirmed, after an offline relaunch', async () => {
+    await observeBalance();
+    fixture = await fixture.relaunchApp();
+    onlineManager.setOnline(false);
+
+    expect((await observeBalance()).getCurrentResult()).toMatchObject({data: 20, isError: true});
+  });
+
+  it("is never another owner's cached value", async () => {
+    await fixture.context.stores.balanceCache.saveState({ownerId: 'other', balance: 150});
+    onlineManager.setOnline(false);
+
+    expect((await observeBalance()).getCurrentResult().data).toBeUndefined();
+  });
+
+  it("is the server's value on a full device", async () => {
+    fixture.context.services.keyValueStorage.isFull = true;
+
+    expect((await observeBalance()).getCurrentResult()).toMatchObject({data: 20, isError: false});
+  });
+
+  it("follows a job's reservation and refund", async () => {
+    const observer = await observeBalance();
+
+    await fixture.startHangingJob();
+    expect(observer.getCurrentResult().data).toBe(18);
+    await cancelProjectJobs(fixture.context, fixture.projectId);
+    await jest.advanceTimersByTimeAsync(0);
+    expect(observer.getCurrentResult().data).toBe(20);
+  });
+});
+
+describe('hasEnoughCredits', () => {
+  it.each([
+    [true, 20],
+    [false, 21],
+  ])('is %s for cost %i and balance 20', async (expected, cost) => {
+    expect(await hasEnoughCredits(fixture.context, cost)).toBe(expected);
+  });
+
+  it('sends no request when the cached balance covers the cost', async () => {
+    await observeBalance();
+
+    await hasEnoughCredits(fixture.context, 20);
+
+    expect(fixture.countRequests('GET /credits')).toBe(1);
+  });
+
+  it('finds credits that were bought on another device', async () => {
+    await observeBalance();
+    fixture.server.balance = 80;
+
+    expect(await hasEnoughCredits(fixture.context, 60)).toBe(true);
+  });
+});
