@@ -55,7 +55,7 @@ export function hasEnteredSnap(previous: StickerParams, next: StickerParams): bo
   );
 }
 
-function rotatePoint(point: Point, radians: number): Point {
+export function rotatePoint(point: Point, radians: number): Point {
   'worklet';
   const cosine = Math.cos(radians);
   const sine = Math.sin(radians);
