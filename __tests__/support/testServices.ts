@@ -6,6 +6,7 @@ import {encodePicture} from '../../src/renderer/encodePicture';
 import {DeviceError} from '../../src/services/DeviceError';
 import type {ImageResizer} from '../../src/services/imaging';
 import type {Services} from '../../src/services/Services';
+import {FakeCamera} from './FakeCamera';
 import {FakeServer} from './FakeServer';
 import {MemoryFileStorage} from './MemoryFileStorage';
 import {MemoryKeyValueStorage} from './MemoryKeyValueStorage';
@@ -16,6 +17,7 @@ type MockedServiceName =
 /** The device starts online. A test goes offline with `onlineManager.setOnline(false)`. */
 export type TestServices = Services & {[Name in MockedServiceName]: jest.Mocked<Services[Name]>} & {
   billing: FakeBilling;
+  camera: FakeCamera;
   fileStorage: MemoryFileStorage;
   keyValueStorage: MemoryKeyValueStorage;
   server: FakeServer;
@@ -50,6 +52,7 @@ export function createTestServices(previous?: TestServices): TestServices {
     server,
     sendRequest,
     billing: new FakeBilling(keyValueStorage),
+    camera: new FakeCamera(),
     fileStorage,
     gallery: {saveImage: jest.fn()},
     haptics: {playEffect: jest.fn()},

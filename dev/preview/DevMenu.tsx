@@ -2,7 +2,7 @@ import {type ReactNode, useState} from 'react';
 import {useStore} from 'zustand';
 import {PURCHASE_OUTCOMES} from '../FakeBilling';
 import type {PreviewServices} from './createPreviewServices';
-import {deviceState} from './deviceState';
+import {CAMERA_MODES, deviceState, setCameraMode} from './deviceState';
 
 const AI_OUTCOMES = ['success', 'error', 'refused', 'hang', 'invalid_image'];
 
@@ -57,6 +57,7 @@ export function DevMenu({services: {apiBaseUrl, billing}}: DevMenuProps): ReactN
         onChange={outcome => (billing.outcome = outcome)}
       />
       <button onClick={() => billing.approvePendingPurchases()}>Approve pending purchases</button>
+      <Setting label="Camera" values={CAMERA_MODES} onChange={setCameraMode} />
       <Setting
         label="Gallery permission"
         values={['granted', 'denied']}

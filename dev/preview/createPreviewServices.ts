@@ -9,6 +9,7 @@ import {FakeBilling} from '../FakeBilling';
 import {PlaceholderAdBanner} from '../PlaceholderAdBanner';
 import {version} from '../../package.json';
 import {loadBrowserFileStorage} from './browserFileStorage';
+import {previewCamera} from './camera/previewCamera';
 import {canvasImageResizer} from './canvasImageResizer';
 import {CssLinearGradient} from './CssLinearGradient';
 import {assertGalleryAllowed, recordSystemCall} from './deviceState';
@@ -48,6 +49,7 @@ export async function createPreviewServices(photoPickerRoot: Root): Promise<Prev
     appVersion: version,
     sendRequest: request => fetch(request),
     billing: new FakeBilling(keyValueStorage),
+    camera: previewCamera,
     fileStorage: await loadBrowserFileStorage(),
     gallery: {
       async saveImage(uri) {

@@ -2,6 +2,7 @@ import {Linking} from 'react-native';
 import {SafeAreaProvider} from 'react-native-safe-area-context';
 import type {Services} from '../services/Services';
 import {createBilling} from './billing';
+import {camera} from './camera/camera';
 import {createAdBanner} from './createAdBanner';
 import {fileStorage} from './fileStorage';
 import {gallery} from './gallery';
@@ -23,6 +24,7 @@ export function createNativeServices(): Services {
     appVersion,
     sendRequest: request => fetch(request),
     billing: createBilling(),
+    camera,
     fileStorage,
     gallery,
     haptics,

@@ -6,6 +6,7 @@ export type DeviceErrorCode =
   | 'project_unreadable'
   | 'library_permission_denied'
   | 'gallery_permission_denied'
+  | 'capture_failed'
   | 'billing_unavailable'
   | 'purchase_failed';
 

@@ -1,5 +1,6 @@
 import type {ComponentType, PropsWithChildren} from 'react';
 import type {Billing} from './Billing';
+import type {Camera} from './Camera';
 import type {FileStorage} from './FileStorage';
 import type {ImageResizer, PhotoPicker, PictureEncoder, ViewCapture} from './imaging';
 import type {KeyValueStorage} from './KeyValueStorage';
@@ -12,6 +13,7 @@ export interface Services {
   appVersion: string;
   sendRequest: (request: Request) => Promise<Response>;
   billing: Billing;
+  camera: Camera;
   fileStorage: FileStorage;
   gallery: Gallery;
   haptics: Haptics;

@@ -3,6 +3,7 @@ export const FIXED_COLORS = {
   buttonFill: '#A8432F',
   buttonText: '#FFF7F2',
   destructiveFill: '#B3261E',
+  shutterFill: '#C8523A',
   tabBar: '#2A2420',
   tabBarText: '#CDBDB3',
   filmBase: '#2A1712',

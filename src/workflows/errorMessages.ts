@@ -46,6 +46,10 @@ const DEVICE_MESSAGES: Record<DeviceErrorCode, ErrorMessage> = {
     detail: 'Allow photo access in Settings, then save again.',
     needsSettings: true,
   },
+  capture_failed: {
+    title: "That photo wasn't taken",
+    detail: 'Please press the shutter again.',
+  },
   billing_unavailable: {
     title: 'The store is unavailable',
     detail: "Check that you're signed in to your app store and that purchases are allowed.",

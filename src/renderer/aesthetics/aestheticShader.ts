@@ -43,7 +43,7 @@ float3 addGlow(float3 light) {
 
 float3 applyLighting(float3 light, float2 position) {
   float2 uv = position / outputSize;
-  float radius = length(uv - 0.5) * sqrt(2);
+  float radius = distance(position, outputSize / 2) / length(outputSize / 2);
   float2 edgeDistance = float2(uv.x, 1 - uv.x) / EDGE_LIGHT_WIDTH;
   float2 edgeWeight = exp(-edgeDistance * edgeDistance);
 

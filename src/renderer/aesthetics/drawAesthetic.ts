@@ -5,6 +5,7 @@ import {
   type SkCanvas,
   Skia,
   type SkImage,
+  type SkMatrix,
   type SkShader,
   TileMode,
   type Uniforms,
@@ -13,6 +14,13 @@ import {AESTHETIC_GRADES} from '../../catalog/aestheticGrades';
 import type {AestheticId} from '../../catalog/aiEditIds';
 import type {Size} from '../../project/geometry';
 import type {AestheticResources} from './aestheticResources';
+
+interface TransformedImage {
+  image: SkImage;
+  /** Maps the image's pixels to the output. */
+  matrix: SkMatrix;
+  mipmapMode: MipmapMode;
+}
 
 function createUniforms(aestheticId: AestheticId, outputSize: Size, grainSeed: number): Uniforms {
   'worklet';
@@ -28,42 +36,38 @@ function createUniforms(aestheticId: AestheticId, outputSize: Size, grainSeed: n
   };
 }
 
-/** Returns a shader of `image`, centred and scaled to cover `outputSize`, then moved right. */
-function createCoverShader(image: SkImage, outputSize: Size, offsetPx: number): SkShader {
+function createImageShader(
+  {image, matrix, mipmapMode}: TransformedImage,
+  offsetX: number,
+): SkShader {
   'worklet';
-  const scale = Math.max(outputSize.width / image.width(), outputSize.height / image.height());
-  const left = (outputSize.width - image.width() * scale) / 2 + offsetPx;
-  const top = (outputSize.height - image.height() * scale) / 2;
-  const matrix = Skia.Matrix([scale, 0, left, 0, scale, top, 0, 0, 1]);
+  const offsetMatrix = Skia.Matrix();
+  offsetMatrix.translate(offsetX, 0);
+  offsetMatrix.concat(matrix);
   const shader = image.makeShaderOptions(
     TileMode.Clamp,
     TileMode.Clamp,
     FilterMode.Linear,
-    scale < 0.5 ? MipmapMode.Linear : MipmapMode.None,
-    matrix,
+    mipmapMode,
+    offsetMatrix,
   );
-  matrix.dispose();
+  offsetMatrix.dispose();
   return shader;
 }
 
-/**
- * Fills (0, 0, `outputSize`) with `image`, scaled to cover it, in the on-device approximation of
- * the aesthetic. Each `grainSeed`, an integer from 0 to 99, gives another grain pattern.
- */
-export function drawAesthetic(
+/** Like `drawAesthetic`, for an image that has its own transform, such as a rotated camera frame. */
+export function drawTransformedAesthetic(
   canvas: SkCanvas,
-  image: SkImage,
+  source: TransformedImage,
   outputSize: Size,
   aestheticId: AestheticId,
   {effect, luts}: AestheticResources,
-  grainSeed: number = 0,
+  grainSeed: number,
 ): void {
   'worklet';
   const {channelShift = 0} = AESTHETIC_GRADES[aestheticId];
   const shiftPx = channelShift * Math.max(outputSize.width, outputSize.height);
-  const channelShaders = [shiftPx, 0, -shiftPx].map(offsetPx =>
-    createCoverShader(image, outputSize, offsetPx),
-  );
+  const channelShaders = [shiftPx, 0, -shiftPx].map(offsetX => createImageShader(source, offsetX));
   const lutShader = luts[aestheticId].makeShaderOptions(
     TileMode.Clamp,
     TileMode.Clamp,
@@ -79,4 +83,26 @@ export function drawAesthetic(
   shader.dispose();
   lutShader.dispose();
   channelShaders.forEach(channelShader => channelShader.dispose());
+}
+
+/**
+ * Fills (0, 0, `outputSize`) with `image`, centred and scaled to cover it, in the on-device
+ * approximation of the aesthetic.
+ */
+export function drawAesthetic(
+  canvas: SkCanvas,
+  image: SkImage,
+  outputSize: Size,
+  aestheticId: AestheticId,
+  resources: AestheticResources,
+  grainSeed: number = 0,
+): void {
+  'worklet';
+  const scale = Math.max(outputSize.width / image.width(), outputSize.height / image.height());
+  const left = (outputSize.width - image.width() * scale) / 2;
+  const top = (outputSize.height - image.height() * scale) / 2;
+  const matrix = Skia.Matrix([scale, 0, left, 0, scale, top, 0, 0, 1]);
+  const source = {image, matrix, mipmapMode: scale < 0.5 ? MipmapMode.Linear : MipmapMode.None};
+  drawTransformedAesthetic(canvas, source, outputSize, aestheticId, resources, grainSeed);
+  matrix.dispose();
 }

@@ -1,0 +1,139 @@
+import {render} from '@testing-library/react-native';
+import {createRef} from 'react';
+import {makeMutable} from 'react-native-reanimated';
+import type {SkiaCameraProps} from 'react-native-vision-camera-skia';
+import {camera} from '../../src/native/camera/camera';
+import type {ViewfinderHandle} from '../../src/services/Camera';
+import {files, resetFileSystem, setFreeSpace} from './fakeReactNativeFs';
+
+const mockGetPermissionStatus = jest.fn();
+const mockGetDevice = jest.fn();
+const mockCapture = jest.fn();
+const mockRenderSkiaCamera = jest.fn((_props: SkiaCameraProps) => null);
+
+jest.mock('react-native-fs', () => jest.requireActual('./fakeReactNativeFs'));
+jest.mock('react-native-vision-camera', () => ({
+  VisionCamera: {
+    get cameraPermissionStatus() {
+      return mockGetPermissionStatus();
+    },
+  },
+  getDefaultCameraDevice: async (position: string) => mockGetDevice(position),
+  usePhotoOutput: () => ({
+    capturePhotoToFile: mockCapture,
+    currentResolution: {width: 4032, height: 3024},
+  }),
+}));
+jest.mock('react-native-vision-camera-skia', () => ({
+  SkiaCamera: (props: SkiaCameraProps) => mockRenderSkiaCamera(props),
+}));
+
+const onError = jest.fn();
+const onRunningChange = jest.fn();
+
+function renderViewfinder(): {handle: ViewfinderHandle; libraryProps: SkiaCameraProps} {
+  const ref = createRef<ViewfinderHandle>();
+  render(
+    <camera.Viewfinder
+      ref={ref}
+      position="back"
+      isActive
+      zoom={makeMutable(1)}
+      drawFrame={jest.fn()}
+      onRunningChange={onRunningChange}
+      onError={onError}
+    />,
+  );
+  return {handle: ref.current!, libraryProps: mockRenderSkiaCamera.mock.lastCall![0]};
+}
+
+beforeEach(() => {
+  jest.clearAllMocks();
+  resetFileSystem();
+  files.set('/cache/new photo.jpg', 'jpeg');
+  mockCapture.mockResolvedValue({filePath: '/cache/new photo.jpg'});
+});
+
+it.each([
+  ['not-determined', 'undetermined'],
+  ['authorized', 'granted'],
+  ['denied', 'denied'],
+  ['restricted', 'denied'],
+])('maps the permission status %s to %s', (status, expectedPermission) => {
+  mockGetPermissionStatus.mockReturnValue(status);
+
+  expect(camera.getPermission()).toBe(expectedPermission);
+});
+
+it('lists only the positions that have a device', async () => {
+  const device = {hasFlash: false, supportsFocusMetering: true, maxZoom: 4};
+  mockGetDevice.mockImplementation(position => (position === 'front' ? device : undefined));
+
+  expect(await camera.listDevices()).toEqual([
+    {position: 'front', hasFlash: false, canFocus: true, maxZoom: 4},
+  ]);
+});
+
+it('raises the maxZoom of 0, which Android reports for an unknown range, to 1', async () => {
+  mockGetDevice.mockReturnValue({maxZoom: 0});
+
+  expect(await camera.listDevices()).toMatchObject([{maxZoom: 1}, {maxZoom: 1}]);
+});
+
+it('returns the captured file as a URI with its size', async () => {
+  expect(await renderViewfinder().handle.capturePhoto({isFlashOn: false})).toEqual({
+    uri: 'file:///cache/new%20photo.jpg',
+    width: 4032,
+    height: 3024,
+    byteCount: 4,
+  });
+});
+
+it.each([
+  [true, 'on'],
+  [false, 'off'],
+])('maps isFlashOn %s to the flashMode %s', async (isFlashOn, expectedMode) => {
+  await renderViewfinder().handle.capturePhoto({isFlashOn});
+
+  expect(mockCapture).toHaveBeenCalledWith({flashMode: expectedMode}, {});
+});
+
+it.each([
+  [8_000_000_000, 'capture_failed'],
+  [1_000, 'storage_full'],
+])('maps a failed capture with %d free bytes to %s', async (freeByteCount, expectedCode) => {
+  setFreeSpace(freeByteCount);
+  mockCapture.mockRejectedValue(new Error('ImageCaptureException'));
+
+  await expect(renderViewfinder().handle.capturePhoto({isFlashOn: false})).rejects.toMatchObject({
+    code: expectedCode,
+  });
+});
+
+it('reports a session error', () => {
+  const error = new Error('Camera is disabled');
+
+  renderViewfinder().libraryProps.onError?.(error);
+
+  expect(onError).toHaveBeenCalledWith(error);
+});
+
+it('ignores a zoom request that CameraX cancelled before the start', () => {
+  const error = new Error(
+    'androidx.camera.core.CameraControl$OperationCanceledException: Camera is not active.',
+  );
+
+  renderViewfinder().libraryProps.onError!(error);
+
+  expect(onError).not.toHaveBeenCalled();
+});
+
+it('reports the camera as not running during an interruption', () => {
+  const {libraryProps} = renderViewfinder();
+
+  libraryProps.onStarted?.();
+  libraryProps.onInterruptionStarted?.('video-device-in-use-by-another-client');
+  libraryProps.onInterruptionEnded?.();
+
+  expect(onRunningChange.mock.calls).toEqual([[true], [false], [true]]);
+});

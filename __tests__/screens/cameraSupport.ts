@@ -1,0 +1,33 @@
+import {focusManager} from '@tanstack/react-query';
+import {act, screen, waitFor} from '@testing-library/react-native';
+import {pressButton, renderApp} from '../support/renderApp';
+import {createTestServices, type TestServices} from '../support/testServices';
+
+/** Opens the Camera through the button of the Re-shoot tab that is named `entryName`. */
+export async function openCamera(
+  services: TestServices,
+  entryName: string | RegExp = /^Movie Still/,
+): Promise<void> {
+  await renderApp(services);
+  await pressButton(entryName);
+  await pressButton('Camera');
+  // The source sheet unmounts when its exit animation ends.
+  await waitFor(() =>
+    expect(screen.queryAllByText('Library', {includeHiddenElements: true}).length).toBe(0),
+  );
+}
+
+export async function waitForRunningCamera(): Promise<void> {
+  await screen.findByRole('button', {name: 'Take photo', disabled: false});
+}
+
+export async function openRunningCamera(entryName?: string): Promise<TestServices> {
+  const services = createTestServices();
+  await openCamera(services, entryName);
+  await waitForRunningCamera();
+  return services;
+}
+
+export async function setAppActive(isActive: boolean): Promise<void> {
+  await act(async () => focusManager.setFocused(isActive));
+}

@@ -1,0 +1,47 @@
+import sharp from 'sharp';
+import {expect, test} from './support/fixtures';
+import {openCamera} from './support/openCamera';
+
+/** Returns the RGB bytes of the image's central 3:4 area, at 6 × 8 pixels. */
+function readCoarsePixels(image: Buffer | string): Promise<Buffer> {
+  return sharp(image).resize(6, 8).removeAlpha().raw().toBuffer();
+}
+
+test('acceptance 11: a denied camera permission shows an explanation and "Open settings"', async ({
+  app,
+  page,
+}) => {
+  await app.setDevSetting('Camera', 'denied');
+
+  await openCamera(app, 'Movie Still');
+  await app.tapButton('Open settings');
+
+  await expect(app.getText('Camera access is off')).toBeVisible();
+  await expect(page.getByLabel('Last system call')).toContainText('open settings');
+});
+
+test('a capture opens the Editor with the aesthetic queued, and saves without it', async ({
+  app,
+}) => {
+  await openCamera(app, 'Euphoria Neon');
+
+  await app.tapButton('Take photo');
+  await expect(app.getButton(/^Apply Euphoria Neon/)).toBeVisible();
+  const savedPixels = await readCoarsePixels(await app.tapAndReceiveImage('Save'));
+
+  const scene = await sharp('dev/photos/street.jpg').resize(900, 1200).toBuffer();
+  const scenePixels = await readCoarsePixels(scene);
+  const differences = savedPixels.map((value, index) => Math.abs(value - scenePixels[index]!));
+  // Three JPEG encodings move a channel by a few levels. The aesthetic would move it by about 100.
+  expect(Math.max(...differences)).toBeLessThan(8);
+});
+
+test("the viewfinder keeps the photo's 3:4 proportions on a short screen", async ({app, page}) => {
+  await page.setViewportSize({width: 360, height: 640});
+
+  await openCamera(app);
+  await expect(app.getButton('Take photo')).toBeEnabled();
+
+  const {width, height} = (await app.root.getByRole('img', {name: 'Viewfinder'}).boundingBox())!;
+  expect(width / height).toBeCloseTo(0.75);
+});

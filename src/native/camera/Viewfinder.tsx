@@ -1,0 +1,86 @@
+import {type ReactNode, useCallback, useImperativeHandle, useRef} from 'react';
+import {StyleSheet} from 'react-native';
+import {stat} from 'react-native-fs';
+import {type CameraPhotoOutput, usePhotoOutput} from 'react-native-vision-camera';
+import {
+  SkiaCamera,
+  type SkiaCameraProps,
+  type SkiaCameraRef,
+} from 'react-native-vision-camera-skia';
+import type {ViewfinderProps} from '../../services/Camera';
+import {DeviceError} from '../../services/DeviceError';
+import type {SourcePhoto} from '../../services/imaging';
+import {throwWriteError, toFileUri} from '../files';
+import {renderFrame} from './renderFrame';
+
+async function capturePhoto(output: CameraPhotoOutput, isFlashOn: boolean): Promise<SourcePhoto> {
+  try {
+    const {filePath} = await output.capturePhotoToFile({flashMode: isFlashOn ? 'on' : 'off'}, {});
+    const {width, height} = output.currentResolution ?? {width: 0, height: 0};
+    return {uri: toFileUri(filePath), width, height, byteCount: (await stat(filePath)).size};
+  } catch (error) {
+    return throwWriteError(new DeviceError('capture_failed', `cannot capture a photo: ${error}`));
+  }
+}
+
+/** CameraX cancels a zoom request that precedes the camera's start. The session is unaffected. */
+function isCancelledRequest(error: Error): boolean {
+  return error.message.includes('OperationCanceledException');
+}
+
+/** Frames have the photo's aspect ratio through the Skia package's patch in `patches/`. */
+export function Viewfinder({
+  ref,
+  position,
+  isActive,
+  zoom,
+  drawFrame,
+  onRunningChange,
+  onError,
+}: ViewfinderProps): ReactNode {
+  const skiaCameraRef = useRef<SkiaCameraRef>(null);
+  const photoOutput = usePhotoOutput({containerFormat: 'jpeg', quality: 1});
+
+  useImperativeHandle(ref, () => ({
+    capturePhoto: ({isFlashOn}) => capturePhoto(photoOutput, isFlashOn),
+    focusAtPoint(point) {
+      // This rejects when a later tap replaces it or the lens finds no focus. Autofocus continues.
+      skiaCameraRef.current?.focusTo(point).catch(() => {});
+    },
+  }));
+
+  const handleFrame = useCallback<SkiaCameraProps['onFrame']>(
+    (frame, render) => {
+      'worklet';
+      renderFrame(frame, render, drawFrame);
+    },
+    [drawFrame],
+  );
+
+  function handleError(error: Error): void {
+    if (!isCancelledRequest(error)) {
+      onError(error);
+    }
+  }
+
+  return (
+    <SkiaCamera
+      ref={skiaCameraRef}
+      device={position}
+      isActive={isActive}
+      zoom={zoom}
+      outputs={[photoOutput]}
+      // The interface is locked to portrait, but a photo follows the way the phone is held.
+      orientationSource="device"
+      // Without this, iOS delivers frames as large as the photo, and each is copied to the CPU.
+      enablePreviewSizedOutputBuffers
+      onFrame={handleFrame}
+      onStarted={() => onRunningChange(true)}
+      onStopped={() => onRunningChange(false)}
+      onInterruptionStarted={() => onRunningChange(false)}
+      onInterruptionEnded={() => onRunningChange(isActive)}
+      onError={handleError}
+      style={StyleSheet.absoluteFill}
+    />
+  );
+}

@@ -1,0 +1,35 @@
+import {
+  getDefaultCameraDevice,
+  type PermissionStatus,
+  VisionCamera,
+} from 'react-native-vision-camera';
+import type {Camera, CameraDevice, CameraPermission} from '../../services/Camera';
+import {Viewfinder} from './Viewfinder';
+
+const PERMISSION_BY_STATUS: Record<PermissionStatus, CameraPermission> = {
+  'not-determined': 'undetermined',
+  authorized: 'granted',
+  denied: 'denied',
+  restricted: 'denied',
+};
+
+async function findDevice(position: CameraDevice['position']): Promise<CameraDevice | null> {
+  const device = await getDefaultCameraDevice(position);
+  if (!device) {
+    return null;
+  }
+  const {hasFlash, supportsFocusMetering, maxZoom} = device;
+  return {position, hasFlash, canFocus: supportsFocusMetering, maxZoom: Math.max(maxZoom, 1)};
+}
+
+export const camera: Camera = {
+  getPermission: () => PERMISSION_BY_STATUS[VisionCamera.cameraPermissionStatus],
+  async requestPermission() {
+    await VisionCamera.requestCameraPermission();
+  },
+  async listDevices() {
+    const devices = await Promise.all([findDevice('back'), findDevice('front')]);
+    return devices.filter(device => device !== null);
+  },
+  Viewfinder,
+};
