@@ -3,6 +3,7 @@ import {type ReactNode, useState} from 'react';
 import {BusyOverlay} from '../../../components/BusyOverlay';
 import {Button} from '../../../components/Button';
 import {Sheet} from '../../../components/Sheet';
+import {useStartBatch} from '../../../hooks/useStartBatch';
 import {useWorkflow} from '../../../hooks/useWorkflow';
 import type {Project} from '../../../project/project';
 import {type SavePhase, saveProject} from '../../../workflows/saveProject';
@@ -21,6 +22,7 @@ interface SaveButtonProps {
 /** Saves the project, shows the progress, and then opens the Saved sheet. */
 export function SaveButton({project, isDisabled}: SaveButtonProps): ReactNode {
   const navigation = useNavigation();
+  const startBatch = useStartBatch();
   const [phase, setPhase] = useState<SavePhase>('rendering');
   const save = useWorkflow(async context => {
     const result = await saveProject(context, project.id, setPhase);
@@ -45,6 +47,10 @@ export function SaveButton({project, isDisabled}: SaveButtonProps): ReactNode {
             onCompare={() => {
               save.reset();
               navigation.navigate('Comparison', {projectId: project.id});
+            }}
+            onStartBatch={() => {
+              save.reset();
+              startBatch(project.id);
             }}
             onDone={save.reset}
           />

@@ -35,6 +35,7 @@ interface SavedSummaryProps {
   project: Project;
   result: SaveResult;
   onCompare: () => void;
+  onStartBatch: () => void;
   onDone: () => void;
 }
 
@@ -42,6 +43,7 @@ export function SavedSummary({
   project,
   result: {image, galleryError},
   onCompare,
+  onStartBatch,
   onDone,
 }: SavedSummaryProps): ReactNode {
   const {fileStorage} = useAppContext().services;
@@ -78,6 +80,12 @@ export function SavedSummary({
           title="Share before and after"
           hasChevron
           onPress={onCompare}
+        />
+        <ListRow
+          icon="copy-outline"
+          title="Duplicate look to other photos"
+          hasChevron
+          onPress={onStartBatch}
         />
       </ListCard>
       <Button label="Done" variant="text" onPress={onDone} />
