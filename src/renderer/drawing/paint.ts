@@ -17,7 +17,10 @@ export interface DrawStyle {
   opacity?: number;
   /** Strokes the outline, with round caps and joins, instead of filling the interior. */
   strokeWidth?: number;
-  /** Fast on rects. On a path, its cost grows with the area of the path's bounds. */
+  /**
+   * For glows and shadows only, because a GPU surface omits a path whose blur is a fraction of a
+   * pixel. On a path, the cost grows with the area of its bounds.
+   */
   blurSigma?: number;
   blendMode?: BlendMode;
   /** Turns antialiasing off, so that adjacent shapes leave no seam. */

@@ -14,7 +14,7 @@ const MARGIN = 78;
 const GLOW_LAYERS: readonly DrawStyle[] = [
   {fill: '#FF3300', blurSigma: 11, strokeWidth: 9, opacity: 0.6},
   {fill: '#E83A00', blurSigma: 3, strokeWidth: 4, opacity: 0.85},
-  {fill: '#FF8A1E', blurSigma: 0.7},
+  {fill: '#FF8A1E'},
   {fill: '#FFD060', blurSigma: 2.2, opacity: 0.6},
 ];
 

@@ -10,7 +10,7 @@ import {computeOverlayLayout} from '../parts/layouts';
 
 const DUST_COLOR = '#FFFAEE';
 const DIRT_COLOR = '#1A120C';
-const GRAIN_ROW_PITCH = 1.1;
+const GRAIN_ROW_PITCH = 1.6;
 /** One pixel of a 12 MP export. */
 const GRAIN_ROW_HEIGHT = 0.33;
 
@@ -36,16 +36,16 @@ function createMarks(
   );
 }
 
-/** Draws grain on 30% of the rows, because a texture over the whole photo is too slow. */
+/** Draws grain on a fifth of the rows, because a texture over the whole photo is too slow. */
 function drawGrain(canvas: SkCanvas, {photo, textures, getRandom}: FrameContext): void {
   const rows = createArray(Math.ceil(photo.height / GRAIN_ROW_PITCH), index => {
-    const y = (index + getRandom(0, 0.4)) * GRAIN_ROW_PITCH;
+    const y = (index + getRandom(0, 0.7)) * GRAIN_ROW_PITCH;
     return `M0 ${y.toFixed(2)}H${Math.ceil(photo.width)}v${GRAIN_ROW_HEIGHT}H0z`;
   });
   drawShape(canvas, rows.join(''), {
     fill: createTextureFill(textures.grain, 0.36),
     blendMode: BlendMode.HardLight,
-    opacity: 0.13,
+    opacity: 0.11,
     isAliased: true,
   });
 }
@@ -56,13 +56,16 @@ function drawSpecks(canvas: SkCanvas, context: FrameContext): void {
     createMarks(context, density, center => {
       const radius = maxRadius * getRandom(0.4, 1);
       return createPolygonPath(
-        createArray(8, index => computePolarPoint(center, radius * getRandom(0.4, 1), index * 45)),
+        createArray(12, index =>
+          computePolarPoint(center, radius * getRandom(0.55, 0.9), index * 30),
+        ),
       );
     });
   drawShapes(canvas, createSpecks(170, 3), {fill: DUST_COLOR, opacity: 0.7});
-  drawShapes(canvas, createSpecks(30, 7), {fill: DUST_COLOR, opacity: 0.9, blurSigma: 0.6});
-  drawShapes(canvas, createSpecks(6, 14), {fill: DUST_COLOR, opacity: 0.7, blurSigma: 2});
-  drawShapes(canvas, createSpecks(14, 5), {fill: DIRT_COLOR, opacity: 0.65, blurSigma: 0.6});
+  drawShapes(canvas, [...createSpecks(30, 7), ...createSpecks(6, 15)], {
+    fill: createSpeckledFill(DUST_COLOR, context.textures.paper, 0.8),
+  });
+  drawShapes(canvas, createSpecks(14, 5), {fill: DIRT_COLOR, opacity: 0.65});
 }
 
 function drawHairs(canvas: SkCanvas, context: FrameContext): void {
@@ -115,9 +118,8 @@ function drawAbrasion(canvas: SkCanvas, {photo, textures, getRandom}: FrameConte
   );
   drawShapes(canvas, scratches, {fill: DIRT_COLOR, strokeWidth: 8, opacity: 0.16});
   drawShapes(canvas, scratches, {fill: createFill(0.85), strokeWidth: 4.4});
-  drawShape(canvas, photo, {fill: createFill(-0.35), strokeWidth: 34, opacity: 0.8});
-  drawShape(canvas, photo, {fill: createFill(0.1), strokeWidth: 18});
-  drawShape(canvas, photo, {fill: createFill(0.7), strokeWidth: 8});
+  drawShape(canvas, photo, {fill: createFill(-0.15), strokeWidth: 22});
+  drawShape(canvas, photo, {fill: createFill(0.6), strokeWidth: 10});
 }
 
 export const DUST_AND_SCRATCHES: FrameDesign = {

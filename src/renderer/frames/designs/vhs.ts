@@ -11,7 +11,7 @@ import {computeOverlayLayout} from '../parts/layouts';
 import {drawDisplayShapes, drawDisplayText} from '../parts/onScreenDisplay';
 
 const SCAN_LINE_PITCH = 9;
-const SCAN_LINE_HEIGHT = 1;
+const SCAN_LINE_HEIGHT = 2;
 const TEXT_MARGIN = 70;
 const TRACKING_BAND_HEIGHT = 46;
 
@@ -121,6 +121,6 @@ export const VHS: FrameDesign = {
     drawDropouts(canvas, photo, 16, getRandom);
     drawEdgeTints(canvas, photo);
     drawDisplay(canvas, context);
-    drawShapes(canvas, scanLines, {fill: '#140A3C78'});
+    drawShapes(canvas, scanLines, {fill: '#140A3C48'});
   },
 };

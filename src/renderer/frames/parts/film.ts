@@ -86,7 +86,7 @@ export function drawEdgePrint(
         createArrowPath(middleX + 46, y - 1, 27),
         createBarcodePath(middleX + pitch / 4 - 10, y - 33, getRandom),
       ],
-      {fill: color, opacity: 0.85, blurSigma: 0.7},
+      {fill: color, opacity: 0.85},
     );
   }
 }
