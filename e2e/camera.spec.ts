@@ -1,6 +1,7 @@
 import sharp from 'sharp';
 import {expect, test} from './support/fixtures';
 import {openCamera} from './support/openCamera';
+import {getPointIn, performTouchGesture} from './support/touch';
 
 /** Returns the RGB bytes of the image's central 3:4 area, at 6 × 8 pixels. */
 function readCoarsePixels(image: Buffer | string): Promise<Buffer> {
@@ -44,4 +45,18 @@ test("the viewfinder keeps the photo's 3:4 proportions on a short screen", async
 
   const {width, height} = (await app.root.getByRole('img', {name: 'Viewfinder'}).boundingBox())!;
   expect(width / height).toBeCloseTo(0.75);
+});
+
+test('a pinch on the viewfinder zooms the camera', async ({app, page}) => {
+  await openCamera(app);
+  const {x, y} = await getPointIn(app.root.getByRole('img', {name: 'Viewfinder'}));
+
+  await performTouchGesture(page, progress => [
+    {x: x - 20 - 150 * progress, y},
+    {x: x + 20 + 150 * progress, y},
+  ]);
+
+  await expect(app.getButton(/^Zoom/).and(page.locator('[aria-selected=true]'))).toHaveText(
+    /^[2-6]/,
+  );
 });

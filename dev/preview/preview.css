@@ -28,6 +28,11 @@ body {
   height: 100%;
 }
 
+/* Gesture Handler sets touch-action on a `display: contents` wrapper, where Chromium ignores it. */
+#app [style*='touch-action: none'] > * {
+  touch-action: none;
+}
+
 #app input {
   outline: none;
 }
