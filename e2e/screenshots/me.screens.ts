@@ -28,6 +28,8 @@ test('Me tab', async ({app, page, context, server}) => {
   await captureScreen(app, 'me-signed-out');
   await openSignIn(app);
   await completeSignIn(app, server, 'you@example.com');
+  await app.root.getByRole('switch', {name: 'AI sharing'}).click();
+  await app.tapButton('Allow');
   await captureScreen(app, 'me');
   await page.emulateMedia({colorScheme: 'dark'});
   await captureScreen(app, 'me-dark');

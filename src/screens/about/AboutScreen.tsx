@@ -59,7 +59,7 @@ export function AboutScreen(): ReactNode {
         <ListRow
           icon="mail"
           title="Your email, if you sign in"
-          detail="It's used only for sign-in codes. Deleting your account removes it and your credit history."
+          detail="It's used only for sign-in codes. Deleting your account removes it and your credit history. Only an anonymous record of each receipt stays, so it can't be used twice."
         />
       </ListSection>
       <ListSection title="Ads">

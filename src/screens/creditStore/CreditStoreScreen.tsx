@@ -15,10 +15,9 @@ import {PageHeading} from '../../components/PageHeading';
 import {StackPage} from '../../components/StackPage';
 import {usePricedPacks} from '../../hooks/queries/usePricedPacks';
 import {useIsOnline} from '../../hooks/useIsOnline';
-import {useWorkflow} from '../../hooks/useWorkflow';
 import {useAppContext} from '../../providers/AppContextProvider';
 import {SPACING} from '../../theme/layout';
-import {restorePurchases} from '../../workflows/purchases/restorePurchases';
+import {CheckoutButtons} from './CheckoutButtons';
 import {PackList} from './PackList';
 import {useCheckout} from './useCheckout';
 
@@ -41,8 +40,7 @@ export function CreditStoreScreen({route}: StaticScreenProps<CreditStoreParams>)
   const {haptics} = useAppContext().services;
   const isOnline = useIsOnline();
   const {data: packs, error, refetch, isFetching} = usePricedPacks();
-  const {buyPack, isBuying, retryRedemption, isRetrying, notice} = useCheckout();
-  const restore = useWorkflow(restorePurchases);
+  const checkout = useCheckout();
   const [selectedPackId, setSelectedPackId] = useState<Pack['id']>(DEFAULT_PACK_ID);
   const selectedPack = packs?.find(({id}) => id === selectedPackId) ?? packs?.[0];
   const loadError = isOnline ? error : OFFLINE_ERROR;
@@ -54,39 +52,14 @@ export function CreditStoreScreen({route}: StaticScreenProps<CreditStoreParams>)
 
   const footer = (
     <View style={styles.footer}>
-      {notice ? (
-        <Notice tone={notice.tone} title={notice.title} detail={notice.detail}>
-          {notice.canRetry && (
-            <Button label="Retry" isCompact isBusy={isRetrying} onPress={retryRedemption} />
-          )}
-        </Notice>
+      {checkout.notice ? (
+        <Notice {...checkout.notice} />
       ) : (
         <AppText variant="caption" color="textSecondary" align="center">
           Pay once. No subscription. Credits never expire.
         </AppText>
       )}
-      {!loadError && (
-        <View>
-          <Button
-            label={
-              selectedPack
-                ? `Buy ${selectedPack.credits} credits · ${selectedPack.displayPrice}`
-                : 'Loading prices'
-            }
-            variant={notice?.canRetry ? 'secondary' : 'primary'}
-            isDisabled={!selectedPack}
-            isBusy={isBuying}
-            onPress={() => selectedPack && buyPack(selectedPack)}
-          />
-          <Button
-            label="Restore purchases"
-            variant="text"
-            isDisabled={isBuying}
-            isBusy={restore.isPending}
-            onPress={restore.mutate}
-          />
-        </View>
-      )}
+      {!loadError && <CheckoutButtons pack={selectedPack} checkout={checkout} />}
     </View>
   );
 
@@ -102,7 +75,7 @@ export function CreditStoreScreen({route}: StaticScreenProps<CreditStoreParams>)
         <PackList
           packs={packs}
           selectedPackId={selectedPack?.id}
-          isLocked={isBuying}
+          isLocked={checkout.isBuying}
           onSelect={selectPack}
         />
       )}

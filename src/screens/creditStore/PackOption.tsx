@@ -7,6 +7,7 @@ import {Card} from '../../components/Card';
 import {PressableScale} from '../../components/PressableScale';
 import type {PricedPack} from '../../hooks/queries/usePricedPacks';
 import {useTheme} from '../../providers/ThemeProvider';
+import {FIXED_COLORS} from '../../theme/colors';
 import {RADIUS, SPACING} from '../../theme/layout';
 
 export const PACK_OPTION_HEIGHT = 92;
@@ -19,7 +20,7 @@ interface PackOptionProps {
 }
 
 export function PackOption({pack, isSelected, isDisabled, onPress}: PackOptionProps): ReactNode {
-  const {palette} = useTheme();
+  const {palette, dark: isDark} = useTheme();
   const {name, credits, displayPrice, artworkAsset} = pack;
   const description = `${credits / AESTHETIC_COST} looks or ${credits / RETOUCH_COST} retouches`;
   return (
@@ -32,7 +33,9 @@ export function PackOption({pack, isSelected, isDisabled, onPress}: PackOptionPr
       onPress={onPress}
     >
       <Card style={styles.card}>
-        <Image source={artworkAsset} resizeMode="contain" style={styles.artwork} />
+        <View style={[styles.artworkTile, isDark && styles.paperTile]}>
+          <Image source={artworkAsset} resizeMode="contain" style={styles.artwork} />
+        </View>
         <View style={styles.text}>
           <AppText variant="overline" color="textSecondary">
             {name}
@@ -62,7 +65,10 @@ const styles = StyleSheet.create({
     padding: SPACING.md,
     paddingRight: SPACING.lg,
   },
-  artwork: {width: 64, height: 64},
+  artworkTile: {width: 64, height: 64},
+  // The artwork's black caps are invisible on a dark card.
+  paperTile: {padding: 6, borderRadius: RADIUS.tile, backgroundColor: FIXED_COLORS.paper},
+  artwork: {width: '100%', height: '100%'},
   text: {flex: 1},
   priceRow: {
     flexDirection: 'row',

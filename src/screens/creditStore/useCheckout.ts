@@ -1,5 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import {useMutation} from '@tanstack/react-query';
+import {useRef} from 'react';
 import {useStore} from 'zustand';
 import type {Pack} from '../../catalog/packs';
 import {useWorkflow} from '../../hooks/useWorkflow';
@@ -11,16 +12,24 @@ import {
   showCreditedToast,
 } from '../../workflows/purchases/purchaseMessages';
 import {purchasePack} from '../../workflows/purchases/purchasePack';
-import {redeemUnfinishedPurchases} from '../../workflows/purchases/redeemPurchases';
+import {
+  redeemUnfinishedPurchases,
+  type RedemptionResult,
+} from '../../workflows/purchases/redeemPurchases';
+import {restorePurchases} from '../../workflows/purchases/restorePurchases';
+import {showToast} from '../../workflows/toasts';
 
-interface Checkout {
-  buyPack: (pack: Pack) => void;
+export interface Checkout {
+  buyPack: (packId: Pack['id']) => void;
   isBuying: boolean;
-  /** Posts the receipt of a paid purchase again. */
+  /** True while a paid purchase is not credited. `retryRedemption` posts its receipt again. */
+  canRetry: boolean;
   retryRedemption: () => void;
   isRetrying: boolean;
+  restorePurchases: () => void;
+  isRestoring: boolean;
   /** Why the latest purchase has added no credits. */
-  notice: (Toast & {canRetry?: boolean}) | null;
+  notice: Toast | null;
 }
 
 /** Runs a purchase, and leaves the store once it is credited. */
@@ -28,50 +37,59 @@ export function useCheckout(): Checkout {
   const context = useAppContext();
   const navigation = useNavigation();
   const {outstandingPurchase} = useStore(context.stores.purchases);
+  const canRetry = outstandingPurchase?.status === 'uncredited';
+  // A second tap can arrive before the render that disables the button.
+  const isBuyingRef = useRef(false);
 
-  function completeCheckout(creditCount: number): void {
-    showCreditedToast(context, creditCount, () => navigation.navigate('SignInEmail'));
-    if (navigation.isFocused()) {
-      navigation.goBack();
+  function handleResult(result: RedemptionResult): void {
+    const isStoreOpen = navigation.isFocused();
+    if (result.creditCount > 0) {
+      showCreditedToast(context, result.creditCount, () => navigation.navigate('SignInEmail'));
+      if (isStoreOpen) {
+        navigation.goBack();
+      }
+    } else if (result.outstandingPurchase && !isStoreOpen) {
+      showToast(context, getOutstandingPurchaseMessage(result.outstandingPurchase));
     }
   }
 
   const purchase = useMutation({
-    mutationFn: (pack: Pack) => purchasePack(context, pack.id),
-    onSuccess(status, pack) {
-      if (status === 'credited') {
-        completeCheckout(pack.credits);
-      }
-    },
+    mutationFn: (packId: Pack['id']) => purchasePack(context, packId),
+    onSuccess: result => result !== 'cancelled' && handleResult(result),
     onError: () => context.services.haptics.playEffect('error'),
+    onSettled() {
+      isBuyingRef.current = false;
+    },
   });
+  const retry = useWorkflow(async () => handleResult(await redeemUnfinishedPurchases(context)));
+  const restore = useWorkflow(restorePurchases);
 
-  const retry = useWorkflow(async () => {
-    const {creditCount} = await redeemUnfinishedPurchases(context);
-    if (creditCount > 0) {
-      completeCheckout(creditCount);
-    }
-  });
-
-  function getNotice(): Checkout['notice'] {
-    if (purchase.error) {
+  function getNotice(): Toast | null {
+    if (purchase.error && !canRetry) {
       return {tone: 'error', ...getErrorMessage(purchase.error)};
     }
-    if (outstandingPurchase) {
-      const canRetry = outstandingPurchase.status === 'uncredited';
-      return {...getOutstandingPurchaseMessage(outstandingPurchase), canRetry};
-    }
-    if (purchase.data === 'cancelled') {
+    if (purchase.data === 'cancelled' && !canRetry) {
       return {tone: 'info', title: 'Purchase cancelled', detail: 'Your balance is unchanged.'};
     }
-    return null;
+    return outstandingPurchase && getOutstandingPurchaseMessage(outstandingPurchase);
   }
 
   return {
-    buyPack: purchase.mutate,
+    buyPack(packId) {
+      if (!isBuyingRef.current) {
+        isBuyingRef.current = true;
+        purchase.mutate(packId);
+      }
+    },
     isBuying: purchase.isPending,
+    canRetry,
     retryRedemption: retry.mutate,
     isRetrying: retry.isPending,
+    restorePurchases() {
+      purchase.reset();
+      restore.mutate();
+    },
+    isRestoring: restore.isPending,
     notice: getNotice(),
   };
 }

@@ -52,7 +52,7 @@ export function DeleteAccountSheet({isVisible, onClose}: DeleteAccountSheetProps
           <AppText variant="bodyStrong">{lostCredits} will be lost.</AppText>
         </>
       }
-      confirmLabel={error ? 'Retry' : 'Delete account'}
+      confirmLabel={error ? 'Retry deletion' : 'Delete account'}
       cancelLabel="Keep my account"
       isBusy={isPending}
       onConfirm={mutate}

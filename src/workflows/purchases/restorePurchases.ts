@@ -23,8 +23,8 @@ export async function restorePurchases(context: AppContext): Promise<void> {
     tone: 'info',
     title: 'Nothing to restore',
     detail: session.account
-      ? 'No purchase is waiting, and your balance is up to date.'
-      : 'No purchase is waiting. If your credits are in an account, sign in to reach them.',
+      ? 'No paid purchase is waiting, and your balance is up to date.'
+      : 'No paid purchase is waiting. If your credits are in an account, sign in to reach them.',
   });
 }
 

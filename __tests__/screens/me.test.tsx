@@ -1,0 +1,139 @@
+import {fireEventAsync, screen, within} from '@testing-library/react-native';
+import {grantAiConsent} from '../../src/workflows/consent';
+import {
+  createAnonymousContext,
+  createSignedInContext,
+  disconnectRoute,
+  fetchBalance,
+} from '../support/accountContext';
+import {createErrorResponse} from '../support/FakeServer';
+import {pressButton, renderApp, selectTab} from '../support/renderApp';
+import {importTestPhoto, relaunchApp, type TestContext} from '../support/testContext';
+
+async function openMe({services}: TestContext): Promise<void> {
+  await renderApp(services);
+  await selectTab('Me');
+}
+
+async function toggleAiSharing(): Promise<void> {
+  await fireEventAsync.press(await screen.findByRole('switch', {name: 'AI sharing'}));
+}
+
+async function confirmDeletion(): Promise<void> {
+  const sheet = within(await screen.findByLabelText('Delete your account?'));
+  await fireEventAsync.press(sheet.getByRole('button', {name: 'Delete account'}));
+}
+
+it('marks the cached balance as stale when the server is unreachable', async () => {
+  const context = await createAnonymousContext(18);
+  await fetchBalance(context);
+  disconnectRoute(context.services.server, 'GET /credits');
+
+  await openMe(context);
+
+  expect(
+    await screen.findByRole('group', {name: 'Last known balance: 18 credits'}),
+  ).toBeOnTheScreen();
+});
+
+it('withdraws the consent when AI sharing is switched off', async () => {
+  const context = await createAnonymousContext();
+  await grantAiConsent(context);
+  await openMe(context);
+
+  await toggleAiSharing();
+
+  expect((await relaunchApp(context)).stores.settings.getState().aiConsent).toBe(false);
+});
+
+it.each([
+  ['Allow', true],
+  ['Not now', false],
+])(
+  'asks for consent when AI sharing is switched on, and "%s" sets it to %s',
+  async (answer, checked) => {
+    await openMe(await createAnonymousContext());
+
+    await toggleAiSharing();
+    await screen.findByText(/Example Processor/);
+    await pressButton(answer);
+
+    expect(await screen.findByRole('switch', {checked})).toBeOnTheScreen();
+  },
+);
+
+it('says so when Restore purchases finds nothing', async () => {
+  await openMe(await createAnonymousContext());
+
+  await pressButton('Restore purchases');
+
+  expect(await screen.findByText('Nothing to restore')).toBeOnTheScreen();
+});
+
+it("shows the device's balance after sign-out", async () => {
+  await openMe(await createSignedInContext(18));
+  await screen.findByLabelText('Your balance: 18 credits');
+
+  await pressButton('Sign out');
+
+  expect(await screen.findByLabelText('Your balance: 0 credits')).toBeOnTheScreen();
+});
+
+it.each([
+  ['GET /account', 404, 'account_not_found'],
+  ['GET /credits', 401, 'invalid_token'],
+] as const)('signs out and says why when %s answers %d at launch', async (route, status, code) => {
+  const context = await createSignedInContext();
+  context.services.server.setRoute(route, () => createErrorResponse(status, code));
+
+  await openMe(context);
+
+  expect(await screen.findByText("You've been signed out")).toBeOnTheScreen();
+  expect(screen.queryByText('you@example.com')).toBeNull();
+});
+
+it('warns how many credits the deletion loses', async () => {
+  await openMe(await createSignedInContext(18));
+
+  await pressButton('Delete account');
+
+  expect(await screen.findByText('Your 18 unused credits will be lost.')).toBeOnTheScreen();
+});
+
+it('deletes the projects when "Delete local prints" is checked', async () => {
+  const context = await createSignedInContext();
+  await importTestPhoto(context);
+  await openMe(context);
+  await pressButton('Delete account');
+
+  await fireEventAsync.press(await screen.findByRole('checkbox', {name: 'Delete local prints'}));
+  await confirmDeletion();
+  await screen.findByText('Account deleted');
+
+  expect((await relaunchApp(context)).stores.projects.index.getState().draftIds).toEqual([]);
+});
+
+it('can retry a deletion that did not reach the server', async () => {
+  const context = await createSignedInContext();
+  const reconnectRoute = disconnectRoute(context.services.server, 'DELETE /account');
+  await openMe(context);
+  await pressButton('Delete account');
+  await confirmDeletion();
+  await screen.findByText("Can't reach the server");
+  reconnectRoute();
+
+  await pressButton('Retry deletion');
+
+  expect(await screen.findByText('Account deleted')).toBeOnTheScreen();
+});
+
+it.each([
+  ['the version', /Version 1\.2\.3/],
+  ["the server's processor name", /our AI processor, Example Processor\./],
+])('shows %s in About and privacy', async (_subject, expectedText) => {
+  await openMe(await createAnonymousContext());
+
+  await pressButton('About and privacy');
+
+  expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+});

@@ -1,0 +1,57 @@
+import {createErrorResponse, type FakeServer} from './FakeServer';
+
+export const SIGN_IN_CODE = '482917';
+
+/**
+ * Installs the purchase and account routes on `server`, for one device and one account.
+ * `server.balance` is the device's balance.
+ */
+export class FakeAccountApi {
+  accountBalance = 0;
+  isDeviceMerged = false;
+  readonly codeRecipients: string[] = [];
+  private readonly creditedReceipts = new Set<string>();
+  private readonly server: FakeServer;
+
+  constructor(server: FakeServer) {
+    this.server = server;
+    server.setRoute('GET /credits', request => this.getBalance(request));
+    server.setRoute('POST /credits/purchase', request => this.creditPurchase(request));
+    server.setRoute('POST /auth/code', async request => {
+      this.codeRecipients.push((await request.json()).email);
+    });
+    server.setRoute('POST /auth/verify', async request =>
+      (await request.json()).code === SIGN_IN_CODE
+        ? {token: 'token-1', userId: 'user-1'}
+        : createErrorResponse(400, 'invalid_code'),
+    );
+    server.setRoute('POST /auth/merge', request => {
+      this.accountBalance += server.balance;
+      server.balance = 0;
+      this.isDeviceMerged = true;
+      return this.getBalance(request);
+    });
+    server.setRoute('GET /account', () => ({userId: 'user-1', email: 'you@example.com'}));
+    server.setRoute('DELETE /auth/session', () => {});
+    server.setRoute('DELETE /account', () => {});
+  }
+
+  private getBalance(request: Request): {balance: number} {
+    const isSignedIn = request.headers.has('Authorization');
+    return {balance: isSignedIn ? this.accountBalance : this.server.balance};
+  }
+
+  private async creditPurchase(request: Request): Promise<{balance: number}> {
+    const {packId, receipt} = await request.json();
+    const creditCount = this.creditedReceipts.has(receipt)
+      ? 0
+      : Number(packId.replace('credits_', ''));
+    this.creditedReceipts.add(receipt);
+    if (request.headers.has('Authorization')) {
+      this.accountBalance += creditCount;
+    } else {
+      this.server.balance += creditCount;
+    }
+    return this.getBalance(request);
+  }
+}

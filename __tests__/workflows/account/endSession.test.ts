@@ -1,0 +1,146 @@
+import {onlineManager} from '@tanstack/react-query';
+import {waitFor} from '@testing-library/react-native';
+import {deleteAccount} from '../../../src/workflows/account/deleteAccount';
+import {resumeSession} from '../../../src/workflows/account/resumeSession';
+import {signOut} from '../../../src/workflows/account/signOut';
+import {runAiJob} from '../../../src/workflows/aiJobs/runAiJob';
+import {grantAiConsent} from '../../../src/workflows/consent';
+import {saveProject} from '../../../src/workflows/saveProject';
+import {
+  type AccountContext,
+  createAnonymousContext,
+  createSignedInContext,
+  disconnectRoute,
+  fetchBalance,
+  signInTestUser,
+} from '../../support/accountContext';
+import {FakeJobApi} from '../../support/FakeJobApi';
+import {createErrorResponse, type FakeServer} from '../../support/FakeServer';
+import {importTestPhoto, relaunchApp} from '../../support/testContext';
+
+let context: AccountContext;
+let server: FakeServer;
+
+beforeEach(async () => {
+  context = await createSignedInContext();
+  server = context.services.server;
+});
+
+async function isSignedInAfterRelaunch(): Promise<boolean> {
+  return (await relaunchApp(context)).stores.session.getState().account !== null;
+}
+
+async function listStoredProjectIds(): Promise<string[]> {
+  const {savedIds, draftIds} = (await relaunchApp(context)).stores.projects.index.getState();
+  return [...savedIds, ...draftIds];
+}
+
+it.each([
+  ['DELETE /auth/session', () => signOut(context)],
+  ['DELETE /account', () => deleteAccount(context, {shouldDeleteProjects: false})],
+])('cancels a running job before %s', async (route, endSession) => {
+  server.balance = 1;
+  new FakeJobApi(server).queueOutcomes('hang');
+  await grantAiConsent(context);
+  runAiJob(context, await importTestPhoto(context), 'hair');
+  await waitFor(() => expect(server.requestLog).toContain('GET /ai/jobs/:id'));
+
+  await endSession();
+
+  expect(server.requestLog.slice(-2)).toEqual(['POST /ai/jobs/:id/cancel', route]);
+});
+
+describe('signOut', () => {
+  it('deletes the stored token when offline', async () => {
+    onlineManager.setOnline(false);
+
+    await signOut(context);
+
+    expect(await isSignedInAfterRelaunch()).toBe(false);
+  });
+
+  it('does not show the balance that the device had before the merge', async () => {
+    context = await createAnonymousContext(20);
+    await fetchBalance(context);
+    await signInTestUser(context);
+
+    await signOut(context);
+
+    expect(await fetchBalance(context)).toBe(0);
+  });
+});
+
+describe('deleteAccount', () => {
+  it('keeps the projects unless shouldDeleteProjects is true', async () => {
+    const projectId = await importTestPhoto(context);
+
+    await deleteAccount(context, {shouldDeleteProjects: false});
+
+    expect(await listStoredProjectIds()).toEqual([projectId]);
+  });
+
+  it('deletes saved projects and drafts when shouldDeleteProjects is true', async () => {
+    await saveProject(context, await importTestPhoto(context));
+    await importTestPhoto(context);
+
+    await deleteAccount(context, {shouldDeleteProjects: true});
+
+    expect(await listStoredProjectIds()).toEqual([]);
+  });
+
+  it('changes nothing on the device when the server is unreachable', async () => {
+    const projectId = await importTestPhoto(context);
+    disconnectRoute(server, 'DELETE /account');
+
+    await expect(deleteAccount(context, {shouldDeleteProjects: true})).rejects.toMatchObject({
+      code: 'unreachable',
+    });
+
+    expect(await isSignedInAfterRelaunch()).toBe(true);
+    expect(await listStoredProjectIds()).toEqual([projectId]);
+  });
+
+  it('reports a project that could not be deleted', async () => {
+    await importTestPhoto(context);
+    jest
+      .spyOn(context.services.keyValueStorage, 'removeMany')
+      .mockRejectedValue(new Error('I/O error'));
+
+    await deleteAccount(context, {shouldDeleteProjects: true});
+
+    expect(context.stores.toasts.getState().toast).toMatchObject({
+      title: 'Account deleted',
+      detail: "Some prints couldn't be removed. You can delete them in Prints.",
+    });
+  });
+});
+
+describe('resumeSession', () => {
+  it('signs out when the token names no account', async () => {
+    server.setRoute('GET /account', () => createErrorResponse(404, 'account_not_found'));
+
+    await resumeSession(context);
+
+    expect(await isSignedInAfterRelaunch()).toBe(false);
+  });
+
+  it.each([
+    ['a dropped connection', () => Promise.reject(new Error('connection reset'))],
+    ["a proxy's 404 page", () => new Response('<h1>Not Found</h1>', {status: 404})],
+    ['a server error', () => createErrorResponse(503, 'database_unavailable')],
+  ])('stays signed in after %s', async (_failure, handleRequest) => {
+    server.setRoute('GET /account', handleRequest);
+
+    await resumeSession(context);
+
+    expect(await isSignedInAfterRelaunch()).toBe(true);
+  });
+
+  it('sends no request for an anonymous user', async () => {
+    context = await createAnonymousContext();
+
+    await resumeSession(context);
+
+    expect(context.services.server.requestLog).toEqual([]);
+  });
+});
