@@ -1,12 +1,14 @@
 import {fireEventAsync, screen, within} from '@testing-library/react-native';
 import type {LedgerEntry} from '../../src/api/apiClient';
-import {disconnectRoute} from '../support/accountContext';
 import type {FakeServer} from '../support/FakeServer';
+import {dropRequests, installFakeClock} from '../support/faults';
 import {pressButton, renderApp, selectTab} from '../support/renderApp';
 
 const ENTRIES_ROUTE = 'GET /credits/entries';
 
 let server: FakeServer;
+
+installFakeClock();
 
 beforeEach(async () => {
   server = (await renderApp()).server;
@@ -66,10 +68,10 @@ it('appends the next page at the end of the list, under the same date', async ()
 
 it('loads the entries on "Try again" after a failure', async () => {
   serveEntries({editId: 'hair'});
-  const reconnectRoute = disconnectRoute(server, ENTRIES_ROUTE);
+  const restoreRoute = dropRequests(server, ENTRIES_ROUTE);
   await pressButton('Credit history');
   await screen.findByText("Can't reach the server");
-  reconnectRoute();
+  restoreRoute();
 
   await pressButton('Try again');
 

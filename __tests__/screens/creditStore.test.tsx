@@ -3,9 +3,9 @@ import {act, fireEvent, fireEventAsync, screen} from '@testing-library/react-nat
 import {
   type AccountContext,
   createAnonymousContext,
-  disconnectRoute,
   signInTestUser,
 } from '../support/accountContext';
+import {dropRequests, installFakeClock} from '../support/faults';
 import {pressButton, renderApp} from '../support/renderApp';
 import type {TestServices} from '../support/testServices';
 
@@ -14,6 +14,8 @@ const PURCHASE_ROUTE = 'POST /credits/purchase';
 
 let context: AccountContext;
 let services: TestServices;
+
+installFakeClock();
 
 beforeEach(async () => {
   context = await createAnonymousContext();
@@ -113,13 +115,13 @@ it('replaces the pending notice with the credits when the purchase is approved',
 });
 
 it('credits a paid purchase on Retry, also after the store was reopened', async () => {
-  const reconnectRoute = disconnectRoute(services.server, PURCHASE_ROUTE);
+  const restoreRoute = dropRequests(services.server, PURCHASE_ROUTE);
   await openStore();
   await pressButton(BUY_BUTTON);
   await screen.findByText('Paid, but not added yet');
   await pressButton('Close');
   await pressButton(/^Balance: /);
-  reconnectRoute();
+  restoreRoute();
 
   await pressButton('Retry');
 

@@ -3,12 +3,14 @@ import {grantAiConsent} from '../../src/workflows/consent';
 import {
   createAnonymousContext,
   createSignedInContext,
-  disconnectRoute,
   fetchBalance,
 } from '../support/accountContext';
 import {createErrorResponse} from '../support/FakeServer';
+import {dropRequests, installFakeClock} from '../support/faults';
 import {pressButton, renderApp, selectTab} from '../support/renderApp';
 import {importTestPhoto, relaunchApp, type TestContext} from '../support/testContext';
+
+installFakeClock();
 
 async function openMe({services}: TestContext): Promise<void> {
   await renderApp(services);
@@ -27,7 +29,7 @@ async function confirmDeletion(): Promise<void> {
 it('marks the cached balance as stale when the server is unreachable', async () => {
   const context = await createAnonymousContext(18);
   await fetchBalance(context);
-  disconnectRoute(context.services.server, 'GET /credits');
+  dropRequests(context.services.server, 'GET /credits');
 
   await openMe(context);
 
@@ -115,12 +117,12 @@ it('deletes the projects when "Delete local prints" is checked', async () => {
 
 it('can retry a deletion that did not reach the server', async () => {
   const context = await createSignedInContext();
-  const reconnectRoute = disconnectRoute(context.services.server, 'DELETE /account');
+  const restoreRoute = dropRequests(context.services.server, 'DELETE /account');
   await openMe(context);
   await pressButton('Delete account');
   await confirmDeletion();
   await screen.findByText("Can't reach the server");
-  reconnectRoute();
+  restoreRoute();
 
   await pressButton('Retry deletion');
 

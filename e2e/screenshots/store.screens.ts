@@ -55,3 +55,11 @@ test('Purchase outcomes', async ({app, page}) => {
   await app.tapButton(BUY_BUTTON);
   await captureScreen(app, 'store-purchasing');
 });
+
+test('Credit store for an edit that the balance cannot pay', async ({app}) => {
+  await app.openEditor('Portrait', 'Movie Still');
+  await app.tapButton(/^Apply/);
+  await app.tapButton('Allow');
+  await expect(app.getText('Movie Still needs 2 credits.')).toBeVisible();
+  await captureScreen(app, 'store-for-edit');
+});

@@ -10,12 +10,12 @@ import {
   type AccountContext,
   createAnonymousContext,
   createSignedInContext,
-  disconnectRoute,
   fetchBalance,
   signInTestUser,
 } from '../../support/accountContext';
 import {FakeJobApi} from '../../support/FakeJobApi';
 import {createErrorResponse, type FakeServer} from '../../support/FakeServer';
+import {dropRequests} from '../../support/faults';
 import {importTestPhoto, relaunchApp} from '../../support/testContext';
 
 let context: AccountContext;
@@ -90,7 +90,7 @@ describe('deleteAccount', () => {
 
   it('changes nothing on the device when the server is unreachable', async () => {
     const projectId = await importTestPhoto(context);
-    disconnectRoute(server, 'DELETE /account');
+    dropRequests(server, 'DELETE /account');
 
     await expect(deleteAccount(context, {shouldDeleteProjects: true})).rejects.toMatchObject({
       code: 'unreachable',

@@ -6,12 +6,12 @@ import {purchasePack} from '../../../src/workflows/purchases/purchasePack';
 import {
   type AccountContext,
   createAnonymousContext,
-  disconnectRoute,
   fetchBalance,
   signInTestUser,
 } from '../../support/accountContext';
 import {FakeJobApi} from '../../support/FakeJobApi';
 import {createErrorResponse, type FakeServer} from '../../support/FakeServer';
+import {dropRequests} from '../../support/faults';
 import {importTestPhoto, relaunchApp} from '../../support/testContext';
 
 let context: AccountContext;
@@ -31,7 +31,7 @@ it("adds the device's credits to those of the account", async () => {
 });
 
 it('stays anonymous when the server is unreachable', async () => {
-  disconnectRoute(server, 'POST /auth/verify');
+  dropRequests(server, 'POST /auth/verify');
 
   await expect(signInTestUser(context)).rejects.toMatchObject({code: 'unreachable'});
 
@@ -39,9 +39,9 @@ it('stays anonymous when the server is unreachable', async () => {
 });
 
 it('retries an interrupted merge at the next launch', async () => {
-  const reconnectRoute = disconnectRoute(server, 'POST /auth/merge');
+  const restoreRoute = dropRequests(server, 'POST /auth/merge');
   await signInTestUser(context);
-  reconnectRoute();
+  restoreRoute();
 
   await resumeSession(await relaunchApp(context));
 
@@ -57,7 +57,7 @@ it('does not repeat a completed merge at the next launch', async () => {
 });
 
 it("does not report the account's balance without the device's credits", async () => {
-  disconnectRoute(server, 'POST /auth/merge');
+  dropRequests(server, 'POST /auth/merge');
   await signInTestUser(context);
 
   await expect(fetchBalance(context)).rejects.toMatchObject({code: 'unreachable'});
@@ -105,9 +105,9 @@ describe('a job that is running at sign-in', () => {
   it('succeeds when a poll falls between storing the token and the merge', async () => {
     const getJob = server.setRoute(POLL_ROUTE, async () => {
       server.setRoute(POLL_ROUTE, getJob);
-      const reconnectRoute = disconnectRoute(server, 'POST /auth/merge');
+      const restoreRoute = dropRequests(server, 'POST /auth/merge');
       await signInTestUser(context);
-      reconnectRoute();
+      restoreRoute();
       return {status: 'running'};
     });
 

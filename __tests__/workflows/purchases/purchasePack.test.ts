@@ -1,6 +1,7 @@
 import {purchasePack} from '../../../src/workflows/purchases/purchasePack';
-import {createAnonymousContext, disconnectRoute} from '../../support/accountContext';
+import {createAnonymousContext} from '../../support/accountContext';
 import {createErrorResponse} from '../../support/FakeServer';
+import {dropRequests} from '../../support/faults';
 
 const PURCHASE_ROUTE = 'POST /credits/purchase';
 
@@ -15,7 +16,7 @@ it('finishes the transaction of a credited receipt', async () => {
 
 it('leaves the transaction unfinished when the receipt does not arrive', async () => {
   const context = await createAnonymousContext();
-  disconnectRoute(context.services.server, PURCHASE_ROUTE);
+  dropRequests(context.services.server, PURCHASE_ROUTE);
 
   await purchasePack(context, 'credits_60');
 

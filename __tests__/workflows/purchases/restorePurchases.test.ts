@@ -9,10 +9,10 @@ import {startBackgroundSync} from '../../../src/workflows/startBackgroundSync';
 import {
   type AccountContext,
   createAnonymousContext,
-  disconnectRoute,
   fetchBalance,
 } from '../../support/accountContext';
 import {createErrorResponse} from '../../support/FakeServer';
+import {dropRequests} from '../../support/faults';
 
 const PURCHASE_ROUTE = 'POST /credits/purchase';
 
@@ -52,7 +52,7 @@ describe('restorePurchases', () => {
 
   it('reports a purchase that it could not post', async () => {
     await context.services.billing.buy('credits_20');
-    disconnectRoute(context.services.server, PURCHASE_ROUTE);
+    dropRequests(context.services.server, PURCHASE_ROUTE);
 
     await restorePurchases(context);
 

@@ -6,12 +6,10 @@ import type {AiEditId} from '../../catalog/aiEditIds';
 import {getAiEdit} from '../../catalog/aiEdits';
 import type {Pack} from '../../catalog/packs';
 import {AppText} from '../../components/AppText';
-import {BalanceBanner} from '../../components/BalanceBanner';
 import {Button} from '../../components/Button';
 import {ErrorState} from '../../components/ErrorState';
 import {formatCount} from '../../components/formatting';
 import {Notice} from '../../components/Notice';
-import {PageHeading} from '../../components/PageHeading';
 import {StackPage} from '../../components/StackPage';
 import {usePricedPacks} from '../../hooks/queries/usePricedPacks';
 import {useIsOnline} from '../../hooks/useIsOnline';
@@ -19,6 +17,7 @@ import {useAppContext} from '../../providers/AppContextProvider';
 import {SPACING} from '../../theme/layout';
 import {CheckoutButtons} from './CheckoutButtons';
 import {PackList} from './PackList';
+import {StoreHeader} from './StoreHeader';
 import {useCheckout} from './useCheckout';
 
 const DEFAULT_PACK_ID = 'credits_60';
@@ -65,8 +64,7 @@ export function CreditStoreScreen({route}: StaticScreenProps<CreditStoreParams>)
 
   return (
     <StackPage exitButton="close" footer={footer}>
-      <PageHeading title="Load more film">{getSubtitle(route.params)}</PageHeading>
-      <BalanceBanner />
+      <StoreHeader subtitle={getSubtitle(route.params)} />
       {loadError ? (
         <ErrorState error={loadError}>
           {isOnline && <Button label="Try again" isBusy={isFetching} onPress={refetch} />}

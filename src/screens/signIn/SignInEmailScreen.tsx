@@ -90,7 +90,7 @@ export function SignInEmailScreen(): ReactNode {
     <SignInPage
       icon="mail"
       title="Keep your credits"
-      description="Sign in and they survive a reinstall or a new phone. We email you a code, so there's no password."
+      description="Sign in and they survive a reinstall or a new phone. No password, just a code."
       field={field}
       error={error}
     >

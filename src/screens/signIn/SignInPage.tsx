@@ -1,15 +1,12 @@
 import type {PropsWithChildren, ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {useSafeAreaFrame} from 'react-native-safe-area-context';
 import {IconBadge} from '../../components/IconBadge';
 import {PageHeading} from '../../components/PageHeading';
 import {StackPage} from '../../components/StackPage';
+import {useIsShortScreen} from '../../hooks/useIsShortScreen';
 import type {IconName} from '../../theme/icons';
 import {SPACING} from '../../theme/layout';
 import {FieldError} from './FieldError';
-
-/** A shorter screen needs the badge's space to keep the button above the keyboard. */
-const MIN_HEIGHT_FOR_BADGE = 800;
 
 interface SignInPageProps extends PropsWithChildren {
   icon: IconName;
@@ -28,7 +25,8 @@ export function SignInPage({
   error,
   children,
 }: SignInPageProps): ReactNode {
-  const hasBadge = useSafeAreaFrame().height >= MIN_HEIGHT_FOR_BADGE;
+  // A short screen needs the badge's space to keep the button above the keyboard.
+  const hasBadge = !useIsShortScreen();
   return (
     <StackPage exitButton="back">
       {hasBadge && (
