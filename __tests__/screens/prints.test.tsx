@@ -2,9 +2,10 @@ import {fireEventAsync, screen, waitFor} from '@testing-library/react-native';
 import {v7 as createUuid} from 'uuid';
 import {getRenderedFilePath} from '../../src/project/projectFiles';
 import {commitEdit} from '../../src/workflows/editProject';
+import {SEPIA_EDIT} from '../support/edits';
 import {decodeBitmap} from '../support/pixels';
 import {pressButton, renderApp, selectTab} from '../support/renderApp';
-import {createSavedProject, SEPIA_EDIT} from '../support/savedProjects';
+import {createSavedProject} from '../support/testProjects';
 import {createTestContext, importTestPhoto, type TestContext} from '../support/testContext';
 
 let context: TestContext;
@@ -66,6 +67,17 @@ it('shows two of many drafts until the user asks for all', async () => {
   await pressButton('Show all');
 
   await waitFor(() => expect(screen.getAllByTestId('thumbnail')).toHaveLength(3));
+});
+
+it('decodes no photo for a project whose thumbnail is current', async () => {
+  await createSavedProject(context);
+  const hasFile = jest.spyOn(context.services.fileStorage, 'hasFile');
+  const readFile = jest.spyOn(context.services.fileStorage, 'readFile');
+
+  await openPrints();
+  await waitFor(() => expect(hasFile).toHaveBeenCalledWith(expect.stringContaining('thumbnail')));
+
+  expect(readFile).not.toHaveBeenCalled();
 });
 
 it('renders a new thumbnail for a saved project that was edited again', async () => {

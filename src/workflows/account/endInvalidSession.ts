@@ -1,4 +1,5 @@
 import type {AppContext} from '../AppContext';
+import {stopAiBatch} from '../batch/batchState';
 import {showToast} from '../toasts';
 import {clearSession} from './clearSession';
 
@@ -11,5 +12,5 @@ export async function endInvalidSession(context: AppContext): Promise<void> {
       'This sign-in is no longer valid, or its account was deleted. You can sign in again in Me.',
   });
   // If the write fails, the server rejects the stored token again at the next launch.
-  await clearSession(context).catch(() => {});
+  await Promise.allSettled([stopAiBatch(context), clearSession(context)]);
 }

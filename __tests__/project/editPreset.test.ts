@@ -1,0 +1,82 @@
+import {
+  applyEditPreset,
+  createEditPreset,
+  type EditPreset,
+  getPresetName,
+  isEmptyPreset,
+} from '../../src/project/editPreset';
+import {createEditState, type EditState, getCrop} from '../../src/project/editState';
+import {NO_ADJUST, NO_CROP} from '../../src/project/params';
+import {createProject, getEditState, type Project} from '../../src/project/project';
+import {createStickerParams, LEFT_HALF} from '../support/edits';
+
+const SEPIA = {filterId: 'sepia', strength: 60} as const;
+const WARM = {...NO_ADJUST, warmth: 40};
+
+function createPreset(edits: Partial<EditState>): EditPreset {
+  return createEditPreset({...createEditState('source.jpg', {width: 90, height: 90}), ...edits});
+}
+
+/** Copies `edits` to a 200 × 100 photo. */
+function duplicateEdits(edits: Partial<EditState>): Project {
+  const project = createProject(
+    {id: 'target', sourceType: 'library', sourceUri: 'target.jpg', previewUri: 'target.jpg'},
+    {width: 200, height: 100},
+  );
+  return applyEditPreset(project, createPreset(edits));
+}
+
+it('copies the filter, the sliders and the frame, and no sticker', () => {
+  const edits = {filter: SEPIA, adjust: WARM, frameId: 'vhs'} as const;
+
+  const project = duplicateEdits({...edits, stickers: [createStickerParams()]});
+
+  expect(getEditState(project)).toMatchObject({...edits, stickers: []});
+});
+
+it('adds no op for a tool that the source does not use', () => {
+  expect(duplicateEdits({adjust: WARM}).ops.map(op => op.kind)).toEqual(['adjust']);
+});
+
+it('copies the ratio of a crop, centred and without its rotation', () => {
+  const crop = {...NO_CROP, ratio: '1:1', rect: LEFT_HALF, quarterTurnCount: 1} as const;
+
+  const project = duplicateEdits({cropByBaseUri: {'source.jpg': crop}});
+
+  expect(getCrop(getEditState(project))).toEqual({
+    ratio: '1:1',
+    rect: {x: 0.25, y: 0, w: 0.5, h: 1},
+    quarterTurnCount: 0,
+    isFlipped: false,
+  });
+});
+
+it('keeps the ratio of a crop that came before an AI edit', () => {
+  const cropByBaseUri = {'source.jpg': {...NO_CROP, ratio: '4:5'}} as const;
+
+  expect(createPreset({baseUri: 'result.jpg', cropByBaseUri}).cropRatio).toBe('4:5');
+});
+
+it("copies the removal of Summer Instant's border", () => {
+  const project = duplicateEdits({aestheticId: 'summer-instant', frameId: 'none'});
+
+  expect(getEditState(project).frameId).toBe('none');
+});
+
+it.each<[Partial<EditState>, string | null]>([
+  [{aestheticId: 'movie-still', filter: SEPIA, frameId: 'vhs'}, 'Movie Still'],
+  [{filter: SEPIA, frameId: 'vhs'}, 'Sepia'],
+  [{frameId: 'vhs'}, 'VHS'],
+  [{adjust: WARM}, null],
+])('names the preset of %j %j', (edits, expectedName) => {
+  expect(getPresetName(createPreset(edits))).toBe(expectedName);
+});
+
+it.each<[string, boolean, Partial<EditState>]>([
+  ['a sticker', true, {stickers: [createStickerParams()]}],
+  ['a manual crop', true, {cropByBaseUri: {'source.jpg': {...NO_CROP, rect: LEFT_HALF}}}],
+  ['a crop ratio', false, {cropByBaseUri: {'source.jpg': {...NO_CROP, ratio: '1:1'}}}],
+  ['a slider', false, {adjust: WARM}],
+])('with only %s, isEmptyPreset is %s', (_description, isEmpty, edits) => {
+  expect(isEmptyPreset(createPreset(edits))).toBe(isEmpty);
+});

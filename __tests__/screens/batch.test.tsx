@@ -1,0 +1,177 @@
+import {onlineManager} from '@tanstack/react-query';
+import {screen, waitFor} from '@testing-library/react-native';
+import {DeviceError} from '../../src/services/DeviceError';
+import {runAiJob} from '../../src/workflows/aiJobs/runAiJob';
+import {grantAiConsent} from '../../src/workflows/consent';
+import {markProjectSaved} from '../../src/workflows/saveProject';
+import {createWarmthEdit, SEPIA_EDIT} from '../support/edits';
+import {FakeJobApi} from '../support/FakeJobApi';
+import {pressButton, renderApp, selectTab} from '../support/renderApp';
+import {createSavedProject, createSourcePhotos} from '../support/testProjects';
+import {createTestContext, type TestContext} from '../support/testContext';
+
+let context: TestContext;
+
+beforeEach(async () => {
+  context = await createTestContext();
+});
+
+async function pressDuplicate(): Promise<void> {
+  await pressButton(/^Actions for /);
+  await pressButton('Duplicate look to other photos');
+}
+
+/** Duplicates the look of the only saved project, and waits for the review. */
+async function openReview(photoCount: number): Promise<void> {
+  const {services} = context;
+  services.photoPicker.pickPhotos.mockResolvedValue(await createSourcePhotos(services, photoCount));
+  await renderApp(services);
+  await selectTab('Prints');
+  await pressDuplicate();
+  await screen.findByText(/ready for this look$/);
+  await waitFor(() => expect(screen.getAllByTestId('thumbnail')).toHaveLength(photoCount + 1));
+}
+
+it('does not open the picker for a project with nothing to copy', async () => {
+  await createSavedProject(context);
+  await renderApp(context.services);
+  await selectTab('Prints');
+
+  await pressDuplicate();
+
+  await screen.findByText('No look to duplicate yet');
+  expect(context.services.photoPicker.pickPhotos).not.toHaveBeenCalled();
+});
+
+describe('without an aesthetic', () => {
+  beforeEach(() => createSavedProject(context, SEPIA_EDIT, createWarmthEdit(40)));
+
+  it('limits the picker to 30 photos', async () => {
+    await openReview(1);
+
+    expect(context.services.photoPicker.pickPhotos).toHaveBeenCalledWith(30);
+  });
+
+  it('names the edits that it copies', async () => {
+    await openReview(1);
+
+    expect(screen.getByText('Sepia')).toBeOnTheScreen();
+    expect(screen.getByText('Warmth +40')).toBeOnTheScreen();
+  });
+
+  it('deletes the imported photos when the review is closed', async () => {
+    await openReview(2);
+
+    await pressButton('Close');
+
+    // The source project's photo and thumbnail remain.
+    await waitFor(() => expect(context.services.fileStorage.fileByPath.size).toBe(2));
+  });
+
+  it('shares all photos in one share sheet', async () => {
+    const {shareImages} = context.services.shareSheet;
+    await openReview(2);
+    await pressButton('Apply to 2 photos · Free');
+
+    await pressButton('Share all');
+
+    await waitFor(() => expect(shareImages.mock.calls.map(([uris]) => uris.length)).toEqual([2]));
+  });
+
+  it('writes only the remaining photos when Save all is repeated after a failure', async () => {
+    const {saveImage} = context.services.gallery;
+    saveImage
+      .mockResolvedValueOnce()
+      .mockRejectedValueOnce(new DeviceError('storage_full', 'full'));
+    await openReview(2);
+    await pressButton('Apply to 2 photos · Free');
+    await pressButton('Save all');
+    await screen.findByText('Your storage is full');
+    saveImage.mockClear();
+
+    await pressButton('Save all');
+
+    await screen.findByText('2 photos saved to your gallery');
+    expect(saveImage).toHaveBeenCalledTimes(1);
+  });
+});
+
+describe('with an aesthetic and 4 credits', () => {
+  let jobApi: FakeJobApi;
+
+  beforeEach(async () => {
+    jobApi = new FakeJobApi(context.services.server);
+    context.services.server.balance = 6;
+    await grantAiConsent(context);
+    const projectId = await createSavedProject(context);
+    await runAiJob(context, projectId, 'movie-still');
+    await markProjectSaved(context, projectId);
+  });
+
+  it('lowers the total cost when a photo is removed', async () => {
+    await openReview(3);
+
+    await pressButton('Remove photo 2');
+
+    expect(await screen.findByText('Apply to 2 photos · 4 credits')).toBeOnTheScreen();
+  });
+
+  it('opens the credit store and spends nothing when the total exceeds the balance', async () => {
+    await openReview(3);
+
+    await pressButton('Apply to 3 photos · 6 credits');
+
+    await screen.findByRole('button', {name: /^Buy \d+ credits/});
+    expect(context.services.server.balance).toBe(4);
+  });
+
+  it('does not start while offline', async () => {
+    onlineManager.setOnline(false);
+    await openReview(1);
+
+    await pressButton('Apply to 1 photo · 2 credits');
+
+    await screen.findByText("You're offline");
+    expect(screen.getByText('1 photo ready for this look')).toBeOnTheScreen();
+  });
+
+  it('retries a failed photo from its tile', async () => {
+    jobApi.queueOutcomes('error');
+    await openReview(1);
+    await pressButton('Apply to 1 photo · 2 credits');
+    await screen.findByText("Photo 1: That edit didn't work");
+
+    await pressButton('Photo 1: Retry');
+
+    await screen.findByText('1 of 1 done');
+    expect(context.services.server.balance).toBe(2);
+  });
+
+  it('leads back to the running batch instead of starting another', async () => {
+    jobApi.queueOutcomes('hang');
+    await openReview(1);
+    await pressButton('Apply to 1 photo · 2 credits');
+    await screen.findByText('Developing');
+    await pressButton('Close');
+
+    await pressDuplicate();
+    await pressButton('Cancel the rest');
+
+    await screen.findByRole('button', {name: 'Photo 1: Cancelled'});
+    expect(context.services.photoPicker.pickPhotos).toHaveBeenCalledTimes(1);
+  });
+
+  it('shows a running batch in Prints as one row and no drafts', async () => {
+    jobApi.queueOutcomes('hang', 'hang');
+    await openReview(2);
+    await pressButton('Apply to 2 photos · 4 credits');
+    await waitFor(() => expect(screen.getAllByText('Developing')).toHaveLength(2));
+
+    await pressButton('Close');
+
+    expect(screen.queryByText('Unsaved edit')).toBeNull();
+    await pressButton('Matching your set. 0 of 2 done');
+    await pressButton('Cancel the rest');
+    await screen.findByText('No prints were made');
+  });
+});

@@ -1,0 +1,105 @@
+import type {EditPreset} from '../../../src/project/editPreset';
+import {NO_ADJUST} from '../../../src/project/params';
+import type {SourcePhoto} from '../../../src/services/imaging';
+import {type BatchItemStatus, listItemIds} from '../../../src/store/batchStore';
+import {getBatch} from '../../../src/workflows/batch/batchState';
+import {createBatch} from '../../../src/workflows/batch/createBatch';
+import {runBatch} from '../../../src/workflows/batch/runBatch';
+import {grantAiConsent} from '../../../src/workflows/consent';
+import {FakeJobApi} from '../../support/FakeJobApi';
+import type {FakeServer} from '../../support/FakeServer';
+import {createSourcePhotos} from '../../support/testProjects';
+import {createTestContext, relaunchApp, type TestContext} from '../../support/testContext';
+import {POLL_ROUTE} from '../aiJobs/JobFixture';
+
+const WAIT_TIMEOUT_MS = 30_000;
+
+export const FREE_PRESET: EditPreset = {
+  aestheticId: null,
+  filter: {filterId: 'sepia', strength: 100},
+  adjust: NO_ADJUST,
+  frameId: 'none',
+  cropRatio: '1:1',
+};
+export const AI_PRESET: EditPreset = {...FREE_PRESET, aestheticId: 'movie-still'};
+
+/** Lets real I/O run until `isMet`, and does not advance the fake clock. */
+export async function waitUntil(isMet: () => boolean): Promise<void> {
+  const deadlineMs = jest.getRealSystemTime() + WAIT_TIMEOUT_MS;
+  while (!isMet()) {
+    if (jest.getRealSystemTime() > deadlineMs) {
+      throw new Error(`condition ${isMet} was not met within ${WAIT_TIMEOUT_MS} ms`);
+    }
+    await new Promise<void>(resolve => setImmediate(resolve));
+  }
+}
+
+/** A device that has consent and 20 credits. Each photo is a 120 × 80 quadrant image. */
+export class BatchFixture {
+  readonly context: TestContext;
+  readonly jobApi: FakeJobApi;
+  readonly server: FakeServer;
+
+  private constructor(context: TestContext, jobApi: FakeJobApi) {
+    this.context = context;
+    this.jobApi = jobApi;
+    this.server = context.services.server;
+  }
+
+  static async create(): Promise<BatchFixture> {
+    const context = await createTestContext();
+    const fixture = new BatchFixture(context, new FakeJobApi(context.services.server));
+    fixture.server.balance = 20;
+    await grantAiConsent(context);
+    return fixture;
+  }
+
+  /** Needs the fake clock, because a kill also ends the polling of the previous launch. */
+  async relaunchApp(): Promise<BatchFixture> {
+    jest.clearAllTimers();
+    return new BatchFixture(await relaunchApp(this.context), this.jobApi);
+  }
+
+  importPhotos(photos: SourcePhoto[], preset = AI_PRESET): Promise<void> {
+    return createBatch(this.context, {sourceProjectId: 'source', preset}, photos);
+  }
+
+  async createBatch(photoCount: number, preset?: EditPreset): Promise<void> {
+    await this.importPhotos(await createSourcePhotos(this.context.services, photoCount), preset);
+  }
+
+  runItems(status: BatchItemStatus = 'imported'): Promise<void> {
+    return runBatch(this.context, this.listItemIds(status));
+  }
+
+  /** Starts a batch of four, and resolves while three jobs hang and the fourth item waits. */
+  async startHangingBatch(): Promise<{completion: Promise<void>}> {
+    await this.createBatch(4);
+    this.jobApi.queueOutcomes('hang', 'hang', 'hang');
+    const completion = this.runItems();
+    await waitUntil(() => this.server.requestLog.filter(route => route === POLL_ROUTE).length >= 3);
+    await jest.advanceTimersByTimeAsync(0);
+    return {completion};
+  }
+
+  finishRunningJobs(): void {
+    this.jobApi.uploads.forEach(({jobId}) => this.jobApi.finishJob(jobId, 'success'));
+  }
+
+  listItemIds(status: BatchItemStatus): string[] {
+    return listItemIds(getBatch(this.context), [status]);
+  }
+
+  listStatuses(): BatchItemStatus[] | undefined {
+    return getBatch(this.context)?.items.map(item => item.status);
+  }
+
+  getTotals(): {balance: number; savedCount: number; unsavedCount: number} {
+    const {savedIds, draftIds} = this.context.stores.projects.index.getState();
+    return {
+      balance: this.server.balance,
+      savedCount: savedIds.length,
+      unsavedCount: draftIds.length,
+    };
+  }
+}

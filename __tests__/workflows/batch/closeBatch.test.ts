@@ -1,0 +1,76 @@
+import {resumePendingJobs} from '../../../src/workflows/aiJobs/resumeAiJobs';
+import {closeBatch} from '../../../src/workflows/batch/closeBatch';
+import {resumeBatch} from '../../../src/workflows/batch/resumeBatch';
+import {cancelBatch} from '../../../src/workflows/batch/runBatch';
+import {dropRequests, installFakeClock, setStorageFull} from '../../support/faults';
+import {createSourcePhotos} from '../../support/testProjects';
+import {CANCEL_ROUTE, DOWNLOAD_ROUTE} from '../aiJobs/JobFixture';
+import {BatchFixture, waitUntil} from './BatchFixture';
+
+let fixture: BatchFixture;
+
+installFakeClock();
+
+beforeEach(async () => {
+  fixture = await BatchFixture.create();
+});
+
+async function relaunchAndSettleJobs(): Promise<void> {
+  fixture = await fixture.relaunchApp();
+  await resumePendingJobs(fixture.context);
+  await resumeBatch(fixture.context);
+}
+
+it('keeps the succeeded projects and deletes the failed one', async () => {
+  await fixture.createBatch(3);
+  fixture.jobApi.queueOutcomes('refused');
+  await fixture.runItems();
+
+  await closeBatch(fixture.context);
+
+  expect(fixture.getTotals()).toEqual({balance: 16, savedCount: 2, unsavedCount: 0});
+});
+
+it('leaves no file or project when it is closed during the import', async () => {
+  const {fileStorage} = fixture.context.services;
+  const creation = fixture.importPhotos(await createSourcePhotos(fixture.context.services, 4));
+  await waitUntil(() => fixture.listItemIds('imported').length > 0);
+
+  await Promise.all([closeBatch(fixture.context), creation]);
+
+  expect([...fileStorage.fileByPath.keys(), ...fileStorage.temporaryFileByUri.keys()]).toEqual([]);
+  expect(fixture.getTotals().unsavedCount).toBe(0);
+});
+
+it('frees the space of its photos on a full device', async () => {
+  await fixture.createBatch(2);
+  setStorageFull(fixture.context.services, true);
+
+  await closeBatch(fixture.context);
+
+  expect(fixture.context.services.fileStorage.fileByPath.size).toBe(0);
+});
+
+it('saves a paid result that arrives after the batch is closed', async () => {
+  await fixture.createBatch(1);
+  const restoreRoute = dropRequests(fixture.server, DOWNLOAD_ROUTE);
+  await fixture.runItems();
+  await closeBatch(fixture.context);
+  restoreRoute();
+
+  await relaunchAndSettleJobs();
+
+  expect(fixture.getTotals()).toEqual({balance: 18, savedCount: 1, unsavedCount: 0});
+});
+
+it('deletes a cancelled project once its cancellation has reached the server', async () => {
+  const {completion} = await fixture.startHangingBatch();
+  const restoreRoute = dropRequests(fixture.server, CANCEL_ROUTE);
+  await Promise.all([cancelBatch(fixture.context), completion]);
+  await closeBatch(fixture.context);
+  restoreRoute();
+
+  await relaunchAndSettleJobs();
+
+  expect(fixture.getTotals()).toEqual({balance: 20, savedCount: 0, unsavedCount: 0});
+});

@@ -1,0 +1,126 @@
+import {onlineManager} from '@tanstack/react-query';
+import type {Unsubscribe} from '../../../src/services/system';
+import {resumePendingJobs} from '../../../src/workflows/aiJobs/resumeAiJobs';
+import {resumeBatch, startBatchSync} from '../../../src/workflows/batch/resumeBatch';
+import {cancelBatch} from '../../../src/workflows/batch/runBatch';
+import {deleteProject} from '../../../src/workflows/deleteProject';
+import {blockResponses, dropRequests, installFakeClock} from '../../support/faults';
+import {createSourcePhotos} from '../../support/testProjects';
+import {CANCEL_ROUTE, DOWNLOAD_ROUTE} from '../aiJobs/JobFixture';
+import {BatchFixture, waitUntil} from './BatchFixture';
+
+let fixture: BatchFixture;
+
+installFakeClock();
+
+beforeEach(async () => {
+  fixture = await BatchFixture.create();
+});
+
+describe('after a restart', () => {
+  async function relaunchAndResume(): Promise<void> {
+    fixture = await fixture.relaunchApp();
+    await resumeBatch(fixture.context);
+  }
+
+  it('finishes the interrupted jobs and the waiting item, and charges each once', async () => {
+    await fixture.startHangingBatch();
+    fixture.finishRunningJobs();
+
+    await relaunchAndResume();
+
+    expect(fixture.getTotals()).toEqual({balance: 12, savedCount: 4, unsavedCount: 0});
+  });
+
+  it('does not repeat a job whose result the background sync has already stored', async () => {
+    await fixture.startHangingBatch();
+    fixture = await fixture.relaunchApp();
+    fixture.finishRunningJobs();
+    await resumePendingJobs(fixture.context);
+
+    await resumeBatch(fixture.context);
+
+    expect(fixture.getTotals()).toEqual({balance: 12, savedCount: 4, unsavedCount: 0});
+  });
+
+  it('does not start a batch that was still in review', async () => {
+    await fixture.createBatch(2);
+
+    await relaunchAndResume();
+
+    expect(fixture.listStatuses()).toEqual(['imported', 'imported']);
+  });
+
+  it('does not restart items whose cancellation was in transit', async () => {
+    await fixture.startHangingBatch();
+    const cancellation = blockResponses(fixture.server, CANCEL_ROUTE);
+    cancelBatch(fixture.context);
+    await cancellation.requestHandled;
+
+    await relaunchAndResume();
+
+    expect(fixture.listItemIds('cancelled')).toHaveLength(4);
+  });
+
+  it('rejects the photos whose import was interrupted', async () => {
+    const creation = fixture.importPhotos(await createSourcePhotos(fixture.context.services, 2));
+
+    await Promise.all([relaunchAndResume(), creation]);
+
+    expect(fixture.listStatuses()).toEqual(['rejected', 'rejected']);
+  });
+
+  it('launches without a batch whose record is unreadable', async () => {
+    await fixture.context.services.keyValueStorage.setItem('batch', '{"batch":7}');
+
+    await relaunchAndResume();
+
+    expect(fixture.listStatuses()).toBeUndefined();
+  });
+});
+
+describe('startBatchSync', () => {
+  let stopSync: Unsubscribe;
+
+  function waitForSuccess(): Promise<void> {
+    return waitUntil(() => fixture.listItemIds('succeeded').length === 1);
+  }
+
+  beforeEach(async () => {
+    stopSync = startBatchSync(fixture.context);
+    await fixture.createBatch(1);
+  });
+
+  afterEach(() => stopSync());
+
+  it('keeps an item waiting while offline, and runs it on reconnection', async () => {
+    onlineManager.setOnline(false);
+    await fixture.runItems();
+    expect(fixture.listStatuses()).toEqual(['queued']);
+
+    onlineManager.setOnline(true);
+
+    await waitForSuccess();
+    expect(fixture.server.balance).toBe(18);
+  });
+
+  it('completes a failed item when its result arrives later', async () => {
+    const restoreRoute = dropRequests(fixture.server, DOWNLOAD_ROUTE);
+    await fixture.runItems();
+    restoreRoute();
+
+    await resumePendingJobs(fixture.context);
+
+    await waitForSuccess();
+    expect(fixture.getTotals()).toEqual({balance: 18, savedCount: 1, unsavedCount: 0});
+  });
+
+  it('removes the batch when its last project is deleted', async () => {
+    await fixture.runItems();
+
+    await deleteProject(fixture.context, fixture.listItemIds('succeeded')[0]!);
+    await jest.advanceTimersByTimeAsync(0);
+
+    expect(fixture.listStatuses()).toBeUndefined();
+  });
+});

@@ -1,0 +1,69 @@
+import {NO_ADJUST} from '../../src/project/params';
+import type {AppDriver, PhotoChoice} from '../support/AppDriver';
+import {captureScreen, OTHER_VIEWPORTS} from '../support/captureScreen';
+import {expect, test} from '../support/fixtures';
+import {createSamplePhoto, PrintsDriver, UNREADABLE_PHOTO} from '../support/PrintsDriver';
+
+test.use({allowsFailedRequests: true});
+
+function createSamplePhotos(): Promise<PhotoChoice[]> {
+  const photoNames = ['dogs', 'coffee', 'skyline', 'portrait', 'dandelion', 'street'];
+  return Promise.all(photoNames.map(createSamplePhoto));
+}
+
+async function waitForThumbnails(app: AppDriver, thumbnailCount: number): Promise<void> {
+  const grid = app.root.getByRole('list', {name: 'Your set'});
+  await expect(grid.getByTestId('thumbnail')).toHaveCount(thumbnailCount);
+}
+
+test('Batch with an aesthetic', async ({app, context, page, server}) => {
+  const prints = new PrintsDriver(app);
+  await prints.seedProjects({
+    photoName: 'street',
+    edits: {aestheticId: '35mm-golden-hour', adjust: {...NO_ADJUST, warmth: 40}},
+  });
+  await prints.buyCredits();
+  await prints.createBatch('35mm Golden Hour', await createSamplePhotos());
+  await waitForThumbnails(app, 6);
+  await captureScreen(app, 'batch-review');
+
+  await server.queueModelOutcomes('success', 'error', 'hang', 'hang', 'hang');
+  await app.tapButton(/^Apply to /);
+  await app.tapButton('Allow');
+  await server.waitForModelRequests(5);
+  await app.tapButton('Close');
+  await captureScreen(app, 'prints-batch-row');
+  await app.tapButton(/^Matching your set/);
+  await context.setOffline(true);
+  await captureScreen(app, 'batch-offline');
+  await context.setOffline(false);
+  for (const viewport of [...OTHER_VIEWPORTS, page.viewportSize()!]) {
+    await page.setViewportSize(viewport);
+    await captureScreen(app, 'batch-running');
+  }
+
+  await app.tapButton('Cancel the rest');
+  await expect(app.getButton('Save all')).toBeVisible();
+  await captureScreen(app, 'batch-cancelled');
+});
+
+test('Free batch', async ({app, page}) => {
+  const prints = new PrintsDriver(app);
+  await prints.seedProjects({
+    photoName: 'street',
+    edits: {filter: {filterId: 'vintage', strength: 100}, frameId: 'instant-film'},
+  });
+  await prints.createBatch('Vintage', [
+    ...(await createSamplePhotos()).slice(0, 5),
+    UNREADABLE_PHOTO,
+  ]);
+  await waitForThumbnails(app, 5);
+  await captureScreen(app, 'batch-review-free');
+  await app.tapButton(/^Apply to /);
+  await expect(app.getButton('Save all')).toBeVisible();
+  await captureScreen(app, 'batch-finished');
+  await page.emulateMedia({colorScheme: 'dark'});
+  await app.tapButton('Save all');
+  await expect(app.getText('5 photos saved to your gallery')).toBeVisible();
+  await captureScreen(app, 'batch-saved-dark');
+});

@@ -1,0 +1,69 @@
+import type {AppDriver} from '../support/AppDriver';
+import {captureScreen, OTHER_VIEWPORTS} from '../support/captureScreen';
+import {expect, test} from '../support/fixtures';
+import {PrintsDriver, type SampleProject} from '../support/PrintsDriver';
+import {createSavedProject, seedStorage, serializeProjects} from '../support/seedProjects';
+
+const SAMPLES: SampleProject[] = [
+  {photoName: 'coffee', isDraft: true},
+  {photoName: 'portrait', edits: {aestheticId: 'summer-instant'}},
+  {photoName: 'street', edits: {aestheticId: '35mm-golden-hour', frameId: 'film-strip'}},
+  {photoName: 'skyline', edits: {aestheticId: 'paparazzi-night-out'}, ageDays: 1},
+  {
+    photoName: 'dogs',
+    edits: {filter: {filterId: 'vintage', strength: 100}, frameId: 'deckle-edge'},
+    ageDays: 5,
+  },
+];
+
+async function waitForThumbnails(app: AppDriver, thumbnailCount: number): Promise<void> {
+  await expect(app.root.getByTestId('thumbnail')).toHaveCount(thumbnailCount);
+}
+
+test('Prints tab', async ({app, page}) => {
+  await new PrintsDriver(app).seedProjects(...SAMPLES);
+  await waitForThumbnails(app, 5);
+  await captureScreen(app, 'prints');
+  await app.tapButton('Actions for 35mm Golden Hour');
+  await captureScreen(app, 'prints-actions');
+  await app.tapButton('Delete');
+  await captureScreen(app, 'prints-delete');
+  await app.tapButton('Keep it');
+  await page.emulateMedia({colorScheme: 'dark'});
+  await captureScreen(app, 'prints-dark');
+  await page.emulateMedia({colorScheme: 'light'});
+  for (const viewport of OTHER_VIEWPORTS) {
+    await page.setViewportSize(viewport);
+    await captureScreen(app, 'prints');
+  }
+});
+
+test('Prints tab when empty', async ({app, page}) => {
+  await app.selectTabs('Prints');
+  await captureScreen(app, 'prints-empty');
+  await page.emulateMedia({colorScheme: 'dark'});
+  await page.setViewportSize(OTHER_VIEWPORTS[0]!);
+  await captureScreen(app, 'prints-empty-dark');
+});
+
+test('Prints tab while loading, and with many drafts and damaged projects', async ({app, page}) => {
+  const drafts = ['coffee', 'dogs', 'street'].map(photoName => ({photoName, isDraft: true}));
+  await new PrintsDriver(app).seedProjects(...drafts);
+  const projectWithoutFile = createSavedProject({width: 4, height: 3}, {frameId: 'vhs'});
+  await seedStorage(app, {
+    valueByKey: {...serializeProjects([projectWithoutFile]), 'project:0': '{'},
+    base64ByPath: {},
+  });
+  await waitForThumbnails(app, 2);
+  await captureScreen(app, 'prints-damaged');
+  await app.tapButton('VHS. Photo file missing');
+  await captureScreen(app, 'prints-damaged-actions');
+
+  await app.launch();
+  // A storage read that never completes.
+  await page.evaluate(() =>
+    Object.assign(IDBObjectStore.prototype, {get: () => new Promise(() => {})}),
+  );
+  await app.selectTabs('Prints');
+  await captureScreen(app, 'prints-loading');
+});

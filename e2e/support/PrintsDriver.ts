@@ -1,0 +1,75 @@
+import {expect} from '@playwright/test';
+import sharp from 'sharp';
+import type {EditState} from '../../src/project/editState';
+import type {AppDriver, PhotoChoice} from './AppDriver';
+import {createSavedProject, seedStorage, serializeProjects} from './seedProjects';
+
+const SAMPLE_MAX_EDGE_PX = 800;
+const DAY_MS = 86_400_000;
+
+export const UNREADABLE_PHOTO = {
+  name: 'IMG_0002.JPG',
+  mimeType: 'image/jpeg',
+  buffer: Buffer.from('not an image'),
+};
+
+export interface SampleProject {
+  /** A file name in dev/photos, without its extension. */
+  photoName: string;
+  edits?: Partial<EditState>;
+  ageDays?: number;
+  isDraft?: boolean;
+}
+
+/** Returns a small copy of a sample photo, which keeps a test with many photos fast. */
+export async function createSamplePhoto(photoName: string): Promise<Exclude<PhotoChoice, string>> {
+  const buffer = await sharp(`dev/photos/${photoName}.jpg`)
+    .autoOrient()
+    .resize(SAMPLE_MAX_EDGE_PX, SAMPLE_MAX_EDGE_PX, {fit: 'inside'})
+    .toBuffer();
+  return {name: `${photoName}.jpg`, mimeType: 'image/jpeg', buffer};
+}
+
+/** Set-up and the user's actions in the Prints tab. */
+export class PrintsDriver {
+  private readonly app: AppDriver;
+
+  constructor(app: AppDriver) {
+    this.app = app;
+  }
+
+  /** Stores the projects, listed newest first, and opens Prints. They have no thumbnails yet. */
+  async seedProjects(...samples: SampleProject[]): Promise<void> {
+    const nowMs = Date.now();
+    const base64ByPath: Record<string, string> = {};
+    const projects = await Promise.all(
+      samples.map(async ({photoName, edits, ageDays = 0, isDraft}, index) => {
+        const {buffer} = await createSamplePhoto(photoName);
+        const {width, height} = await sharp(buffer).metadata();
+        const date = new Date(nowMs - ageDays * DAY_MS - index);
+        const project = createSavedProject({width, height}, edits, date);
+        base64ByPath[project.sourceUri] = buffer.toString('base64');
+        return isDraft ? {...project, savedAt: null} : project;
+      }),
+    );
+    await seedStorage(this.app, {valueByKey: serializeProjects(projects), base64ByPath});
+  }
+
+  /** Goes from the project's actions to the review of its batch. */
+  async createBatch(projectTitle: string, photos: PhotoChoice[]): Promise<void> {
+    await this.app.tapButton(`Actions for ${projectTitle}`);
+    await this.app.tapButton('Duplicate look to other photos');
+    for (const photo of photos) {
+      await this.app.choosePhoto(photo);
+    }
+    await this.app.page.getByRole('button', {name: `Add ${photos.length}`}).click();
+    await expect(this.app.getButton(/^Apply to /)).toBeEnabled();
+  }
+
+  /** Buys the 20-credit pack, and returns to Prints. */
+  async buyCredits(): Promise<void> {
+    await this.app.selectTabs('Re-shoot');
+    await this.app.buyCredits(20);
+    await this.app.selectTabs('Prints');
+  }
+}
