@@ -56,3 +56,24 @@ test('a restart in the middle of a batch charges each photo once', async ({app, 
   await app.selectTabs('Re-shoot');
   await app.expectBalance(12);
 });
+
+test('a free batch from the Saved sheet runs offline with no request', async ({
+  app,
+  context,
+  page,
+}) => {
+  await app.openEditor(await createPlainPhoto(300, 200, 'teal'));
+  await app.selectTabs('Finish', 'Filters');
+  await app.tapButton('Sepia');
+  await app.tapButton('Save');
+  await context.setOffline(true);
+  const requestUrls: string[] = [];
+  page.on('request', request => requestUrls.push(request.url()));
+
+  await new PrintsDriver(app).duplicateToPhotos(await createPlainPhotos('red', 'green'));
+  await app.tapButton('Apply to 2 photos · Free');
+  await app.tapButton('Save all');
+
+  await expect(app.getText('2 photos saved to your gallery')).toBeVisible();
+  expect(requestUrls.filter(url => url.includes('/api/'))).toEqual([]);
+});

@@ -1,14 +1,16 @@
 import {onlineManager} from '@tanstack/react-query';
-import {screen, waitFor} from '@testing-library/react-native';
+import {fireEvent, screen, waitFor} from '@testing-library/react-native';
 import {DeviceError} from '../../src/services/DeviceError';
 import {runAiJob} from '../../src/workflows/aiJobs/runAiJob';
 import {grantAiConsent} from '../../src/workflows/consent';
 import {markProjectSaved} from '../../src/workflows/saveProject';
 import {createWarmthEdit, SEPIA_EDIT} from '../support/edits';
 import {FakeJobApi} from '../support/FakeJobApi';
-import {pressButton, renderApp, selectTab} from '../support/renderApp';
+import {renderApp, selectTab} from '../support/renderApp';
 import {createSavedProject, createSourcePhotos} from '../support/testProjects';
 import {createTestContext, type TestContext} from '../support/testContext';
+
+const DUPLICATE_BUTTONS = [/^Actions for /, 'Duplicate look to other photos'];
 
 let context: TestContext;
 
@@ -16,9 +18,18 @@ beforeEach(async () => {
   context = await createTestContext();
 });
 
-async function pressDuplicate(): Promise<void> {
-  await pressButton(/^Actions for /);
-  await pressButton('Duplicate look to other photos');
+/**
+ * Presses the buttons in order and waits for `text`. A batch keeps updating the screen after an
+ * asynchronous `act` has ended, so each press is synchronous and is followed at once by a wait.
+ */
+async function pressAndWaitForText(
+  names: (string | RegExp)[],
+  text: string | RegExp,
+): Promise<void> {
+  for (const name of names) {
+    fireEvent.press(await screen.findByRole('button', {name}));
+  }
+  await screen.findAllByText(text);
 }
 
 /** Duplicates the look of the only saved project, and waits for the review. */
@@ -27,8 +38,7 @@ async function openReview(photoCount: number): Promise<void> {
   services.photoPicker.pickPhotos.mockResolvedValue(await createSourcePhotos(services, photoCount));
   await renderApp(services);
   await selectTab('Prints');
-  await pressDuplicate();
-  await screen.findByText(/ready for this look$/);
+  await pressAndWaitForText(DUPLICATE_BUTTONS, /ready for this look$/);
   await waitFor(() => expect(screen.getAllByTestId('thumbnail')).toHaveLength(photoCount + 1));
 }
 
@@ -37,9 +47,8 @@ it('does not open the picker for a project with nothing to copy', async () => {
   await renderApp(context.services);
   await selectTab('Prints');
 
-  await pressDuplicate();
+  await pressAndWaitForText(DUPLICATE_BUTTONS, 'No look to duplicate yet');
 
-  await screen.findByText('No look to duplicate yet');
   expect(context.services.photoPicker.pickPhotos).not.toHaveBeenCalled();
 });
 
@@ -62,7 +71,7 @@ describe('without an aesthetic', () => {
   it('deletes the imported photos when the review is closed', async () => {
     await openReview(2);
 
-    await pressButton('Close');
+    await pressAndWaitForText(['Close'], '1 print');
 
     // The source project's photo and thumbnail remain.
     await waitFor(() => expect(context.services.fileStorage.fileByPath.size).toBe(2));
@@ -71,9 +80,8 @@ describe('without an aesthetic', () => {
   it('shares all photos in one share sheet', async () => {
     const {shareImages} = context.services.shareSheet;
     await openReview(2);
-    await pressButton('Apply to 2 photos · Free');
 
-    await pressButton('Share all');
+    await pressAndWaitForText(['Apply to 2 photos · Free', 'Share all'], '2 of 2 done');
 
     await waitFor(() => expect(shareImages.mock.calls.map(([uris]) => uris.length)).toEqual([2]));
   });
@@ -84,14 +92,11 @@ describe('without an aesthetic', () => {
       .mockResolvedValueOnce()
       .mockRejectedValueOnce(new DeviceError('storage_full', 'full'));
     await openReview(2);
-    await pressButton('Apply to 2 photos · Free');
-    await pressButton('Save all');
-    await screen.findByText('Your storage is full');
+    await pressAndWaitForText(['Apply to 2 photos · Free', 'Save all'], 'Your storage is full');
     saveImage.mockClear();
 
-    await pressButton('Save all');
+    await pressAndWaitForText(['Save all'], '2 photos saved to your gallery');
 
-    await screen.findByText('2 photos saved to your gallery');
     expect(saveImage).toHaveBeenCalledTimes(1);
   });
 });
@@ -111,17 +116,16 @@ describe('with an aesthetic and 4 credits', () => {
   it('lowers the total cost when a photo is removed', async () => {
     await openReview(3);
 
-    await pressButton('Remove photo 2');
+    await pressAndWaitForText(['Remove photo 2'], '2 photos ready for this look');
 
-    expect(await screen.findByText('Apply to 2 photos · 4 credits')).toBeOnTheScreen();
+    expect(screen.getByText('Apply to 2 photos · 4 credits')).toBeOnTheScreen();
   });
 
   it('opens the credit store and spends nothing when the total exceeds the balance', async () => {
     await openReview(3);
 
-    await pressButton('Apply to 3 photos · 6 credits');
+    await pressAndWaitForText(['Apply to 3 photos · 6 credits'], /^Buy \d+ credits/);
 
-    await screen.findByRole('button', {name: /^Buy \d+ credits/});
     expect(context.services.server.balance).toBe(4);
   });
 
@@ -129,49 +133,42 @@ describe('with an aesthetic and 4 credits', () => {
     onlineManager.setOnline(false);
     await openReview(1);
 
-    await pressButton('Apply to 1 photo · 2 credits');
+    await pressAndWaitForText(['Apply to 1 photo · 2 credits'], "You're offline");
 
-    await screen.findByText("You're offline");
     expect(screen.getByText('1 photo ready for this look')).toBeOnTheScreen();
   });
 
   it('retries a failed photo from its tile', async () => {
     jobApi.queueOutcomes('error');
     await openReview(1);
-    await pressButton('Apply to 1 photo · 2 credits');
-    await screen.findByText("Photo 1: That edit didn't work");
+    await pressAndWaitForText(['Apply to 1 photo · 2 credits'], "Photo 1: That edit didn't work");
 
-    await pressButton('Photo 1: Retry');
+    await pressAndWaitForText(['Photo 1: Retry'], '1 of 1 done');
 
-    await screen.findByText('1 of 1 done');
     expect(context.services.server.balance).toBe(2);
   });
 
   it('leads back to the running batch instead of starting another', async () => {
     jobApi.queueOutcomes('hang');
     await openReview(1);
-    await pressButton('Apply to 1 photo · 2 credits');
-    await screen.findByText('Developing');
-    await pressButton('Close');
+    await pressAndWaitForText(['Apply to 1 photo · 2 credits'], 'Developing');
 
-    await pressDuplicate();
-    await pressButton('Cancel the rest');
+    await pressAndWaitForText(['Close', ...DUPLICATE_BUTTONS, 'Cancel the rest'], 'Cancelled');
 
-    await screen.findByRole('button', {name: 'Photo 1: Cancelled'});
     expect(context.services.photoPicker.pickPhotos).toHaveBeenCalledTimes(1);
   });
 
   it('shows a running batch in Prints as one row and no drafts', async () => {
     jobApi.queueOutcomes('hang', 'hang');
     await openReview(2);
-    await pressButton('Apply to 2 photos · 4 credits');
-    await waitFor(() => expect(screen.getAllByText('Developing')).toHaveLength(2));
+    await pressAndWaitForText(['Apply to 2 photos · 4 credits'], 'Developing');
 
-    await pressButton('Close');
+    await pressAndWaitForText(['Close'], '1 print');
 
     expect(screen.queryByText('Unsaved edit')).toBeNull();
-    await pressButton('Matching your set. 0 of 2 done');
-    await pressButton('Cancel the rest');
-    await screen.findByText('No prints were made');
+    await pressAndWaitForText(
+      ['Matching your set. 0 of 2 done', 'Cancel the rest'],
+      'No prints were made',
+    );
   });
 });

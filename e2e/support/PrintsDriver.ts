@@ -58,6 +58,11 @@ export class PrintsDriver {
   /** Goes from the project's actions to the review of its batch. */
   async createBatch(projectTitle: string, photos: PhotoChoice[]): Promise<void> {
     await this.app.tapButton(`Actions for ${projectTitle}`);
+    await this.duplicateToPhotos(photos);
+  }
+
+  /** Goes from a sheet that offers Duplicate look to the review of the batch. */
+  async duplicateToPhotos(photos: PhotoChoice[]): Promise<void> {
     await this.app.tapButton('Duplicate look to other photos');
     for (const photo of photos) {
       await this.app.choosePhoto(photo);

@@ -1,6 +1,13 @@
 import {type Batch, getBatchPhase, listItemIds} from '../store/batchStore';
 import {formatCount} from './formatting';
 
+function getFinishedTitle(succeededCount: number, itemCount: number): string {
+  if (succeededCount === 0) {
+    return 'No prints were made';
+  }
+  return succeededCount === itemCount ? 'Your set is ready' : 'Your set is partly done';
+}
+
 /** The heading of the Batch screen, and of the row in Prints that leads to it. */
 export function describeBatch(batch: Batch): {title: string; detail: string} {
   const itemCount = batch.items.length;
@@ -18,9 +25,6 @@ export function describeBatch(batch: Batch): {title: string; detail: string} {
     case 'running':
       return {title: 'Matching your set', detail: progress};
     case 'finished':
-      return {
-        title: succeededCount > 0 ? 'Your set is ready' : 'No prints were made',
-        detail: progress,
-      };
+      return {title: getFinishedTitle(succeededCount, itemCount), detail: progress};
   }
 }

@@ -3,7 +3,7 @@ import {endInvalidSession} from '../../../src/workflows/account/endInvalidSessio
 import {signOut} from '../../../src/workflows/account/signOut';
 import {cancelBatch, retryPaidItems, runBatch} from '../../../src/workflows/batch/runBatch';
 import {withdrawAiConsent} from '../../../src/workflows/consent';
-import {dropRequests, installFakeClock} from '../../support/faults';
+import {dropRequests, installFakeClock, setStorageFull} from '../../support/faults';
 import {BLUE, decodeBitmap, getQuadrantColors, GREEN, RED, WHITE} from '../../support/pixels';
 import {createSourcePhotos} from '../../support/testProjects';
 import {createSourcePhoto} from '../../support/testContext';
@@ -85,6 +85,18 @@ it('completes the other items when one job fails', async () => {
   await fixture.runItems();
 
   expect(fixture.getTotals()).toEqual({balance: 14, savedCount: 3, unsavedCount: 1});
+});
+
+it('fails an item on a full device, and completes it once there is space', async () => {
+  await fixture.createBatch(1, FREE_PRESET);
+  setStorageFull(fixture.context.services, true);
+  await fixture.runItems();
+  expect(fixture.listStatuses()).toEqual(['failed']);
+
+  setStorageFull(fixture.context.services, false);
+  await fixture.runItems('failed');
+
+  expect(fixture.listStatuses()).toEqual(['succeeded']);
 });
 
 describe('retry', () => {

@@ -1,19 +1,16 @@
-import {useNavigation} from '@react-navigation/native';
 import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {AESTHETIC_COST} from '../../catalog/aesthetics';
 import {AppText} from '../../components/AppText';
-import {BusyOverlay} from '../../components/BusyOverlay';
 import {Button} from '../../components/Button';
 import {formatCount} from '../../components/formatting';
 import {useBalance} from '../../hooks/queries/useBalance';
 import {useWorkflow} from '../../hooks/useWorkflow';
+import {useTheme} from '../../providers/ThemeProvider';
 import {type Batch, getBatchPhase, listItemIds} from '../../store/batchStore';
 import {SPACING} from '../../theme/layout';
 import {cancelBatch} from '../../workflows/batch/runBatch';
-import {saveBatchToGallery} from '../../workflows/batch/saveBatch';
-import {shareProjects} from '../../workflows/shareProjects';
-import {showToast} from '../../workflows/toasts';
+import {FinishedFooter} from './FinishedFooter';
 import type {BatchActions} from './useBatchActions';
 
 interface BatchFooterProps {
@@ -59,49 +56,6 @@ function RunningFooter(): ReactNode {
   );
 }
 
-function FinishedFooter({batch}: BatchFooterProps): ReactNode {
-  const navigation = useNavigation();
-  const projectIds = listItemIds(batch, ['succeeded']);
-  const totalCount = projectIds.length;
-  const savedCount = batch.items.filter(item => item.isInGallery).length;
-  const isSaved = savedCount === totalCount;
-  const sharing = useWorkflow(shareProjects);
-  const saving = useWorkflow(async context => {
-    await saveBatchToGallery(context);
-    const title = `${formatCount(totalCount, 'photo')} saved to your gallery`;
-    showToast(context, {tone: 'success', title});
-  });
-
-  if (totalCount === 0) {
-    return <Button label="Done" variant="secondary" onPress={navigation.goBack} />;
-  }
-  return (
-    <>
-      <View style={styles.row}>
-        <Button
-          label={isSaved ? 'Saved' : 'Save all'}
-          icon={isSaved ? 'checkmark' : 'download-outline'}
-          isDisabled={isSaved}
-          onPress={saving.mutate}
-          style={styles.fill}
-        />
-        <Button
-          label="Share all"
-          icon="share-outline"
-          variant="secondary"
-          onPress={() => sharing.mutate(projectIds)}
-          style={styles.fill}
-        />
-      </View>
-      <Button label="Done" variant="text" onPress={navigation.goBack} />
-      {saving.isPending && (
-        <BusyOverlay label={`Saving ${Math.min(savedCount + 1, totalCount)} of ${totalCount}`} />
-      )}
-      {sharing.isPending && <BusyOverlay label="Preparing your set" />}
-    </>
-  );
-}
-
 const FOOTER_BY_PHASE = {
   importing: ReviewFooter,
   review: ReviewFooter,
@@ -110,16 +64,21 @@ const FOOTER_BY_PHASE = {
 };
 
 export function BatchFooter(props: BatchFooterProps): ReactNode {
+  const {palette} = useTheme();
   const Footer = FOOTER_BY_PHASE[getBatchPhase(props.batch)];
   return (
-    <View style={styles.footer}>
+    <View style={[styles.footer, {borderColor: palette.border}]}>
       <Footer {...props} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  footer: {gap: SPACING.sm, paddingTop: SPACING.md},
-  row: {flexDirection: 'row', gap: 10},
-  fill: {flex: 1},
+  footer: {
+    gap: SPACING.sm,
+    marginHorizontal: -SPACING.xl,
+    paddingHorizontal: SPACING.xl,
+    paddingTop: SPACING.md,
+    borderTopWidth: 1,
+  },
 });

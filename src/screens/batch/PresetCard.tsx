@@ -51,7 +51,7 @@ export function PresetCard({batch: {sourceProjectId, preset}}: PresetCardProps):
           </AppText>
         )}
       </View>
-      <CreditPill label={preset.aestheticId ? `${AESTHETIC_COST} each` : 'Free'} />
+      {preset.aestheticId && <CreditPill label={`${AESTHETIC_COST} each`} />}
     </Card>
   );
 }

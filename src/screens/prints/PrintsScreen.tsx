@@ -12,6 +12,12 @@ import {EmptyState} from './EmptyState';
 import {ProjectActions} from './ProjectActions';
 import {ProjectList} from './ProjectList';
 
+interface ActionsState {
+  projectId: string;
+  isDraft: boolean;
+  isVisible: boolean;
+}
+
 export function PrintsScreen(): ReactNode {
   const {batches, projects} = useAppContext().stores;
   const savedIds = useStore(projects.index, index => index.savedIds);
@@ -22,7 +28,11 @@ export function PrintsScreen(): ReactNode {
     [batchState, unsavedIds],
   );
   const isEmpty = savedIds.length + draftIds.length === 0 && !batchState.batch;
-  const [actions, setActions] = useState<{projectId: string; isVisible: boolean} | null>(null);
+  const [actions, setActions] = useState<ActionsState | null>(null);
+
+  function showActions(projectId: string): void {
+    setActions({projectId, isDraft: draftIds.includes(projectId), isVisible: true});
+  }
 
   return (
     <Screen>
@@ -43,12 +53,16 @@ export function PrintsScreen(): ReactNode {
           batch={batchState.batch}
           draftIds={draftIds}
           savedIds={savedIds}
-          onShowActions={projectId => setActions({projectId, isVisible: true})}
+          onShowActions={showActions}
         />
       )}
       <AdSlot />
       {actions && (
-        <ProjectActions {...actions} onClose={() => setActions({...actions, isVisible: false})} />
+        <ProjectActions
+          key={actions.projectId}
+          {...actions}
+          onClose={() => setActions({...actions, isVisible: false})}
+        />
       )}
     </Screen>
   );

@@ -1,7 +1,6 @@
 import {type ReactNode, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {AppText} from '../../components/AppText';
-import {BusyOverlay} from '../../components/BusyOverlay';
 import {ListCard} from '../../components/Card';
 import {ConfirmSheet} from '../../components/ConfirmSheet';
 import {formatCount, formatRelativeDate} from '../../components/formatting';
@@ -39,7 +38,8 @@ function ProjectSummary({project, thumbnail}: ProjectSummaryProps): ReactNode {
           {project.savedAt ? getProjectTitle(project) : DRAFT_TITLE}
         </AppText>
         <AppText variant="caption" color="textSecondary">
-          {formatRelativeDate(project.createdAt)} · {formatCount(project.ops.length, 'edit')}
+          {formatRelativeDate(project.createdAt)}
+          {project.ops.length > 0 && ` · ${formatCount(project.ops.length, 'edit')}`}
         </AppText>
       </View>
     </View>
@@ -48,12 +48,18 @@ function ProjectSummary({project, thumbnail}: ProjectSummaryProps): ReactNode {
 
 interface ProjectActionsProps {
   projectId: string;
+  isDraft: boolean;
   isVisible: boolean;
   onClose: () => void;
 }
 
 /** The sheet of a project's actions, and the confirmation of its deletion. */
-export function ProjectActions({projectId, isVisible, onClose}: ProjectActionsProps): ReactNode {
+export function ProjectActions({
+  projectId,
+  isDraft,
+  isVisible,
+  onClose,
+}: ProjectActionsProps): ReactNode {
   const entry = useProject(projectId);
   const thumbnail = useThumbnail(projectId, entry);
   const startBatch = useStartBatch();
@@ -61,7 +67,7 @@ export function ProjectActions({projectId, isVisible, onClose}: ProjectActionsPr
   const deletion = useWorkflow(deleteProject);
   const [isConfirmingDeletion, setIsConfirmingDeletion] = useState(false);
   const closeConfirmation = (): void => setIsConfirmingDeletion(false);
-  const noun = entry.project?.savedAt === null ? 'edit' : 'print';
+  const noun = isDraft ? 'edit' : 'print';
 
   function closeAndRun(action: () => void): void {
     onClose();
@@ -80,7 +86,8 @@ export function ProjectActions({projectId, isVisible, onClose}: ProjectActionsPr
               <ListRow
                 icon="share-outline"
                 title="Share"
-                onPress={() => closeAndRun(() => sharing.mutate([projectId]))}
+                isBusy={sharing.isPending}
+                onPress={() => sharing.mutate([projectId], {onSettled: onClose})}
               />
               <ListRow
                 icon="copy-outline"
@@ -103,14 +110,13 @@ export function ProjectActions({projectId, isVisible, onClose}: ProjectActionsPr
         isVisible={isConfirmingDeletion}
         icon="trash-outline"
         title={`Delete this ${noun}?`}
-        message="It will be removed from Safelight for good, with its history. The photos in your gallery stay as they are."
+        message="This can't be undone. The photos in your gallery stay as they are."
         confirmLabel={`Delete ${noun}`}
         cancelLabel="Keep it"
         isBusy={deletion.isPending}
         onConfirm={() => deletion.mutate(projectId, {onSettled: closeConfirmation})}
         onClose={closeConfirmation}
       />
-      {sharing.isPending && <BusyOverlay label="Preparing your photo" />}
     </>
   );
 }

@@ -1,0 +1,78 @@
+import {useNavigation} from '@react-navigation/native';
+import type {ReactNode} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {AppText} from '../../components/AppText';
+import {BusyOverlay} from '../../components/BusyOverlay';
+import {Button} from '../../components/Button';
+import {formatCount} from '../../components/formatting';
+import {Icon} from '../../components/Icon';
+import {useAnnouncement} from '../../hooks/useAnnouncement';
+import {useWorkflow} from '../../hooks/useWorkflow';
+import {type Batch, listItemIds} from '../../store/batchStore';
+import {saveBatchToGallery} from '../../workflows/batch/saveBatch';
+import {shareProjects} from '../../workflows/shareProjects';
+
+function SavedMessage({photoCount}: {photoCount: number}): ReactNode {
+  const message = `${formatCount(photoCount, 'photo')} saved to your gallery`;
+  useAnnouncement(message);
+  return (
+    <View style={styles.message}>
+      <Icon name="checkmark-circle" size={16} color="success" />
+      <AppText variant="captionStrong">{message}</AppText>
+    </View>
+  );
+}
+
+interface FinishedFooterProps {
+  batch: Batch;
+}
+
+export function FinishedFooter({batch}: FinishedFooterProps): ReactNode {
+  const navigation = useNavigation();
+  const projectIds = listItemIds(batch, ['succeeded']);
+  const totalCount = projectIds.length;
+  const savedCount = batch.items.filter(item => item.isInGallery).length;
+  const isSaved = savedCount === totalCount;
+  const sharing = useWorkflow(shareProjects);
+  const saving = useWorkflow(async context => {
+    await saveBatchToGallery(context);
+    context.services.haptics.playEffect('success');
+  });
+
+  if (totalCount === 0) {
+    return <Button label="Done" variant="secondary" onPress={navigation.goBack} />;
+  }
+  return (
+    <>
+      {isSaved && <SavedMessage photoCount={totalCount} />}
+      <View style={styles.row}>
+        {!isSaved && (
+          <Button
+            label="Save all"
+            icon="download-outline"
+            onPress={saving.mutate}
+            style={styles.fill}
+          />
+        )}
+        <Button
+          label="Share all"
+          icon="share-outline"
+          variant={isSaved ? 'primary' : 'secondary'}
+          isBusy={sharing.isPending}
+          onPress={() => sharing.mutate(projectIds)}
+          style={styles.fill}
+        />
+      </View>
+      <Button label="Done" variant="text" onPress={navigation.goBack} />
+      {saving.isPending && !isSaved && (
+        <BusyOverlay label={`Saving ${savedCount + 1} of ${totalCount}`} />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  message: {flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: 6},
+  row: {flexDirection: 'row', gap: 10},
+  fill: {flex: 1},
+});
