@@ -18,6 +18,9 @@ import {createAiOp, createHistory, getState, SOURCE_STATE} from './ops';
 /** Creates an op that is valid in `state`. `name` is unique within a sequence. */
 type OpFactory = (state: EditState, name: string) => Op;
 
+/** Shrinking a failed sequence of more than 50 ops takes minutes. */
+const SEQUENCE_OPTIONS = {...PROPERTY_OPTIONS, endOnFailure: true};
+
 const aiOpArbitrary = fc
   .constantFrom(...AI_EDIT_IDS)
   .map<OpFactory>(editId => (_state, name) => createAiOp(editId, name));
@@ -88,7 +91,7 @@ it('redo reverses undo', () => {
       expect(getState(undone)).not.toEqual(getState(history));
       expect(redoNextOp(undone)).toEqual(history);
     }),
-    PROPERTY_OPTIONS,
+    SEQUENCE_OPTIONS,
   );
 });
 
@@ -99,7 +102,7 @@ it('undo reverses redo', () => {
 
       expect(undoLastOp(redoNextOp(history))).toEqual(history);
     }),
-    PROPERTY_OPTIONS,
+    SEQUENCE_OPTIONS,
   );
 });
 
@@ -116,7 +119,7 @@ it('a new op clears redo', () => {
         expect(appended.redo).toEqual([]);
       },
     ),
-    PROPERTY_OPTIONS,
+    SEQUENCE_OPTIONS,
   );
 });
 
@@ -128,7 +131,7 @@ it('the cap keeps 50 ops and never changes the edit state', () => {
       expect(history.ops).toHaveLength(Math.min(acceptedOps.length, 50));
       expect(getState(history)).toEqual(computeEditState(SOURCE_STATE, acceptedOps));
     }),
-    PROPERTY_OPTIONS,
+    SEQUENCE_OPTIONS,
   );
 });
 
@@ -140,6 +143,6 @@ it('undo restores the state before the newest op, also at the cap', () => {
 
       expect(getState(undoLastOp(history))).toEqual(previousState);
     }),
-    PROPERTY_OPTIONS,
+    SEQUENCE_OPTIONS,
   );
 });
