@@ -8,10 +8,14 @@ import {FilmBanner} from './FilmBanner';
 import {formatCount} from './formatting';
 import {Icon} from './Icon';
 
+export function getBalanceLabel(isStale: boolean): string {
+  return isStale ? 'Last known balance' : 'Your balance';
+}
+
 /** The balance on a strip of film. Its children go at the end of the row. */
 export function BalanceBanner({children}: PropsWithChildren): ReactNode {
   const {balance, isStale} = useBalance();
-  const label = isStale ? 'Last known balance' : 'Your balance';
+  const label = getBalanceLabel(isStale);
   return (
     <FilmBanner>
       <View

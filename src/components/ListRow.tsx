@@ -11,6 +11,8 @@ import {Spinner} from './Spinner';
 interface ListRowProps {
   icon: IconName;
   title: string;
+  /** Truncates the title in its middle. */
+  maxTitleLineCount?: number;
   detail?: string;
   /** A control or a value at the end of the row. */
   accessory?: ReactNode;
@@ -23,6 +25,7 @@ interface ListRowProps {
 export function ListRow({
   icon,
   title,
+  maxTitleLineCount,
   detail,
   accessory,
   hasChevron = false,
@@ -34,7 +37,12 @@ export function ListRow({
     <>
       <IconBadge icon={icon} color={isDestructive ? 'error' : 'accent'} />
       <View style={styles.text}>
-        <AppText variant="bodyMedium" color={isDestructive ? 'error' : 'textPrimary'}>
+        <AppText
+          variant="bodyMedium"
+          color={isDestructive ? 'error' : 'textPrimary'}
+          numberOfLines={maxTitleLineCount}
+          ellipsizeMode="middle"
+        >
           {title}
         </AppText>
         {detail !== undefined && (

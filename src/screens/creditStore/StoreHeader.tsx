@@ -1,6 +1,6 @@
 import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {BalanceBanner} from '../../components/BalanceBanner';
+import {BalanceBanner, getBalanceLabel} from '../../components/BalanceBanner';
 import {CreditPill} from '../../components/CreditPill';
 import {formatCount} from '../../components/formatting';
 import {PageHeading} from '../../components/PageHeading';
@@ -26,7 +26,7 @@ export function StoreHeader({subtitle}: StoreHeaderProps): ReactNode {
           <View
             accessible
             role="group"
-            aria-label={`Your balance: ${formatCount(balance, 'credit')}`}
+            aria-label={`${getBalanceLabel(isStale)}: ${formatCount(balance, 'credit')}`}
           >
             <CreditPill label={String(balance)} isStale={isStale} />
           </View>

@@ -30,6 +30,7 @@ export function SignedInSection({email}: SignedInSectionProps): ReactNode {
         <ListRow
           icon="mail"
           title={email}
+          maxTitleLineCount={1}
           accessory={
             <Button
               label="Sign out"
