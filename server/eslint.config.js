@@ -12,6 +12,8 @@ export default defineConfig(
     rules: {
       '@typescript-eslint/explicit-function-return-type': ['error', {allowExpressions: true}],
       '@typescript-eslint/no-non-null-assertion': 'error',
+      // Express recognizes an error handler by its four parameters.
+      '@typescript-eslint/no-unused-vars': ['error', {argsIgnorePattern: '^_'}],
       curly: 'error',
       eqeqeq: 'error',
       // Vitest requires a fixture to destructure its first parameter, even when it needs nothing.

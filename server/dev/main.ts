@@ -45,7 +45,7 @@ try {
     .use('/dev', createDevRoutes(fakeImageModel, mailer))
     .use(createApp(dependencies));
   const server = await startHttpServer(app, {host: variables.HOST, port: variables.PORT});
-  const components = [server, startExpirySweep(dependencies), startQueueWorker(dependencies)];
+  const components = [server, startExpirySweep(dependencies), await startQueueWorker(dependencies)];
   console.log(`Safelight API: ${server.loopbackUrl}`);
   await shutDownOnSignal(dependencies, components);
 } catch (error) {

@@ -16,7 +16,7 @@ try {
   });
   const components = [server, startExpirySweep(dependencies)];
   if (config.RUN_WORKER) {
-    components.push(startQueueWorker(dependencies));
+    components.push(await startQueueWorker(dependencies));
   }
   dependencies.logger.info({host: config.HOST, port: server.port}, 'API started');
   await shutDownOnSignal(dependencies, components);

@@ -6,7 +6,7 @@ import {createProductionDependencies, exitWithError} from './startup.js';
 try {
   const config = parseEnvironment(configSchema, process.env);
   const dependencies = await createProductionDependencies(config);
-  const worker = startQueueWorker(dependencies);
+  const worker = await startQueueWorker(dependencies);
   dependencies.logger.info({concurrency: config.WORKER_CONCURRENCY}, 'worker started');
   await shutDownOnSignal(dependencies, [worker]);
 } catch (error) {

@@ -104,8 +104,11 @@ export async function setDownloadedAt(db: Queryable, jobId: string): Promise<voi
   );
 }
 
+/** Omits a lost result until the job's deadline, because its confirmation may still arrive. */
 export async function listExpiredJobIds(db: Queryable): Promise<string[]> {
-  const {rows} = await db.query<{id: string}>('SELECT id FROM expired_ai_jobs');
+  const {rows} = await db.query<{id: string}>(
+    'SELECT id FROM expired_ai_jobs JOIN ai_jobs USING (id) WHERE deadline_at <= now()',
+  );
   return rows.map(row => row.id);
 }
 

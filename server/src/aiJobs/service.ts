@@ -31,15 +31,20 @@ function formatJob({jobId, editId, status, cost, error, hasResult}: JobRow): AiJ
   return {jobId, editId, status, cost, error, resultUrl};
 }
 
-/** Throws a 404 for another owner's job. Expires the job without waiting for the next sweep. */
-export async function getJob(pool: Pool, {owner, jobId}: JobReference): Promise<AiJob> {
+async function getOwnedJob(pool: Pool, {owner, jobId}: JobReference): Promise<JobRow> {
   const job = await findJob(pool, jobId);
   if (job?.ownerId !== owner.id) {
     throw new HttpError(404, 'not_found', `job ${jobId} does not exist`);
   }
+  return job;
+}
+
+/** Fails and refunds an expired job without waiting for the next sweep. */
+export async function getJob(pool: Pool, reference: JobReference): Promise<AiJob> {
+  const job = await getOwnedJob(pool, reference);
   if (job.expiryError) {
-    await expireJob(pool, jobId);
-    return getJob(pool, {owner, jobId});
+    await expireJob(pool, job.jobId);
+    return formatJob(await getOwnedJob(pool, reference));
   }
   return formatJob(job);
 }
@@ -114,8 +119,8 @@ export async function downloadResult(
 
 /** The owner confirms receipt, so the job counts as downloaded and is never refunded. */
 export async function deleteResult(pool: Pool, reference: JobReference): Promise<void> {
-  const {jobId, resultUrl} = await getJob(pool, reference);
-  if (resultUrl) {
+  const {jobId, status} = await getOwnedJob(pool, reference);
+  if (status === 'succeeded') {
     await withTransaction(pool, async transaction => {
       await setDownloadedAt(transaction, jobId);
       await deleteJobImages(transaction, jobId);

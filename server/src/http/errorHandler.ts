@@ -19,12 +19,13 @@ export function handleUnknownRoute(request: Request): never {
 
 export function handleError(
   error: Error,
-  _request: Request,
+  request: Request,
   response: Response,
-  next: NextFunction,
+  _next: NextFunction,
 ): void {
   if (response.headersSent) {
-    next(error);
+    // Express's default handler would destroy the connection, which may carry the next request.
+    request.log.error({err: error}, 'request failed after its response');
     return;
   }
   const {status, code, message, headers} = convertToHttpError(error);

@@ -4,6 +4,10 @@ import type {AddressInfo} from 'node:net';
 import {ConfigError} from '../config.js';
 import type {Stoppable} from '../shutdown.js';
 
+/** Above the usual 60 s of proxies, so that none reuses a connection as this server closes it. */
+const KEEP_ALIVE_TIMEOUT_MS = 65_000;
+const DRAIN_INTERVAL_MS = 100;
+
 interface HttpServerOptions {
   host?: string;
   /** 0 picks a free port. */
@@ -21,7 +25,8 @@ export async function startHttpServer(
   listener: RequestListener,
   {host = '127.0.0.1', port = 0, shutdownTimeoutMs = 0}: HttpServerOptions = {},
 ): Promise<HttpServer> {
-  const server = createServer(listener).listen(port, host);
+  const server = createServer({keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS}, listener);
+  server.listen(port, host);
   await once(server, 'listening').catch((error: Error) => {
     throw new ConfigError(`Cannot start the API (${error.message}). Set another HOST or PORT.`);
   });
@@ -31,9 +36,11 @@ export async function startHttpServer(
     port: address.port,
     loopbackUrl: `http://127.0.0.1:${address.port}`,
     async stop() {
-      const timer = setTimeout(() => server.closeAllConnections(), shutdownTimeoutMs);
+      const drainTimer = setInterval(() => server.closeIdleConnections(), DRAIN_INTERVAL_MS);
+      const timeoutTimer = setTimeout(() => server.closeAllConnections(), shutdownTimeoutMs);
       await once(server.close(), 'close');
-      clearTimeout(timer);
+      clearInterval(drainTimer);
+      clearTimeout(timeoutTimer);
     },
   };
 }

@@ -1,5 +1,4 @@
-import {setTimeout as delay} from 'node:timers/promises';
-import {run, type Runner, type TaskList} from 'graphile-worker';
+import {run, type TaskList} from 'graphile-worker';
 import {runJob} from '../aiJobs/runJob.js';
 import type {Dependencies} from '../dependencies.js';
 import type {Stoppable} from '../shutdown.js';
@@ -7,7 +6,6 @@ import {syncPlayRefunds} from '../purchases/refundService.js';
 import {createQueueLogger} from './queueLogger.js';
 import type {TaskPayloads} from './repository.js';
 
-const RESTART_DELAY_MS = 1000;
 /** Daily at 03:17 UTC. `fill` makes up for a run that was missed while no worker was up. */
 const CRONTAB = '17 3 * * * sync_play_refunds ?fill=1d&max=10';
 
@@ -25,9 +23,15 @@ function createTaskList(dependencies: Dependencies): TaskList {
   };
 }
 
-function startRunner(dependencies: Dependencies): Promise<Runner> {
+/** Runs queued tasks until stopped, across database outages. */
+export async function startQueueWorker(dependencies: Dependencies): Promise<Stoppable> {
   const {pool, logger, settings} = dependencies;
-  return run({
+  // graphile-worker does not await the query that releases a task, so its failure during an outage
+  // would end the process. Its batched mode is no alternative: there, a failure stalls the runner.
+  const logRejection = (error: unknown): void => logger.error({err: error}, 'unhandled rejection');
+  process.on('unhandledRejection', logRejection);
+
+  const runner = await run({
     pgPool: pool,
     logger: createQueueLogger(logger),
     taskList: createTaskList(dependencies),
@@ -35,35 +39,11 @@ function startRunner(dependencies: Dependencies): Promise<Runner> {
     concurrency: settings.workerConcurrency,
     gracefulShutdownAbortTimeout: settings.shutdownTimeoutMs,
     noHandleSignals: true,
-    // Unbatched, a database error while releasing a task is an unhandled rejection.
-    // Batched, it stops the runner, which startQueueWorker then restarts.
-    preset: {worker: {completeJobBatchDelay: 0, failJobBatchDelay: 0}},
   });
-}
-
-/** Runs queued tasks until stopped, across database outages. */
-export function startQueueWorker(dependencies: Dependencies): Stoppable {
-  let runner: Runner | undefined;
-  let isStopping = false;
-
-  async function superviseRunner(): Promise<void> {
-    while (!isStopping) {
-      try {
-        runner = await startRunner(dependencies);
-        await (isStopping ? runner.stop() : runner.promise);
-      } catch (error) {
-        dependencies.logger.error({err: error}, 'queue runner failed and will restart');
-        await delay(RESTART_DELAY_MS);
-      }
-    }
-  }
-
-  const supervision = superviseRunner();
   return {
     async stop() {
-      isStopping = true;
-      // Runner.stop rejects when the runner has already stopped.
-      await Promise.allSettled([runner?.stop(), supervision]);
+      await runner.stop();
+      process.off('unhandledRejection', logRejection);
     },
   };
 }

@@ -55,7 +55,7 @@ export async function startTestServer(
     settings: {...fakes.settings, ...settings},
   };
   const httpServer = await startHttpServer(createApp(dependencies));
-  const worker = hasWorker ? startQueueWorker(dependencies) : undefined;
+  const worker = hasWorker ? await startQueueWorker(dependencies) : undefined;
   const url = httpServer.loopbackUrl;
 
   const server: TestServer = {
