@@ -153,6 +153,14 @@ describe('computeCroppedSize', () => {
     });
   });
 
+  it('keeps every column for a full-width 16:9 crop', () => {
+    const crop: Crop = {...NO_CROP, ratio: '16:9', rect: {x: 0, y: 0, w: 1, h: 0.5625}};
+
+    const size = computeCroppedSize(crop, {width: 1007, height: 1007});
+
+    expect(size).toEqual({width: 1007, height: 566});
+  });
+
   it('keeps a fixed ratio exact to one pixel on both edges', () => {
     fc.assert(
       fc.property(cropArbitrary, fixedRatioArbitrary, sizeArbitrary, (crop, ratio, size) => {

@@ -7,7 +7,7 @@ import {createErrorResponse, type FakeServer} from './FakeServer';
 type FinalOutcome = 'success' | 'error' | 'refused' | 'timeout';
 type JobOutcome = FinalOutcome | 'hang';
 
-export interface ReceivedUpload {
+interface ReceivedUpload {
   jobId: string;
   editId: AiEditId;
   image: Buffer;
