@@ -1,0 +1,69 @@
+import {screen, waitFor} from '@testing-library/react-native';
+import {DeviceError} from '../../src/services/DeviceError';
+import {pressButton, selectTab} from '../support/renderApp';
+import {listStoredProjects, renderEditor} from '../support/renderEditor';
+import {createTestServices} from '../support/testServices';
+
+it('jumps to a step of the history sheet', async () => {
+  const services = await renderEditor();
+  await pressButton('Sepia');
+  await selectTab('Stickers');
+  await pressButton('Heart');
+  await pressButton('Daisy');
+  await pressButton('History');
+
+  await pressButton(/Added Heart/);
+
+  expect(listStoredProjects(services)).toMatchObject([
+    {
+      ops: [{kind: 'filter'}, {params: {stickerId: 'heart'}}],
+      redo: [{params: {stickerId: 'daisy'}}],
+    },
+  ]);
+});
+
+it('discards an import that the user leaves without editing', async () => {
+  const services = await renderEditor();
+
+  await pressButton('Back');
+
+  await waitFor(() => expect(listStoredProjects(services)).toEqual([]));
+});
+
+it('offers the system settings when the gallery refuses the save', async () => {
+  const {gallery, systemSettings} = await renderEditor();
+  gallery.saveImage.mockRejectedValue(new DeviceError('gallery_permission_denied', 'denied'));
+  await pressButton('Save');
+
+  await pressButton('Open settings');
+
+  expect(screen.getByText('In Prints only · 300 × 300')).toBeOnTheScreen();
+  expect(systemSettings.openAppSettings).toHaveBeenCalledTimes(1);
+});
+
+it('keeps an edit on screen when storage is full', async () => {
+  const {keyValueStorage} = await renderEditor();
+  keyValueStorage.isFull = true;
+
+  await pressButton('Sepia');
+
+  expect(await screen.findByText('Your storage is full')).toBeOnTheScreen();
+  expect(screen.getByRole('button', {name: 'Sepia'})).toBeSelected();
+});
+
+it('keeps the draft when a screen throws', async () => {
+  const consoleError = jest.spyOn(console, 'error').mockImplementation();
+  const LinearGradient = jest.fn(() => null);
+  await renderEditor({...createTestServices(), LinearGradient});
+  LinearGradient.mockImplementation(() => {
+    throw new Error('render failed');
+  });
+  await pressButton('Sepia');
+  LinearGradient.mockImplementation(() => null);
+
+  await pressButton('Restart Safelight');
+  await selectTab('Prints');
+
+  expect(await screen.findByText('Unsaved edit')).toBeOnTheScreen();
+  consoleError.mockRestore();
+});

@@ -1,0 +1,125 @@
+import {onlineManager} from '@tanstack/react-query';
+import {act, fireEventAsync, screen, waitFor} from '@testing-library/react-native';
+import {FakeJobApi} from '../support/FakeJobApi';
+import {decodeBitmap} from '../support/pixels';
+import {pressButton, selectTab} from '../support/renderApp';
+import {listStoredProjects, renderEditor} from '../support/renderEditor';
+import {createTestServices, type TestServices} from '../support/testServices';
+
+let services: TestServices;
+let jobApi: FakeJobApi;
+
+beforeEach(async () => {
+  services = createTestServices();
+  services.server.balance = 20;
+  jobApi = new FakeJobApi(services.server);
+  await renderEditor(services);
+  await selectTab('Re-shoot');
+});
+
+it('lists the scene edits in order with their cost', async () => {
+  await selectTab('Scene');
+
+  expect(
+    screen.getAllByLabelText(/, 1 credit$/).map(tile => tile.props.accessibilityLabel),
+  ).toEqual(['Enhance, 1 credit', 'Sky, 1 credit', 'Background, 1 credit', 'Clean Up, 1 credit']);
+});
+
+it('describes a long-pressed retouch in the bar', async () => {
+  await selectTab('Portrait');
+
+  await fireEventAsync(screen.getByLabelText('Hair, 1 credit'), 'longPress');
+
+  expect(screen.getByText('Tames frizz, adds shine')).toBeOnTheScreen();
+});
+
+it('checks the connection before the consent', async () => {
+  await act(async () => onlineManager.setOnline(false));
+
+  await pressButton('Movie Still, 2 credits');
+
+  expect(screen.getByText("You're offline")).toBeOnTheScreen();
+  expect(screen.queryByText('Send this photo to AI?')).toBeNull();
+});
+
+it('sends nothing after Not now', async () => {
+  await pressButton('Movie Still, 2 credits');
+
+  await pressButton('Not now');
+
+  expect(screen.getByLabelText('Your photo')).toBeOnTheScreen();
+  expect(jobApi.uploads).toEqual([]);
+});
+
+it('shows the cropped image on the consent screen', async () => {
+  await selectTab('Finish');
+  await selectTab('Crop');
+  await pressButton('3:2');
+  await selectTab('Re-shoot');
+
+  await pressButton('Movie Still, 2 credits');
+
+  const {uri} = (await screen.findByLabelText('The photo that is sent')).props.source;
+  expect(await decodeBitmap(Buffer.from(uri.split(',')[1], 'base64'))).toMatchObject({
+    width: 300,
+    height: 200,
+  });
+});
+
+it('names the processor on the consent screen', async () => {
+  await pressButton('Movie Still, 2 credits');
+
+  expect(await screen.findByText(/Through our server to Example Processor/)).toBeOnTheScreen();
+});
+
+describe('after Allow', () => {
+  async function applyMovieStill(): Promise<void> {
+    await pressButton('Movie Still, 2 credits');
+    await screen.findByText(/Example Processor/);
+    await pressButton('Allow');
+  }
+
+  it('opens the store when the server answers 402', async () => {
+    services.server.balance = 0;
+
+    await applyMovieStill();
+
+    expect(await screen.findByText('Movie Still needs 2 credits.')).toBeOnTheScreen();
+  });
+
+  it('charges once for a failed edit and its Retry', async () => {
+    jobApi.queueOutcomes('error');
+    await applyMovieStill();
+
+    await pressButton('Retry');
+
+    await waitFor(() => expect(listStoredProjects(services)[0]!.aestheticId).toBe('movie-still'));
+    expect(await screen.findByLabelText('Balance: 18 credits')).toBeOnTheScreen();
+  });
+
+  it('offers a result that arrives after a cancel and another edit at no cost', async () => {
+    jobApi.queueOutcomes('hang');
+    let answerCancel = (): void => {};
+    const cancelJob = services.server.setRoute(
+      'POST /ai/jobs/:id/cancel',
+      async (request, jobId) => {
+        await new Promise<void>(resolve => (answerCancel = resolve));
+        jobApi.finishJob(jobId, 'success');
+        return cancelJob(request, jobId);
+      },
+    );
+    await applyMovieStill();
+    await screen.findByText('Developing your photo');
+    await pressButton('Cancel');
+    await selectTab('Finish');
+    await pressButton('Sepia');
+    answerCancel();
+
+    await pressButton('Apply Movie Still for 0 credits');
+
+    expect(listStoredProjects(services)[0]!.ops.map(op => op.kind)).toEqual([
+      'filter',
+      'ai_aesthetic',
+    ]);
+  });
+});

@@ -1,0 +1,41 @@
+import {fireEventAsync, renderAsync, screen} from '@testing-library/react-native';
+import {Profiler} from 'react';
+import {App} from '../../App';
+import type {Project} from '../../src/project/project';
+import {pressButton} from './renderApp';
+import {createQuadrantJpeg, createSourcePhoto} from './testContext';
+import {createTestServices, type TestServices} from './testServices';
+
+type Element = ReturnType<typeof screen.getByTestId>;
+
+export function fireLayout(element: Element, width: number, height: number): Promise<unknown> {
+  return fireEventAsync(element, 'layout', {nativeEvent: {layout: {x: 0, y: 0, width, height}}});
+}
+
+/** Opens a 300 × 300 photo in the Editor, whose canvas shows it at 12 pt from the top left. */
+export async function renderEditor(
+  services = createTestServices(),
+  onRender: () => void = () => {},
+): Promise<TestServices> {
+  const photo = await createSourcePhoto(
+    services,
+    await createQuadrantJpeg({width: 300, height: 300}),
+  );
+  services.photoPicker.pickPhotos.mockResolvedValue([photo]);
+  await renderAsync(
+    <Profiler id="app" onRender={onRender}>
+      <App services={services} />
+    </Profiler>,
+  );
+  await pressButton('Free tools');
+  await pressButton('Library');
+  await fireLayout(await screen.findByTestId('canvas-area'), 324, 324);
+  await screen.findByLabelText('Your photo');
+  return services;
+}
+
+export function listStoredProjects({keyValueStorage}: TestServices): Project[] {
+  return [...keyValueStorage.valueByKey]
+    .filter(([key]) => /^(draft|project):/.test(key))
+    .map(([, json]) => JSON.parse(json));
+}

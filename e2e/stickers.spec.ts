@@ -1,0 +1,114 @@
+import sharp from 'sharp';
+import {expect, test} from './support/fixtures';
+import type {AppDriver} from './support/AppDriver';
+import {takeStableScreenshot} from './support/captureScreen';
+import {createPlainPhoto} from './support/images';
+import {dragFinger, getPointIn, performTouchGesture} from './support/touch';
+
+/** A square photo's edge on the canvas of a 390 pt screen. */
+const PHOTO_EDGE = 366;
+
+/** `x`, `y` and `size` are fractions of the image's edge. */
+interface HeartGeometry {
+  x: number;
+  y: number;
+  size: number;
+  /** The clockwise angle of the heart's tip from straight down. */
+  angleDegrees: number;
+}
+
+/** Measures the red pixels of a square image. The one farthest from their centroid is the tip. */
+async function measureHeart(image: Buffer): Promise<HeartGeometry> {
+  const {data, info} = await sharp(image).removeAlpha().raw().toBuffer({resolveWithObject: true});
+  const points = [];
+  for (let index = 0; index < info.width * info.height; index++) {
+    if (data[index * 3]! - data[index * 3 + 1]! > 60) {
+      points.push({
+        x: (index % info.width) / info.width,
+        y: Math.floor(index / info.width) / info.height,
+      });
+    }
+  }
+  const x = points.reduce((sum, point) => sum + point.x, 0) / points.length;
+  const y = points.reduce((sum, point) => sum + point.y, 0) / points.length;
+  const tip = points.reduce((farthest, point) =>
+    Math.hypot(point.x - x, point.y - y) > Math.hypot(farthest.x - x, farthest.y - y)
+      ? point
+      : farthest,
+  );
+  const angleDegrees = (Math.atan2(x - tip.x, tip.y - y) * 180) / Math.PI;
+  return {x, y, size: Math.sqrt(points.length) / info.width, angleDegrees};
+}
+
+async function measureHeartOnCanvas(app: AppDriver): Promise<HeartGeometry> {
+  const {x, y} = await getPointIn(app.getCanvas());
+  const clip = {
+    x: x - PHOTO_EDGE / 2,
+    y: y - PHOTO_EDGE / 2,
+    width: PHOTO_EDGE,
+    height: PHOTO_EDGE,
+  };
+  await app.page.touchscreen.tap(clip.x + 10, clip.y + PHOTO_EDGE - 10);
+  await expect(app.getButton('Remove sticker')).toBeHidden();
+  return measureHeart(await takeStableScreenshot(app.page, clip));
+}
+
+test.beforeEach(async ({app, editor}) => {
+  await app.openEditor(await createPlainPhoto(1000, 1000, 'navy'));
+  await editor.applyFreeEdit('Stickers', 'Heart');
+  await expect(app.getButton('Remove sticker')).toBeVisible();
+});
+
+test('acceptance 12: the saved image has the sticker where two fingers left it', async ({
+  app,
+  page,
+}) => {
+  const initial = await measureHeartOnCanvas(app);
+  const center = await getPointIn(app.getCanvas());
+
+  await performTouchGesture(page, progress =>
+    [-1, 1].map(side => {
+      const radius = side * (40 + 70 * progress);
+      const angle = (progress * Math.PI) / 3;
+      return {
+        x: center.x + 60 * progress + radius * Math.cos(angle),
+        y: center.y - 50 * progress + radius * Math.sin(angle),
+      };
+    }),
+  );
+  const shown = await measureHeartOnCanvas(app);
+  const saved = await measureHeart(await app.tapAndReceiveImage('Save'));
+
+  // Each recognizer ignores the movement before it activates, so these are lower bounds.
+  expect(saved.x - initial.x).toBeGreaterThan(0.12);
+  expect(initial.y - saved.y).toBeGreaterThan(0.09);
+  expect(saved.size / initial.size).toBeGreaterThan(1.4);
+  expect(saved.angleDegrees).toBeGreaterThan(45);
+  expect(Math.hypot(saved.x - shown.x, saved.y - shown.y)).toBeLessThan(0.005);
+  expect(saved.size).toBeCloseTo(shown.size, 2);
+  expect(Math.abs(saved.angleDegrees - shown.angleDegrees)).toBeLessThan(2);
+});
+
+test('the corner handle resizes and rotates with one finger', async ({app, page}) => {
+  const center = await getPointIn(app.getCanvas());
+  const corner = await getPointIn(app.root.getByTestId('sticker-corner-handle'));
+  const cornerOffset = corner.x - center.x;
+
+  await dragFinger(page, corner, {x: center.x - 2 * cornerOffset, y: center.y + 2 * cornerOffset});
+
+  const transformed = await measureHeartOnCanvas(app);
+  await app.tapButton('Undo');
+  const initial = await measureHeartOnCanvas(app);
+  expect(transformed.size / initial.size).toBeCloseTo(2, 1);
+  expect(Math.abs(transformed.angleDegrees - 90)).toBeLessThan(2);
+});
+
+test('the remove handle removes only the selected sticker', async ({app}) => {
+  await app.tapButton('Daisy');
+
+  await app.tapButton('Remove sticker');
+
+  await expect(app.root.getByRole('img', {name: / sticker$/})).toHaveAccessibleName(
+    'Heart sticker',
+  );
+});
