@@ -1,10 +1,9 @@
-import {notifyManager, onlineManager, timeoutManager} from '@tanstack/react-query';
-import {act, configure} from '@testing-library/react-native';
+import {onlineManager, timeoutManager} from '@tanstack/react-query';
+import {configure} from '@testing-library/react-native';
 import {setUpTests} from 'react-native-reanimated';
 
 setUpTests();
 configure({asyncUtilTimeout: 20_000});
-notifyManager.setNotifyFunction(notifyObservers => act(notifyObservers));
 
 // The timers that expire cached queries must not keep the test process alive.
 timeoutManager.setTimeoutProvider<NodeJS.Timeout>({
@@ -19,4 +18,8 @@ jest.mock(
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
 
-beforeEach(() => onlineManager.setOnline(true));
+beforeEach(() => {
+  onlineManager.setOnline(true);
+  // Screen tests run the whole app, whose I/O ends outside `act`. They wait with `findBy` queries.
+  Object.assign(globalThis, {IS_REACT_ACT_ENVIRONMENT: false});
+});
