@@ -1,9 +1,11 @@
 import {Skia} from '@shopify/react-native-skia';
-import {act, fireEventAsync, screen} from '@testing-library/react-native';
+import {act, fireEventAsync, screen, waitFor} from '@testing-library/react-native';
 import {
   createGestureController,
   type GestureController,
 } from 'react-native-gesture-handler/jest-utils';
+import {Pulse} from '../../src/components/Pulse';
+import {SheetPanel} from '../../src/components/SheetPanel';
 import type {Point} from '../../src/project/geometry';
 import {pressButton, selectTab} from '../support/renderApp';
 import {fireLayout, listStoredProjects, renderEditor} from '../support/renderEditor';
@@ -16,8 +18,16 @@ const CANVAS_CENTER = {x: 162, y: 162};
 const onRender = jest.fn();
 let services: TestServices;
 
-function advanceTime(durationMs: number): Promise<void> {
-  return act(() => jest.advanceTimersByTimeAsync(durationMs));
+function waitForFrame(): Promise<unknown> {
+  return act(() => new Promise(requestAnimationFrame));
+}
+
+/** Waits until the Source sheet has closed and the tiles have replaced their skeletons. */
+async function waitUntilIdle(): Promise<void> {
+  await waitFor(() => {
+    expect(screen.UNSAFE_queryAllByType(SheetPanel).length).toBe(0);
+    expect(screen.UNSAFE_queryAllByType(Pulse).length).toBe(0);
+  });
 }
 
 /** Moves a finger by `delta` over ten frames, and leaves it down. */
@@ -34,14 +44,14 @@ async function beginDrag(testId: string, from: Point, delta: Point): Promise<Ges
       translationX,
       translationY,
     });
-    await advanceTime(16);
+    await waitForFrame();
   }
   return gesture;
 }
 
 async function performDrag(testId: string, from: Point, delta: Point): Promise<void> {
   (await beginDrag(testId, from, delta)).end();
-  await advanceTime(16);
+  await waitForFrame();
 }
 
 async function openWarmthSlider(): Promise<void> {
@@ -66,11 +76,6 @@ function listOpParams(): unknown[] {
 
 beforeEach(async () => {
   services = await renderEditor(createTestServices(), onRender);
-  jest.useFakeTimers();
-});
-
-afterEach(() => {
-  jest.useRealTimers();
 });
 
 it.each([
@@ -81,7 +86,7 @@ it.each([
   'redraws during a %s drag with no render, decode or write',
   async (_name, openTool, testId, from) => {
     await openTool();
-    await advanceTime(1000);
+    await waitUntilIdle();
     onRender.mockClear();
     const redraw = jest.spyOn(Skia, 'PictureRecorder').mockClear();
     const decode = jest.spyOn(Skia.Image, 'MakeImageFromEncoded').mockClear();
@@ -123,7 +128,7 @@ it('resets a slider on a double tap', async () => {
 
 it('commits one op when a sticker drag ends', async () => {
   await addSticker();
-  await advanceTime(16);
+  await waitForFrame();
 
   await performDrag('sticker-pan', CANVAS_CENTER, {x: 60, y: -30});
 
