@@ -1,12 +1,12 @@
 import {onlineManager} from '@tanstack/react-query';
-import {fireEvent, screen, waitFor} from '@testing-library/react-native';
+import {screen, waitFor} from '@testing-library/react-native';
 import {DeviceError} from '../../src/services/DeviceError';
 import {runAiJob} from '../../src/workflows/aiJobs/runAiJob';
 import {grantAiConsent} from '../../src/workflows/consent';
 import {markProjectSaved} from '../../src/workflows/saveProject';
 import {createWarmthEdit, SEPIA_EDIT} from '../support/edits';
 import {FakeJobApi} from '../support/FakeJobApi';
-import {renderApp, selectTab} from '../support/renderApp';
+import {pressAndWaitForText, renderPrintsTab, unmountAfterEachTest} from '../support/printsTab';
 import {createSavedProject, createSourcePhotos} from '../support/testProjects';
 import {createTestContext, type TestContext} from '../support/testContext';
 
@@ -18,157 +18,145 @@ beforeEach(async () => {
   context = await createTestContext();
 });
 
-/**
- * Presses the buttons in order and waits for `text`. A batch keeps updating the screen after an
- * asynchronous `act` has ended, so each press is synchronous and is followed at once by a wait.
- */
-async function pressAndWaitForText(
-  names: (string | RegExp)[],
-  text: string | RegExp,
-): Promise<void> {
-  for (const name of names) {
-    fireEvent.press(await screen.findByRole('button', {name}));
-  }
-  await screen.findAllByText(text);
-}
-
 /** Duplicates the look of the only saved project, and waits for the review. */
 async function openReview(photoCount: number): Promise<void> {
   const {services} = context;
   services.photoPicker.pickPhotos.mockResolvedValue(await createSourcePhotos(services, photoCount));
-  await renderApp(services);
-  await selectTab('Prints');
+  await renderPrintsTab(services);
   await pressAndWaitForText(DUPLICATE_BUTTONS, /ready for this look$/);
   await waitFor(() => expect(screen.getAllByTestId('thumbnail')).toHaveLength(photoCount + 1));
 }
 
-it('does not open the picker for a project with nothing to copy', async () => {
-  await createSavedProject(context);
-  await renderApp(context.services);
-  await selectTab('Prints');
+describe('Duplicate look', () => {
+  unmountAfterEachTest();
 
-  await pressAndWaitForText(DUPLICATE_BUTTONS, 'No look to duplicate yet');
+  it('does not open the picker for a project with nothing to copy', async () => {
+    await createSavedProject(context);
+    await renderPrintsTab(context.services);
 
-  expect(context.services.photoPicker.pickPhotos).not.toHaveBeenCalled();
-});
+    await pressAndWaitForText(DUPLICATE_BUTTONS, 'No look to duplicate yet');
 
-describe('without an aesthetic', () => {
-  beforeEach(() => createSavedProject(context, SEPIA_EDIT, createWarmthEdit(40)));
-
-  it('limits the picker to 30 photos', async () => {
-    await openReview(1);
-
-    expect(context.services.photoPicker.pickPhotos).toHaveBeenCalledWith(30);
+    expect(context.services.photoPicker.pickPhotos).not.toHaveBeenCalled();
   });
 
-  it('names the edits that it copies', async () => {
-    await openReview(1);
+  describe('without an aesthetic', () => {
+    beforeEach(() => createSavedProject(context, SEPIA_EDIT, createWarmthEdit(40)));
 
-    expect(screen.getByText('Sepia')).toBeOnTheScreen();
-    expect(screen.getByText('Warmth +40')).toBeOnTheScreen();
+    it('limits the picker to 30 photos', async () => {
+      await openReview(1);
+
+      expect(context.services.photoPicker.pickPhotos).toHaveBeenCalledWith(30);
+    });
+
+    it('names the edits that it copies', async () => {
+      await openReview(1);
+
+      expect(screen.getByText('Sepia')).toBeOnTheScreen();
+      expect(screen.getByText('Warmth +40')).toBeOnTheScreen();
+    });
+
+    it('deletes the imported photos when the review is closed', async () => {
+      await openReview(2);
+
+      await pressAndWaitForText(['Close'], '1 print');
+
+      // The source project's photo and thumbnail remain.
+      await waitFor(() => expect(context.services.fileStorage.fileByPath.size).toBe(2));
+    });
+
+    it('shares all photos in one share sheet', async () => {
+      const {shareImages} = context.services.shareSheet;
+      await openReview(2);
+
+      await pressAndWaitForText(['Apply to 2 photos · Free', 'Share all'], '2 of 2 done');
+
+      await waitFor(() => expect(shareImages.mock.calls.map(([uris]) => uris.length)).toEqual([2]));
+    });
+
+    it('writes only the remaining photos when Save all is repeated after a failure', async () => {
+      const {saveImage} = context.services.gallery;
+      saveImage
+        .mockResolvedValueOnce()
+        .mockRejectedValueOnce(new DeviceError('storage_full', 'full'));
+      await openReview(2);
+      await pressAndWaitForText(['Apply to 2 photos · Free', 'Save all'], 'Your storage is full');
+      saveImage.mockClear();
+
+      await pressAndWaitForText(['Save all'], '2 photos saved to your gallery');
+
+      expect(saveImage).toHaveBeenCalledTimes(1);
+    });
   });
 
-  it('deletes the imported photos when the review is closed', async () => {
-    await openReview(2);
+  describe('with an aesthetic and 4 credits', () => {
+    let jobApi: FakeJobApi;
 
-    await pressAndWaitForText(['Close'], '1 print');
+    beforeEach(async () => {
+      jobApi = new FakeJobApi(context.services.server);
+      context.services.server.balance = 6;
+      await grantAiConsent(context);
+      const projectId = await createSavedProject(context);
+      await runAiJob(context, projectId, 'movie-still');
+      await markProjectSaved(context, projectId);
+    });
 
-    // The source project's photo and thumbnail remain.
-    await waitFor(() => expect(context.services.fileStorage.fileByPath.size).toBe(2));
-  });
+    it('lowers the total cost when a photo is removed', async () => {
+      await openReview(3);
 
-  it('shares all photos in one share sheet', async () => {
-    const {shareImages} = context.services.shareSheet;
-    await openReview(2);
+      await pressAndWaitForText(['Remove photo 2'], '2 photos ready for this look');
 
-    await pressAndWaitForText(['Apply to 2 photos · Free', 'Share all'], '2 of 2 done');
+      expect(screen.getByText('Apply to 2 photos · 4 credits')).toBeOnTheScreen();
+    });
 
-    await waitFor(() => expect(shareImages.mock.calls.map(([uris]) => uris.length)).toEqual([2]));
-  });
+    it('opens the credit store and spends nothing when the total exceeds the balance', async () => {
+      await openReview(3);
 
-  it('writes only the remaining photos when Save all is repeated after a failure', async () => {
-    const {saveImage} = context.services.gallery;
-    saveImage
-      .mockResolvedValueOnce()
-      .mockRejectedValueOnce(new DeviceError('storage_full', 'full'));
-    await openReview(2);
-    await pressAndWaitForText(['Apply to 2 photos · Free', 'Save all'], 'Your storage is full');
-    saveImage.mockClear();
+      await pressAndWaitForText(['Apply to 3 photos · 6 credits'], /^Buy \d+ credits/);
 
-    await pressAndWaitForText(['Save all'], '2 photos saved to your gallery');
+      expect(context.services.server.balance).toBe(4);
+    });
 
-    expect(saveImage).toHaveBeenCalledTimes(1);
-  });
-});
+    it('does not start while offline', async () => {
+      onlineManager.setOnline(false);
+      await openReview(1);
 
-describe('with an aesthetic and 4 credits', () => {
-  let jobApi: FakeJobApi;
+      await pressAndWaitForText(['Apply to 1 photo · 2 credits'], "You're offline");
 
-  beforeEach(async () => {
-    jobApi = new FakeJobApi(context.services.server);
-    context.services.server.balance = 6;
-    await grantAiConsent(context);
-    const projectId = await createSavedProject(context);
-    await runAiJob(context, projectId, 'movie-still');
-    await markProjectSaved(context, projectId);
-  });
+      expect(screen.getByText('1 photo ready for this look')).toBeOnTheScreen();
+    });
 
-  it('lowers the total cost when a photo is removed', async () => {
-    await openReview(3);
+    it('retries a failed photo from its tile', async () => {
+      jobApi.queueOutcomes('error');
+      await openReview(1);
+      await pressAndWaitForText(['Apply to 1 photo · 2 credits'], "Photo 1: That edit didn't work");
 
-    await pressAndWaitForText(['Remove photo 2'], '2 photos ready for this look');
+      await pressAndWaitForText(['Photo 1: Retry'], '1 of 1 done');
 
-    expect(screen.getByText('Apply to 2 photos · 4 credits')).toBeOnTheScreen();
-  });
+      expect(context.services.server.balance).toBe(2);
+    });
 
-  it('opens the credit store and spends nothing when the total exceeds the balance', async () => {
-    await openReview(3);
+    it('leads back to the running batch instead of starting another', async () => {
+      jobApi.queueOutcomes('hang');
+      await openReview(1);
+      await pressAndWaitForText(['Apply to 1 photo · 2 credits'], 'Developing');
 
-    await pressAndWaitForText(['Apply to 3 photos · 6 credits'], /^Buy \d+ credits/);
+      await pressAndWaitForText(['Close', ...DUPLICATE_BUTTONS, 'Cancel the rest'], 'Cancelled');
 
-    expect(context.services.server.balance).toBe(4);
-  });
+      expect(context.services.photoPicker.pickPhotos).toHaveBeenCalledTimes(1);
+    });
 
-  it('does not start while offline', async () => {
-    onlineManager.setOnline(false);
-    await openReview(1);
+    it('shows a running batch in Prints as one row and no drafts', async () => {
+      jobApi.queueOutcomes('hang', 'hang');
+      await openReview(2);
+      await pressAndWaitForText(['Apply to 2 photos · 4 credits'], 'Developing');
 
-    await pressAndWaitForText(['Apply to 1 photo · 2 credits'], "You're offline");
+      await pressAndWaitForText(['Close'], '1 print');
 
-    expect(screen.getByText('1 photo ready for this look')).toBeOnTheScreen();
-  });
-
-  it('retries a failed photo from its tile', async () => {
-    jobApi.queueOutcomes('error');
-    await openReview(1);
-    await pressAndWaitForText(['Apply to 1 photo · 2 credits'], "Photo 1: That edit didn't work");
-
-    await pressAndWaitForText(['Photo 1: Retry'], '1 of 1 done');
-
-    expect(context.services.server.balance).toBe(2);
-  });
-
-  it('leads back to the running batch instead of starting another', async () => {
-    jobApi.queueOutcomes('hang');
-    await openReview(1);
-    await pressAndWaitForText(['Apply to 1 photo · 2 credits'], 'Developing');
-
-    await pressAndWaitForText(['Close', ...DUPLICATE_BUTTONS, 'Cancel the rest'], 'Cancelled');
-
-    expect(context.services.photoPicker.pickPhotos).toHaveBeenCalledTimes(1);
-  });
-
-  it('shows a running batch in Prints as one row and no drafts', async () => {
-    jobApi.queueOutcomes('hang', 'hang');
-    await openReview(2);
-    await pressAndWaitForText(['Apply to 2 photos · 4 credits'], 'Developing');
-
-    await pressAndWaitForText(['Close'], '1 print');
-
-    expect(screen.queryByText('Unsaved edit')).toBeNull();
-    await pressAndWaitForText(
-      ['Matching your set. 0 of 2 done', 'Cancel the rest'],
-      'No prints were made',
-    );
+      expect(screen.queryByText('Unsaved edit')).toBeNull();
+      await pressAndWaitForText(
+        ['Matching your set. 0 of 2 done', 'Cancel the rest'],
+        'No prints were made',
+      );
+    });
   });
 });

@@ -1,10 +1,10 @@
-import {fireEventAsync, screen, waitFor} from '@testing-library/react-native';
+import {fireEvent, screen, waitFor} from '@testing-library/react-native';
 import {v7 as createUuid} from 'uuid';
 import {getRenderedFilePath} from '../../src/project/projectFiles';
 import {commitEdit} from '../../src/workflows/editProject';
 import {SEPIA_EDIT} from '../support/edits';
 import {decodeBitmap} from '../support/pixels';
-import {pressButton, renderApp, selectTab} from '../support/renderApp';
+import {pressAndWaitForText, renderPrintsTab, unmountAfterEachTest} from '../support/printsTab';
 import {createSavedProject} from '../support/testProjects';
 import {createTestContext, importTestPhoto, type TestContext} from '../support/testContext';
 
@@ -14,153 +14,144 @@ beforeEach(async () => {
   context = await createTestContext();
 });
 
-async function openPrints(): Promise<void> {
-  await renderApp(context.services);
-  await selectTab('Prints');
-}
-
 async function listCellLabels(): Promise<string[]> {
   return (await screen.findAllByTestId('print-cell')).map(cell => cell.props.accessibilityLabel);
 }
 
-it('leads from the empty state to the Re-shoot tab', async () => {
-  await openPrints();
+describe('Prints tab', () => {
+  unmountAfterEachTest();
 
-  await pressButton('Pick a look');
+  it('leads from the empty state to the Re-shoot tab', async () => {
+    await renderPrintsTab(context.services);
 
-  expect(screen.getByRole('tab', {name: 'Re-shoot'})).toBeSelected();
-});
+    await pressAndWaitForText(['Pick a look'], 'Free tools');
 
-it('lists saved projects newest first, each with its title and date', async () => {
-  await createSavedProject(context);
-  await createSavedProject(context, {kind: 'frame', params: {frameId: 'vhs'}});
-  await createSavedProject(context, {kind: 'frame', params: {frameId: 'vhs'}}, SEPIA_EDIT);
+    expect(screen.getByRole('tab', {name: 'Re-shoot'})).toBeSelected();
+  });
 
-  await openPrints();
+  it('lists saved projects newest first, each with its title and date', async () => {
+    await createSavedProject(context);
+    await createSavedProject(context, {kind: 'frame', params: {frameId: 'vhs'}});
+    await createSavedProject(context, {kind: 'frame', params: {frameId: 'vhs'}}, SEPIA_EDIT);
 
-  expect(await listCellLabels()).toEqual(['Sepia. Today', 'VHS. Today', 'Print. Today']);
-});
+    await renderPrintsTab(context.services);
 
-it('reads one page of 2,000 projects, in one storage call', async () => {
-  const {keyValueStorage} = context.services;
-  const project = await context.stores.projects.getProject(await createSavedProject(context));
-  for (const id of Array.from({length: 1999}, () => createUuid())) {
-    await keyValueStorage.setItem(`project:${id}`, JSON.stringify({...project, id}));
-  }
-  const getMany = jest.spyOn(keyValueStorage, 'getMany');
+    expect(await listCellLabels()).toEqual(['Sepia. Today', 'VHS. Today', 'Print. Today']);
+  });
 
-  await openPrints();
-  await screen.findAllByTestId('print-cell');
+  it('reads one page of 2,000 projects, in one storage call', async () => {
+    const {keyValueStorage} = context.services;
+    const project = await context.stores.projects.getProject(await createSavedProject(context));
+    for (const id of Array.from({length: 1999}, () => createUuid())) {
+      await keyValueStorage.setItem(`project:${id}`, JSON.stringify({...project, id}));
+    }
+    const getMany = jest.spyOn(keyValueStorage, 'getMany');
 
-  const recordCounts = getMany.mock.calls.map(
-    ([keys]) => keys.filter(key => key.startsWith('project:')).length,
-  );
-  expect(recordCounts).toEqual([30]);
-});
+    await renderPrintsTab(context.services);
+    await screen.findAllByTestId('print-cell');
 
-it('shows two of many drafts until the user asks for all', async () => {
-  await Promise.all([1, 2, 3].map(() => importTestPhoto(context)));
-  await openPrints();
-  await waitFor(() => expect(screen.getAllByTestId('thumbnail')).toHaveLength(2));
-  expect(screen.getAllByTestId('draft-row')).toHaveLength(2);
+    const recordCounts = getMany.mock.calls.map(
+      ([keys]) => keys.filter(key => key.startsWith('project:')).length,
+    );
+    expect(recordCounts).toEqual([30]);
+  });
 
-  await pressButton('Show all');
+  it('shows two of many drafts until the user asks for all', async () => {
+    await Promise.all([1, 2, 3].map(() => importTestPhoto(context)));
+    await renderPrintsTab(context.services);
+    await waitFor(() => expect(screen.getAllByTestId('thumbnail')).toHaveLength(2));
+    expect(screen.getAllByTestId('draft-row')).toHaveLength(2);
 
-  await waitFor(() => expect(screen.getAllByTestId('thumbnail')).toHaveLength(3));
-});
+    await pressAndWaitForText(['Show all'], 'Show fewer');
 
-it('decodes no photo for a project whose thumbnail is current', async () => {
-  await createSavedProject(context);
-  const hasFile = jest.spyOn(context.services.fileStorage, 'hasFile');
-  const readFile = jest.spyOn(context.services.fileStorage, 'readFile');
+    await waitFor(() => expect(screen.getAllByTestId('thumbnail')).toHaveLength(3));
+  });
 
-  await openPrints();
-  await waitFor(() => expect(hasFile).toHaveBeenCalledWith(expect.stringContaining('thumbnail')));
+  it('decodes no photo for a project whose thumbnail is current', async () => {
+    await createSavedProject(context);
+    const hasFile = jest.spyOn(context.services.fileStorage, 'hasFile');
+    const readFile = jest.spyOn(context.services.fileStorage, 'readFile');
 
-  expect(readFile).not.toHaveBeenCalled();
-});
+    await renderPrintsTab(context.services);
+    await waitFor(() => expect(hasFile).toHaveBeenCalledWith(expect.stringContaining('thumbnail')));
 
-it('renders a new thumbnail for a saved project that was edited again', async () => {
-  const projectId = await createSavedProject(context);
-  await commitEdit(context, projectId, SEPIA_EDIT);
-  const project = await context.stores.projects.getProject(projectId);
-  const uri = context.services.fileStorage.getUri(getRenderedFilePath(project, 'thumbnail'));
+    expect(readFile).not.toHaveBeenCalled();
+  });
 
-  await openPrints();
+  it('renders a new thumbnail for a saved project that was edited again', async () => {
+    const projectId = await createSavedProject(context);
+    await commitEdit(context, projectId, SEPIA_EDIT);
+    const project = await context.stores.projects.getProject(projectId);
+    const uri = context.services.fileStorage.getUri(getRenderedFilePath(project, 'thumbnail'));
 
-  await waitFor(() => expect(screen.getByTestId('thumbnail')).toHaveProp('source', {uri}));
-});
+    await renderPrintsTab(context.services);
 
-it('renders a thumbnail again when its file is missing', async () => {
-  const {fileStorage} = context.services;
-  const project = await context.stores.projects.getProject(await createSavedProject(context));
-  await fileStorage.deletePath(project.thumbnailUri);
+    await waitFor(() => expect(screen.getByTestId('thumbnail')).toHaveProp('source', {uri}));
+  });
 
-  await openPrints();
+  it('renders a thumbnail again when its file is missing', async () => {
+    const {fileStorage} = context.services;
+    const project = await context.stores.projects.getProject(await createSavedProject(context));
+    await fileStorage.deletePath(project.thumbnailUri);
 
-  await waitFor(() => expect(fileStorage.fileByPath.has(project.thumbnailUri)).toBe(true));
-});
+    await renderPrintsTab(context.services);
 
-it('shares the full-size image from the long-press actions', async () => {
-  const {fileStorage, shareSheet} = context.services;
-  await createSavedProject(context);
-  await openPrints();
+    await waitFor(() => expect(fileStorage.fileByPath.has(project.thumbnailUri)).toBe(true));
+  });
 
-  await fireEventAsync(await screen.findByTestId('print-cell'), 'longPress');
-  await pressButton('Share');
+  it('shares the full-size image from the long-press actions', async () => {
+    const {fileStorage, shareSheet} = context.services;
+    await createSavedProject(context);
+    await renderPrintsTab(context.services);
 
-  await waitFor(() => expect(shareSheet.shareImages).toHaveBeenCalledTimes(1));
-  const [uri] = shareSheet.shareImages.mock.calls[0]![0];
-  expect(await decodeBitmap(fileStorage.getBytes(uri!))).toMatchObject({width: 120, height: 80});
-});
+    fireEvent(await screen.findByTestId('print-cell'), 'longPress');
+    fireEvent.press(await screen.findByRole('button', {name: 'Share'}));
 
-it('keeps a project when its deletion is declined', async () => {
-  await createSavedProject(context, SEPIA_EDIT);
-  await openPrints();
+    await waitFor(() => expect(shareSheet.shareImages).toHaveBeenCalledTimes(1));
+    const [uri] = shareSheet.shareImages.mock.calls[0]![0];
+    expect(await decodeBitmap(fileStorage.getBytes(uri!))).toMatchObject({width: 120, height: 80});
+  });
 
-  await pressButton('Actions for Sepia');
-  await pressButton('Delete');
-  await pressButton('Keep it');
+  it('keeps a project when its deletion is declined', async () => {
+    await createSavedProject(context, SEPIA_EDIT);
+    await renderPrintsTab(context.services);
 
-  expect(await listCellLabels()).toEqual(['Sepia. Today']);
-});
+    await pressAndWaitForText(['Actions for Sepia', 'Delete', 'Keep it'], '1 print');
 
-it.each([
-  ['saved project', createSavedProject, 'Actions for Print', 'Delete print'],
-  ['draft', importTestPhoto, 'Actions for Unsaved edit', 'Delete edit'],
-])('deletes a %s with its files', async (_kind, createProject, actionsLabel, confirmLabel) => {
-  await createProject(context);
-  await openPrints();
+    expect(await listCellLabels()).toEqual(['Sepia. Today']);
+  });
 
-  await pressButton(actionsLabel);
-  await pressButton('Delete');
-  await pressButton(confirmLabel);
+  it.each([
+    ['saved project', createSavedProject, 'Actions for Print', 'Delete print'],
+    ['draft', importTestPhoto, 'Actions for Unsaved edit', 'Delete edit'],
+  ])('deletes a %s with its files', async (_kind, createProject, actionsLabel, confirmLabel) => {
+    await createProject(context);
+    await renderPrintsTab(context.services);
 
-  await screen.findByText('No prints yet');
-  expect(context.services.fileStorage.fileByPath.size).toBe(0);
-});
+    await pressAndWaitForText([actionsLabel, 'Delete', confirmLabel], 'No prints yet');
 
-it('marks only the project whose photo file is missing', async () => {
-  await createSavedProject(context);
-  const projectId = await createSavedProject(context, SEPIA_EDIT);
-  await context.services.fileStorage.deletePath(`projects/${projectId}/source.jpg`);
+    expect(context.services.fileStorage.fileByPath.size).toBe(0);
+  });
 
-  await openPrints();
+  it('marks only the project whose photo file is missing', async () => {
+    await createSavedProject(context);
+    const projectId = await createSavedProject(context, SEPIA_EDIT);
+    await context.services.fileStorage.deletePath(`projects/${projectId}/source.jpg`);
 
-  await screen.findByText('Photo file missing');
-  expect(await listCellLabels()).toEqual(['Sepia. Photo file missing', 'Print. Today']);
-});
+    await renderPrintsTab(context.services);
 
-it('deletes a project whose record is unreadable, and keeps the others', async () => {
-  await createSavedProject(context, SEPIA_EDIT);
-  const projectId = await createSavedProject(context);
-  await context.services.keyValueStorage.setItem(`project:${projectId}`, '{"schemaVersion":');
-  await openPrints();
+    await screen.findByText('Photo file missing');
+    expect(await listCellLabels()).toEqual(['Sepia. Photo file missing', 'Print. Today']);
+  });
 
-  await pressButton("Print. Can't be opened");
-  await pressButton('Delete');
-  await pressButton('Delete print');
+  it('deletes a project whose record is unreadable, and keeps the others', async () => {
+    await createSavedProject(context, SEPIA_EDIT);
+    const projectId = await createSavedProject(context);
+    await context.services.keyValueStorage.setItem(`project:${projectId}`, '{"schemaVersion":');
+    await renderPrintsTab(context.services);
 
-  await screen.findByText('1 print');
-  expect(await listCellLabels()).toEqual(['Sepia. Today']);
+    await pressAndWaitForText(["Print. Can't be opened", 'Delete', 'Delete print'], '1 print');
+
+    expect(await listCellLabels()).toEqual(['Sepia. Today']);
+  });
 });
