@@ -24,12 +24,12 @@ export function createApp(dependencies: Dependencies): Express {
   });
   app.use(express.json({limit: '100kb'}));
 
-  app.use(createHealthRoutes(dependencies));
   app.use(createCreditRoutes(dependencies));
   app.use(createAiJobRoutes(dependencies));
   app.use(createAiEditRoutes(dependencies));
   app.use(createPurchaseRoutes(dependencies));
   app.use(createAccountRoutes(dependencies));
+  app.use(createHealthRoutes(dependencies));
 
   app.use(handleUnknownRoute);
   app.use(handleError);

@@ -1,11 +1,12 @@
 import sharp from 'sharp';
 import {HttpError} from '../http/httpError.js';
+import {MODEL_INPUT_JPEG_OPTIONS} from '../imageModel/imageModel.js';
 
 const MAX_UPLOAD_EDGE_PX = 2048;
 const MAX_MODEL_OUTPUT_PIXEL_COUNT = 8192 * 8192;
 const JPEG_SIGNATURE = Buffer.from([0xff, 0xd8, 0xff]);
 
-export const JPEG_OPTIONS = {quality: 92};
+export const RESULT_JPEG_QUALITY = 90;
 
 function rejectUndecodableImage(error: Error): never {
   const [cause] = error.message.split('\n');
@@ -24,7 +25,7 @@ export async function normalizeUpload(image: Buffer): Promise<Buffer> {
     const message = `image size ${width}x${height} exceeds ${MAX_UPLOAD_EDGE_PX} px`;
     throw new HttpError(413, 'image_too_large', message);
   }
-  return decoder.jpeg(JPEG_OPTIONS).toBuffer().catch(rejectUndecodableImage);
+  return decoder.jpeg(MODEL_INPUT_JPEG_OPTIONS).toBuffer().catch(rejectUndecodableImage);
 }
 
 /** Scales and centre-crops `modelOutput` to the size of `upload`. Rejects if it does not decode. */
@@ -33,6 +34,6 @@ export async function normalizeResult(modelOutput: Buffer, upload: Buffer): Prom
   return sharp(modelOutput, {autoOrient: true, limitInputPixels: MAX_MODEL_OUTPUT_PIXEL_COUNT})
     .resize(width, height, {fit: 'cover'})
     .flatten({background: 'white'})
-    .jpeg(JPEG_OPTIONS)
+    .jpeg({quality: RESULT_JPEG_QUALITY})
     .toBuffer();
 }

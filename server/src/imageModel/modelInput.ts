@@ -1,12 +1,12 @@
 import sharp from 'sharp';
+import {MODEL_INPUT_JPEG_OPTIONS} from './imageModel.js';
 
 // Size limits of the protocol. Uploads are at most 2048 px, which is below its upper limits.
 const EDGE_MULTIPLE_PX = 16;
 const MAX_ASPECT_RATIO = 3;
 const MIN_PIXEL_COUNT = 655_360;
 
-const CANDIDATE_SIZE_COUNT = 8;
-const JPEG_QUALITY = 95;
+const LARGER_SIZE_COUNT = 7;
 
 interface Size {
   width: number;
@@ -52,12 +52,15 @@ export function getModelSize(image: Size): Size {
   const longEdge = Math.max(width, height);
   const paddedPixelCount = Math.max(width * height, longEdge ** 2 / MAX_ASPECT_RATIO);
   const minScale = Math.max(1, Math.sqrt(MIN_PIXEL_COUNT / paddedPixelCount));
-  const getSizeAtScale = (scale: number): Size =>
-    growToAllowedShape({width: width * scale, height: height * scale});
-  const candidates = Array.from({length: CANDIDATE_SIZE_COUNT}, (_, index) =>
-    getSizeAtScale(minScale + (index * EDGE_MULTIPLE_PX) / longEdge),
-  );
-  return candidates.find(canvas => fillsCanvas(image, canvas)) ?? getSizeAtScale(minScale);
+  const smallestSize = growToAllowedShape({width: width * minScale, height: height * minScale});
+  const largerSizes = Array.from({length: LARGER_SIZE_COUNT}, (_, index) => {
+    const scale = minScale + ((index + 1) * EDGE_MULTIPLE_PX) / longEdge;
+    return growToAllowedShape({
+      width: Math.floor(width * scale),
+      height: Math.floor(height * scale),
+    });
+  });
+  return [smallestSize, ...largerSizes].find(size => fillsCanvas(image, size)) ?? smallestSize;
 }
 
 /**
@@ -82,7 +85,7 @@ export async function createModelInput(jpeg: Buffer): Promise<ModelInput> {
       bottom: canvas.height - height - top,
       extendWith: 'copy',
     })
-    .jpeg({quality: JPEG_QUALITY})
+    .jpeg(MODEL_INPUT_JPEG_OPTIONS)
     .toBuffer();
   return {...canvas, jpeg: paddedJpeg};
 }

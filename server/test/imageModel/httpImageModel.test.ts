@@ -8,6 +8,7 @@ import {EditRefusedError, type ImageModel} from '../../src/imageModel/imageModel
 import {MODEL_API_KEY, startModelServer, type ModelServer} from '../mocks/modelServer.js';
 import {it} from '../support/fixtures.js';
 import {createJpeg, getImageSize} from '../support/images.js';
+import {waitUntil} from '../support/waitUntil.js';
 
 const image = await createJpeg(1024, 768);
 const edit = getAiEdit('sky');
@@ -135,6 +136,18 @@ it('aborts a request in progress', async () => {
   modelServer.responders.push(() => controller.abort());
 
   await expect(editImage({signal: controller.signal})).rejects.toThrow('aborted');
+});
+
+it('aborts the wait for Retry-After', async () => {
+  const controller = new AbortController();
+  queueFailure(429, 'overloaded', '300');
+  const result = editImage({signal: controller.signal});
+  await waitUntil('the model is called', () => modelServer.requests.length > 0);
+
+  controller.abort();
+
+  await expect(result).rejects.toThrow('aborted');
+  expect(modelServer.requests).toHaveLength(1);
 });
 
 it('names the status of an error response that is not JSON', async () => {

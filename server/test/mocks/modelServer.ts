@@ -45,7 +45,8 @@ export async function startModelServer(): Promise<ModelServer> {
   const responders: ModelServer['responders'] = [];
   const parseBody = multer({limits: {fileSize: 50_000_000}}).single('image');
 
-  const app = express().post('/v1/images/edits', parseBody, (request, response) => {
+  const app = express().disable('etag');
+  app.post('/v1/images/edits', parseBody, (request, response) => {
     if (request.get('Authorization') !== `Bearer ${MODEL_API_KEY}`) {
       const message = `Incorrect API key: ${request.get('Authorization')}`;
       response.status(401).json({error: {code: 'invalid_api_key', message}});
