@@ -1,7 +1,7 @@
 import type {ReactNode} from 'react';
 import {ErrorBoundary} from 'react-error-boundary';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
-import {Portal} from 'react-native-paper';
+import {OverlayHost} from './src/components/Overlay';
 import {ToastHost} from './src/components/ToastHost';
 import {AppNavigator} from './src/navigation/AppNavigator';
 import {AppContextProvider} from './src/providers/AppContextProvider';
@@ -20,9 +20,9 @@ export function App({services}: AppProps): ReactNode {
         <ThemeProvider mode="system">
           <ErrorBoundary FallbackComponent={CrashScreen}>
             <AppContextProvider services={services}>
-              <Portal.Host>
+              <OverlayHost>
                 <AppNavigator />
-              </Portal.Host>
+              </OverlayHost>
               <ToastHost />
             </AppContextProvider>
           </ErrorBoundary>

@@ -39,3 +39,20 @@ it('marks the cached balance as stale after an offline launch', async () => {
 
   expect(screen.getByLabelText('Last known balance: 18 credits')).toBeOnTheScreen();
 });
+
+it('hides the screen behind an open sheet from screen readers', async () => {
+  await renderApp();
+
+  await pressButton('Free tools');
+
+  expect(screen.queryByRole('tab', {name: 'Prints'})).toBeNull();
+});
+
+it('exposes the screen to screen readers again when the sheet closes', async () => {
+  await renderApp();
+  await pressButton('Free tools');
+
+  await pressButton('Close');
+
+  expect(screen.getByRole('tab', {name: 'Prints'})).toBeOnTheScreen();
+});

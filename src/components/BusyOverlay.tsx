@@ -1,6 +1,5 @@
 import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {Portal} from 'react-native-paper';
 import {useAnnouncement} from '../hooks/useAnnouncement';
 import {useBackButton} from '../hooks/useBackButton';
 import {FIXED_COLORS} from '../theme/colors';
@@ -8,6 +7,7 @@ import {SPACING} from '../theme/layout';
 import {AppText} from './AppText';
 import {Card} from './Card';
 import {FadeIn} from './FadeIn';
+import {Overlay} from './Overlay';
 import {Spinner} from './Spinner';
 
 interface BusyOverlayProps {
@@ -19,8 +19,8 @@ export function BusyOverlay({label}: BusyOverlayProps): ReactNode {
   useAnnouncement(label);
   useBackButton(() => {});
   return (
-    <Portal>
-      <View role="progressbar" aria-label={label} aria-modal style={styles.scrim}>
+    <Overlay isModal>
+      <View accessible role="progressbar" aria-label={label} style={styles.scrim}>
         <FadeIn>
           <Card style={styles.card}>
             <Spinner size="large" />
@@ -30,7 +30,7 @@ export function BusyOverlay({label}: BusyOverlayProps): ReactNode {
           </Card>
         </FadeIn>
       </View>
-    </Portal>
+    </Overlay>
   );
 }
 

@@ -1,5 +1,5 @@
 import {type PropsWithChildren, type ReactNode, useState} from 'react';
-import {Portal} from 'react-native-paper';
+import {Overlay} from './Overlay';
 import {SheetPanel} from './SheetPanel';
 
 interface SheetProps extends PropsWithChildren {
@@ -22,10 +22,10 @@ export function Sheet({children, ...panelProps}: SheetProps): ReactNode {
     return null;
   }
   return (
-    <Portal>
+    <Overlay isModal={panelProps.isVisible}>
       <SheetPanel {...panelProps} onHidden={() => setRetainedChildren(null)}>
         {retainedChildren}
       </SheetPanel>
-    </Portal>
+    </Overlay>
   );
 }
