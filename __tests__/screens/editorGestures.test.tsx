@@ -57,7 +57,7 @@ async function performDrag(testId: string, from: Point, delta: Point): Promise<v
 async function openWarmthSlider(): Promise<void> {
   await selectTab('Adjust');
   await selectTab('Warmth');
-  await fireLayout(screen.getByRole('slider'), SLIDER_WIDTH, 44);
+  await fireLayout(screen.getByRole('adjustable'), SLIDER_WIDTH, 44);
 }
 
 async function addSticker(): Promise<void> {
@@ -123,7 +123,7 @@ it('resets a slider on a double tap', async () => {
 
   await performDrag('Warmth-double-tap', {x: 20, y: 22}, {x: 0, y: 0});
 
-  expect(screen.getByRole('slider')).toHaveAccessibilityValue({now: 0});
+  expect(screen.getByRole('adjustable')).toHaveAccessibilityValue({now: 0});
 });
 
 it('commits one op when a sticker drag ends', async () => {

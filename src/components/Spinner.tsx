@@ -1,5 +1,5 @@
 import type {ReactNode} from 'react';
-import {ActivityIndicator} from 'react-native';
+import {ActivityIndicator, View} from 'react-native';
 import {useTheme} from '../providers/ThemeProvider';
 import type {ColorName} from '../theme/colors';
 
@@ -10,5 +10,10 @@ interface SpinnerProps {
 
 export function Spinner({color = 'accent', size = 'small'}: SpinnerProps): ReactNode {
   const {palette} = useTheme();
-  return <ActivityIndicator color={palette[color]} size={size} aria-hidden />;
+  // ActivityIndicator does not translate `aria-hidden` to the native props.
+  return (
+    <View aria-hidden>
+      <ActivityIndicator color={palette[color]} size={size} />
+    </View>
+  );
 }

@@ -96,7 +96,8 @@ export function Slider({
     <GestureDetector gesture={gesture}>
       <View
         accessible
-        role="slider"
+        // iOS maps role="slider" to no trait, so VoiceOver could not adjust it by swiping.
+        accessibilityRole="adjustable"
         aria-label={label}
         aria-valuemin={minValue}
         aria-valuemax={MAX_VALUE}
