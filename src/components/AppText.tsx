@@ -1,5 +1,5 @@
 import type {ReactNode} from 'react';
-import {Text, type TextProps, type TextStyle} from 'react-native';
+import {StyleSheet, Text, type TextProps, type TextStyle} from 'react-native';
 import {useTheme} from '../providers/ThemeProvider';
 import type {ColorName} from '../theme/colors';
 import {TEXT_STYLES, type TextVariant} from '../theme/typography';
@@ -21,7 +21,18 @@ export function AppText({
   return (
     <Text
       {...textProps}
-      style={[TEXT_STYLES[variant], {color: palette[color], textAlign: align}, style]}
+      style={[
+        TEXT_STYLES[variant],
+        {color: palette[color], textAlign: align},
+        textProps.adjustsFontSizeToFit && styles.shrinkable,
+        style,
+      ]}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  // Shrinking does not scale `lineHeight`. In a frame that rounds to less than the height of its
+  // lines, no font size would fit, and both platforms would draw the text at 4 pt.
+  shrinkable: {lineHeight: undefined, includeFontPadding: false},
+});
