@@ -12,6 +12,7 @@ import Animated, {
   useSharedValue,
   withTiming,
 } from 'react-native-reanimated';
+import {FIXED_COLORS} from '../theme/colors';
 import {DISABLED_OPACITY, SIZE} from '../theme/layout';
 import {MOTION} from '../theme/motion';
 
@@ -57,5 +58,10 @@ export function PressableScale({
 }
 
 const styles = StyleSheet.create({
-  touchTarget: {minWidth: SIZE.touchTarget, minHeight: SIZE.touchTarget},
+  touchTarget: {
+    minWidth: SIZE.touchTarget,
+    minHeight: SIZE.touchTarget,
+    // On Android, a touch on a view with no background also reaches a gesture detector behind it.
+    backgroundColor: FIXED_COLORS.overlayTransparent,
+  },
 });
