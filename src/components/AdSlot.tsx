@@ -20,6 +20,8 @@ export function AdSlot(): ReactNode {
   const isExpanded = hasAd && isOnline;
   return (
     <View
+      // Flattening this view when it expands would detach the banner's web view.
+      collapsable={false}
       aria-hidden={!isExpanded}
       style={[
         isExpanded ? styles.expanded : styles.collapsed,

@@ -53,7 +53,8 @@ export function ViewfinderContainer({
   return (
     <View onLayout={handleLayout} style={styles.container}>
       <View style={[styles.clip, {width, height}]}>
-        <View aria-hidden={isStarting} style={StyleSheet.absoluteFill}>
+        {/* Flattening this view when `aria-hidden` changes would detach the camera's surface. */}
+        <View collapsable={false} aria-hidden={isStarting} style={StyleSheet.absoluteFill}>
           {children}
         </View>
         <Animated.View style={[StyleSheet.absoluteFill, styles.blackout, blackoutStyle]} />
