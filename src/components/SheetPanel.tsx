@@ -64,7 +64,7 @@ export function SheetPanel({
   const openProgress = useSharedValue(0);
   const dragOffset = useSharedValue(0);
 
-  useBackButton(onClose);
+  useBackButton(onClose, isVisible);
 
   const handleHidden = useEffectEvent(onHidden);
   useEffect(() => {

@@ -1,17 +1,17 @@
 import {useEffect, useEffectEvent} from 'react';
 import {BackHandler, Platform} from 'react-native';
 
-/** Handles Android's back button while the component is mounted. The latest mount wins. */
-export function useBackButton(onPress: () => void): void {
+/** Handles Android's back button while mounted and enabled. The latest to be enabled wins. */
+export function useBackButton(onPress: () => void, isEnabled: boolean = true): void {
   const handlePress = useEffectEvent(() => {
     onPress();
     return true;
   });
   useEffect(() => {
-    if (Platform.OS !== 'android') {
+    if (Platform.OS !== 'android' || !isEnabled) {
       return undefined;
     }
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => handlePress());
     return () => subscription.remove();
-  }, []);
+  }, [isEnabled]);
 }

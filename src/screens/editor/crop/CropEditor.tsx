@@ -1,3 +1,4 @@
+import {useIsFocused} from '@react-navigation/native';
 import type {SkImage} from '@shopify/react-native-skia';
 import isEqual from 'fast-deep-equal';
 import {type ReactNode, useState} from 'react';
@@ -37,7 +38,8 @@ export function CropEditor({session, image, onExit}: CropEditorProps): ReactNode
   const liveSizeText = useDerivedValue(() =>
     formatPixelSize(computeCroppedSize(liveCrop.get(), baseSize)),
   );
-  useBackButton(onExit);
+  const isFocused = useIsFocused();
+  useBackButton(onExit, isFocused);
 
   function changeCrop(nextCrop: Crop): void {
     liveCrop.set(nextCrop);
