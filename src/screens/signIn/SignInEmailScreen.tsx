@@ -1,7 +1,7 @@
 import {CommonActions, useNavigation} from '@react-navigation/native';
 import {useMutation} from '@tanstack/react-query';
 import {type ReactNode, useEffect, useState} from 'react';
-import {StyleSheet, TextInput, View} from 'react-native';
+import {Keyboard, StyleSheet, TextInput, View} from 'react-native';
 import {useStore} from 'zustand';
 import {hasApiErrorCode, NetworkError} from '../../api/errors';
 import {AppText} from '../../components/AppText';
@@ -47,6 +47,8 @@ export function SignInEmailScreen(): ReactNode {
 
   function requestCode(): void {
     if (email !== '' && !isPending) {
+      // On Android, the next screen's KeyboardAvoidingView misses a keyboard that is already open.
+      Keyboard.dismiss();
       mutate(undefined, {onSuccess: openCodeScreen});
     }
   }
