@@ -1,8 +1,14 @@
+/** An object URL also works while the browser is offline, as a phone's library does. */
+async function loadSample(fileName: string): Promise<string> {
+  const response = await fetch(new URL(`../photos/${fileName}.jpg`, import.meta.url));
+  return URL.createObjectURL(await response.blob());
+}
+
 export const SAMPLE_PHOTO_URLS = {
-  Portrait: new URL('../photos/portrait.jpg', import.meta.url).href,
-  Coffee: new URL('../photos/coffee.jpg', import.meta.url).href,
-  'Dandelion (15.9 MP)': new URL('../photos/dandelion.jpg', import.meta.url).href,
-  Street: new URL('../photos/street.jpg', import.meta.url).href,
-  Dogs: new URL('../photos/dogs.jpg', import.meta.url).href,
-  Skyline: new URL('../photos/skyline.jpg', import.meta.url).href,
+  Portrait: await loadSample('portrait'),
+  Coffee: await loadSample('coffee'),
+  'Dandelion (15.9 MP)': await loadSample('dandelion'),
+  Street: await loadSample('street'),
+  Dogs: await loadSample('dogs'),
+  Skyline: await loadSample('skyline'),
 };

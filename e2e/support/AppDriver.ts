@@ -37,6 +37,8 @@ export class AppDriver {
   /** Also simulates a kill and a relaunch. */
   async launch(): Promise<void> {
     await this.page.goto('/');
+    // The dev menu is below the app. Scrolling a control into view must not move the app.
+    await this.page.addStyleTag({content: '#phone {position: fixed; inset: 0; z-index: 1}'});
     await expect(this.getButton('Free tools')).toBeVisible();
   }
 
@@ -87,7 +89,9 @@ export class AppDriver {
     await this.tapButton(/^Balance: /);
     await this.root.getByRole('radio', {name: `${creditCount} credits`}).click();
     await this.tapButton(new RegExp(`^Buy ${creditCount} credits`));
-    await this.tapButton('Dismiss');
+    await expect(this.getButton('Restore purchases')).toBeHidden();
+    // The confirmation toast may already have expired.
+    await this.getButton('Dismiss').evaluateAll((buttons: HTMLElement[]) => buttons[0]?.click());
   }
 
   async expectBalance(creditCount: number): Promise<void> {

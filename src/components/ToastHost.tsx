@@ -10,18 +10,20 @@ import {FadeIn} from './FadeIn';
 import {Notice} from './Notice';
 
 const DISPLAY_DURATION_MS = 6_000;
+const ACTION_DISPLAY_DURATION_MS = 12_000;
 
-/** Shows the current toast below the header. One with an action stays until it is dismissed. */
+/** Shows the current toast below the header. An error with an action stays until it is dismissed. */
 export function ToastHost(): ReactNode {
   const {toasts} = useAppContext().stores;
   const toast = useStore(toasts, state => state.toast);
   const insets = useSafeAreaInsets();
 
   useEffect(() => {
-    if (!toast || toast.action) {
+    if (!toast || (toast.action && toast.tone === 'error')) {
       return undefined;
     }
-    const timer = setTimeout(() => toasts.setState({toast: null}), DISPLAY_DURATION_MS);
+    const durationMs = toast.action ? ACTION_DISPLAY_DURATION_MS : DISPLAY_DURATION_MS;
+    const timer = setTimeout(() => toasts.setState({toast: null}), durationMs);
     return () => clearTimeout(timer);
   }, [toast, toasts]);
 
@@ -31,7 +33,10 @@ export function ToastHost(): ReactNode {
   const {action, ...message} = toast;
   const dismissToast = (): void => toasts.setState({toast: null});
   return (
-    <FadeIn key={toast.title} style={[styles.toast, {top: insets.top + SIZE.button + SPACING.xs}]}>
+    <FadeIn
+      key={toast.title}
+      style={[styles.toast, {top: insets.top + SIZE.touchTarget + SPACING.xs}]}
+    >
       <Notice {...message} onDismiss={dismissToast}>
         {action && (
           <Button

@@ -1,7 +1,7 @@
 import {useMutation, type UseMutationResult} from '@tanstack/react-query';
 import {useAppContext} from '../providers/AppContextProvider';
 import type {AppContext} from '../workflows/AppContext';
-import {showErrorToast} from '../workflows/toasts';
+import {dismissErrorToast, showErrorToast} from '../workflows/toasts';
 
 /** Wraps a workflow in a mutation whose failure shows as a toast. */
 export function useWorkflow<Result, Input = void>(
@@ -10,6 +10,7 @@ export function useWorkflow<Result, Input = void>(
   const context = useAppContext();
   return useMutation({
     mutationFn: (input: Input) => workflow(context, input),
+    onMutate: () => dismissErrorToast(context),
     onError: error => showErrorToast(context, error),
   });
 }

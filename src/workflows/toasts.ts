@@ -22,3 +22,9 @@ export function showErrorToast(context: AppContext, error: unknown): void {
     action: needsSettings ? settingsAction : undefined,
   });
 }
+
+export function dismissErrorToast({stores}: AppContext): void {
+  if (stores.toasts.getState().toast?.tone === 'error') {
+    stores.toasts.setState({toast: null});
+  }
+}

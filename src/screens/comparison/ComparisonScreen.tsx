@@ -2,9 +2,9 @@ import type {StaticScreenProps} from '@react-navigation/native';
 import {useQuery} from '@tanstack/react-query';
 import {type ReactNode, type RefObject, useRef} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {AppText} from '../../components/AppText';
 import {Button} from '../../components/Button';
 import {ErrorState} from '../../components/ErrorState';
+import {PageHeading} from '../../components/PageHeading';
 import {Pulse} from '../../components/Pulse';
 import {StackPage} from '../../components/StackPage';
 import {useWorkflow} from '../../hooks/useWorkflow';
@@ -71,9 +71,7 @@ export function ComparisonScreen({route}: ComparisonScreenProps): ReactNode {
   );
   return (
     <StackPage exitButton="back" footer={footer}>
-      <AppText variant="title" role="heading">
-        Before and after
-      </AppText>
+      <PageHeading title="Before and after" />
       <View style={styles.cardArea}>
         {comparison.isPending && <Pulse style={styles.skeleton} />}
         {comparison.isError && (

@@ -1,12 +1,13 @@
 import {type StaticScreenProps, useNavigation} from '@react-navigation/native';
 import type {ReactNode} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet} from 'react-native';
 import {getAiEdit} from '../../catalog/aiEdits';
 import {AppText} from '../../components/AppText';
 import {Button} from '../../components/Button';
 import {ListCard} from '../../components/Card';
 import {ListRow} from '../../components/ListRow';
 import {Notice} from '../../components/Notice';
+import {PageHeading} from '../../components/PageHeading';
 import {StackPage} from '../../components/StackPage';
 import {useProcessorName} from '../../hooks/queries/useProcessorName';
 import {useWorkflow} from '../../hooks/useWorkflow';
@@ -63,14 +64,9 @@ export function ConsentScreen({route}: ConsentScreenProps): ReactNode {
   return (
     <StackPage exitButton="close" footer={footer}>
       <ConsentArtwork subject={route.params} />
-      <View style={styles.heading}>
-        <AppText variant="title" role="heading">
-          {title}
-        </AppText>
-        <AppText color="textSecondary">
-          {edit} is made by an outside AI processor, so we ask first.
-        </AppText>
-      </View>
+      <PageHeading title={title}>
+        {edit} is made by an outside AI processor, so we ask first.
+      </PageHeading>
       <ListCard>
         <ListRow
           icon="cloud-upload"
@@ -96,6 +92,5 @@ export function ConsentScreen({route}: ConsentScreenProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  heading: {gap: 6},
   footnote: {marginTop: 'auto', paddingHorizontal: SPACING.xxxl},
 });

@@ -41,7 +41,7 @@ export function Editor({project, initialQueuedEditId}: EditorProps): ReactNode {
     return (
       <>
         <EditorHeader project={project} isDisabled={isProcessing} />
-        <ProjectErrorState projectId={project.id} error={error} />
+        <ProjectErrorState error={error} />
       </>
     );
   }

@@ -35,7 +35,6 @@ export function EditorScreen({route}: EditorScreenProps): ReactNode {
       {project && <Editor project={project} initialQueuedEditId={queuedEditId} />}
       {status === 'unreadable' && (
         <ProjectErrorState
-          projectId={projectId}
           error={new DeviceError('project_unreadable', `project ${projectId} is unreadable`)}
         />
       )}
