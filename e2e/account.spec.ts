@@ -56,8 +56,8 @@ test('credits bought while signed out join the account at the next sign-in', asy
   await openSignIn(app);
   await completeSignIn(app, server, 'second-merge@example.com');
   await app.tapButton('Sign out');
-  await app.tapButton('Dismiss');
   await expectBannerBalance(app, 0);
+  await app.dismissToast();
 
   await app.selectTabs('Re-shoot');
   await app.buyCredits(20);

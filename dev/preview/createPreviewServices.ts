@@ -2,7 +2,7 @@ import {createAsyncStorage} from '@react-native-async-storage/async-storage';
 import type {Root} from 'react-dom/client';
 import {captureRef} from 'react-native-view-shot';
 import {encodePicture} from '../../src/renderer/encodePicture';
-import type {PictureEncoder} from '../../src/services/imaging';
+import type {PictureEncoder, ViewCapture} from '../../src/services/imaging';
 import type {Services} from '../../src/services/Services';
 import type {NetworkStatus} from '../../src/services/system';
 import {FakeBilling} from '../FakeBilling';
@@ -38,6 +38,16 @@ const mainThreadPictureEncoder: PictureEncoder = {
   },
 };
 
+const htmlViewCapture: ViewCapture = {
+  captureView(viewRef) {
+    // The library's web build clones the whole page, and cannot clone the Editor's WebGL canvas.
+    document
+      .querySelectorAll('canvas')
+      .forEach(canvas => canvas.setAttribute('data-html2canvas-ignore', ''));
+    return captureRef(viewRef, {format: 'jpg', result: 'data-uri'});
+  },
+};
+
 function downloadImage(uri: string, fileName: string): void {
   Object.assign(document.createElement('a'), {href: uri, download: fileName}).click();
 }
@@ -67,7 +77,7 @@ export async function createPreviewServices(photoPickerRoot: Root): Promise<Prev
       shareImages: async uris => uris.forEach(uri => downloadImage(uri, 'safelight-share.jpg')),
     },
     systemSettings: {openAppSettings: async () => recordSystemCall('open settings')},
-    viewCapture: {captureView: viewRef => captureRef(viewRef, {format: 'jpg', result: 'data-uri'})},
+    viewCapture: htmlViewCapture,
     AdBanner: PlaceholderAdBanner,
     LinearGradient: CssLinearGradient,
     SafeAreaProvider: PhoneSafeAreaProvider,

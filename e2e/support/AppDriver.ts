@@ -90,7 +90,11 @@ export class AppDriver {
     await this.root.getByRole('radio', {name: `${creditCount} credits`}).click();
     await this.tapButton(new RegExp(`^Buy ${creditCount} credits`));
     await expect(this.getButton('Restore purchases')).toBeHidden();
-    // The confirmation toast may already have expired.
+    await this.dismissToast();
+  }
+
+  /** Does nothing when the toast has already expired. */
+  async dismissToast(): Promise<void> {
     await this.getButton('Dismiss').evaluateAll((buttons: HTMLElement[]) => buttons[0]?.click());
   }
 

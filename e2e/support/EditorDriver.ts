@@ -17,7 +17,6 @@ export class EditorDriver {
 
   /** Returns a hash of the centre of the canvas, once it has stopped changing. */
   async getCanvasHash(): Promise<string> {
-    await this.app.getCanvas().scrollIntoViewIfNeeded();
     const {x, y} = await getPointIn(this.app.getCanvas());
     const clip = {
       x: x - SAMPLED_EDGE / 2,

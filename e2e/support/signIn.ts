@@ -28,6 +28,6 @@ export async function completeSignIn(
   const response = app.page.waitForResponse('**/auth/verify');
   await enterCode(app, await server.getSignInCode());
   await expect(app.getText("You're signed in")).toBeVisible();
-  await app.tapButton('Dismiss');
+  await app.dismissToast();
   return (await (await response).json()).token;
 }
