@@ -1,7 +1,7 @@
 import {type AestheticResources, loadAestheticResources} from './aesthetics/aestheticResources';
 import type {FrameResources} from './frames/FrameDesign';
 import {createTextures} from './frames/textures';
-import {recordStickerPictures, type StickerPictures} from './stickers/stickerPictures';
+import {createStickerPictures, type StickerPictures} from './stickers/stickerPictures';
 import {loadTypefaces} from './typefaces';
 
 /** Skia objects that are created once and live as long as the app. */
@@ -10,12 +10,13 @@ export interface RenderResources extends FrameResources {
   stickerPictures: StickerPictures;
 }
 
+/** The first screen waits for this, so textures and sticker pictures are drawn on first use. */
 export async function loadRenderResources(): Promise<RenderResources> {
   const [aesthetics, typefaces] = await Promise.all([loadAestheticResources(), loadTypefaces()]);
   return {
     aesthetics,
     typefaces,
     textures: createTextures(),
-    stickerPictures: recordStickerPictures(),
+    stickerPictures: createStickerPictures(),
   };
 }

@@ -4,6 +4,7 @@ import {createImageFill, createTextureFill} from '../drawing/fills';
 import {generateImage, rasterizeImage} from '../drawing/images';
 import {createArray, createRandom, type GetRandom} from '../drawing/sequences';
 import {drawShape, drawTransformed} from '../drawing/shapes';
+import {createLazyRecord} from '../lazyRecord';
 
 /** Seamless grey tiles whose mean is middle grey. They are the same in every project. */
 export interface Textures {
@@ -27,6 +28,10 @@ function generateGreyImage(edgePx: number, getLevel: (x: number, y: number) => n
     const level = getLevel(x, y);
     return [level, level, level, 255];
   });
+}
+
+function createGrainTexture(getRandom: GetRandom): SkImage {
+  return generateGreyImage(GRAIN_EDGE_PX, () => getRandom(0, 256));
 }
 
 function drawFibers(canvas: SkCanvas, color: string, getRandom: GetRandom): void {
@@ -71,11 +76,10 @@ function createEmbossTexture(getRandom: GetRandom): SkImage {
 }
 
 export function createTextures(): Textures {
-  const getRandom = createRandom(1);
-  const grain = generateGreyImage(GRAIN_EDGE_PX, () => getRandom(0, 256));
-  return {
-    grain,
-    paper: createPaperTexture(grain, getRandom),
-    emboss: createEmbossTexture(getRandom),
-  };
+  const textures: Textures = createLazyRecord<Textures>({
+    grain: () => createGrainTexture(createRandom(1)),
+    paper: () => createPaperTexture(textures.grain, createRandom(2)),
+    emboss: () => createEmbossTexture(createRandom(3)),
+  });
+  return textures;
 }

@@ -1,5 +1,6 @@
 import type {SkPicture} from '@shopify/react-native-skia';
 import type {StickerId} from '../../catalog/stickers';
+import {createLazyRecord} from '../lazyRecord';
 import {recordPicture} from '../recordPicture';
 import {BUTTERFLY} from './designs/butterfly';
 import {CHERRIES} from './designs/cherries';
@@ -22,15 +23,15 @@ function recordSticker(design: StickerDesign): SkPicture {
   return recordPicture(size, canvas => drawSticker(canvas, design, STICKER_PICTURE_EDGE));
 }
 
-export function recordStickerPictures(): StickerPictures {
-  return {
-    heart: recordSticker(HEART),
-    sparkles: recordSticker(SPARKLES),
-    daisy: recordSticker(DAISY),
-    smiley: recordSticker(SMILEY),
-    'chrome-star': recordSticker(CHROME_STAR),
-    butterfly: recordSticker(BUTTERFLY),
-    cherries: recordSticker(CHERRIES),
-    lightning: recordSticker(LIGHTNING),
-  };
+export function createStickerPictures(): StickerPictures {
+  return createLazyRecord<StickerPictures>({
+    heart: () => recordSticker(HEART),
+    sparkles: () => recordSticker(SPARKLES),
+    daisy: () => recordSticker(DAISY),
+    smiley: () => recordSticker(SMILEY),
+    'chrome-star': () => recordSticker(CHROME_STAR),
+    butterfly: () => recordSticker(BUTTERFLY),
+    cherries: () => recordSticker(CHERRIES),
+    lightning: () => recordSticker(LIGHTNING),
+  });
 }

@@ -1,0 +1,24 @@
+import {Skia} from '@shopify/react-native-skia';
+import {loadRenderResources} from '../../src/renderer/renderResources';
+
+it('rasterizes nothing at launch', async () => {
+  const makeSurface = jest.spyOn(Skia.Surface, 'Make');
+
+  await loadRenderResources();
+
+  expect(makeSurface).not.toHaveBeenCalled();
+});
+
+it('creates a texture once', async () => {
+  const {textures} = await loadRenderResources();
+
+  const firstTexture = textures.grain;
+
+  expect(textures.grain).toBe(firstTexture);
+});
+
+it('enumerates every sticker picture, which is how a worklet copies them', async () => {
+  const {stickerPictures} = await loadRenderResources();
+
+  expect(Object.values(stickerPictures)).toHaveLength(8);
+});
