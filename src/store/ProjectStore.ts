@@ -1,3 +1,4 @@
+import isEqual from 'fast-deep-equal';
 import pLimit from 'p-limit';
 import {createStore, type StoreApi} from 'zustand';
 import type {Project} from '../project/project';
@@ -17,6 +18,14 @@ export type ProjectEntry =
   | {status: 'ready'; project: Project};
 
 type ProjectStorage = Pick<Services, 'keyValueStorage' | 'fileStorage'>;
+
+function getIndexMembership(project: Project | undefined): Record<keyof ProjectIndex, boolean> {
+  return {
+    savedIds: Boolean(project?.savedAt),
+    draftIds: project?.savedAt === null,
+    idsWithPendingJobs: Boolean(project?.pendingJobs.length),
+  };
+}
 
 function setMembership(ids: string[], id: string, isMember: boolean): string[] {
   if (ids.includes(id) === isMember) {
@@ -122,7 +131,10 @@ export class ProjectStore {
     const previous = this.storedRecordById.get(project.id);
     await writeProjectRecord(this.storage.keyValueStorage, project, previous);
     this.storedRecordById.set(project.id, project);
-    this.updateIndex(project.id, project);
+    // An index update scans every id, and most writes are edits that need none.
+    if (!isEqual(getIndexMembership(previous), getIndexMembership(project))) {
+      this.updateIndex(project.id, project);
+    }
 
     const currentPaths = listProjectFiles(project);
     const obsoletePaths = [...listProjectFiles(previous ?? project)].filter(
@@ -133,14 +145,11 @@ export class ProjectStore {
   }
 
   private updateIndex(id: string, project: Project | undefined): void {
+    const membership = getIndexMembership(project);
     this.index.setState(({savedIds, draftIds, idsWithPendingJobs}) => ({
-      savedIds: setMembership(savedIds, id, Boolean(project?.savedAt)),
-      draftIds: setMembership(draftIds, id, project?.savedAt === null),
-      idsWithPendingJobs: setMembership(
-        idsWithPendingJobs,
-        id,
-        Boolean(project?.pendingJobs.length),
-      ),
+      savedIds: setMembership(savedIds, id, membership.savedIds),
+      draftIds: setMembership(draftIds, id, membership.draftIds),
+      idsWithPendingJobs: setMembership(idsWithPendingJobs, id, membership.idsWithPendingJobs),
     }));
   }
 }

@@ -23,10 +23,11 @@ export async function readProjectIndex(storage: KeyValueStorage): Promise<Projec
   const listIds = (prefix: string): string[] =>
     sortProjectIds(keys.filter(key => key.startsWith(prefix)).map(key => key.slice(prefix.length)));
   const savedIds = listIds(SAVED_PREFIX);
+  const savedIdSet = new Set(savedIds);
   return {
     savedIds,
     // Both keys exist when the app was killed during a first save.
-    draftIds: listIds(DRAFT_PREFIX).filter(id => !savedIds.includes(id)),
+    draftIds: listIds(DRAFT_PREFIX).filter(id => !savedIdSet.has(id)),
     idsWithPendingJobs: listIds(PENDING_JOBS_PREFIX),
   };
 }
