@@ -8,6 +8,7 @@ import {
 } from '../src/config.js';
 import {openDatabase} from '../src/db/openDatabase.js';
 import {startExpirySweep} from '../src/expirySweep.js';
+import {createErrorHandler} from '../src/http/errorHandler.js';
 import {startHttpServer} from '../src/http/httpServer.js';
 import {createLogger} from '../src/logger.js';
 import {startQueueWorker} from '../src/queue/queueWorker.js';
@@ -42,7 +43,7 @@ try {
   const dependencies = {...createFakeDependencies(pool, logger), imageModel, mailer};
 
   const app = express()
-    .use('/dev', createDevRoutes(fakeImageModel, mailer))
+    .use('/dev', createDevRoutes(fakeImageModel, mailer), createErrorHandler(logger))
     .use(createApp(dependencies));
   const server = await startHttpServer(app, {host: variables.HOST, port: variables.PORT});
   const components = [server, startExpirySweep(dependencies), await startQueueWorker(dependencies)];

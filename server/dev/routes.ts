@@ -1,6 +1,5 @@
 import express, {Router} from 'express';
 import {z} from 'zod';
-import {handleError} from '../src/http/errorHandler.js';
 import {HttpError} from '../src/http/httpError.js';
 import {parseInput} from '../src/http/parseInput.js';
 import {MODEL_OUTCOMES, type FakeImageModel} from '../test/fakes/fakeImageModel.js';
@@ -51,6 +50,5 @@ export function createDevRoutes(imageModel: FakeImageModel, mailer: FakeMailer):
     response.json({email: mail.email, code: mail.code});
   });
 
-  router.use(handleError);
   return router;
 }

@@ -6,7 +6,7 @@ import {createAiJobRoutes} from './aiJobs/routes.js';
 import {createCreditRoutes} from './credits/routes.js';
 import type {Dependencies} from './dependencies.js';
 import {createHealthRoutes} from './health/routes.js';
-import {handleError, handleUnknownRoute} from './http/errorHandler.js';
+import {createErrorHandler, handleUnknownRoute} from './http/errorHandler.js';
 import {createRequestLogger} from './http/requestLogger.js';
 import {createPurchaseRoutes} from './purchases/routes.js';
 
@@ -32,6 +32,6 @@ export function createApp(dependencies: Dependencies): Express {
   app.use(createHealthRoutes(dependencies));
 
   app.use(handleUnknownRoute);
-  app.use(handleError);
+  app.use(createErrorHandler(dependencies.logger));
   return app;
 }

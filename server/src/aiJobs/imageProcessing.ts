@@ -1,12 +1,13 @@
-import sharp from 'sharp';
+import sharp, {type Metadata} from 'sharp';
 import {HttpError} from '../http/httpError.js';
-import {MODEL_INPUT_JPEG_OPTIONS} from '../imageModel/imageModel.js';
+import {MODEL_INPUT_JPEG_OPTIONS, RESULT_JPEG_QUALITY} from '../imageModel/imageModel.js';
+import {fillsCanvas} from '../imageModel/modelInput.js';
 
 const MAX_UPLOAD_EDGE_PX = 2048;
 const MAX_MODEL_OUTPUT_PIXEL_COUNT = 8192 * 8192;
 const JPEG_SIGNATURE = Buffer.from([0xff, 0xd8, 0xff]);
-
-export const RESULT_JPEG_QUALITY = 90;
+const MAX_RESULT_SCALE = 1.1;
+const VALIDATION_WIDTH_PX = 32;
 
 function rejectUndecodableImage(error: Error): never {
   const [cause] = error.message.split('\n');
@@ -28,11 +29,30 @@ export async function normalizeUpload(image: Buffer): Promise<Buffer> {
   return decoder.jpeg(MODEL_INPUT_JPEG_OPTIONS).toBuffer().catch(rejectUndecodableImage);
 }
 
-/** Scales and centre-crops `modelOutput` to the size of `upload`. Rejects if it does not decode. */
+function isDeliverableUnchanged(output: Metadata, upload: Metadata): boolean {
+  const isSrgbJpeg = output.format === 'jpeg' && output.space === 'srgb' && !output.hasProfile;
+  const scale = output.width / upload.width;
+  const hasUploadShape = scale >= 1 && scale <= MAX_RESULT_SCALE && fillsCanvas(upload, output);
+  return isSrgbJpeg && !output.orientation && hasUploadShape;
+}
+
+/**
+ * Returns an sRGB JPEG with the aspect ratio of `upload`: `modelOutput` itself when it is one of
+ * about that size, and otherwise its scaled centre crop. Rejects if `modelOutput` does not decode.
+ */
 export async function normalizeResult(modelOutput: Buffer, upload: Buffer): Promise<Buffer> {
-  const {width, height} = await sharp(upload).metadata();
-  return sharp(modelOutput, {autoOrient: true, limitInputPixels: MAX_MODEL_OUTPUT_PIXEL_COUNT})
-    .resize(width, height, {fit: 'cover'})
+  const decoder = sharp(modelOutput, {
+    autoOrient: true,
+    limitInputPixels: MAX_MODEL_OUTPUT_PIXEL_COUNT,
+  });
+  const uploadMetadata = await sharp(upload).metadata();
+  if (isDeliverableUnchanged(await decoder.metadata(), uploadMetadata)) {
+    // Decoding at a reduced scale is the fastest way to detect a truncated or corrupt JPEG.
+    await decoder.resize(VALIDATION_WIDTH_PX).raw().toBuffer();
+    return modelOutput;
+  }
+  return decoder
+    .resize(uploadMetadata.width, uploadMetadata.height, {fit: 'cover'})
     .flatten({background: 'white'})
     .jpeg({quality: RESULT_JPEG_QUALITY})
     .toBuffer();

@@ -101,7 +101,7 @@ export async function cancelJob(pool: Pool, reference: JobReference): Promise<Ai
   return getJob(pool, reference);
 }
 
-/** `sendResult` resolves to whether the whole response was sent, which ends the right to a refund. */
+/** `sendResult` resolves to whether it sent the whole response, which rules out a refund. */
 export async function downloadResult(
   pool: Pool,
   reference: JobReference,

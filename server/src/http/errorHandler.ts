@@ -1,4 +1,5 @@
-import type {NextFunction, Request, Response} from 'express';
+import type {ErrorRequestHandler, Request} from 'express';
+import type {Logger} from 'pino';
 import {HttpError} from './httpError.js';
 import type {ErrorResponse} from './schemas.js';
 
@@ -17,24 +18,17 @@ export function handleUnknownRoute(request: Request): never {
   throw new HttpError(404, 'not_found', `no route matches ${request.method} ${request.path}`);
 }
 
-export function handleError(
-  error: Error,
-  request: Request,
-  response: Response,
-  _next: NextFunction,
-): void {
-  if (response.headersSent) {
-    // Express's default handler would destroy the connection, which may carry the next request.
-    request.log.error({err: error}, 'request failed after its response');
-    return;
-  }
-  const {status, code, message, headers} = convertToHttpError(error);
-  if (status >= 500) {
-    // pino-http adds `err` to the request's log line.
-    response.err = error;
-  }
-  response
-    .status(status)
-    .set(headers)
-    .json({error: {code, message}} satisfies ErrorResponse);
+export function createErrorHandler(logger: Logger): ErrorRequestHandler {
+  return (error: Error, {method, path}, response, _next) => {
+    const {status, code, message, headers} = convertToHttpError(error);
+    if (status >= 500) {
+      logger.error({method, path, err: error}, 'request failed');
+    }
+    // Not passed to `next`, which would destroy a connection that may carry another request by now.
+    if (response.headersSent) {
+      return;
+    }
+    const body: ErrorResponse = {error: {code, message}};
+    response.status(status).set(headers).json(body);
+  };
 }

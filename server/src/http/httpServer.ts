@@ -16,7 +16,7 @@ interface HttpServerOptions {
   shutdownTimeoutMs?: number;
 }
 
-export interface HttpServer extends Stoppable {
+interface HttpServer extends Stoppable {
   port: number;
   loopbackUrl: string;
 }

@@ -2,7 +2,7 @@ import type {z} from 'zod';
 import {HttpError} from './httpError.js';
 import type {ErrorCode} from './schemas.js';
 
-/** Throws a 400 that names each invalid field. `fieldErrorCode` applies when `input` is an object. */
+/** Throws a 400 with `fieldErrorCode` that names each invalid field. */
 export function parseInput<Output>(
   schema: z.ZodType<Output>,
   input: unknown,

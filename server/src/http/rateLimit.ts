@@ -11,7 +11,7 @@ interface RateLimit {
   windowSeconds: number;
 }
 
-export interface RateLimiter {
+interface RateLimiter {
   /** Counts one request for `key`, and throws a 429 above the limit. */
   consumeRequest(key: string): Promise<void>;
   /** Takes back one counted request. */

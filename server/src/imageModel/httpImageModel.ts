@@ -1,6 +1,11 @@
 import {setTimeout as delay} from 'node:timers/promises';
 import {z} from 'zod';
-import {EditRefusedError, type ImageEditRequest, type ImageModel} from './imageModel.js';
+import {
+  EditRefusedError,
+  RESULT_JPEG_QUALITY,
+  type ImageEditRequest,
+  type ImageModel,
+} from './imageModel.js';
 import {createModelInput} from './modelInput.js';
 
 const MAX_ATTEMPT_COUNT = 4;
@@ -29,6 +34,7 @@ async function createRequestBody(
   body.set('prompt', edit.prompt);
   body.set('size', `${width}x${height}`);
   body.set('output_format', 'jpeg');
+  body.set('output_compression', `${RESULT_JPEG_QUALITY}`);
   body.set('image', new Blob([jpeg], {type: 'image/jpeg'}), 'image.jpg');
   return body;
 }

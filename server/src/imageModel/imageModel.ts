@@ -3,6 +3,8 @@ import type {AiEdit} from '../aiEdits/catalog.js';
 /** Huffman optimization nearly doubles the transcode time, and no phone downloads this file. */
 export const MODEL_INPUT_JPEG_OPTIONS = {quality: 90, optimiseCoding: false};
 
+export const RESULT_JPEG_QUALITY = 90;
+
 export interface ImageEditRequest {
   /** An upright sRGB JPEG without metadata. */
   image: Buffer;

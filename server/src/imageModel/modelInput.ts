@@ -38,7 +38,7 @@ function scaleToFit(image: Size, canvas: Size): Size {
 }
 
 /** Compares the aspect ratios to within one pixel. */
-function fillsCanvas(image: Size, canvas: Size): boolean {
+export function fillsCanvas(image: Size, canvas: Size): boolean {
   const {width, height} = scaleToFit(image, canvas);
   return canvas.width - width <= 1 && canvas.height - height <= 1;
 }

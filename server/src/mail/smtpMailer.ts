@@ -8,7 +8,7 @@ const SMTP_TIMEOUT_MS = 10_000;
 /** RFC 3463 statuses for an unknown mailbox, an unknown domain and bad address syntax. */
 const BAD_RECIPIENT_PATTERN = /^5\d\d[ -]5\.1\.[123]\b/;
 
-export interface SmtpMailerOptions {
+interface SmtpMailerOptions {
   smtpUrl: string;
   sender: string;
 }

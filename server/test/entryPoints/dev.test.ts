@@ -2,6 +2,7 @@ import {expect, onTestFinished} from 'vitest';
 import {startHttpServer} from '../../src/http/httpServer.js';
 import {MODEL_API_KEY, startModelServer} from '../mocks/modelServer.js';
 import {ApiClient} from '../support/apiClient.js';
+import {deleteAllRows} from '../support/databaseState.js';
 import {it as baseIt} from '../support/fixtures.js';
 import {createJpeg, getImageSize} from '../support/images.js';
 import {createTemporaryDatabase} from '../support/localDatabase.js';
@@ -25,7 +26,8 @@ function spawnDevServer(variables: NodeJS.ProcessEnv): ServerProcess {
 }
 
 const it = baseIt
-  .extend('devServer', {scope: 'file'}, ({databaseUrl}, {onCleanup}) => {
+  .extend('devServer', {scope: 'file'}, async ({databaseUrl, pool}, {onCleanup}) => {
+    await deleteAllRows(pool);
     const devServer = spawnEntryPoint('dev/main.ts', {PORT: '0', DATABASE_URL: databaseUrl});
     onCleanup(() => devServer.stop());
     return devServer;

@@ -2,13 +2,15 @@ import {exec} from 'node:child_process';
 import {promisify} from 'node:util';
 import {beforeAll, expect} from 'vitest';
 import {ApiClient} from '../support/apiClient.js';
+import {deleteAllRows} from '../support/databaseState.js';
 import {createDeployment} from '../support/deployment.js';
 import {it as baseIt} from '../support/fixtures.js';
 import {SERVER_DIRECTORY, spawnEntryPoint} from '../support/serverProcess.js';
 import {TEST_EMAIL} from '../support/testServer.js';
 
 const it = baseIt
-  .extend('deployment', {scope: 'file'}, async ({databaseUrl}, {onCleanup}) => {
+  .extend('deployment', {scope: 'file'}, async ({databaseUrl, pool}, {onCleanup}) => {
+    await deleteAllRows(pool);
     const deployment = await createDeployment(databaseUrl);
     onCleanup(() => deployment.stop());
     return deployment;

@@ -51,6 +51,7 @@ it('sends only the image, the prompt and the output settings', async () => {
       prompt: edit.prompt,
       size: '1024x768',
       output_format: 'jpeg',
+      output_compression: 90,
       image: {mimetype: 'image/jpeg', buffer: image},
     },
   ]);
@@ -64,7 +65,7 @@ it.for([
   {width: 128, height: 128},
   {width: 2000, height: 400},
   {width: 400, height: 2000},
-  {width: 1365, height: 2048},
+  {width: 1536, height: 2048},
 ])('returns a $width by $height upload at its own size', async ({width, height}, {startServer}) => {
   const server = await startServer({imageModel: createModel()});
   const client = await server.createClient({balance: 20});

@@ -24,6 +24,7 @@ const editRequestSchema = z.strictObject({
   prompt: z.string().min(1).max(32_000),
   size: z.string().refine(isAllowedSize),
   output_format: z.enum(['png', 'jpeg', 'webp']).optional(),
+  output_compression: z.coerce.number().int().min(0).max(100).optional(),
   image: z.object({
     mimetype: z.enum(['image/png', 'image/jpeg', 'image/webp']),
     buffer: z.instanceof(Buffer),

@@ -25,7 +25,7 @@ interface PlayState {
   failureStatus?: number;
 }
 
-export interface PlayServer extends Stoppable {
+interface PlayServer extends Stoppable {
   state: PlayState;
   /** Sends a request for any Google host to this server. */
   fetch: typeof fetch;
