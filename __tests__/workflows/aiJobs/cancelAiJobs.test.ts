@@ -55,6 +55,14 @@ describe('a cancellation', () => {
     expect(await fixture.getBalanceAndBase()).toEqual(UNCHARGED_SOURCE);
   });
 
+  it('clears the poll timer', async () => {
+    await fixture.startHangingJob();
+
+    await cancelJobs();
+
+    expect(jest.getTimerCount()).toBe(0);
+  });
+
   it('sends no image when it precedes the upload', async () => {
     fixture.runJob();
 
