@@ -35,6 +35,14 @@ describe('aesthetic strip', () => {
     expect(screen.getByRole('button', {name: 'No look'})).toBeSelected();
   });
 
+  it('plays one haptic for a selection', async () => {
+    const {haptics} = await openRunningCamera();
+
+    await pressButton('Indie Sleaze');
+
+    expect(haptics.playEffect.mock.calls).toEqual([['selection']]);
+  });
+
   it('labels the preview as approximate only while it shows an aesthetic', async () => {
     await openRunningCamera();
     expect(screen.getByText('Approximate preview')).toBeOnTheScreen();

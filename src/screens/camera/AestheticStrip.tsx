@@ -5,7 +5,6 @@ import {AESTHETIC_IDS, type AestheticId} from '../../catalog/aiEditIds';
 import {Icon} from '../../components/Icon';
 import {Tile} from '../../components/Tile';
 import {TileStrip} from '../../components/TileStrip';
-import {useAppContext} from '../../providers/AppContextProvider';
 
 const CHOICES = [undefined, ...AESTHETIC_IDS];
 
@@ -19,7 +18,6 @@ interface AestheticStripProps {
 }
 
 export function AestheticStrip({aestheticId, onChange}: AestheticStripProps): ReactNode {
-  const {haptics} = useAppContext().services;
   return (
     <TileStrip selectedIndex={CHOICES.indexOf(aestheticId)}>
       {CHOICES.map(choice => (
@@ -27,10 +25,7 @@ export function AestheticStrip({aestheticId, onChange}: AestheticStripProps): Re
           key={choice ?? 'none'}
           label={getAestheticLabel(choice)}
           isSelected={choice === aestheticId}
-          onPress={() => {
-            haptics.playEffect('selection');
-            onChange(choice);
-          }}
+          onPress={() => onChange(choice)}
         >
           {choice ? (
             <Image source={AESTHETICS[choice].previewAsset} style={styles.preview} />
