@@ -1,7 +1,8 @@
 import {join} from 'node:path';
 import sharp from 'sharp';
-import {AESTHETIC_GRADES, type Rgb, type Toning} from '../src/catalog/aestheticGrades';
+import {AESTHETIC_GRADES, type Toning} from '../src/catalog/aestheticGrades';
 import {AESTHETIC_IDS} from '../src/catalog/aiEditIds';
+import type {Rgb} from '../src/catalog/filters';
 import {clamp} from '../src/project/geometry';
 import {LUT_EDGE} from '../src/renderer/aesthetics/aestheticShader';
 

@@ -1,6 +1,5 @@
 import type {AestheticId} from './aiEditIds';
-
-export type Rgb = [red: number, green: number, blue: number];
+import type {Rgb} from './filters';
 
 /** The shader applies these in linear light. A radius is 0 at the centre and 1 at a corner. */
 interface Lighting {

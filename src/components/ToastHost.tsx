@@ -5,6 +5,7 @@ import {useStore} from 'zustand';
 import {useAppContext} from '../providers/AppContextProvider';
 import {FIXED_COLORS} from '../theme/colors';
 import {RADIUS, SIZE, SPACING} from '../theme/layout';
+import {dismissToast} from '../workflows/toasts';
 import {Button} from './Button';
 import {FadeIn} from './FadeIn';
 import {Notice} from './Notice';
@@ -14,8 +15,8 @@ const ACTION_DISPLAY_DURATION_MS = 12_000;
 
 /** Shows the current toast below the header. An error with an action stays until it is dismissed. */
 export function ToastHost(): ReactNode {
-  const {toasts} = useAppContext().stores;
-  const toast = useStore(toasts, state => state.toast);
+  const context = useAppContext();
+  const toast = useStore(context.stores.toasts, state => state.toast);
   const insets = useSafeAreaInsets();
 
   useEffect(() => {
@@ -23,27 +24,26 @@ export function ToastHost(): ReactNode {
       return undefined;
     }
     const durationMs = toast.action ? ACTION_DISPLAY_DURATION_MS : DISPLAY_DURATION_MS;
-    const timer = setTimeout(() => toasts.setState({toast: null}), durationMs);
+    const timer = setTimeout(() => dismissToast(context), durationMs);
     return () => clearTimeout(timer);
-  }, [toast, toasts]);
+  }, [context, toast]);
 
   if (!toast) {
     return null;
   }
   const {action, ...message} = toast;
-  const dismissToast = (): void => toasts.setState({toast: null});
   return (
     <FadeIn
       key={toast.title}
       style={[styles.toast, {top: insets.top + SIZE.touchTarget + SPACING.xs}]}
     >
-      <Notice {...message} onDismiss={dismissToast}>
+      <Notice {...message} onDismiss={() => dismissToast(context)}>
         {action && (
           <Button
             label={action.label}
             isCompact
             onPress={() => {
-              dismissToast();
+              dismissToast(context);
               action.onPress();
             }}
           />

@@ -23,7 +23,9 @@ const statusSchema = z.enum([
 ]);
 export type BatchItemStatus = z.infer<typeof statusSchema>;
 
-/** These statuses describe work in progress, which ends with the process. */
+export const IN_PROGRESS_STATUSES: BatchItemStatus[] = ['queued', 'running', 'cancelling'];
+
+/** The work behind each of these statuses ends with the process. */
 const STATUS_AFTER_RESTART: Partial<Record<BatchItemStatus, BatchItemStatus>> = {
   importing: 'rejected',
   running: 'queued',
@@ -82,7 +84,7 @@ export function getBatchPhase(batch: Batch): BatchPhase {
   if (hasItem('importing')) {
     return 'importing';
   }
-  if (hasItem('queued', 'running', 'cancelling')) {
+  if (hasItem(...IN_PROGRESS_STATUSES)) {
     return 'running';
   }
   return hasItem('imported') ? 'review' : 'finished';

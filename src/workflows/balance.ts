@@ -38,12 +38,15 @@ export function refreshCredits({queryClient, stores}: AppContext): Promise<void>
   });
 }
 
-/** Asks the server before it answers false, because the cached balance may be behind. */
+/** Requests the current owner's balance even when the cached one is fresh, and caches it. */
+export function refetchBalance(context: AppContext): Promise<number> {
+  const ownerId = getOwnerId(context.stores.session.getState());
+  return context.queryClient.fetchQuery({...createBalanceQuery(context, ownerId), staleTime: 0});
+}
+
+/** Refetches before it resolves with false, because the cached balance may be stale. */
 export async function hasEnoughCredits(context: AppContext, cost: number): Promise<boolean> {
   const ownerId = getOwnerId(context.stores.session.getState());
-  if ((getCachedBalance(context, ownerId) ?? 0) >= cost) {
-    return true;
-  }
-  const query = {...createBalanceQuery(context, ownerId), staleTime: 0};
-  return (await context.queryClient.fetchQuery(query)) >= cost;
+  const cachedBalance = getCachedBalance(context, ownerId) ?? 0;
+  return cachedBalance >= cost || (await refetchBalance(context)) >= cost;
 }

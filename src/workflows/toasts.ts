@@ -23,8 +23,12 @@ export function showErrorToast(context: AppContext, error: unknown): void {
   });
 }
 
-export function dismissErrorToast({stores}: AppContext): void {
-  if (stores.toasts.getState().toast?.tone === 'error') {
-    stores.toasts.setState({toast: null});
+export function dismissToast({stores}: AppContext): void {
+  stores.toasts.setState({toast: null});
+}
+
+export function dismissErrorToast(context: AppContext): void {
+  if (context.stores.toasts.getState().toast?.tone === 'error') {
+    dismissToast(context);
   }
 }

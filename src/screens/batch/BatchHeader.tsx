@@ -5,7 +5,7 @@ import {AppText} from '../../components/AppText';
 import {describeBatch} from '../../components/batchText';
 import {useAnnouncement} from '../../hooks/useAnnouncement';
 import {useTheme} from '../../providers/ThemeProvider';
-import {type Batch, getBatchPhase, listItemIds} from '../../store/batchStore';
+import {type Batch, getBatchPhase, IN_PROGRESS_STATUSES, listItemIds} from '../../store/batchStore';
 import {RADIUS, SPACING} from '../../theme/layout';
 import {MOTION} from '../../theme/motion';
 
@@ -16,7 +16,7 @@ interface BatchHeaderProps {
 function BatchProgressBar({batch}: BatchHeaderProps): ReactNode {
   const {palette} = useTheme();
   const itemCount = batch.items.length;
-  const endedCount = itemCount - listItemIds(batch, ['queued', 'running', 'cancelling']).length;
+  const endedCount = itemCount - listItemIds(batch, IN_PROGRESS_STATUSES).length;
   const fillStyle = useAnimatedStyle(() => ({
     width: withTiming(`${(100 * endedCount) / itemCount}%`, {duration: MOTION.cardDurationMs}),
   }));

@@ -12,6 +12,7 @@ import {CreditPill} from '../../components/CreditPill';
 import {formatCount} from '../../components/formatting';
 import {ListRow} from '../../components/ListRow';
 import {Sheet} from '../../components/Sheet';
+import {ADJUST_KEYS} from '../../project/params';
 import {RADIUS, SPACING} from '../../theme/layout';
 
 function AestheticSummary({aestheticId}: {aestheticId: AestheticId}): ReactNode {
@@ -44,7 +45,10 @@ function FreeToolsSummary(): ReactNode {
         <AppText color="textSecondary">Finish any photo, no credits needed</AppText>
       </View>
       <ListCard>
-        <ListRow icon="color-filter" title={`${FILTER_IDS.length} filters and 4 sliders`} />
+        <ListRow
+          icon="color-filter"
+          title={`${FILTER_IDS.length} filters and ${ADJUST_KEYS.length} sliders`}
+        />
         <ListRow icon="film" title={`${FRAME_IDS.length} frames, from instant film to VHS`} />
         <ListRow icon="crop" title={`${STICKER_IDS.length} stickers, crop and rotate`} />
       </ListCard>

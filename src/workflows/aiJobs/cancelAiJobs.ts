@@ -1,9 +1,9 @@
 import type {PendingJob} from '../../project/project';
 import type {AiJobOutcome} from '../../store/aiJobStore';
 import type {AppContext} from '../AppContext';
-import {discardPendingJob} from './pendingJobRecords';
 import {stopAiBatch} from '../batch/batchState';
-import {listPendingJobs, resumeJob} from './resumeAiJobs';
+import {discardPendingJob, loadPendingJobs} from './pendingJobRecords';
+import {resumeJob} from './resumeAiJobs';
 
 /** An aborted run hides its progress and cancels its job. */
 function abortRuns({stores}: AppContext, projectId: string): Promise<AiJobOutcome>[] {
@@ -26,7 +26,7 @@ function cancelJob(context: AppContext, projectId: string, job: PendingJob): Pro
  */
 export async function cancelProjectJobs(context: AppContext, projectId: string): Promise<void> {
   const runOutcomes = abortRuns(context, projectId);
-  const jobs = await listPendingJobs(context, projectId);
+  const jobs = await loadPendingJobs(context, projectId);
   await Promise.all([...runOutcomes, ...jobs.map(job => cancelJob(context, projectId, job))]);
 }
 
@@ -35,7 +35,7 @@ export async function cancelProjectJobs(context: AppContext, projectId: string):
  * a job that succeeds nevertheless when its result expires.
  */
 export async function discardProjectJobs(context: AppContext, projectId: string): Promise<void> {
-  const jobs = await listPendingJobs(context, projectId);
+  const jobs = await loadPendingJobs(context, projectId);
   await Promise.all([
     ...abortRuns(context, projectId),
     ...jobs.map(job => cancelJob(context, projectId, job)),

@@ -7,8 +7,17 @@ import type {PendingJob} from '../../project/project';
 import type {AppContext} from '../AppContext';
 
 /** Returns no jobs for a project that is not in memory. */
-export function getPendingJobs({stores}: AppContext, projectId: string): PendingJob[] {
+function getPendingJobs({stores}: AppContext, projectId: string): PendingJob[] {
   return stores.projects.getEntry(projectId).getState().project?.pendingJobs ?? [];
+}
+
+/** Returns no jobs for a project whose record is unreadable. */
+export async function loadPendingJobs(
+  context: AppContext,
+  projectId: string,
+): Promise<PendingJob[]> {
+  await context.stores.projects.loadProjects([projectId]);
+  return getPendingJobs(context, projectId);
 }
 
 export function isJobPending(context: AppContext, projectId: string, jobId: string): boolean {

@@ -3,7 +3,7 @@ import type {PendingJob} from '../../project/project';
 import {type AiJobOutcome, findRun} from '../../store/aiJobStore';
 import type {AppContext} from '../AppContext';
 import {type AiJobErrorCode, hasAiJobErrorCode} from './AiJobError';
-import {getPendingJobs} from './pendingJobRecords';
+import {loadPendingJobs} from './pendingJobRecords';
 import {settleJob} from './settleJob';
 import {trackRun} from './trackRun';
 
@@ -14,15 +14,6 @@ const UNCHARGED_ERROR_CODES: AiJobErrorCode[] = [
   'result_expired',
   'unknown_job',
 ];
-
-/** Returns no jobs for a project whose record is unreadable. */
-export async function listPendingJobs(
-  context: AppContext,
-  projectId: string,
-): Promise<PendingJob[]> {
-  await context.stores.projects.loadProjects([projectId]);
-  return getPendingJobs(context, projectId);
-}
 
 /** Settles a stored job, or joins the run that is already settling it. */
 export function resumeJob(
@@ -47,7 +38,7 @@ export async function resumePendingJobs(context: AppContext): Promise<void> {
   }
   const outcomes: Promise<AiJobOutcome>[] = [];
   for (const projectId of context.stores.projects.index.getState().idsWithPendingJobs) {
-    for (const job of await listPendingJobs(context, projectId)) {
+    for (const job of await loadPendingJobs(context, projectId)) {
       outcomes.push(resumeJob(context, projectId, job, {isForeground: !job.isCancelRequested}));
     }
   }
@@ -63,7 +54,7 @@ export async function recoverFailedJob(
   projectId: string,
   editId: PendingJob['editId'],
 ): Promise<AiJobOutcome | null> {
-  const jobs = await listPendingJobs(context, projectId);
+  const jobs = await loadPendingJobs(context, projectId);
   const job = jobs.filter(candidate => candidate.editId === editId).at(-1);
   if (!job) {
     return null;

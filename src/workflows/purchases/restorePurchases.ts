@@ -1,6 +1,5 @@
-import {getOwnerId} from '../../store/sessionStore';
 import type {AppContext} from '../AppContext';
-import {createBalanceQuery} from '../balance';
+import {refetchBalance} from '../balance';
 import {showToast} from '../toasts';
 import {getOutstandingPurchaseMessage, showCreditedToast} from './purchaseMessages';
 import {redeemUnfinishedPurchases} from './redeemPurchases';
@@ -16,13 +15,11 @@ export async function restorePurchases(context: AppContext): Promise<void> {
     showCreditedToast(context, creditCount);
     return;
   }
-  const session = context.stores.session.getState();
-  const balanceQuery = createBalanceQuery(context, getOwnerId(session));
-  await context.queryClient.fetchQuery({...balanceQuery, staleTime: 0});
+  await refetchBalance(context);
   showToast(context, {
     tone: 'info',
     title: 'Nothing to restore',
-    detail: session.account
+    detail: context.stores.session.getState().account
       ? 'No paid purchase is waiting, and your balance is up to date.'
       : 'No paid purchase is waiting. If your credits are in an account, sign in to reach them.',
   });
