@@ -17,7 +17,7 @@ export const PURCHASE_OUTCOMES = [
   'loading',
   'unavailable',
 ] as const;
-export type PurchaseOutcome = (typeof PURCHASE_OUTCOMES)[number];
+type PurchaseOutcome = (typeof PURCHASE_OUTCOMES)[number];
 
 const STORAGE_KEY = 'dev:unfinishedPurchases';
 

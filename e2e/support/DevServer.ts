@@ -37,10 +37,6 @@ export class DevServer {
     await expect.poll(() => this.getModelRequestCount()).toBe(expectedCount);
   }
 
-  async getLastModelInput(): Promise<Buffer> {
-    return (await this.request.get('/api/dev/image-model/last-input')).body();
-  }
-
   async getSignInCode(): Promise<string> {
     return (await (await this.request.get('/api/dev/sign-in-code')).json()).code;
   }

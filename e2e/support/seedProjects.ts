@@ -5,7 +5,7 @@ import {createProject, type Project} from '../../src/project/project';
 import {getProjectFilePath} from '../../src/project/projectFiles';
 import type {AppDriver} from './AppDriver';
 
-export interface StorageSeed {
+interface StorageSeed {
   valueByKey: Record<string, string>;
   base64ByPath: Record<string, string>;
 }

@@ -9,7 +9,7 @@ export const FILTER_IDS = [
   'pastel',
 ] as const;
 
-export type FilterId = (typeof FILTER_IDS)[number];
+type FilterId = (typeof FILTER_IDS)[number];
 
 export type Rgb = readonly [red: number, green: number, blue: number];
 

@@ -76,7 +76,7 @@ export function listItemIds(batch: Batch | null, statuses: BatchItemStatus[]): s
   return items.filter(item => statuses.includes(item.status)).map(item => item.projectId);
 }
 
-export type BatchPhase = 'importing' | 'review' | 'running' | 'finished';
+type BatchPhase = 'importing' | 'review' | 'running' | 'finished';
 
 export function getBatchPhase(batch: Batch): BatchPhase {
   const hasItem = (...statuses: BatchItemStatus[]): boolean =>

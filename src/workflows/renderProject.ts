@@ -9,7 +9,7 @@ import type {ImageEncoding} from '../services/imaging';
 import type {AppContext} from './AppContext';
 import {encodeDrawing, runWithImage} from './imageFiles';
 
-export interface OutputFormat {
+interface OutputFormat {
   sizeLimit: SizeLimit;
   encoding: ImageEncoding;
 }

@@ -21,7 +21,7 @@ export const FREE_PRESET: EditPreset = {
   frameId: 'none',
   cropRatio: '1:1',
 };
-export const AI_PRESET: EditPreset = {...FREE_PRESET, aestheticId: 'movie-still'};
+const AI_PRESET: EditPreset = {...FREE_PRESET, aestheticId: 'movie-still'};
 
 /** Lets real I/O run until `isMet`, and does not advance the fake clock. */
 export async function waitUntil(isMet: () => boolean): Promise<void> {

@@ -10,7 +10,7 @@ import {isAiOp, type Op} from '../../../project/op';
 import {ADJUST_KEYS, type AdjustParams, type FilterParams} from '../../../project/params';
 import type {IconName} from '../../../theme/icons';
 
-export interface HistoryItem {
+interface HistoryItem {
   icon: IconName;
   title: string;
   /** Set for an AI result, which the user can report. */
