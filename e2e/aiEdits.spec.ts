@@ -1,6 +1,6 @@
 import {expect, test} from './support/fixtures';
 
-test('acceptance 4: Allow on the consent screen runs the tapped look for 2 credits', async ({
+test('acceptance 4: Allow on the consent screen runs the tapped edit for 2 credits', async ({
   app,
   editor,
   server,

@@ -31,8 +31,8 @@ test('six photos with a failed job and an unreadable file make four projects for
   await expect(app.getButton(/^Photo \d: Retry$/)).toBeVisible();
   await app.tapButton('Done');
 
-  // The fifth is the project whose look was duplicated.
-  await expect(app.root.getByTestId('print-cell')).toHaveCount(5);
+  // The fifth is the batch's source project.
+  await expect(app.root.getByTestId('project-cell')).toHaveCount(5);
   await expect(app.root.getByTestId('draft-row')).toHaveCount(0);
   await app.selectTabs('Re-shoot');
   await app.expectBalance(12);

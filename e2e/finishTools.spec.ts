@@ -41,7 +41,7 @@ test('acceptance 3: a frame, a sticker and a crop are saved offline with no requ
   await app.selectTabs('Prints');
 
   expect(await getPixelSize(savedImage)).toEqual([800, 1000]);
-  await expect(app.root.getByTestId('print-cell')).toHaveCount(1);
+  await expect(app.root.getByTestId('project-cell')).toHaveCount(1);
   expect(requestUrls.filter(url => url.startsWith('http'))).toEqual([]);
 });
 

@@ -1,14 +1,16 @@
 import {expect, test} from './support/fixtures';
 import {getPixelSize} from './support/images';
 
-test('acceptance 1: a fresh install has ten looks, no prints and no credits', async ({app}) => {
+test('acceptance 1: a fresh install has ten aesthetics, no projects and no credits', async ({
+  app,
+}) => {
   await expect(app.root.getByRole('list', {name: 'Looks'}).getByRole('button')).toHaveCount(10);
   await app.expectBalance(0);
   await app.selectTabs('Prints');
   await expect(app.getText('No prints yet')).toBeVisible();
 });
 
-test('a new user applies a look, saves, and reopens the print with its history', async ({
+test('a new user applies an aesthetic, saves, and reopens the project with its history', async ({
   app,
   editor,
 }) => {
@@ -26,7 +28,7 @@ test('a new user applies a look, saves, and reopens the print with its history',
 
   await app.launch();
   await app.selectTabs('Prints');
-  await app.root.getByTestId('print-cell').click();
+  await app.root.getByTestId('project-cell').click();
   await app.tapButton('History');
 
   await expect(app.root.getByRole('dialog', {name: 'History'})).toHaveText(

@@ -34,7 +34,7 @@ async function seedManyProjects(app: AppDriver, projectCount: number): Promise<v
 test('scrolls 2,000 projects with few mounted cells that decode thumbnails only', async ({app}) => {
   await seedManyProjects(app, 2000);
   const list = app.root.getByTestId('project-list');
-  const cells = list.getByTestId('print-cell');
+  const cells = list.getByTestId('project-cell');
   const imageWidths = new Set<number>();
   let maxCellCount = 0;
 
@@ -43,7 +43,7 @@ test('scrolls 2,000 projects with few mounted cells that decode thumbnails only'
       element.scrollTop = element.scrollHeight * fraction;
     }, percentage / 100);
     await app.page.waitForFunction(() =>
-      [...document.querySelectorAll<HTMLImageElement>('[data-testid=print-cell] img')].some(
+      [...document.querySelectorAll<HTMLImageElement>('[data-testid=project-cell] img')].some(
         image => image.complete && Math.abs(image.getBoundingClientRect().top - 400) < 200,
       ),
     );

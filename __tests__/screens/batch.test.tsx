@@ -18,7 +18,7 @@ beforeEach(async () => {
   context = await createTestContext();
 });
 
-/** Duplicates the look of the only saved project, and waits for the review. */
+/** Creates a batch from the only saved project, and waits for the review. */
 async function openReview(photoCount: number): Promise<void> {
   const {services} = context;
   services.photoPicker.pickPhotos.mockResolvedValue(await createSourcePhotos(services, photoCount));

@@ -15,7 +15,7 @@ beforeEach(async () => {
 });
 
 async function listCellLabels(): Promise<string[]> {
-  return (await screen.findAllByTestId('print-cell')).map(cell => cell.props.accessibilityLabel);
+  return (await screen.findAllByTestId('project-cell')).map(cell => cell.props.accessibilityLabel);
 }
 
 describe('Prints tab', () => {
@@ -48,7 +48,7 @@ describe('Prints tab', () => {
     const getMany = jest.spyOn(keyValueStorage, 'getMany');
 
     await renderPrintsTab(context.services);
-    await screen.findAllByTestId('print-cell');
+    await screen.findAllByTestId('project-cell');
 
     const recordCounts = getMany.mock.calls.map(
       ([keys]) => keys.filter(key => key.startsWith('project:')).length,
@@ -104,7 +104,7 @@ describe('Prints tab', () => {
     await createSavedProject(context);
     await renderPrintsTab(context.services);
 
-    fireEvent(await screen.findByTestId('print-cell'), 'longPress');
+    fireEvent(await screen.findByTestId('project-cell'), 'longPress');
     fireEvent.press(await screen.findByRole('button', {name: 'Share'}));
 
     await waitFor(() => expect(shareSheet.shareImages).toHaveBeenCalledTimes(1));

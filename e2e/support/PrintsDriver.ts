@@ -61,7 +61,7 @@ export class PrintsDriver {
     await this.duplicateToPhotos(photos);
   }
 
-  /** Goes from a sheet that offers Duplicate look to the review of the batch. */
+  /** Goes from a sheet that offers "Duplicate look" to the review of the batch. */
   async duplicateToPhotos(photos: PhotoChoice[]): Promise<void> {
     await this.app.tapButton('Duplicate look to other photos');
     for (const photo of photos) {

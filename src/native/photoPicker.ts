@@ -29,8 +29,8 @@ export const photoPicker: PhotoPicker = {
         `the picker failed with errorCode ${errorCode} and errorMessage ${errorMessage}`,
       );
     }
-    // Android's document picker, the fallback for the photo picker, ignores `selectionLimit`.
     const photos = assets.map(toSourcePhoto);
+    // Android's document picker, the fallback for the photo picker, ignores `selectionLimit`.
     await Promise.all(photos.slice(maxCount).map(({uri}) => deleteIfPresent(toAbsolutePath(uri))));
     return photos.slice(0, maxCount);
   },

@@ -38,27 +38,27 @@ export function flipCrop(crop: Crop): Crop {
   return composeCrops(crop, {...NO_CROP, ratio: crop.ratio, isFlipped: true});
 }
 
-function findEdge(position: number, start: number, length: number, reach: number): Edge {
+function findEdge(position: number, start: number, length: number, hitSlop: number): Edge {
   'worklet';
   // The middle third of a small rect always moves it.
-  const innerReach = Math.min(reach, length / 3);
-  if (position < start + innerReach) {
+  const innerHitSlop = Math.min(hitSlop, length / 3);
+  if (position < start + innerHitSlop) {
     return -1;
   }
-  return position > start + length - innerReach ? 1 : 0;
+  return position > start + length - innerHitSlop ? 1 : 0;
 }
 
-/** Returns the handle at `point`, or null when `point` is more than `reach` outside `rect`. */
-export function findCropHandle(point: Point, rect: Rect, reach: number): CropHandle | null {
+/** Returns the handle at `point`, or null when `point` is more than `hitSlop` outside `rect`. */
+export function findCropHandle(point: Point, rect: Rect, hitSlop: number): CropHandle | null {
   'worklet';
   const distanceX = Math.abs(point.x - rect.x - rect.width / 2) - rect.width / 2;
   const distanceY = Math.abs(point.y - rect.y - rect.height / 2) - rect.height / 2;
-  if (distanceX > reach || distanceY > reach) {
+  if (distanceX > hitSlop || distanceY > hitSlop) {
     return null;
   }
   return {
-    x: findEdge(point.x, rect.x, rect.width, reach),
-    y: findEdge(point.y, rect.y, rect.height, reach),
+    x: findEdge(point.x, rect.x, rect.width, hitSlop),
+    y: findEdge(point.y, rect.y, rect.height, hitSlop),
   };
 }
 

@@ -44,7 +44,7 @@ export function constrainSticker(sticker: StickerParams): StickerParams {
   };
 }
 
-/** True when `next` rests on a centre line or a right angle that `previous` did not rest on. */
+/** True when `next` is snapped to a centre line or a right angle and `previous` was not. */
 export function hasEnteredSnap(previous: StickerParams, next: StickerParams): boolean {
   'worklet';
   const isRightAngle = Math.abs(Math.sin(2 * next.rotation)) < 1e-9;

@@ -6,7 +6,7 @@ export type AiJobPhase = (typeof AI_JOB_PHASES)[number];
 
 export type AiJobOutcome = {status: 'succeeded' | 'cancelled'} | {status: 'failed'; error: unknown};
 
-/** One attempt of this process to bring a job to its end. */
+/** One attempt of this process to obtain a job's final status and result. It is not persisted. */
 export interface AiJobRun {
   projectId: string;
   jobId: string;

@@ -1,6 +1,6 @@
 import {createStore, type StoreApi} from 'zustand';
 
-/** `pending` awaits approval or payment. `uncredited` is paid, and `error` kept it from the ledger. */
+/** `pending` awaits approval or payment. `uncredited` is paid, but posting it failed with `error`. */
 export type OutstandingPurchase = {status: 'pending'} | {status: 'uncredited'; error: unknown};
 
 interface PurchaseState {

@@ -16,7 +16,7 @@ export async function loadImage({services}: AppContext, uri: string): Promise<Sk
   return image;
 }
 
-/** Lends the image at `uri` to `task`, and disposes it when the task ends. */
+/** Passes the image at `uri` to `task`, and disposes it when the task ends. */
 export async function runWithImage<Result>(
   context: AppContext,
   uri: string,

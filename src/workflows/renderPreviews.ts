@@ -89,7 +89,7 @@ export async function renderComparison(context: AppContext, project: Project): P
   return {before, after};
 }
 
-/** Crops and downscales the photo once, and lends it to `encodeTiles`. Returns data URIs. */
+/** Crops and downscales the photo once, and passes it to `encodeTiles`. Returns data URIs. */
 async function renderPhotoTiles(
   context: AppContext,
   project: Project,

@@ -65,7 +65,7 @@ describe('resumePendingJobs', () => {
     expect(await relaunched.getBalanceAndBase()).toEqual(UNCHARGED_SOURCE);
   });
 
-  it("does not call another owner's job free", async () => {
+  it("reports another owner's job as charged until its refund", async () => {
     await fixture.startHangingJob();
     const relaunched = await fixture.relaunchApp();
     fixture.server.setRoute(POLL_ROUTE, () => createErrorResponse(404, 'not_found'));

@@ -94,12 +94,12 @@ export class BatchFixture {
     return getBatch(this.context)?.items.map(item => item.status);
   }
 
-  getTotals(): {balance: number; savedCount: number; unsavedCount: number} {
+  getTotals(): {balance: number; savedCount: number; draftCount: number} {
     const {savedIds, draftIds} = this.context.stores.projects.index.getState();
     return {
       balance: this.server.balance,
       savedCount: savedIds.length,
-      unsavedCount: draftIds.length,
+      draftCount: draftIds.length,
     };
   }
 }

@@ -28,7 +28,7 @@ it('keeps the succeeded projects and deletes the failed one', async () => {
 
   await closeBatch(fixture.context);
 
-  expect(fixture.getTotals()).toEqual({balance: 16, savedCount: 2, unsavedCount: 0});
+  expect(fixture.getTotals()).toEqual({balance: 16, savedCount: 2, draftCount: 0});
 });
 
 it('leaves no file or project when it is closed during the import', async () => {
@@ -39,7 +39,7 @@ it('leaves no file or project when it is closed during the import', async () => 
   await Promise.all([closeBatch(fixture.context), creation]);
 
   expect([...fileStorage.fileByPath.keys(), ...fileStorage.temporaryFileByUri.keys()]).toEqual([]);
-  expect(fixture.getTotals().unsavedCount).toBe(0);
+  expect(fixture.getTotals().draftCount).toBe(0);
 });
 
 it('frees the space of its photos on a full device', async () => {
@@ -60,7 +60,7 @@ it('saves a paid result that arrives after the batch is closed', async () => {
 
   await relaunchAndSettleJobs();
 
-  expect(fixture.getTotals()).toEqual({balance: 18, savedCount: 1, unsavedCount: 0});
+  expect(fixture.getTotals()).toEqual({balance: 18, savedCount: 1, draftCount: 0});
 });
 
 it('deletes a cancelled project once its cancellation has reached the server', async () => {
@@ -72,5 +72,5 @@ it('deletes a cancelled project once its cancellation has reached the server', a
 
   await relaunchAndSettleJobs();
 
-  expect(fixture.getTotals()).toEqual({balance: 20, savedCount: 0, unsavedCount: 0});
+  expect(fixture.getTotals()).toEqual({balance: 20, savedCount: 0, draftCount: 0});
 });

@@ -29,7 +29,7 @@ describe('after a restart', () => {
 
     await relaunchAndResume();
 
-    expect(fixture.getTotals()).toEqual({balance: 12, savedCount: 4, unsavedCount: 0});
+    expect(fixture.getTotals()).toEqual({balance: 12, savedCount: 4, draftCount: 0});
   });
 
   it('does not repeat a job whose result the background sync has already stored', async () => {
@@ -40,7 +40,7 @@ describe('after a restart', () => {
 
     await resumeBatch(fixture.context);
 
-    expect(fixture.getTotals()).toEqual({balance: 12, savedCount: 4, unsavedCount: 0});
+    expect(fixture.getTotals()).toEqual({balance: 12, savedCount: 4, draftCount: 0});
   });
 
   it('does not start a batch that was still in review', async () => {
@@ -112,7 +112,7 @@ describe('startBatchSync', () => {
     await resumePendingJobs(fixture.context);
 
     await waitForSuccess();
-    expect(fixture.getTotals()).toEqual({balance: 18, savedCount: 1, unsavedCount: 0});
+    expect(fixture.getTotals()).toEqual({balance: 18, savedCount: 1, draftCount: 0});
   });
 
   it('removes the batch when its last project is deleted', async () => {

@@ -39,7 +39,7 @@ it('runs a preset without an aesthetic offline, with no request', async () => {
 
   await fixture.runItems();
 
-  expect(fixture.getTotals()).toEqual({balance: 20, savedCount: 4, unsavedCount: 0});
+  expect(fixture.getTotals()).toEqual({balance: 20, savedCount: 4, draftCount: 0});
   expect(fixture.server.requestLog).toEqual([]);
 });
 
@@ -84,7 +84,7 @@ it('completes the other items when one job fails', async () => {
 
   await fixture.runItems();
 
-  expect(fixture.getTotals()).toEqual({balance: 14, savedCount: 3, unsavedCount: 1});
+  expect(fixture.getTotals()).toEqual({balance: 14, savedCount: 3, draftCount: 1});
 });
 
 it('fails an item on a full device, and completes it once there is space', async () => {
@@ -113,7 +113,7 @@ describe('retry', () => {
     await runBatch(fixture.context, await retryFailedItems());
 
     expect(fixture.jobApi.uploads).toHaveLength(2);
-    expect(fixture.getTotals()).toEqual({balance: 18, savedCount: 1, unsavedCount: 0});
+    expect(fixture.getTotals()).toEqual({balance: 18, savedCount: 1, draftCount: 0});
   });
 
   it('downloads a paid result instead of paying again', async () => {
@@ -122,7 +122,7 @@ describe('retry', () => {
     restoreRoute();
 
     expect(await retryFailedItems()).toEqual([]);
-    expect(fixture.getTotals()).toEqual({balance: 18, savedCount: 1, unsavedCount: 0});
+    expect(fixture.getTotals()).toEqual({balance: 18, savedCount: 1, draftCount: 0});
   });
 
   it('offers no new job while the paid result cannot be downloaded', async () => {

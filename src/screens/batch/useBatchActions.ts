@@ -10,7 +10,7 @@ export interface BatchActions {
   isChecking: boolean;
 }
 
-/** Items that need a new AI job pass the three checks first. The others start at once. */
+/** Items that need a new AI job pass `useAiChecks` first. The others start at once. */
 export function useBatchActions({aestheticId}: EditPreset): BatchActions {
   const runAiChecks = useAiChecks();
 

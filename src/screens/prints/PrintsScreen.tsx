@@ -21,11 +21,11 @@ interface ActionsState {
 export function PrintsScreen(): ReactNode {
   const {batches, projects} = useAppContext().stores;
   const savedIds = useStore(projects.index, index => index.savedIds);
-  const unsavedIds = useStore(projects.index, index => index.draftIds);
+  const allDraftIds = useStore(projects.index, index => index.draftIds);
   const batchState = useStore(batches);
   const draftIds = useMemo(
-    () => unsavedIds.filter(projectId => !isBatchProject(batchState, projectId)),
-    [batchState, unsavedIds],
+    () => allDraftIds.filter(projectId => !isBatchProject(batchState, projectId)),
+    [batchState, allDraftIds],
   );
   const isEmpty = savedIds.length + draftIds.length === 0 && !batchState.batch;
   const [actions, setActions] = useState<ActionsState | null>(null);

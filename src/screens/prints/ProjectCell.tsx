@@ -44,7 +44,7 @@ export function ProjectCell({projectId, pageIds, onShowActions}: ProjectItemProp
   return (
     <View style={styles.cell}>
       <ProjectButton
-        testID="print-cell"
+        testID="project-cell"
         projectId={projectId}
         title={title}
         detail={detail}

@@ -1,7 +1,7 @@
 import type {AppContext} from '../AppContext';
 import {CREDITS_QUERY_KEY} from '../balance';
 
-/** Forgets the token and the cached queries, whose device balance predates the merge. */
+/** Deletes the token, and the cached credit queries: the device's balance predates the merge. */
 export function clearSession({queryClient, stores}: AppContext): Promise<void> {
   queryClient.removeQueries({queryKey: [CREDITS_QUERY_KEY]});
   return stores.session.saveState({account: null});

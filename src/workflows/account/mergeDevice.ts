@@ -20,8 +20,9 @@ export async function completePendingMerge({api, stores}: AppContext): Promise<v
 }
 
 /**
- * Sends `request` so that its caller never sees one side of the merge with the credentials of the
- * other. The server would answer 404 for a running job, and the app would discard that job.
+ * Completes a pending merge before it sends a signed-in `request`, and rejects when an anonymous
+ * `request` fails after sign-in. In both cases the server would otherwise answer 404 for a running
+ * job of the other owner, and the app would discard that job.
  */
 export async function sendAfterMerge(context: AppContext, request: Request): Promise<Response> {
   const {apiBaseUrl, sendRequest} = context.services;

@@ -54,7 +54,7 @@ export async function settleJob(
     throw new AiJobError(getFailureCode(job), jobId);
   }
   if (!isJobPending(context, projectId, jobId)) {
-    // A download would end the right to a refund.
+    // The server refunds an expired result only if it was never downloaded.
     throw new Error(`job ${jobId} was discarded with project ${projectId}`);
   }
   updateRun(jobId, {phase: 'downloading'});

@@ -22,7 +22,7 @@ async function executeRun(
     }
     return {status: 'succeeded'};
   } catch (error) {
-    // A job that is still pending has no known end. The background sync settles it later.
+    // If the job is still pending, its final status is unknown. The background sync cancels it.
     await recordCancelRequest(context, projectId, jobId);
     if (signal.aborted) {
       return {status: 'cancelled'};

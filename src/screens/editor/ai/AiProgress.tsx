@@ -38,7 +38,7 @@ interface AiProgressProps {
   onCancel: () => void;
 }
 
-/** Takes the dock's place while a job runs. */
+/** Replaces the dock while a job runs. */
 export function AiProgress({run, onCancel}: AiProgressProps): ReactNode {
   const {palette} = useTheme();
   const {name, description} = getAiEdit(run.editId);

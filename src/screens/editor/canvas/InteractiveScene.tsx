@@ -10,7 +10,7 @@ import {computeZoomedRect, NO_ZOOM} from '../../../project/zoom';
 import {FIXED_COLORS} from '../../../theme/colors';
 import {RADIUS, SPACING} from '../../../theme/layout';
 import type {EditSession} from '../useEditSession';
-import {computeControlsPosition, computeRestRect, convertToPosition} from './canvasLayout';
+import {computeControlsPosition, computeUnzoomedRect, convertToPosition} from './canvasLayout';
 import {SceneCanvas} from './SceneCanvas';
 import {StickerAccessibilityTargets} from './StickerAccessibilityTargets';
 import {StickerSelection} from './StickerSelection';
@@ -35,14 +35,14 @@ export function InteractiveScene({
   children,
 }: InteractiveSceneProps): ReactNode {
   const {width, height} = scenes.edited.size;
-  const restRect = useMemo(
-    () => computeRestRect({width, height}, viewSize),
+  const unzoomedRect = useMemo(
+    () => computeUnzoomedRect({width, height}, viewSize),
     [width, height, viewSize],
   );
   const zoom = useSharedValue(NO_ZOOM);
   const isComparing = useSharedValue(false);
-  const outputRect = useDerivedValue(() => computeZoomedRect(restRect, zoom.get()));
-  useEffect(() => zoom.set(NO_ZOOM), [zoom, restRect, isProcessing]);
+  const outputRect = useDerivedValue(() => computeZoomedRect(unzoomedRect, zoom.get()));
+  useEffect(() => zoom.set(NO_ZOOM), [zoom, unzoomedRect, isProcessing]);
 
   const stickerTransform = useStickerTransform(session);
   const gesture = useSimultaneousGestures(
@@ -50,7 +50,7 @@ export function InteractiveScene({
     useViewingGestures({
       zoom,
       isComparing,
-      restRect,
+      unzoomedRect,
       draggedSticker: stickerTransform.draggedSticker,
     }),
   );
@@ -69,7 +69,7 @@ export function InteractiveScene({
         isBlurred={isProcessing}
       />
       {isProcessing ? (
-        <Pulse color="overlayGlow" style={convertToPosition(restRect)} />
+        <Pulse color="overlayGlow" style={convertToPosition(unzoomedRect)} />
       ) : (
         <>
           <GestureDetector gesture={gesture}>
@@ -89,13 +89,13 @@ export function InteractiveScene({
               style={styles.gestureArea}
             />
           </GestureDetector>
-          <StickerAccessibilityTargets session={session} restRect={restRect} />
+          <StickerAccessibilityTargets session={session} unzoomedRect={unzoomedRect} />
           <Animated.View style={[styles.originalLabel, originalLabelStyle]}>
             <AppText variant="captionStrong" color="overlayText">
               Original
             </AppText>
           </Animated.View>
-          <View style={[styles.controls, computeControlsPosition(restRect, viewSize)]}>
+          <View style={[styles.controls, computeControlsPosition(unzoomedRect, viewSize)]}>
             {children}
             {session.project.ops.length > 0 && (
               <IconButton

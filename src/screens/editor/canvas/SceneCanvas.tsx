@@ -13,7 +13,7 @@ import {useTheme} from '../../../providers/ThemeProvider';
 import {recordScreenPicture} from '../../../renderer/recordScreenPicture';
 import {MOTION} from '../../../theme/motion';
 import type {LiveEdits} from '../useEditSession';
-import {computeRestRect, PIXEL_RATIO} from './canvasLayout';
+import {computeUnzoomedRect, PIXEL_RATIO} from './canvasLayout';
 import type {Scenes} from './useScenes';
 
 const BLUR_SIGMA = 14;
@@ -39,7 +39,7 @@ export function SceneCanvas({
   const {palette} = useTheme();
   const rect = useDerivedValue(() => {
     const sceneSize = isComparing.get() ? original.size : edited.size;
-    return computeZoomedRect(computeRestRect(sceneSize, viewSize), zoom.get());
+    return computeZoomedRect(computeUnzoomedRect(sceneSize, viewSize), zoom.get());
   });
   const picture = useDerivedValue(() => {
     const scene = isComparing.get() ? original : {...edited, ...liveEdits.get()};
@@ -51,7 +51,7 @@ export function SceneCanvas({
       previous &&
       recordScreenPicture(
         previous,
-        computeRestRect(previous.size, viewSize),
+        computeUnzoomedRect(previous.size, viewSize),
         viewSize,
         PIXEL_RATIO,
       ),

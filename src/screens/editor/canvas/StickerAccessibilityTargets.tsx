@@ -25,13 +25,13 @@ const ACTIONS = [...Object.keys(TRANSFORM_BY_LABEL), 'Remove'].map(label => ({na
 
 interface StickerAccessibilityTargetsProps {
   session: EditSession;
-  restRect: Rect;
+  unzoomedRect: Rect;
 }
 
 /** An invisible element over each sticker, whose actions replace the gestures for screen readers. */
 export function StickerAccessibilityTargets({
   session: {state, commitEdit},
-  restRect,
+  unzoomedRect,
 }: StickerAccessibilityTargetsProps): ReactNode {
   function performAction(sticker: StickerParams, label: string): void {
     const transform = TRANSFORM_BY_LABEL[label];
@@ -51,7 +51,7 @@ export function StickerAccessibilityTargets({
       aria-label={`${STICKER_NAMES[sticker.stickerId]} sticker`}
       accessibilityActions={ACTIONS}
       onAccessibilityAction={({nativeEvent}) => performAction(sticker, nativeEvent.actionName)}
-      style={[styles.target, convertToPosition(computeStickerRect(sticker, restRect))]}
+      style={[styles.target, convertToPosition(computeStickerRect(sticker, unzoomedRect))]}
     />
   ));
 }

@@ -18,18 +18,18 @@ export function fitRectWithMargin(content: Size, viewSize: Size, margin: number)
 }
 
 /** Returns where the canvas shows a scene of `sceneSize` when it is not zoomed. */
-export function computeRestRect(sceneSize: Size, viewSize: Size): Rect {
+export function computeUnzoomedRect(sceneSize: Size, viewSize: Size): Rect {
   'worklet';
   return fitRectWithMargin(sceneSize, viewSize, CANVAS_MARGIN);
 }
 
 /** Places the floating controls below the picture where they fit, and otherwise inside it. */
-export function computeControlsPosition(restRect: Rect, viewSize: Size): ViewStyle {
-  const width = Math.max(restRect.width - 2 * CANVAS_MARGIN, MIN_CONTROLS_WIDTH);
-  const fitsBelow = restRect.y >= SIZE.touchTarget + CANVAS_MARGIN;
+export function computeControlsPosition(unzoomedRect: Rect, viewSize: Size): ViewStyle {
+  const width = Math.max(unzoomedRect.width - 2 * CANVAS_MARGIN, MIN_CONTROLS_WIDTH);
+  const fitsBelow = unzoomedRect.y >= SIZE.touchTarget + CANVAS_MARGIN;
   const bottom = fitsBelow
-    ? Math.min((restRect.y - SIZE.touchTarget) / 2, CANVAS_MARGIN)
-    : restRect.y + CANVAS_MARGIN;
+    ? Math.min((unzoomedRect.y - SIZE.touchTarget) / 2, CANVAS_MARGIN)
+    : unzoomedRect.y + CANVAS_MARGIN;
   return {position: 'absolute', left: (viewSize.width - width) / 2, bottom, width};
 }
 

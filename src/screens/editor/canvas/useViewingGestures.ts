@@ -19,7 +19,7 @@ const MAX_TAP_DISTANCE = 24;
 interface ViewingValues {
   zoom: SharedValue<Zoom>;
   isComparing: SharedValue<boolean>;
-  restRect: Rect;
+  unzoomedRect: Rect;
   /** These gestures do nothing while the touch belongs to a sticker. */
   draggedSticker: SharedValue<StickerParams | null>;
 }
@@ -28,13 +28,13 @@ interface ViewingValues {
 export function useViewingGestures({
   zoom,
   isComparing,
-  restRect,
+  unzoomedRect,
   draggedSticker,
 }: ViewingValues): ComposedGesture {
   const pinch = usePinchGesture({
     onUpdate: ({scaleChange, focalX, focalY}) => {
       if (!draggedSticker.get()) {
-        zoom.set(scaleZoom(zoom.get(), scaleChange, {x: focalX, y: focalY}, restRect));
+        zoom.set(scaleZoom(zoom.get(), scaleChange, {x: focalX, y: focalY}, unzoomedRect));
       }
     },
   });
@@ -42,7 +42,7 @@ export function useViewingGestures({
     averageTouches: true,
     onUpdate: ({changeX, changeY}) => {
       if (!draggedSticker.get() && zoom.get().scale > 1) {
-        zoom.set(panZoom(zoom.get(), {x: changeX, y: changeY}, restRect));
+        zoom.set(panZoom(zoom.get(), {x: changeX, y: changeY}, unzoomedRect));
       }
     },
   });
@@ -51,7 +51,7 @@ export function useViewingGestures({
     maxDistance: MAX_TAP_DISTANCE,
     onActivate: ({x, y}) => {
       const target =
-        zoom.get().scale > 1 ? NO_ZOOM : scaleZoom(NO_ZOOM, DOUBLE_TAP_SCALE, {x, y}, restRect);
+        zoom.get().scale > 1 ? NO_ZOOM : scaleZoom(NO_ZOOM, DOUBLE_TAP_SCALE, {x, y}, unzoomedRect);
       zoom.set(withTiming({...target}, {duration: MOTION.cardDurationMs}));
     },
   });

@@ -18,8 +18,8 @@ import {createScene} from '../../../renderer/scene';
 import {fitRectWithMargin, PIXEL_RATIO} from '../canvas/canvasLayout';
 import type {EditSession} from '../useEditSession';
 
-/** How far from an edge a touch still grabs it, and so the margin around the image. */
-const HANDLE_REACH = 24;
+/** The largest distance from an edge at which a touch selects it. Also the margin of the image. */
+const HANDLE_HIT_SLOP = 24;
 const MIN_CROP_EDGE = 48;
 
 const DRAG_BY_ACTION_LABEL: Record<string, {handle: CropHandle; delta: Point}> = {
@@ -54,7 +54,7 @@ export function CropCanvas({
   const {baseSize, filter, adjust} = state;
   const {quarterTurnCount, isFlipped} = crop;
   const imageRect = useMemo(
-    () => fitRectWithMargin(rotateSize(baseSize, quarterTurnCount), viewSize, HANDLE_REACH),
+    () => fitRectWithMargin(rotateSize(baseSize, quarterTurnCount), viewSize, HANDLE_HIT_SLOP),
     [baseSize, quarterTurnCount, viewSize],
   );
   const minSize = {
@@ -99,7 +99,7 @@ export function CropCanvas({
     testID: 'crop-pan',
     minDistance: 0,
     maxPointers: 1,
-    onBegin: ({x, y}) => draggedHandle.set(findCropHandle({x, y}, cropRect.get(), HANDLE_REACH)),
+    onBegin: ({x, y}) => draggedHandle.set(findCropHandle({x, y}, cropRect.get(), HANDLE_HIT_SLOP)),
     onUpdate: ({translationX, translationY}) => {
       const handle = draggedHandle.get();
       const delta = {x: translationX / imageRect.width, y: translationY / imageRect.height};

@@ -29,7 +29,7 @@ interface CropEditorProps {
   onExit: (nextTool?: Tool) => void;
 }
 
-/** Edits a draft of the crop. Done, or choosing another tool, commits it as one op. */
+/** Edits a local copy of the crop. Done, or choosing another tool, commits it as one op. */
 export function CropEditor({session, image, onExit}: CropEditorProps): ReactNode {
   const {baseUri, baseSize} = session.state;
   const [viewSize, handleLayout] = useLayoutSize();
