@@ -1,9 +1,9 @@
 import {onlineManager} from '@tanstack/react-query';
 import {createErrorResponse, type FakeServer} from '../support/FakeServer';
 import {blockResponses, dropRequests, installFakeClock} from '../support/faults';
+import {BALANCE_ROUTE, CREATE_ROUTE, DOWNLOAD_ROUTE} from '../support/routes';
 import {createTestContext, relaunchApp, type TestContext} from '../support/testContext';
 
-const BALANCE_ROUTE = 'GET /credits';
 const JOB_ID = '6f1d2c3b-0000-4000-8000-000000000001';
 const ACCOUNT = {userId: 'user', email: 'user@example.com', token: 'first-token'};
 
@@ -24,11 +24,8 @@ async function createJob(): Promise<unknown> {
 
 describe.each([
   [BALANCE_ROUTE, () => context.api.getBalance()],
-  ['POST /ai/jobs', createJob],
-  [
-    'GET /ai/jobs/:id/result',
-    () => context.api.downloadJobResult(`/ai/jobs/${JOB_ID}/result`, 'result.jpg'),
-  ],
+  [CREATE_ROUTE, createJob],
+  [DOWNLOAD_ROUTE, () => context.api.downloadJobResult(`/ai/jobs/${JOB_ID}/result`, 'result.jpg')],
 ])('the credentials of %s', (route, sendRequest) => {
   async function captureCredentials(): Promise<(string | null)[]> {
     const credentials: (string | null)[] = [];
@@ -55,7 +52,7 @@ describe.each([
 describe('a failed request', () => {
   it.each([
     [15_000, BALANCE_ROUTE, () => context.api.getBalance()],
-    [60_000, 'POST /ai/jobs', createJob],
+    [60_000, CREATE_ROUTE, createJob],
   ])('is a timeout after %i ms for %s', async (timeoutMs, route, sendRequest) => {
     const {requestHandled} = blockResponses(server, route);
     const onError = jest.fn();

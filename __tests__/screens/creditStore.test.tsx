@@ -7,10 +7,10 @@ import {
 } from '../support/accountContext';
 import {dropRequests, installFakeClock} from '../support/faults';
 import {pressButton, renderApp} from '../support/renderApp';
+import {PURCHASE_ROUTE} from '../support/routes';
 import type {TestServices} from '../support/testServices';
 
 const BUY_BUTTON = 'Buy 60 credits · $6.99';
-const PURCHASE_ROUTE = 'POST /credits/purchase';
 
 let context: AccountContext;
 let services: TestServices;

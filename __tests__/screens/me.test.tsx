@@ -8,6 +8,7 @@ import {
 import {createErrorResponse} from '../support/FakeServer';
 import {dropRequests, installFakeClock} from '../support/faults';
 import {pressButton, renderApp, selectTab} from '../support/renderApp';
+import {BALANCE_ROUTE} from '../support/routes';
 import {importTestPhoto, relaunchApp, type TestContext} from '../support/testContext';
 
 installFakeClock();
@@ -29,7 +30,7 @@ async function confirmDeletion(): Promise<void> {
 it('marks the cached balance as stale when the server is unreachable', async () => {
   const context = await createAnonymousContext(18);
   await fetchBalance(context);
-  dropRequests(context.services.server, 'GET /credits');
+  dropRequests(context.services.server, BALANCE_ROUTE);
 
   await openMe(context);
 
@@ -83,7 +84,7 @@ it("shows the device's balance after sign-out", async () => {
 
 it.each([
   ['GET /account', 404, 'account_not_found'],
-  ['GET /credits', 401, 'invalid_token'],
+  [BALANCE_ROUTE, 401, 'invalid_token'],
 ] as const)('signs out and says why when %s answers %d at launch', async (route, status, code) => {
   const context = await createSignedInContext();
   context.services.server.setRoute(route, () => createErrorResponse(status, code));

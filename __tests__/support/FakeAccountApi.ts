@@ -1,4 +1,5 @@
 import {createErrorResponse, type FakeServer} from './FakeServer';
+import {BALANCE_ROUTE, PURCHASE_ROUTE} from './routes';
 
 export const SIGN_IN_CODE = '482917';
 
@@ -15,8 +16,8 @@ export class FakeAccountApi {
 
   constructor(server: FakeServer) {
     this.server = server;
-    server.setRoute('GET /credits', request => this.getBalance(request));
-    server.setRoute('POST /credits/purchase', request => this.creditPurchase(request));
+    server.setRoute(BALANCE_ROUTE, request => this.getBalance(request));
+    server.setRoute(PURCHASE_ROUTE, request => this.creditPurchase(request));
     server.setRoute('POST /auth/code', async request => {
       this.codeRecipients.push((await request.json()).email);
     });

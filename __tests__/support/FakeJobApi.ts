@@ -3,6 +3,7 @@ import type {AiJob} from '../../src/api/apiClient';
 import type {AiEditId} from '../../src/catalog/aiEditIds';
 import {getAiEdit} from '../../src/catalog/aiEdits';
 import {createErrorResponse, type FakeServer} from './FakeServer';
+import {CANCEL_ROUTE, CONFIRM_ROUTE, CREATE_ROUTE, DOWNLOAD_ROUTE, POLL_ROUTE} from './routes';
 
 type FinalOutcome = 'success' | 'error' | 'refused' | 'timeout';
 type JobOutcome = FinalOutcome | 'hang';
@@ -42,13 +43,13 @@ export class FakeJobApi {
 
   constructor(server: FakeServer) {
     this.server = server;
-    server.setRoute('POST /ai/jobs', request => this.createJob(request));
-    server.setRoute('POST /ai/jobs/:id/cancel', (_request, jobId) => this.cancelJob(jobId));
-    server.setRoute('GET /ai/jobs/:id', (_request, jobId) => {
+    server.setRoute(CREATE_ROUTE, request => this.createJob(request));
+    server.setRoute(CANCEL_ROUTE, (_request, jobId) => this.cancelJob(jobId));
+    server.setRoute(POLL_ROUTE, (_request, jobId) => {
       return this.jobById.get(jobId) ?? createErrorResponse(404, 'not_found');
     });
-    server.setRoute('GET /ai/jobs/:id/result', (_request, jobId) => this.downloadResult(jobId));
-    server.setRoute('DELETE /ai/jobs/:id/result', (_request, jobId) => {
+    server.setRoute(DOWNLOAD_ROUTE, (_request, jobId) => this.downloadResult(jobId));
+    server.setRoute(CONFIRM_ROUTE, (_request, jobId) => {
       this.updateJob(jobId, {resultUrl: null});
     });
   }

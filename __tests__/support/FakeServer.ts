@@ -1,4 +1,5 @@
 import type {ApiErrorCode} from '../../src/api/errors';
+import {BALANCE_ROUTE} from './routes';
 
 /** Returns a Response or a JSON body. A handler that throws is a dropped connection. */
 type RouteHandler = (request: Request, id: string) => unknown;
@@ -15,7 +16,7 @@ export class FakeServer {
   readonly requestLog: string[] = [];
   balance = 0;
   private readonly handlerByRoute = new Map<string, RouteHandler>([
-    ['GET /credits', () => ({balance: this.balance})],
+    [BALANCE_ROUTE, () => ({balance: this.balance})],
     ['GET /ai/edits', () => ({processorName: 'Example Processor', edits: []})],
   ]);
 

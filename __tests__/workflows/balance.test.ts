@@ -3,6 +3,7 @@ import {getOwnerId} from '../../src/store/sessionStore';
 import {cancelProjectJobs} from '../../src/workflows/aiJobs/cancelAiJobs';
 import {createBalanceQuery, hasEnoughCredits} from '../../src/workflows/balance';
 import {installFakeClock} from '../support/faults';
+import {BALANCE_ROUTE} from '../support/routes';
 import {JobFixture} from './aiJobs/JobFixture';
 
 let fixture: JobFixture;
@@ -68,7 +69,7 @@ describe('hasEnoughCredits', () => {
 
     await hasEnoughCredits(fixture.context, 20);
 
-    expect(fixture.countRequests('GET /credits')).toBe(1);
+    expect(fixture.countRequests(BALANCE_ROUTE)).toBe(1);
   });
 
   it('finds credits that were bought on another device', async () => {

@@ -2,8 +2,9 @@ import {resumePendingJobs} from '../../src/workflows/aiJobs/resumeAiJobs';
 import {runAiJob} from '../../src/workflows/aiJobs/runAiJob';
 import {grantAiConsent, withdrawAiConsent} from '../../src/workflows/consent';
 import {installFakeClock, setStorageFull} from '../support/faults';
+import {CREATE_ROUTE} from '../support/routes';
 import {createTestContext, importTestPhoto, relaunchApp} from '../support/testContext';
-import {CHARGED_RESULT, CREATE_ROUTE, JobFixture, UNCHARGED_SOURCE} from './aiJobs/JobFixture';
+import {CHARGED_RESULT, JobFixture, UNCHARGED_SOURCE} from './aiJobs/JobFixture';
 
 installFakeClock();
 

@@ -4,8 +4,9 @@ import {deleteProject} from '../../src/workflows/deleteProject';
 import {exportProject} from '../../src/workflows/renderProject';
 import {saveProject} from '../../src/workflows/saveProject';
 import {blockResponses, createDeferred, dropRequests, installFakeClock} from '../support/faults';
+import {CANCEL_ROUTE, DOWNLOAD_ROUTE} from '../support/routes';
 import {importTestPhoto} from '../support/testContext';
-import {CANCEL_ROUTE, DOWNLOAD_ROUTE, JobFixture} from './aiJobs/JobFixture';
+import {JobFixture} from './aiJobs/JobFixture';
 
 let fixture: JobFixture;
 

@@ -16,6 +16,7 @@ import {
 import {FakeJobApi} from '../../support/FakeJobApi';
 import {createErrorResponse, type FakeServer} from '../../support/FakeServer';
 import {dropRequests} from '../../support/faults';
+import {CANCEL_ROUTE, POLL_ROUTE} from '../../support/routes';
 import {importTestPhoto, relaunchApp} from '../../support/testContext';
 
 let context: AccountContext;
@@ -43,11 +44,11 @@ it.each([
   new FakeJobApi(server).queueOutcomes('hang');
   await grantAiConsent(context);
   runAiJob(context, await importTestPhoto(context), 'hair');
-  await waitFor(() => expect(server.requestLog).toContain('GET /ai/jobs/:id'));
+  await waitFor(() => expect(server.requestLog).toContain(POLL_ROUTE));
 
   await endSession();
 
-  expect(server.requestLog.slice(-2)).toEqual(['POST /ai/jobs/:id/cancel', route]);
+  expect(server.requestLog.slice(-2)).toEqual([CANCEL_ROUTE, route]);
 });
 
 describe('signOut', () => {

@@ -12,6 +12,7 @@ import {
 import {FakeJobApi} from '../../support/FakeJobApi';
 import {createErrorResponse, type FakeServer} from '../../support/FakeServer';
 import {dropRequests} from '../../support/faults';
+import {CANCEL_ROUTE, POLL_ROUTE, PURCHASE_ROUTE} from '../../support/routes';
 import {importTestPhoto, relaunchApp} from '../../support/testContext';
 
 let context: AccountContext;
@@ -65,7 +66,7 @@ it("does not report the account's balance without the device's credits", async (
 
 it('merges the credits of a receipt that is in transit at sign-in', async () => {
   let signInPromise: Promise<void> | undefined;
-  const creditPurchase = server.setRoute('POST /credits/purchase', async (request, id) => {
+  const creditPurchase = server.setRoute(PURCHASE_ROUTE, async (request, id) => {
     signInPromise = signInTestUser(context);
     await waitFor(() => expect(server.requestLog).toContain('POST /auth/verify'));
     return creditPurchase(request, id);
@@ -78,7 +79,6 @@ it('merges the credits of a receipt that is in transit at sign-in', async () => 
 });
 
 describe('a job that is running at sign-in', () => {
-  const POLL_ROUTE = 'GET /ai/jobs/:id';
   let projectId: string;
 
   beforeEach(async () => {
@@ -87,7 +87,7 @@ describe('a job that is running at sign-in', () => {
       const isOwner = request.headers.has('Authorization') === context.accountApi.isDeviceMerged;
       return isOwner ? jobApi.jobById.get(jobId) : createErrorResponse(404, 'not_found');
     });
-    server.setRoute('POST /ai/jobs/:id/cancel', () => createErrorResponse(404, 'not_found'));
+    server.setRoute(CANCEL_ROUTE, () => createErrorResponse(404, 'not_found'));
     await grantAiConsent(context);
     projectId = await importTestPhoto(context);
   });

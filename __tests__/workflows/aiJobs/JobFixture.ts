@@ -8,6 +8,7 @@ import {FakeJobApi} from '../../support/FakeJobApi';
 import type {FakeServer} from '../../support/FakeServer';
 import {blockResponses, dropRequests} from '../../support/faults';
 import {getQuadrantColors} from '../../support/pixels';
+import {DOWNLOAD_ROUTE, POLL_ROUTE} from '../../support/routes';
 import {
   createTestContext,
   importTestPhoto,
@@ -15,12 +16,6 @@ import {
   relaunchApp,
   type TestContext,
 } from '../../support/testContext';
-
-export const CREATE_ROUTE = 'POST /ai/jobs';
-export const POLL_ROUTE = 'GET /ai/jobs/:id';
-export const CANCEL_ROUTE = 'POST /ai/jobs/:id/cancel';
-export const DOWNLOAD_ROUTE = 'GET /ai/jobs/:id/result';
-export const CONFIRM_ROUTE = 'DELETE /ai/jobs/:id/result';
 
 /** The server's balance, and the colour of the top left quadrant of the project's base. */
 interface BalanceAndBase {

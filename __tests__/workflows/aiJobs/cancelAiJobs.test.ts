@@ -7,16 +7,8 @@ import {changeHistory, commitEdit} from '../../../src/workflows/editProject';
 import {startBackgroundSync} from '../../../src/workflows/startBackgroundSync';
 import {SEPIA_EDIT} from '../../support/edits';
 import {blockResponses, dropRequests, installFakeClock, setStorageFull} from '../../support/faults';
-import {
-  CANCEL_ROUTE,
-  CHARGED_RESULT,
-  CHARGED_SOURCE,
-  CREATE_ROUTE,
-  DOWNLOAD_ROUTE,
-  JobFixture,
-  POLL_ROUTE,
-  UNCHARGED_SOURCE,
-} from './JobFixture';
+import {CANCEL_ROUTE, CREATE_ROUTE, DOWNLOAD_ROUTE, POLL_ROUTE} from '../../support/routes';
+import {CHARGED_RESULT, CHARGED_SOURCE, JobFixture, UNCHARGED_SOURCE} from './JobFixture';
 
 let fixture: JobFixture;
 

@@ -3,15 +3,8 @@ import {resumePendingJobs} from '../../../src/workflows/aiJobs/resumeAiJobs';
 import {startBackgroundSync} from '../../../src/workflows/startBackgroundSync';
 import {createErrorResponse} from '../../support/FakeServer';
 import {blockResponses, createDeferred, dropRequests, installFakeClock} from '../../support/faults';
-import {
-  CANCEL_ROUTE,
-  CHARGED_RESULT,
-  CONFIRM_ROUTE,
-  CREATE_ROUTE,
-  JobFixture,
-  POLL_ROUTE,
-  UNCHARGED_SOURCE,
-} from './JobFixture';
+import {CANCEL_ROUTE, CONFIRM_ROUTE, CREATE_ROUTE, POLL_ROUTE} from '../../support/routes';
+import {CHARGED_RESULT, JobFixture, UNCHARGED_SOURCE} from './JobFixture';
 
 let fixture: JobFixture;
 

@@ -5,15 +5,8 @@ import {commitEdit} from '../../../src/workflows/editProject';
 import {SEPIA_EDIT} from '../../support/edits';
 import {createErrorResponse} from '../../support/FakeServer';
 import {blockResponses, dropRequests, dropResponses, installFakeClock} from '../../support/faults';
-import {
-  CANCEL_ROUTE,
-  CHARGED_RESULT,
-  CHARGED_SOURCE,
-  CREATE_ROUTE,
-  DOWNLOAD_ROUTE,
-  JobFixture,
-  UNCHARGED_SOURCE,
-} from './JobFixture';
+import {CANCEL_ROUTE, CREATE_ROUTE, DOWNLOAD_ROUTE} from '../../support/routes';
+import {CHARGED_RESULT, CHARGED_SOURCE, JobFixture, UNCHARGED_SOURCE} from './JobFixture';
 
 let fixture: JobFixture;
 

@@ -3,15 +3,8 @@ import {undoLastOp} from '../../../src/project/history';
 import {changeHistory} from '../../../src/workflows/editProject';
 import {createErrorResponse} from '../../support/FakeServer';
 import {dropRequests, dropResponses, installFakeClock} from '../../support/faults';
-import {
-  CHARGED_RESULT,
-  CHARGED_SOURCE,
-  CONFIRM_ROUTE,
-  CREATE_ROUTE,
-  JobFixture,
-  POLL_ROUTE,
-  UNCHARGED_SOURCE,
-} from './JobFixture';
+import {CONFIRM_ROUTE, CREATE_ROUTE, POLL_ROUTE} from '../../support/routes';
+import {CHARGED_RESULT, CHARGED_SOURCE, JobFixture, UNCHARGED_SOURCE} from './JobFixture';
 
 const REFUND_DETAIL = 'Your photo is unchanged and your credits are back.';
 

@@ -1,14 +1,8 @@
 import {resumePendingJobs} from '../../../src/workflows/aiJobs/resumeAiJobs';
 import {commitCrop, LEFT_HALF} from '../../support/edits';
 import {blockResponses, installFakeClock} from '../../support/faults';
-import {
-  CHARGED_RESULT,
-  CHARGED_SOURCE,
-  CONFIRM_ROUTE,
-  DOWNLOAD_ROUTE,
-  JobFixture,
-  POLL_ROUTE,
-} from './JobFixture';
+import {CONFIRM_ROUTE, DOWNLOAD_ROUTE, POLL_ROUTE} from '../../support/routes';
+import {CHARGED_RESULT, CHARGED_SOURCE, JobFixture} from './JobFixture';
 
 type StorageName = 'fileStorage' | 'keyValueStorage';
 

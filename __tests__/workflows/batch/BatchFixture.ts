@@ -8,9 +8,9 @@ import {runBatch} from '../../../src/workflows/batch/runBatch';
 import {grantAiConsent} from '../../../src/workflows/consent';
 import {FakeJobApi} from '../../support/FakeJobApi';
 import type {FakeServer} from '../../support/FakeServer';
+import {POLL_ROUTE} from '../../support/routes';
 import {createSourcePhotos} from '../../support/testProjects';
 import {createTestContext, relaunchApp, type TestContext} from '../../support/testContext';
-import {POLL_ROUTE} from '../aiJobs/JobFixture';
 
 const WAIT_TIMEOUT_MS = 30_000;
 

@@ -5,9 +5,9 @@ import {cancelBatch, retryPaidItems, runBatch} from '../../../src/workflows/batc
 import {withdrawAiConsent} from '../../../src/workflows/consent';
 import {dropRequests, installFakeClock, setStorageFull} from '../../support/faults';
 import {BLUE, decodeBitmap, getQuadrantColors, GREEN, RED, WHITE} from '../../support/pixels';
+import {DOWNLOAD_ROUTE} from '../../support/routes';
 import {createSourcePhotos} from '../../support/testProjects';
 import {createSourcePhoto} from '../../support/testContext';
-import {DOWNLOAD_ROUTE} from '../aiJobs/JobFixture';
 import {BatchFixture, FREE_PRESET} from './BatchFixture';
 
 let fixture: BatchFixture;

@@ -2,8 +2,7 @@ import {purchasePack} from '../../../src/workflows/purchases/purchasePack';
 import {createAnonymousContext} from '../../support/accountContext';
 import {createErrorResponse} from '../../support/FakeServer';
 import {dropRequests} from '../../support/faults';
-
-const PURCHASE_ROUTE = 'POST /credits/purchase';
+import {PURCHASE_ROUTE} from '../../support/routes';
 
 it('finishes the transaction of a credited receipt', async () => {
   const context = await createAnonymousContext();

@@ -13,8 +13,7 @@ import {
 } from '../../support/accountContext';
 import {createErrorResponse} from '../../support/FakeServer';
 import {dropRequests} from '../../support/faults';
-
-const PURCHASE_ROUTE = 'POST /credits/purchase';
+import {PURCHASE_ROUTE} from '../../support/routes';
 
 let context: AccountContext;
 
