@@ -2,7 +2,12 @@ import {onlineManager} from '@tanstack/react-query';
 import {createErrorResponse, type FakeServer} from '../support/FakeServer';
 import {blockResponses, dropRequests, installFakeClock} from '../support/faults';
 import {BALANCE_ROUTE, CREATE_ROUTE, DOWNLOAD_ROUTE} from '../support/routes';
-import {createTestContext, relaunchApp, type TestContext} from '../support/testContext';
+import {
+  createTestContext,
+  getToastTitle,
+  relaunchApp,
+  type TestContext,
+} from '../support/testContext';
 
 const JOB_ID = '6f1d2c3b-0000-4000-8000-000000000001';
 const ACCOUNT = {userId: 'user', email: 'user@example.com', token: 'first-token'};
@@ -118,7 +123,7 @@ describe('a session', () => {
 
     await expect(context.api.getBalance()).rejects.toMatchObject({code: 'invalid_token'});
 
-    expect(context.stores.toasts.getState().toast?.title).toBe("You've been signed out");
+    expect(getToastTitle(context)).toBe("You've been signed out");
     expect((await relaunchApp(context)).stores.session.getState().account).toBeNull();
   });
 

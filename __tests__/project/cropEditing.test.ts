@@ -10,10 +10,11 @@ import {
 } from '../../src/project/cropEditing';
 import type {Size} from '../../src/project/geometry';
 import {type Crop, NO_CROP} from '../../src/project/params';
+import {PROPERTY_OPTIONS} from './arbitraries';
 
 const MIN_SIZE = {width: 0.125, height: 0.125};
 const IMAGE_SIZE = {width: 4032, height: 3024};
-const PROPERTY_OPTIONS = {seed: 20270109, numRuns: 500};
+const SEQUENCE_OPTIONS = {...PROPERTY_OPTIONS, numRuns: 500};
 
 type CropAction = (crop: Crop, imageSize: Size) => Crop;
 
@@ -55,7 +56,7 @@ it('keeps the rect inside the image through any sequence of crop actions', () =>
       expect(Math.max(rect.x + rect.w, rect.y + rect.h)).toBeLessThan(1 + 1e-9);
       expect(Math.min(rect.w, rect.h)).toBeGreaterThan(0);
     }),
-    PROPERTY_OPTIONS,
+    SEQUENCE_OPTIONS,
   );
 });
 
@@ -67,7 +68,7 @@ it('keeps a fixed ratio through any sequence of crop actions', () => {
       const {width, height} = rotateSize(uprightSize, crop.quarterTurnCount);
       expect(width / height).toBeCloseTo(ASPECT_RATIOS[crop.ratio]!, 6);
     }),
-    PROPERTY_OPTIONS,
+    SEQUENCE_OPTIONS,
   );
 });
 

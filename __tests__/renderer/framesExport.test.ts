@@ -1,8 +1,8 @@
 import {FILTER_IDS} from '../../src/catalog/filters';
 import {FRAME_IDS} from '../../src/catalog/frames';
 import {STICKER_IDS} from '../../src/catalog/stickers';
+import {createStickerParams} from '../support/edits';
 import {expectCanvasToMatchExport} from '../support/exportComparison';
-import {createStickerParams} from '../support/stickers';
 
 it.each(FILTER_IDS)('exports the %s filter as the canvas shows it', async filterId => {
   await expectCanvasToMatchExport({filter: {filterId, strength: 100}});
@@ -14,6 +14,6 @@ it.each(FRAME_IDS)('exports the %s frame as the canvas shows it', async frameId 
 
 it.each(STICKER_IDS)('exports the %s sticker as the canvas shows it', async stickerId => {
   await expectCanvasToMatchExport({
-    stickers: [createStickerParams(stickerId, {x: 0.4, rotation: 0.5})],
+    stickers: [createStickerParams({stickerId, x: 0.4, scale: 3, rotation: 0.5})],
   });
 });

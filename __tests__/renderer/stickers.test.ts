@@ -1,14 +1,14 @@
 import {STICKER_IDS, type StickerId} from '../../src/catalog/stickers';
+import {createStickerParams} from '../support/edits';
 import {type Bitmap, BLUE, createBitmap, getPixel, type Pixel, WHITE} from '../support/pixels';
 import {renderScene} from '../support/scenes';
-import {createStickerParams} from '../support/stickers';
 
 const EDGE_PX = 120;
 const photo = createBitmap({width: EDGE_PX, height: EDGE_PX}, () => BLUE);
 
 /** The sticker's square covers the photo exactly. */
 function renderSticker(stickerId: StickerId): Promise<Bitmap> {
-  return renderScene(photo, {stickers: [createStickerParams(stickerId, {scale: 10 / 3})]});
+  return renderScene(photo, {stickers: [createStickerParams({stickerId, scale: 10 / 3})]});
 }
 
 function getColumn(bitmap: Bitmap, x: number): Pixel[] {
@@ -60,7 +60,7 @@ it('has an edge of at most one blended pixel at scale 5', async () => {
   const widePhoto = createBitmap({width: 720, height: 480}, () => BLUE);
 
   const output = await renderScene(widePhoto, {
-    stickers: [createStickerParams('smiley', {scale: 5})],
+    stickers: [createStickerParams({stickerId: 'smiley', scale: 5})],
   });
 
   const row = getRow(output, 240);
@@ -68,7 +68,7 @@ it('has an edge of at most one blended pixel at scale 5', async () => {
 });
 
 describe('render order', () => {
-  const heart = createStickerParams('heart');
+  const heart = createStickerParams({stickerId: 'heart', scale: 3});
 
   it('does not apply the filter to a sticker', async () => {
     const filtered = await renderScene(photo, {
@@ -88,7 +88,9 @@ describe('render order', () => {
   });
 
   it('draws a later sticker over an earlier one', async () => {
-    const stacked = await renderScene(photo, {stickers: [createStickerParams('smiley'), heart]});
+    const stacked = await renderScene(photo, {
+      stickers: [createStickerParams({stickerId: 'smiley', scale: 3}), heart],
+    });
     const heartOnly = await renderScene(photo, {stickers: [heart]});
 
     expect(getPixel(stacked, 60, 60)).toEqual(getPixel(heartOnly, 60, 60));

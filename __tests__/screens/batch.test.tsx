@@ -6,8 +6,9 @@ import {grantAiConsent} from '../../src/workflows/consent';
 import {markProjectSaved} from '../../src/workflows/saveProject';
 import {createWarmthEdit, SEPIA_EDIT} from '../support/edits';
 import {FakeJobApi} from '../support/FakeJobApi';
+import {createSourcePhotos} from '../support/photoFiles';
 import {pressAndWaitForText, renderPrintsTab, unmountAfterEachTest} from '../support/printsTab';
-import {createSavedProject, createSourcePhotos} from '../support/testProjects';
+import {createSavedProject} from '../support/testProjects';
 import {createTestContext, type TestContext} from '../support/testContext';
 
 const DUPLICATE_BUTTONS = [/^Actions for /, 'Duplicate look to other photos'];

@@ -3,8 +3,8 @@ import {State} from 'react-native-gesture-handler';
 import {fireGestureHandler, getByGestureTestId} from 'react-native-gesture-handler/jest-utils';
 import {DeviceError} from '../../src/services/DeviceError';
 import type {SourcePhoto} from '../../src/services/imaging';
+import {createQuadrantJpeg, createSourcePhoto} from '../support/photoFiles';
 import {pressButton} from '../support/renderApp';
-import {createQuadrantJpeg, createSourcePhoto} from '../support/testContext';
 import {createTestServices, type TestServices} from '../support/testServices';
 import {openCamera, openRunningCamera, waitForRunningCamera} from './cameraSupport';
 

@@ -9,7 +9,12 @@ import {createErrorResponse} from '../support/FakeServer';
 import {dropRequests, installFakeClock} from '../support/faults';
 import {pressButton, renderApp, selectTab} from '../support/renderApp';
 import {BALANCE_ROUTE} from '../support/routes';
-import {importTestPhoto, relaunchApp, type TestContext} from '../support/testContext';
+import {
+  importTestPhoto,
+  readStoredIndex,
+  relaunchApp,
+  type TestContext,
+} from '../support/testContext';
 
 installFakeClock();
 
@@ -113,7 +118,7 @@ it('deletes the projects when "Delete local prints" is checked', async () => {
   await confirmDeletion();
   await screen.findByText('Account deleted');
 
-  expect((await relaunchApp(context)).stores.projects.index.getState().draftIds).toEqual([]);
+  expect((await readStoredIndex(context)).draftIds).toEqual([]);
 });
 
 it('can retry a deletion that did not reach the server', async () => {

@@ -1,8 +1,8 @@
 import {onlineManager} from '@tanstack/react-query';
 import {screen} from '@testing-library/react-native';
 import {DeviceError} from '../../src/services/DeviceError';
+import {createSourcePhoto} from '../support/photoFiles';
 import {pressButton, renderApp} from '../support/renderApp';
-import {createSourcePhoto} from '../support/testContext';
 import {createTestServices} from '../support/testServices';
 
 it('shows "Unsupported image" for a text file', async () => {

@@ -3,7 +3,6 @@ import {appendOp, undoLastOp} from '../../src/project/history';
 import type {AiOp} from '../../src/project/op';
 import {addPendingJob, createPendingJob, removePendingJob} from '../../src/project/pendingJobs';
 import type {Project} from '../../src/project/project';
-import type {ProjectIndex} from '../../src/store/projectRecords';
 import {changeHistory, commitEdit} from '../../src/workflows/editProject';
 import {startBackgroundSync} from '../../src/workflows/startBackgroundSync';
 import {createAiOp} from '../project/ops';
@@ -11,8 +10,10 @@ import {createStickerEdit, createWarmthEdit, SEPIA_EDIT} from '../support/edits'
 import {installFakeClock} from '../support/faults';
 import {
   createTestContext,
+  getToastTitle,
   importTestPhoto,
   readBitmap,
+  readStoredIndex,
   relaunchApp,
   type TestContext,
 } from '../support/testContext';
@@ -30,10 +31,6 @@ beforeEach(async () => {
 
 async function readStoredProject(id = projectId): Promise<Project> {
   return (await relaunchApp(context)).stores.projects.getProject(id);
-}
-
-async function readStoredIndex(): Promise<ProjectIndex> {
-  return (await relaunchApp(context)).stores.projects.index.getState();
 }
 
 function updateProject(update: (project: Project) => Project): Promise<void> {
@@ -91,7 +88,7 @@ describe('the index', () => {
     updateProject(project => ({...project, savedAt: SAVED_AT}));
     await jest.advanceTimersByTimeAsync(0);
 
-    expect(await readStoredIndex()).toMatchObject({savedIds: [projectId], draftIds: []});
+    expect(await readStoredIndex(context)).toMatchObject({savedIds: [projectId], draftIds: []});
     expect((await readStoredProject()).savedAt).toBe(SAVED_AT);
   });
 
@@ -99,9 +96,9 @@ describe('the index', () => {
     const identity = {jobId: 'job', editId: 'hair', startedAt: SAVED_AT} as const;
 
     await updateProject(project => addPendingJob(project, createPendingJob(project, identity)));
-    expect((await readStoredIndex()).idsWithPendingJobs).toEqual([projectId]);
+    expect((await readStoredIndex(context)).idsWithPendingJobs).toEqual([projectId]);
     await updateProject(project => removePendingJob(project, 'job'));
-    expect((await readStoredIndex()).idsWithPendingJobs).toEqual([]);
+    expect((await readStoredIndex(context)).idsWithPendingJobs).toEqual([]);
   });
 });
 
@@ -135,7 +132,7 @@ describe('an op on a full device', () => {
   });
 
   it('names the cause and leaves the stored record unchanged', async () => {
-    expect(context.stores.toasts.getState().toast?.title).toBe('Your storage is full');
+    expect(getToastTitle(context)).toBe('Your storage is full');
     expect((await readStoredProject()).ops).toEqual([]);
   });
 

@@ -1,6 +1,8 @@
 import sharp, {type Sharp} from 'sharp';
 import type {Size} from '../../src/project/geometry';
-import {createQuadrantJpeg} from './testContext';
+import type {SourcePhoto} from '../../src/services/imaging';
+import {convertToSharp, createQuadrantBitmap} from './pixels';
+import type {TestServices} from './testServices';
 
 /** The mirror, and then the clockwise rotation, that each EXIF orientation reverses. */
 const STORED_TRANSFORMS = {
@@ -38,4 +40,31 @@ export async function createGeotaggedJpeg(): Promise<Buffer> {
     .toBuffer();
   expect((await sharp(file).metadata()).exif).toBeDefined();
   return file;
+}
+
+export function createQuadrantJpeg(size: Size = {width: 120, height: 80}): Promise<Buffer> {
+  return convertToSharp(createQuadrantBitmap(size)).jpeg().toBuffer();
+}
+
+/** Returns `file` as the photo picker would. */
+export async function createSourcePhoto(
+  services: TestServices,
+  file: Buffer,
+): Promise<SourcePhoto> {
+  const photo = {uri: services.fileStorage.createTemporaryFile(file), byteCount: file.length};
+  try {
+    const {width, height} = await sharp(file).metadata();
+    return {...photo, width, height};
+  } catch {
+    return {...photo, width: 0, height: 0};
+  }
+}
+
+/** Returns 120 × 80 quadrant images as the photo picker would. */
+export async function createSourcePhotos(
+  services: TestServices,
+  photoCount: number,
+): Promise<SourcePhoto[]> {
+  const file = await createQuadrantJpeg();
+  return Promise.all(Array.from({length: photoCount}, () => createSourcePhoto(services, file)));
 }

@@ -2,8 +2,8 @@ import {fireEventAsync, renderAsync, screen} from '@testing-library/react-native
 import {Profiler} from 'react';
 import {App} from '../../App';
 import type {Project} from '../../src/project/project';
+import {createQuadrantJpeg, createSourcePhoto} from './photoFiles';
 import {pressButton} from './renderApp';
-import {createQuadrantJpeg, createSourcePhoto} from './testContext';
 import {createTestServices, type TestServices} from './testServices';
 
 type Element = ReturnType<typeof screen.getByTestId>;

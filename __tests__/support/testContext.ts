@@ -1,10 +1,10 @@
 import sharp from 'sharp';
-import type {Size} from '../../src/project/geometry';
-import type {SourcePhoto} from '../../src/services/imaging';
+import {type ProjectIndex, readProjectIndex} from '../../src/store/projectRecords';
 import type {AppContext} from '../../src/workflows/AppContext';
 import {createAppContext} from '../../src/workflows/createAppContext';
 import {importPhoto} from '../../src/workflows/importPhoto';
-import {type Bitmap, convertToSharp, createQuadrantBitmap, decodeBitmap} from './pixels';
+import {createQuadrantJpeg, createSourcePhoto} from './photoFiles';
+import {type Bitmap, decodeBitmap} from './pixels';
 import {createTestServices, type TestServices} from './testServices';
 
 export type TestContext = AppContext & {services: TestServices};
@@ -18,22 +18,13 @@ export function relaunchApp(context: TestContext): Promise<TestContext> {
   return createTestContext(createTestServices(context.services));
 }
 
-export function createQuadrantJpeg(size: Size = {width: 120, height: 80}): Promise<Buffer> {
-  return convertToSharp(createQuadrantBitmap(size)).jpeg().toBuffer();
+/** Returns the project ids that a new launch finds in storage. */
+export function readStoredIndex({services}: TestContext): Promise<ProjectIndex> {
+  return readProjectIndex(services.keyValueStorage);
 }
 
-/** Returns `file` as the photo picker would. */
-export async function createSourcePhoto(
-  services: TestServices,
-  file: Buffer,
-): Promise<SourcePhoto> {
-  const photo = {uri: services.fileStorage.createTemporaryFile(file), byteCount: file.length};
-  try {
-    const {width, height} = await sharp(file).metadata();
-    return {...photo, width, height};
-  } catch {
-    return {...photo, width: 0, height: 0};
-  }
+export function getToastTitle({stores}: TestContext): string | undefined {
+  return stores.toasts.getState().toast?.title;
 }
 
 /** Imports `file`, by default a 120 × 80 quadrant image, and returns the project's id. */

@@ -5,7 +5,7 @@ import {importPhoto} from '../../src/workflows/importPhoto';
 import {saveProject} from '../../src/workflows/saveProject';
 import {SEPIA_EDIT} from '../support/edits';
 import {createDeferred, installFakeClock} from '../support/faults';
-import {createQuadrantJpeg, createSourcePhoto} from '../support/testContext';
+import {createQuadrantJpeg, createSourcePhoto} from '../support/photoFiles';
 import {CHARGED_RESULT, JobFixture} from './aiJobs/JobFixture';
 
 let fixture: JobFixture;

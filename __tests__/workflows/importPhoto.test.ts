@@ -1,15 +1,19 @@
 import sharp from 'sharp';
 import type {Project} from '../../src/project/project';
 import {importPhoto} from '../../src/workflows/importPhoto';
-import {createGeotaggedJpeg, createOrientedJpeg, createSolidImage} from '../support/photoFiles';
+import {
+  createGeotaggedJpeg,
+  createOrientedJpeg,
+  createQuadrantJpeg,
+  createSolidImage,
+  createSourcePhoto,
+} from '../support/photoFiles';
 import {type Bitmap, BLUE, getPixel, getQuadrantColors, GREEN, RED, WHITE} from '../support/pixels';
 import {
-  createQuadrantJpeg,
-  createSourcePhoto,
   createTestContext,
   importTestPhoto,
   readBitmap,
-  relaunchApp,
+  readStoredIndex,
   type TestContext,
 } from '../support/testContext';
 
@@ -39,9 +43,7 @@ describe('an imported photo', () => {
   it('is stored as a draft', async () => {
     const projectId = await importTestPhoto(context);
 
-    expect((await relaunchApp(context)).stores.projects.index.getState().draftIds).toEqual([
-      projectId,
-    ]);
+    expect((await readStoredIndex(context)).draftIds).toEqual([projectId]);
   });
 
   it.each([1, 2, 3, 4, 5, 6, 7, 8] as const)(

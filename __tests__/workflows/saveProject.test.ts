@@ -10,7 +10,7 @@ import {
   createTestContext,
   importTestPhoto,
   readBitmap,
-  relaunchApp,
+  readStoredIndex,
   type TestContext,
 } from '../support/testContext';
 
@@ -21,10 +21,6 @@ beforeEach(async () => {
   context = await createTestContext();
   projectId = await importTestPhoto(context);
 });
-
-async function readStoredIndex(): Promise<ProjectIndex> {
-  return (await relaunchApp(context)).stores.projects.index.getState();
-}
 
 it('writes the edited image to the gallery without a request', async () => {
   await commitCrop(context, projectId, {rect: LEFT_HALF});
@@ -40,7 +36,7 @@ it('writes the edited image to the gallery without a request', async () => {
 it('stores the project before it writes to the gallery', async () => {
   let storedIndex: ProjectIndex | undefined;
   context.services.gallery.saveImage.mockImplementation(async () => {
-    storedIndex = await readStoredIndex();
+    storedIndex = await readStoredIndex(context);
   });
 
   await saveProject(context, projectId);
@@ -56,7 +52,7 @@ it('keeps the project and returns the cause when the gallery refuses', async () 
   const {galleryError} = await saveProject(context, projectId);
 
   expect(galleryError).toMatchObject({code: 'gallery_permission_denied'});
-  expect((await readStoredIndex()).savedIds).toEqual([projectId]);
+  expect((await readStoredIndex(context)).savedIds).toEqual([projectId]);
 });
 
 describe('a saved project that is edited again', () => {
@@ -68,7 +64,7 @@ describe('a saved project that is edited again', () => {
   it('is updated by the next save, and not copied', async () => {
     await saveProject(context, projectId);
 
-    expect(await readStoredIndex()).toMatchObject({savedIds: [projectId], draftIds: []});
+    expect(await readStoredIndex(context)).toMatchObject({savedIds: [projectId], draftIds: []});
     expect(context.services.gallery.saveImage).toHaveBeenCalledTimes(2);
   });
 

@@ -17,7 +17,7 @@ import {FakeJobApi} from '../../support/FakeJobApi';
 import {createErrorResponse, type FakeServer} from '../../support/FakeServer';
 import {dropRequests} from '../../support/faults';
 import {CANCEL_ROUTE, POLL_ROUTE} from '../../support/routes';
-import {importTestPhoto, relaunchApp} from '../../support/testContext';
+import {importTestPhoto, readStoredIndex, relaunchApp} from '../../support/testContext';
 
 let context: AccountContext;
 let server: FakeServer;
@@ -32,7 +32,7 @@ async function isSignedInAfterRelaunch(): Promise<boolean> {
 }
 
 async function listStoredProjectIds(): Promise<string[]> {
-  const {savedIds, draftIds} = (await relaunchApp(context)).stores.projects.index.getState();
+  const {savedIds, draftIds} = await readStoredIndex(context);
   return [...savedIds, ...draftIds];
 }
 

@@ -2,6 +2,7 @@ import {resumePendingJobs} from '../../../src/workflows/aiJobs/resumeAiJobs';
 import {commitCrop, LEFT_HALF} from '../../support/edits';
 import {blockResponses, installFakeClock} from '../../support/faults';
 import {CONFIRM_ROUTE, DOWNLOAD_ROUTE, POLL_ROUTE} from '../../support/routes';
+import {getToastTitle} from '../../support/testContext';
 import {CHARGED_RESULT, CHARGED_SOURCE, JobFixture} from './JobFixture';
 
 type StorageName = 'fileStorage' | 'keyValueStorage';
@@ -78,7 +79,7 @@ describe('on a full device', () => {
     const status = await fillStorageDuringJob('keyValueStorage');
 
     expect(status).toBe('succeeded');
-    expect(fixture.context.stores.toasts.getState().toast?.title).toBe('Your storage is full');
+    expect(getToastTitle(fixture.context)).toBe('Your storage is full');
     expect(await fixture.getBalanceAndBase()).toEqual(CHARGED_RESULT);
   });
 

@@ -12,7 +12,11 @@ import {
   SEPIA_EDIT,
   TOP_HALF,
 } from '../../support/edits';
-import {createGeotaggedJpeg, createOrientedJpeg} from '../../support/photoFiles';
+import {
+  createGeotaggedJpeg,
+  createOrientedJpeg,
+  createQuadrantJpeg,
+} from '../../support/photoFiles';
 import {
   type Bitmap,
   BLUE,
@@ -24,7 +28,6 @@ import {
   RED,
   WHITE,
 } from '../../support/pixels';
-import {createQuadrantJpeg} from '../../support/testContext';
 import {JobFixture} from './JobFixture';
 
 const CYAN = [0, 255, 255];

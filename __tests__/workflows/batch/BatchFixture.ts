@@ -8,8 +8,8 @@ import {runBatch} from '../../../src/workflows/batch/runBatch';
 import {grantAiConsent} from '../../../src/workflows/consent';
 import {FakeJobApi} from '../../support/FakeJobApi';
 import type {FakeServer} from '../../support/FakeServer';
+import {createSourcePhotos} from '../../support/photoFiles';
 import {POLL_ROUTE} from '../../support/routes';
-import {createSourcePhotos} from '../../support/testProjects';
 import {createTestContext, relaunchApp, type TestContext} from '../../support/testContext';
 
 const WAIT_TIMEOUT_MS = 30_000;

@@ -3,8 +3,8 @@ import {closeBatch} from '../../../src/workflows/batch/closeBatch';
 import {resumeBatch} from '../../../src/workflows/batch/resumeBatch';
 import {cancelBatch} from '../../../src/workflows/batch/runBatch';
 import {dropRequests, installFakeClock, setStorageFull} from '../../support/faults';
+import {createSourcePhotos} from '../../support/photoFiles';
 import {CANCEL_ROUTE, DOWNLOAD_ROUTE} from '../../support/routes';
-import {createSourcePhotos} from '../../support/testProjects';
 import {BatchFixture, waitUntil} from './BatchFixture';
 
 let fixture: BatchFixture;

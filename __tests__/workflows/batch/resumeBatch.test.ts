@@ -5,8 +5,8 @@ import {resumeBatch, startBatchSync} from '../../../src/workflows/batch/resumeBa
 import {cancelBatch} from '../../../src/workflows/batch/runBatch';
 import {deleteProject} from '../../../src/workflows/deleteProject';
 import {blockResponses, dropRequests, installFakeClock} from '../../support/faults';
+import {createSourcePhotos} from '../../support/photoFiles';
 import {CANCEL_ROUTE, DOWNLOAD_ROUTE} from '../../support/routes';
-import {createSourcePhotos} from '../../support/testProjects';
 import {BatchFixture, waitUntil} from './BatchFixture';
 
 let fixture: BatchFixture;

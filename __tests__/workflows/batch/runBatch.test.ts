@@ -4,10 +4,9 @@ import {signOut} from '../../../src/workflows/account/signOut';
 import {cancelBatch, retryPaidItems, runBatch} from '../../../src/workflows/batch/runBatch';
 import {withdrawAiConsent} from '../../../src/workflows/consent';
 import {dropRequests, installFakeClock, setStorageFull} from '../../support/faults';
+import {createSourcePhoto, createSourcePhotos} from '../../support/photoFiles';
 import {BLUE, decodeBitmap, getQuadrantColors, GREEN, RED, WHITE} from '../../support/pixels';
 import {DOWNLOAD_ROUTE} from '../../support/routes';
-import {createSourcePhotos} from '../../support/testProjects';
-import {createSourcePhoto} from '../../support/testContext';
 import {BatchFixture, FREE_PRESET} from './BatchFixture';
 
 let fixture: BatchFixture;

@@ -14,16 +14,13 @@ import {
 import {createErrorResponse} from '../../support/FakeServer';
 import {dropRequests} from '../../support/faults';
 import {PURCHASE_ROUTE} from '../../support/routes';
+import {getToastTitle} from '../../support/testContext';
 
 let context: AccountContext;
 
 beforeEach(async () => {
   context = await createAnonymousContext();
 });
-
-function getToastTitle(): string | undefined {
-  return context.stores.toasts.getState().toast?.title;
-}
 
 describe('restorePurchases', () => {
   it('reports the total of the unfinished purchases', async () => {
@@ -32,7 +29,7 @@ describe('restorePurchases', () => {
 
     await restorePurchases(context);
 
-    expect(getToastTitle()).toBe('170 credits added');
+    expect(getToastTitle(context)).toBe('170 credits added');
   });
 
   it('credits a valid receipt that follows a rejected one', async () => {
@@ -55,7 +52,7 @@ describe('restorePurchases', () => {
 
     await restorePurchases(context);
 
-    expect(getToastTitle()).toBe('Paid, but not added yet');
+    expect(getToastTitle(context)).toBe('Paid, but not added yet');
   });
 
   it('refreshes the balance when nothing is unfinished', async () => {
@@ -94,7 +91,7 @@ describe('resumeUnfinishedPurchases', () => {
 
     await resumeUnfinishedPurchases(context);
 
-    expect(getToastTitle()).toBeUndefined();
+    expect(getToastTitle(context)).toBeUndefined();
   });
 });
 
@@ -112,6 +109,6 @@ describe('the background sync', () => {
 
     setCondition(true);
 
-    await waitFor(() => expect(getToastTitle()).toBe('20 credits added'));
+    await waitFor(() => expect(getToastTitle(context)).toBe('20 credits added'));
   });
 });
