@@ -1,16 +1,16 @@
-import sharp from 'sharp';
+import type {Size} from '../src/project/geometry';
 import {getRenderedFilePath} from '../src/project/projectFiles';
 import type {AppDriver} from './support/AppDriver';
 import {expect, test} from './support/fixtures';
+import {createPlainPhoto} from './support/images';
 import {createSavedProject, seedStorage, serializeProjects} from './support/seedProjects';
 
 const SOURCE_SIZE = {width: 1500, height: 1000};
 const THUMBNAIL_SIZE = {width: 60, height: 40};
 const SOURCE_PATH = 'source.jpg';
 
-async function createBase64Jpeg(size: typeof SOURCE_SIZE): Promise<string> {
-  const image = sharp({create: {...size, channels: 3, background: 'teal'}});
-  return (await image.jpeg().toBuffer()).toString('base64');
+async function createBase64Jpeg({width, height}: Size): Promise<string> {
+  return (await createPlainPhoto(width, height, 'teal')).buffer.toString('base64');
 }
 
 /** Each project has a current thumbnail, and all share one source file. The oldest has a frame. */

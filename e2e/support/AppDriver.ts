@@ -1,8 +1,14 @@
 import {expect, type Locator, type Page} from '@playwright/test';
 import {readFile} from 'node:fs/promises';
 
+export interface PhotoFile {
+  name: string;
+  mimeType: string;
+  buffer: Buffer;
+}
+
 /** The name of a sample photo, or a generated file. */
-export type PhotoChoice = string | {name: string; mimeType: string; buffer: Buffer};
+export type PhotoChoice = string | PhotoFile;
 
 /** The user's actions that more than one test file needs. */
 export class AppDriver {

@@ -1,11 +1,11 @@
 import {expect} from '@playwright/test';
+import {subDays} from 'date-fns';
 import sharp from 'sharp';
 import type {EditState} from '../../src/project/editState';
-import type {AppDriver, PhotoChoice} from './AppDriver';
+import type {AppDriver, PhotoChoice, PhotoFile} from './AppDriver';
 import {createSavedProject, seedStorage, serializeProjects} from './seedProjects';
 
 const SAMPLE_MAX_EDGE_PX = 800;
-const DAY_MS = 86_400_000;
 
 export const UNREADABLE_PHOTO = {
   name: 'IMG_0002.JPG',
@@ -22,7 +22,7 @@ export interface SampleProject {
 }
 
 /** Returns a small copy of a sample photo, which keeps a test with many photos fast. */
-export async function createSamplePhoto(photoName: string): Promise<Exclude<PhotoChoice, string>> {
+export async function createSamplePhoto(photoName: string): Promise<PhotoFile> {
   const buffer = await sharp(`dev/photos/${photoName}.jpg`)
     .autoOrient()
     .resize(SAMPLE_MAX_EDGE_PX, SAMPLE_MAX_EDGE_PX, {fit: 'inside'})
@@ -46,7 +46,7 @@ export class PrintsDriver {
       samples.map(async ({photoName, edits, ageDays = 0, isDraft}, index) => {
         const {buffer} = await createSamplePhoto(photoName);
         const {width, height} = await sharp(buffer).metadata();
-        const date = new Date(nowMs - ageDays * DAY_MS - index);
+        const date = subDays(nowMs - index, ageDays);
         const project = createSavedProject({width, height}, edits, date);
         base64ByPath[project.sourceUri] = buffer.toString('base64');
         return isDraft ? {...project, savedAt: null} : project;

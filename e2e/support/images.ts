@@ -1,11 +1,11 @@
 import sharp from 'sharp';
-import type {PhotoChoice} from './AppDriver';
+import type {PhotoFile} from './AppDriver';
 
 export async function createPlainPhoto(
   width: number,
   height: number,
   background: string,
-): Promise<PhotoChoice> {
+): Promise<PhotoFile> {
   const buffer = await sharp({create: {width, height, channels: 3, background}})
     .jpeg()
     .toBuffer();
