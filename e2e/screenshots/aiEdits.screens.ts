@@ -44,3 +44,33 @@ test('AI failures', async ({app, editor, server, context}) => {
   await app.tapButton(/^Sky/);
   await captureScreen(app, 'editor-offline');
 });
+
+test('A paid result that arrives after another edit', async ({
+  app,
+  editor,
+  server,
+  context,
+  page,
+}) => {
+  await app.buyCredits(20);
+  await page.emulateMedia({colorScheme: 'dark'});
+  await app.selectTabs('Me');
+  await app.root.getByRole('switch', {name: 'AI sharing'}).click();
+  await expect(app.getButton('Allow')).toBeEnabled();
+  await captureScreen(app, 'consent-from-me-dark');
+  await app.tapButton('Allow');
+  await app.selectTabs('Re-shoot');
+  await app.openEditor('Dogs');
+  await server.queueModelOutcomes('hang');
+  await editor.tapAiEdit('Aesthetics', 'Quiet Luxury');
+  await server.waitForModelRequests(1);
+  await context.setOffline(true);
+  await expect(app.getButton(/^Last known balance/)).toBeVisible();
+  await app.tapButton('Cancel');
+  await server.releaseModel();
+  await editor.applyFreeEdit('Frames', 'Taped Print');
+  await captureScreen(app, 'editor-frames-offline');
+  await context.setOffline(false);
+  await expect(app.getButton('Apply Quiet Luxury for 0 credits')).toBeVisible();
+  await captureScreen(app, 'editor-paid-result');
+});

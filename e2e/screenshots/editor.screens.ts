@@ -92,3 +92,21 @@ for (const viewport of OTHER_VIEWPORTS) {
     await captureScreen(app, 'editor-saved');
   });
 }
+
+test('Save in progress', async ({app, page}) => {
+  await app.openEditor('Skyline');
+  // The preview stores files in Cache Storage.
+  await page.evaluate(() => Object.assign(Cache.prototype, {put: () => new Promise(() => {})}));
+  await app.tapButton('Save');
+  await captureScreen(app, 'editor-saving');
+});
+
+test('Error boundary', async ({app, page}) => {
+  await app.openEditor();
+  await page.evaluate('CanvasKit.PictureRecorder = undefined');
+  // React logs the error that the boundary catches.
+  page.removeAllListeners('console').removeAllListeners('pageerror');
+  await app.tapButton('Sepia');
+  await expect(app.getButton('Restart Safelight')).toBeVisible();
+  await captureScreen(app, 'error-boundary');
+});
