@@ -17,12 +17,12 @@ export const RETOUCHES: Record<RetouchId, Retouch> = {
     name: 'Enhance',
     group: 'scene',
     description: 'Balances light and detail',
-    icon: 'color-wand-outline',
+    icon: 'flash-outline',
   },
   sky: {
     name: 'Sky',
     group: 'scene',
-    description: 'Brings a flat sky to life',
+    description: 'Swaps in a brighter sky',
     icon: 'partly-sunny-outline',
   },
   background: {
@@ -35,7 +35,7 @@ export const RETOUCHES: Record<RetouchId, Retouch> = {
     name: 'Clean Up',
     group: 'scene',
     description: 'Removes stray clutter',
-    icon: 'trash-bin-outline',
+    icon: 'remove-circle-outline',
   },
   hair: {
     name: 'Hair',
@@ -65,7 +65,7 @@ export const RETOUCHES: Record<RetouchId, Retouch> = {
     name: 'Teeth Whitening',
     group: 'portrait',
     description: 'Whitens teeth naturally',
-    icon: 'sunny-outline',
+    icon: 'diamond-outline',
   },
   makeup: {
     name: 'Makeup',
@@ -88,7 +88,7 @@ export const RETOUCHES: Record<RetouchId, Retouch> = {
   age: {
     name: 'Age',
     group: 'portrait',
-    description: 'Takes a few years off',
+    description: 'Adds about 25 years',
     icon: 'hourglass-outline',
   },
   outfit: {
