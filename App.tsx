@@ -23,7 +23,9 @@ export function App({services}: AppProps): ReactNode {
               <OverlayHost>
                 <AppNavigator />
               </OverlayHost>
-              <ToastHost />
+              <ThemeProvider mode="dark">
+                <ToastHost />
+              </ThemeProvider>
             </AppContextProvider>
           </ErrorBoundary>
         </ThemeProvider>

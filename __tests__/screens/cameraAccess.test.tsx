@@ -86,11 +86,11 @@ it('disables the shutter while the camera starts', async () => {
   expect(screen.getByRole('button', {name: 'Take photo'})).toBeDisabled();
 });
 
-it('restarts a failed camera on "Try again"', async () => {
+it('restarts a failed camera on "Retry"', async () => {
   const {camera} = await openRunningCamera();
   await act(async () => camera.viewfinderProps?.onError(new Error('camera in use')));
 
-  await pressButton('Try again');
+  await pressButton('Retry');
   await waitForRunningCamera();
 
   expect(camera.viewfinderProps?.isActive).toBe(true);

@@ -66,14 +66,14 @@ it('appends the next page at the end of the list, under the same date', async ()
   expect(screen.getAllByText(/Jan 2025$/)).toHaveLength(1);
 });
 
-it('loads the entries on "Try again" after a failure', async () => {
+it('loads the entries on "Retry" after a failure', async () => {
   serveEntries({editId: 'hair'});
   const restoreRoute = dropRequests(server, ENTRIES_ROUTE);
   await pressButton('Credit history');
   await screen.findByText("Can't reach the server");
   restoreRoute();
 
-  await pressButton('Try again');
+  await pressButton('Retry');
 
   expect(await screen.findByText('Hair')).toBeOnTheScreen();
 });

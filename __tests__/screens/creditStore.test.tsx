@@ -78,13 +78,13 @@ it('sells nothing while offline', async () => {
   expect(screen.queryByRole('button', {name: BUY_BUTTON})).toBeNull();
 });
 
-it('loads the packs on "Try again" after the store was unavailable', async () => {
+it('loads the packs on "Retry" after the store was unavailable', async () => {
   services.billing.outcome = 'unavailable';
   await openStore();
   await screen.findByText('The store is unavailable');
   services.billing.outcome = 'success';
 
-  await pressButton('Try again');
+  await pressButton('Retry');
 
   expect(await screen.findAllByRole('radio')).toHaveLength(3);
 });

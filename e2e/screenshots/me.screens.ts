@@ -81,13 +81,13 @@ test('Credit history', async ({app, page}) => {
   await app.selectTabs('Me');
   await page.route(ENTRIES_URL, route => route.abort(), {times: 1});
   await app.tapButton('Credit history');
-  await expect(app.getButton('Try again')).toBeVisible();
+  await expect(app.getButton('Retry')).toBeVisible();
   await captureScreen(app, 'credit-history-error');
   await page.route(ENTRIES_URL, async route => {
     await captureScreen(app, 'credit-history-loading');
     await route.continue();
   });
-  await app.tapButton('Try again');
+  await app.tapButton('Retry');
   await expect(app.getText('No credit history yet')).toBeVisible();
   await captureScreen(app, 'credit-history-empty');
   await page.route(ENTRIES_URL, route =>

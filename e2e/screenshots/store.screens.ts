@@ -10,7 +10,7 @@ test('Credit store', async ({app, page, context}) => {
   await app.tapButton(/^Balance: /);
   await captureScreen(app, 'store-unavailable');
   await app.setDevSetting('Purchase outcome', 'success');
-  await app.tapButton('Try again');
+  await app.tapButton('Retry');
   await captureScreen(app, 'store');
   await context.setOffline(true);
   await captureScreen(app, 'store-offline');

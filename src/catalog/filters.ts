@@ -33,9 +33,9 @@ export const FILTERS: Record<FilterId, Filter> = {
   sepia: {
     name: 'Sepia',
     saturation: 0,
-    contrast: 1.06,
-    blackPoint: [0.1, 0.05, 0.01],
-    whitePoint: [1.06, 0.93, 0.73],
+    contrast: 1.16,
+    blackPoint: [0.07, 0.035, 0.01],
+    whitePoint: [1.09, 0.97, 0.81],
   },
   vintage: {
     name: 'Vintage',

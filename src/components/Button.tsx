@@ -87,7 +87,13 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.lg,
     borderRadius: RADIUS.button,
   },
-  compact: {minHeight: SIZE.touchTarget, gap: 6, paddingHorizontal: 14, borderRadius: RADIUS.tile},
+  compact: {
+    minWidth: 72,
+    minHeight: SIZE.touchTarget,
+    gap: 6,
+    paddingHorizontal: 14,
+    borderRadius: RADIUS.tile,
+  },
   bordered: {borderWidth: 1},
   label: {flexShrink: 1},
 });

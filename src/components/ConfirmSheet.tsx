@@ -1,5 +1,7 @@
 import type {PropsWithChildren, ReactNode} from 'react';
+import {StyleSheet, View} from 'react-native';
 import type {IconName} from '../theme/icons';
+import {SPACING} from '../theme/layout';
 import {AppText} from './AppText';
 import {Button} from './Button';
 import {IconBadge} from './IconBadge';
@@ -33,13 +35,20 @@ export function ConfirmSheet({
   return (
     <Sheet label={title} isVisible={isVisible} onClose={onClose}>
       <IconBadge icon={icon} color="error" isLarge />
-      <AppText variant="heading" role="heading">
-        {title}
-      </AppText>
-      <AppText color="textSecondary">{message}</AppText>
+      <View style={styles.text}>
+        {' '}
+        <AppText variant="heading" role="heading">
+          {title}
+        </AppText>
+        <AppText color="textSecondary">{message}</AppText>
+      </View>
       {children}
       <Button label={confirmLabel} variant="destructive" isBusy={isBusy} onPress={onConfirm} />
       <Button label={cancelLabel} variant="secondary" onPress={onClose} />
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({
+  text: {gap: 6, marginBottom: SPACING.xs},
+});

@@ -33,7 +33,7 @@ export function CreditPill({label, isStale = false}: CreditPillProps): ReactNode
 
 const styles = StyleSheet.create({
   pill: {
-    minHeight: 36,
+    minHeight: 38,
     flexDirection: 'row',
     alignItems: 'center',
     gap: 6,

@@ -13,7 +13,7 @@ import {IconButton} from './IconButton';
 const TONE_ICONS: Record<Toast['tone'], {name: IconName; color: ColorName}> = {
   success: {name: 'checkmark-circle', color: 'success'},
   error: {name: 'alert-circle', color: 'error'},
-  info: {name: 'information-circle', color: 'accent'},
+  info: {name: 'information-circle', color: 'textSecondary'},
 };
 
 interface NoticeProps extends PropsWithChildren, Omit<Toast, 'action'> {

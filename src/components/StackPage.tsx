@@ -1,7 +1,9 @@
 import {useNavigation} from '@react-navigation/native';
-import type {PropsWithChildren, ReactNode} from 'react';
+import {type PropsWithChildren, type ReactNode, useState} from 'react';
 import {KeyboardAvoidingView, ScrollView, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {useLayoutSize} from '../hooks/useLayoutSize';
+import {useTheme} from '../providers/ThemeProvider';
 import {SPACING} from '../theme/layout';
 import {IconButton} from './IconButton';
 import {Screen} from './Screen';
@@ -28,6 +30,11 @@ export function StackPage({
 }: StackPageProps): ReactNode {
   const navigation = useNavigation();
   const paddingBottom = Math.max(useSafeAreaInsets().bottom, SPACING.sm);
+  const {palette} = useTheme();
+  const [viewportSize, handleViewportLayout] = useLayoutSize();
+  const [contentHeight, setContentHeight] = useState(0);
+  const isOverflowing = viewportSize !== null && contentHeight > viewportSize.height + SPACING.md;
+  const borderColor = footer && isOverflowing ? palette.border : palette.overlayTransparent;
   return (
     <Screen>
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
@@ -38,13 +45,18 @@ export function StackPage({
           style={styles.exitButton}
         />
         {isScrollable ? (
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+          <ScrollView
+            onLayout={handleViewportLayout}
+            onContentSizeChange={(_width, height) => setContentHeight(height)}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={styles.content}
+          >
             {children}
           </ScrollView>
         ) : (
           <View style={styles.fill}>{children}</View>
         )}
-        <View style={[styles.footer, {paddingBottom}]}>{footer}</View>
+        <View style={[styles.footer, {paddingBottom, borderColor}]}>{footer}</View>
       </KeyboardAvoidingView>
     </Screen>
   );
@@ -54,5 +66,5 @@ const styles = StyleSheet.create({
   fill: {flex: 1},
   exitButton: {alignSelf: 'flex-start', marginLeft: SPACING.sm},
   content: {flexGrow: 1, gap: SPACING.md, paddingHorizontal: SPACING.xl, paddingBottom: SPACING.md},
-  footer: {paddingHorizontal: SPACING.xl},
+  footer: {paddingTop: SPACING.sm, paddingHorizontal: SPACING.xl, borderTopWidth: 1},
 });

@@ -8,7 +8,7 @@ import {AppText} from './AppText';
 import {PressableScale} from './PressableScale';
 
 const RING_OFFSET = 4;
-export const TILE_PITCH = SIZE.tileWidth + 10;
+export const TILE_PITCH = SIZE.tileWidth + 12;
 
 interface TileProps extends PropsWithChildren {
   label: string;
@@ -65,7 +65,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: 6,
     paddingTop: RING_OFFSET,
-    paddingHorizontal: 4,
+    paddingHorizontal: 5,
   },
   ring: {
     position: 'absolute',

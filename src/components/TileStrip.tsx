@@ -4,10 +4,12 @@ import {useReducedMotion} from 'react-native-reanimated';
 import {useLayoutSize} from '../hooks/useLayoutSize';
 import {TILE_PITCH} from './Tile';
 
-const EDGE_PADDING = 11;
+const EDGE_PADDING = 10;
+/** An exactly centred tile leaves only whole tiles in view, and the strip then looks complete. */
+const CENTER_OFFSET = 24;
 
 interface TileStripProps extends PropsWithChildren {
-  /** The index of the tile to keep centred, or -1 for none. */
+  /** The index of the tile to keep near the centre, or -1 for none. */
   selectedIndex?: number;
 }
 
@@ -21,7 +23,7 @@ export function TileStrip({selectedIndex = -1, children}: TileStripProps): React
     if (width && selectedIndex >= 0) {
       const tileCenterX = EDGE_PADDING + (selectedIndex + 0.5) * TILE_PITCH;
       scrollViewRef.current?.scrollTo({
-        x: Math.max(tileCenterX - width / 2, 0),
+        x: Math.max(tileCenterX - width / 2 - CENTER_OFFSET, 0),
         animated: !isMotionReduced,
       });
     }

@@ -4,7 +4,7 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useStore} from 'zustand';
 import {useAppContext} from '../providers/AppContextProvider';
 import {FIXED_COLORS} from '../theme/colors';
-import {RADIUS, SIZE, SPACING} from '../theme/layout';
+import {PAGE_MARGIN, RADIUS, SIZE, SPACING} from '../theme/layout';
 import {dismissToast} from '../workflows/toasts';
 import {Button} from './Button';
 import {FadeIn} from './FadeIn';
@@ -33,10 +33,7 @@ export function ToastHost(): ReactNode {
   }
   const {action, ...message} = toast;
   return (
-    <FadeIn
-      key={toast.title}
-      style={[styles.toast, {top: insets.top + SIZE.touchTarget + SPACING.xs}]}
-    >
+    <FadeIn key={toast.title} style={[styles.toast, {top: insets.top + SIZE.button + SPACING.xs}]}>
       <Notice {...message} onDismiss={() => dismissToast(context)}>
         {action && (
           <Button
@@ -56,8 +53,8 @@ export function ToastHost(): ReactNode {
 const styles = StyleSheet.create({
   toast: {
     position: 'absolute',
-    left: SPACING.md,
-    right: SPACING.md,
+    left: PAGE_MARGIN,
+    right: PAGE_MARGIN,
     borderRadius: RADIUS.card,
     boxShadow: `0 10px 30px ${FIXED_COLORS.shadow}`,
   },

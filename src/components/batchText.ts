@@ -22,8 +22,11 @@ export function describeBatch(batch: Batch): {title: string; detail: string} {
       const photoCount = formatCount(listItemIds(batch, ['imported']).length, 'photo');
       return {title: 'Match your set', detail: `${photoCount} ready for this look`};
     }
-    case 'running':
-      return {title: 'Matching your set', detail: progress};
+    case 'running': {
+      const failedCount = listItemIds(batch, ['failed', 'rejected']).length;
+      const detail = failedCount > 0 ? `${progress} · ${failedCount} failed` : progress;
+      return {title: 'Matching your set', detail};
+    }
     case 'finished':
       return {title: getFinishedTitle(succeededCount, itemCount), detail: progress};
   }

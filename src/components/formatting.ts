@@ -34,5 +34,5 @@ export function formatSignedNumber(value: number): string {
 
 export function formatPixelSize({width, height}: Size): string {
   'worklet';
-  return `${width} × ${height}`;
+  return `${width}\u00a0×\u00a0${height}`;
 }

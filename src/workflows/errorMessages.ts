@@ -30,11 +30,11 @@ const DEVICE_MESSAGES: Record<DeviceErrorCode, ErrorMessage> = {
   },
   file_missing: {
     title: 'The photo file is missing',
-    detail: "It's no longer on this phone. Your other prints are fine.",
+    detail: "It's no longer on this phone. You can delete the print.",
   },
   project_unreadable: {
     title: "This print can't be opened",
-    detail: 'Its saved edits are unreadable. Your other prints are fine.',
+    detail: 'Its saved edits are unreadable. You can delete the print.',
   },
   library_permission_denied: {
     title: "Safelight can't open your photos",

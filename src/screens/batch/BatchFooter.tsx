@@ -6,7 +6,6 @@ import {Button} from '../../components/Button';
 import {formatCount} from '../../components/formatting';
 import {useBalance} from '../../hooks/queries/useBalance';
 import {useWorkflow} from '../../hooks/useWorkflow';
-import {useTheme} from '../../providers/ThemeProvider';
 import {type Batch, getBatchPhase, listItemIds} from '../../store/batchStore';
 import {SPACING} from '../../theme/layout';
 import {cancelBatch} from '../../workflows/batch/runBatch';
@@ -64,21 +63,14 @@ const FOOTER_BY_PHASE = {
 };
 
 export function BatchFooter(props: BatchFooterProps): ReactNode {
-  const {palette} = useTheme();
   const Footer = FOOTER_BY_PHASE[getBatchPhase(props.batch)];
   return (
-    <View style={[styles.footer, {borderColor: palette.border}]}>
+    <View style={styles.footer}>
       <Footer {...props} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  footer: {
-    gap: SPACING.sm,
-    marginHorizontal: -SPACING.xl,
-    paddingHorizontal: SPACING.xl,
-    paddingTop: SPACING.md,
-    borderTopWidth: 1,
-  },
+  footer: {gap: SPACING.sm},
 });

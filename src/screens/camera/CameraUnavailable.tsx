@@ -57,7 +57,7 @@ export function CameraUnavailable({
         {status === 'denied' && (
           <Button label="Open settings" onPress={() => systemSettings.openAppSettings()} />
         )}
-        {status === 'failed' && <Button label="Try again" onPress={onRetry} />}
+        {status === 'failed' && <Button label="Retry" onPress={onRetry} />}
         {status !== 'requesting' && (
           <Button
             label="Choose from library"

@@ -3,7 +3,8 @@ import type {ReactNode} from 'react';
 import {Image, ScrollView, StyleSheet, View} from 'react-native';
 import type {AiEditId} from '../../catalog/aiEditIds';
 import {Icon} from '../../components/Icon';
-import {fitRect} from '../../project/geometry';
+import {useIsShortScreen} from '../../hooks/useIsShortScreen';
+import {fitRect, scaleSize} from '../../project/geometry';
 import {useAppContext} from '../../providers/AppContextProvider';
 import {useTheme} from '../../providers/ThemeProvider';
 import {FIXED_COLORS, LIGHT_PALETTE} from '../../theme/colors';
@@ -17,7 +18,8 @@ const DOT_COUNT = 6;
 export type ConsentSubject = {editId: AiEditId; projectIds: string[]};
 
 function PhotoCard({image}: {image?: PreviewImage}): ReactNode {
-  const {width, height} = fitRect(image ?? PLACEHOLDER_SHAPE, PHOTO_BOUNDS);
+  const bounds = scaleSize(PHOTO_BOUNDS, useIsShortScreen() ? 0.55 : 1);
+  const {width, height} = fitRect(image ?? PLACEHOLDER_SHAPE, bounds);
   return (
     <View style={styles.photoCard}>
       {image ? (

@@ -24,7 +24,7 @@ function getSubjectTexts(subject: ConsentSubject | undefined): {
   if (!subject) {
     return {title: 'Send photos to AI?', edit: 'Each AI edit', photos: 'the photo you edit'};
   }
-  const edit = getAiEdit(subject.editId).name;
+  const edit = `The ${getAiEdit(subject.editId).name} edit`;
   const photoCount = subject.projectIds.length;
   return photoCount === 1
     ? {title: 'Send this photo to AI?', edit, photos: 'the photo above'}
@@ -52,11 +52,16 @@ export function ConsentScreen({route}: ConsentScreenProps): ReactNode {
           <Button label="Retry" isCompact onPress={processorName.refetch} />
         </Notice>
       ) : (
-        <Button
-          label="Allow"
-          isBusy={processorName.isPending || consent.isPending}
-          onPress={() => consent.mutate(undefined, {onSuccess: () => navigation.goBack()})}
-        />
+        <>
+          <AppText variant="caption" color="textSecondary" align="center" style={styles.footnote}>
+            {'This covers later AI edits too.\nSwitch AI sharing off at any time in Me.'}
+          </AppText>
+          <Button
+            label="Allow"
+            isBusy={processorName.isPending || consent.isPending}
+            onPress={() => consent.mutate(undefined, {onSuccess: () => navigation.goBack()})}
+          />
+        </>
       )}
       <Button label="Not now" variant="text" onPress={() => navigation.goBack()} />
     </>
@@ -84,13 +89,10 @@ export function ConsentScreen({route}: ConsentScreenProps): ReactNode {
           detail="Filters, sliders, frames, stickers and crop send nothing."
         />
       </ListCard>
-      <AppText variant="caption" color="textSecondary" align="center" style={styles.footnote}>
-        This covers later AI edits too. Switch AI sharing off at any time in Me.
-      </AppText>
     </StackPage>
   );
 }
 
 const styles = StyleSheet.create({
-  footnote: {marginTop: 'auto', paddingHorizontal: SPACING.xxxl},
+  footnote: {marginBottom: SPACING.sm},
 });

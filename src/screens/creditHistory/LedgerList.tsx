@@ -41,7 +41,7 @@ export function LedgerList(): ReactNode {
   if (error && !entries?.length) {
     return (
       <ErrorState error={error}>
-        <Button label="Try again" isBusy={isFetching} onPress={refetch} />
+        <Button label="Retry" isBusy={isFetching} onPress={refetch} />
       </ErrorState>
     );
   }
@@ -89,7 +89,7 @@ export function LedgerList(): ReactNode {
       {error && (
         <Notice tone="error" {...getErrorMessage(error)}>
           <Button
-            label="Try again"
+            label="Retry"
             isCompact
             isBusy={isFetching}
             onPress={query.isFetchNextPageError ? fetchNextPage : refetch}

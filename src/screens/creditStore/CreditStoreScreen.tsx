@@ -67,7 +67,7 @@ export function CreditStoreScreen({route}: StaticScreenProps<CreditStoreParams>)
       <StoreHeader subtitle={getSubtitle(route.params)} />
       {loadError ? (
         <ErrorState error={loadError}>
-          {isOnline && <Button label="Try again" isBusy={isFetching} onPress={refetch} />}
+          {isOnline && <Button label="Retry" isBusy={isFetching} onPress={refetch} />}
         </ErrorState>
       ) : (
         <PackList
@@ -82,5 +82,5 @@ export function CreditStoreScreen({route}: StaticScreenProps<CreditStoreParams>)
 }
 
 const styles = StyleSheet.create({
-  footer: {gap: 10, paddingTop: SPACING.sm},
+  footer: {gap: SPACING.sm},
 });

@@ -33,7 +33,7 @@ export function PackOption({pack, isSelected, isDisabled, onPress}: PackOptionPr
       onPress={onPress}
     >
       <Card style={styles.card}>
-        <View style={[styles.artworkTile, isDark && styles.paperTile]}>
+        <View style={[styles.artworkTile, isDark && styles.lightTile]}>
           <Image source={artworkAsset} resizeMode="contain" style={styles.artwork} />
         </View>
         <View style={styles.text}>
@@ -67,7 +67,7 @@ const styles = StyleSheet.create({
   },
   artworkTile: {width: 64, height: 64},
   // The artwork's black caps are invisible on a dark card.
-  paperTile: {padding: 6, borderRadius: RADIUS.tile, backgroundColor: FIXED_COLORS.paper},
+  lightTile: {padding: 6, borderRadius: RADIUS.tile, backgroundColor: FIXED_COLORS.packTile},
   artwork: {width: '100%', height: '100%'},
   text: {flex: 1},
   priceRow: {

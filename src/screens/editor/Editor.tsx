@@ -62,7 +62,7 @@ export function Editor({project, initialQueuedEditId}: EditorProps): ReactNode {
         session={session}
         scenes={scenes}
         isProcessing={isProcessing}
-        hasStrengthSlider={panelTool === 'filters' && session.state.filter.filterId !== 'none'}
+        tool={panelTool}
       />
       {aiEdits.run ? (
         <AiProgress run={aiEdits.run} onCancel={aiEdits.cancelEdit} />

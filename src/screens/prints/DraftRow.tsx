@@ -4,14 +4,15 @@ import {Card} from '../../components/Card';
 import {useThumbnail} from '../../hooks/useThumbnail';
 import {GRID_GAP, SPACING} from '../../theme/layout';
 import {ProjectButton, type ProjectItemProps} from './ProjectButton';
-import {DRAFT_TITLE, getDamageLabel} from './projectText';
+import {describeDraft, DRAFT_TITLE, getDamageLabel} from './projectText';
 import {ThumbnailRow} from './ThumbnailRow';
 import {usePagedProject} from './usePagedProject';
 
 export function DraftRow({projectId, pageIds, onShowActions}: ProjectItemProps): ReactNode {
-  const thumbnail = useThumbnail(projectId, usePagedProject(projectId, pageIds));
+  const entry = usePagedProject(projectId, pageIds);
+  const thumbnail = useThumbnail(projectId, entry);
   const isDamaged = thumbnail.status === 'damaged';
-  const detail = isDamaged ? getDamageLabel(thumbnail.error) : 'Pick up where you left off';
+  const detail = isDamaged ? getDamageLabel(thumbnail.error) : describeDraft(entry.project);
   return (
     <Card style={styles.card}>
       <ProjectButton

@@ -33,7 +33,7 @@ export function EmptyState(): ReactNode {
       <StateMessage
         artwork={artwork}
         title="No prints yet"
-        detail="Photos you save land here, with every edit still undoable."
+        detail="Photos you save land here. You can undo any edit later."
       >
         <Button
           label="Pick a look"

@@ -108,7 +108,7 @@ export function ProjectActions({
       </Sheet>
       <ConfirmSheet
         isVisible={isConfirmingDeletion}
-        icon="trash-outline"
+        icon="trash"
         title={`Delete this ${noun}?`}
         message="This can't be undone. The photos in your gallery stay as they are."
         confirmLabel={`Delete ${noun}`}

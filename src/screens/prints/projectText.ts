@@ -1,3 +1,4 @@
+import {formatCount, formatRelativeDate} from '../../components/formatting';
 import {createEditPreset, getPresetName} from '../../project/editPreset';
 import {getEditState, type Project} from '../../project/project';
 import type {DeviceError} from '../../services/DeviceError';
@@ -12,4 +13,11 @@ export function getProjectTitle(project: Project | undefined): string {
 /** Short enough for one line of a cell. The actions sheet shows the full message. */
 export function getDamageLabel(error: DeviceError): string {
   return error.code === 'file_missing' ? 'Photo file missing' : "Can't be opened";
+}
+
+/** `project` is undefined while its record loads. */
+export function describeDraft(project: Project | undefined): string {
+  return project?.ops.length
+    ? `${formatRelativeDate(project.updatedAt)} · ${formatCount(project.ops.length, 'edit')}`
+    : 'Pick up where you left off';
 }

@@ -35,19 +35,19 @@ export function AestheticCard({aestheticId, onPress}: AestheticCardProps): React
       >
         <Image source={previewAsset} style={styles.photo} />
       </View>
-      {isFullBleed && (
-        <LinearGradient
-          colors={[FIXED_COLORS.overlayTransparent, FIXED_COLORS.scrim, FIXED_COLORS.overlayFill]}
-          locations={[0.52, 0.82, 1]}
-          style={StyleSheet.absoluteFill}
-        />
-      )}
       {aestheticId === 'y2k-digicam-flash' && (
         <Text allowFontScaling={false} style={styles.dateStamp}>
           {'03  8  14'}
         </Text>
       )}
       <View style={styles.caption}>
+        {isFullBleed && (
+          <LinearGradient
+            colors={[FIXED_COLORS.overlayTransparent, FIXED_COLORS.scrim, FIXED_COLORS.overlayFill]}
+            locations={[0, 0.55, 1]}
+            style={styles.captionGradient}
+          />
+        )}
         <AppText
           variant="cardTitle"
           color={hasWhiteBorder ? 'paperText' : 'overlayText'}
@@ -79,7 +79,9 @@ const styles = StyleSheet.create({
   borderedPhoto: {flex: 1, marginTop: SPACING.md, marginHorizontal: SPACING.md},
   letterboxedPhoto: {flex: 1, marginTop: 26},
   photo: {position: 'absolute', width: '100%', height: '100%'},
+  captionGradient: {position: 'absolute', top: -48, left: 0, right: 0, bottom: 0},
   dateStamp: {
+    zIndex: 1,
     alignSelf: 'flex-end',
     marginRight: SPACING.md,
     fontFamily: FONT_FAMILIES.sevenSegment,

@@ -10,6 +10,7 @@ import type {AiOp} from '../../../project/op';
 import {applyUnappliedOp, removeUnappliedOp} from '../../../project/pendingJobs';
 import type {Project} from '../../../project/project';
 import {SPACING} from '../../../theme/layout';
+import {hasAiJobErrorCode} from '../../../workflows/aiJobs/AiJobError';
 import {getErrorMessage} from '../../../workflows/errorMessages';
 import type {EditSession} from '../useEditSession';
 import {ApplyBar} from './ApplyBar';
@@ -60,12 +61,14 @@ export function AiBar({session, aiEdits}: AiBarProps): ReactNode {
     return (
       <FadeIn style={styles.bar}>
         <Notice tone="error" title={title} detail={detail} onDismiss={aiEdits.dismissFailure}>
-          <Button
-            label="Retry"
-            icon="refresh"
-            isCompact
-            onPress={() => aiEdits.retryEdit(failure.editId)}
-          />
+          {!hasAiJobErrorCode(failure.error, ['refused']) && (
+            <Button
+              label="Retry"
+              icon="refresh"
+              isCompact
+              onPress={() => aiEdits.retryEdit(failure.editId)}
+            />
+          )}
         </Notice>
       </FadeIn>
     );

@@ -10,6 +10,7 @@ import {Icon} from '../../../components/Icon';
 import {IconButton} from '../../../components/IconButton';
 import {PressableScale} from '../../../components/PressableScale';
 import {useAnnouncement} from '../../../hooks/useAnnouncement';
+import {useIsShortScreen} from '../../../hooks/useIsShortScreen';
 import {useTheme} from '../../../providers/ThemeProvider';
 import {RADIUS, SIZE, SPACING} from '../../../theme/layout';
 import {TileImage} from '../dock/TileImage';
@@ -36,16 +37,19 @@ export function ApplyBar({
   const {palette} = useTheme();
   const tileUris = useAestheticTiles(session);
   const {name} = getAiEdit(editId);
+  const hasThumbnail = !useIsShortScreen();
   useAnnouncement(`${name}. ${description}`);
   return (
     <Card style={styles.bar}>
-      <View style={[styles.thumbnail, {backgroundColor: palette.tileSurface}]}>
-        {isAestheticId(editId) ? (
-          <TileImage uri={tileUris[AESTHETIC_IDS.indexOf(editId)]} />
-        ) : (
-          <Icon name={RETOUCHES[editId].icon} size={22} />
-        )}
-      </View>
+      {hasThumbnail && (
+        <View style={[styles.thumbnail, {backgroundColor: palette.tileSurface}]}>
+          {isAestheticId(editId) ? (
+            <TileImage uri={tileUris[AESTHETIC_IDS.indexOf(editId)]} />
+          ) : (
+            <Icon name={RETOUCHES[editId].icon} size={22} />
+          )}
+        </View>
+      )}
       <View style={styles.text}>
         <AppText variant="buttonSmall">{name}</AppText>
         <AppText variant="footnote" color="textSecondary">

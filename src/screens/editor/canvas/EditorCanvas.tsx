@@ -3,25 +3,20 @@ import {StyleSheet, View} from 'react-native';
 import {Pulse} from '../../../components/Pulse';
 import {useLayoutSize} from '../../../hooks/useLayoutSize';
 import {RADIUS, SPACING} from '../../../theme/layout';
+import type {PanelTool} from '../dock/tools';
 import type {EditSession} from '../useEditSession';
 import {InteractiveScene} from './InteractiveScene';
-import {StrengthSlider} from './StrengthSlider';
 import type {Scenes} from './useScenes';
 
 interface EditorCanvasProps {
   session: EditSession;
   scenes: Scenes | null;
   isProcessing: boolean;
-  hasStrengthSlider: boolean;
+  tool: PanelTool;
 }
 
 /** The area between the header and the dock. */
-export function EditorCanvas({
-  session,
-  scenes,
-  isProcessing,
-  hasStrengthSlider,
-}: EditorCanvasProps): ReactNode {
+export function EditorCanvas({session, scenes, isProcessing, tool}: EditorCanvasProps): ReactNode {
   const [viewSize, handleLayout] = useLayoutSize();
   return (
     <View testID="canvas-area" onLayout={handleLayout} style={styles.area}>
@@ -31,9 +26,8 @@ export function EditorCanvas({
           scenes={scenes}
           viewSize={viewSize}
           isProcessing={isProcessing}
-        >
-          {hasStrengthSlider && <StrengthSlider session={session} />}
-        </InteractiveScene>
+          tool={tool}
+        />
       ) : (
         <Pulse color="surface" style={styles.skeleton} />
       )}

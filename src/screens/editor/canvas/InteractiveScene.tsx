@@ -1,4 +1,4 @@
-import {type PropsWithChildren, type ReactNode, useEffect, useMemo} from 'react';
+import {type ReactNode, useEffect, useMemo} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {GestureDetector, useSimultaneousGestures} from 'react-native-gesture-handler';
 import Animated, {useAnimatedStyle, useDerivedValue, useSharedValue} from 'react-native-reanimated';
@@ -9,30 +9,33 @@ import type {Size} from '../../../project/geometry';
 import {computeZoomedRect, NO_ZOOM} from '../../../project/zoom';
 import {FIXED_COLORS} from '../../../theme/colors';
 import {RADIUS, SPACING} from '../../../theme/layout';
+import type {PanelTool} from '../dock/tools';
 import type {EditSession} from '../useEditSession';
 import {computeControlsPosition, computeUnzoomedRect, convertToPosition} from './canvasLayout';
 import {SceneCanvas} from './SceneCanvas';
 import {StickerAccessibilityTargets} from './StickerAccessibilityTargets';
 import {StickerSelection} from './StickerSelection';
+import {StrengthSlider} from './StrengthSlider';
 import type {Scenes} from './useScenes';
 import {useStickerGestures} from './useStickerGestures';
 import {useStickerTransform} from './useStickerTransform';
 import {useViewingGestures} from './useViewingGestures';
 
-interface InteractiveSceneProps extends PropsWithChildren {
+interface InteractiveSceneProps {
+  tool: PanelTool;
   session: EditSession;
   scenes: Scenes;
   viewSize: Size;
   isProcessing: boolean;
 }
 
-/** The picture with its gestures and floating controls. Its children go beside the compare button. */
+/** The picture with its gestures and floating controls. */
 export function InteractiveScene({
   session,
   scenes,
   viewSize,
   isProcessing,
-  children,
+  tool,
 }: InteractiveSceneProps): ReactNode {
   const {width, height} = scenes.edited.size;
   const unzoomedRect = useMemo(
@@ -57,6 +60,11 @@ export function InteractiveScene({
   const originalLabelStyle = useAnimatedStyle(() => ({
     display: isComparing.get() ? 'flex' : 'none',
   }));
+
+  const hasStrengthSlider = tool === 'filters' && session.state.filter.filterId !== 'none';
+  // The button would cover a frame's corner or a sticker. Holding the photo still compares.
+  const hasCompareButton =
+    session.project.ops.length > 0 && tool !== 'frames' && tool !== 'stickers';
 
   return (
     <>
@@ -95,9 +103,14 @@ export function InteractiveScene({
               Original
             </AppText>
           </Animated.View>
-          <View style={[styles.controls, computeControlsPosition(unzoomedRect, viewSize)]}>
-            {children}
-            {session.project.ops.length > 0 && (
+          <View
+            style={[
+              styles.controls,
+              computeControlsPosition(unzoomedRect, viewSize, hasStrengthSlider),
+            ]}
+          >
+            {hasStrengthSlider && <StrengthSlider session={session} />}
+            {hasCompareButton && (
               <IconButton
                 icon="contrast"
                 label="Hold to see the original"

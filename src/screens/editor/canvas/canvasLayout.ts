@@ -3,7 +3,7 @@ import {fitRect, type Rect, type Size} from '../../../project/geometry';
 import {SIZE} from '../../../theme/layout';
 
 const CANVAS_MARGIN = 12;
-const MIN_CONTROLS_WIDTH = 280;
+const MIN_SLIDER_ROW_WIDTH = 280;
 
 export const PIXEL_RATIO = PixelRatio.get();
 
@@ -24,8 +24,15 @@ export function computeUnzoomedRect(sceneSize: Size, viewSize: Size): Rect {
 }
 
 /** Places the floating controls below the picture where they fit, and otherwise inside it. */
-export function computeControlsPosition(unzoomedRect: Rect, viewSize: Size): ViewStyle {
-  const width = Math.max(unzoomedRect.width - 2 * CANVAS_MARGIN, MIN_CONTROLS_WIDTH);
+export function computeControlsPosition(
+  unzoomedRect: Rect,
+  viewSize: Size,
+  hasSlider: boolean,
+): ViewStyle {
+  const width = Math.max(
+    unzoomedRect.width - 2 * CANVAS_MARGIN,
+    hasSlider ? MIN_SLIDER_ROW_WIDTH : SIZE.touchTarget,
+  );
   const fitsBelow = unzoomedRect.y >= SIZE.touchTarget + CANVAS_MARGIN;
   const bottom = fitsBelow
     ? Math.min((unzoomedRect.y - SIZE.touchTarget) / 2, CANVAS_MARGIN)

@@ -10,7 +10,7 @@ import {type SavePhase, saveProject} from '../../../workflows/saveProject';
 import {SavedSummary} from './SavedSummary';
 
 const PHASE_LABELS: Record<SavePhase, string> = {
-  rendering: 'Printing at full size',
+  rendering: 'Saving at full size',
   writing: 'Adding to your gallery',
 };
 

@@ -70,6 +70,7 @@ export function SavedSummary({
       {galleryError !== null && <GalleryErrorNotice error={galleryError} />}
       <Button
         label="Share"
+        variant={galleryError ? 'secondary' : 'primary'}
         icon="share-outline"
         isBusy={share.isPending}
         onPress={() => share.mutate([project.id])}
