@@ -19,7 +19,7 @@ import {encodeEditState} from './renderProject';
 const JPEG: ImageEncoding = {format: 'jpeg', quality: 90};
 const PNG: ImageEncoding = {format: 'png'};
 /** A dock tile at three pixels per point. */
-const TILE_SIZE_PX = {width: 204, height: 216};
+export const TILE_SIZE_PX = {width: 204, height: 216};
 const TILE_PHOTO_MAX_EDGE_PX = 300;
 const AI_INPUT_MAX_EDGE_PX = 480;
 const COMPARISON_MAX_EDGE_PX = 1200;
