@@ -7,7 +7,7 @@ import {markProjectSaved} from '../../src/workflows/saveProject';
 import {createWarmthEdit, SEPIA_EDIT} from '../support/edits';
 import {FakeJobApi} from '../support/FakeJobApi';
 import {createSourcePhotos} from '../support/photoFiles';
-import {pressAndWaitForText, renderPrintsTab, unmountAfterEachTest} from '../support/printsTab';
+import {pressAndWaitForText, renderPrintsTab} from '../support/printsTab';
 import {createSavedProject} from '../support/testProjects';
 import {createTestContext, type TestContext} from '../support/testContext';
 
@@ -28,136 +28,132 @@ async function openReview(photoCount: number): Promise<void> {
   await waitFor(() => expect(screen.getAllByTestId('thumbnail')).toHaveLength(photoCount + 1));
 }
 
-describe('Duplicate look', () => {
-  unmountAfterEachTest();
+it('does not open the picker for a project with nothing to copy', async () => {
+  await createSavedProject(context);
+  await renderPrintsTab(context.services);
 
-  it('does not open the picker for a project with nothing to copy', async () => {
-    await createSavedProject(context);
-    await renderPrintsTab(context.services);
+  await pressAndWaitForText(DUPLICATE_BUTTONS, 'No look to duplicate yet');
 
-    await pressAndWaitForText(DUPLICATE_BUTTONS, 'No look to duplicate yet');
+  expect(context.services.photoPicker.pickPhotos).not.toHaveBeenCalled();
+});
 
-    expect(context.services.photoPicker.pickPhotos).not.toHaveBeenCalled();
+describe('without an aesthetic', () => {
+  beforeEach(() => createSavedProject(context, SEPIA_EDIT, createWarmthEdit(40)));
+
+  it('limits the picker to 30 photos', async () => {
+    await openReview(1);
+
+    expect(context.services.photoPicker.pickPhotos).toHaveBeenCalledWith(30);
   });
 
-  describe('without an aesthetic', () => {
-    beforeEach(() => createSavedProject(context, SEPIA_EDIT, createWarmthEdit(40)));
+  it('names the edits that it copies', async () => {
+    await openReview(1);
 
-    it('limits the picker to 30 photos', async () => {
-      await openReview(1);
-
-      expect(context.services.photoPicker.pickPhotos).toHaveBeenCalledWith(30);
-    });
-
-    it('names the edits that it copies', async () => {
-      await openReview(1);
-
-      expect(screen.getByText('Sepia')).toBeOnTheScreen();
-      expect(screen.getByText('Warmth +40')).toBeOnTheScreen();
-    });
-
-    it('deletes the imported photos when the review is closed', async () => {
-      await openReview(2);
-
-      await pressAndWaitForText(['Close'], '1 print');
-
-      // The source project's photo and thumbnail remain.
-      await waitFor(() => expect(context.services.fileStorage.fileByPath.size).toBe(2));
-    });
-
-    it('shares all photos in one share sheet', async () => {
-      const {shareImages} = context.services.shareSheet;
-      await openReview(2);
-
-      await pressAndWaitForText(['Apply to 2 photos · Free', 'Share all'], '2 of 2 done');
-
-      await waitFor(() => expect(shareImages.mock.calls.map(([uris]) => uris.length)).toEqual([2]));
-    });
-
-    it('writes only the remaining photos when Save all is repeated after a failure', async () => {
-      const {saveImage} = context.services.gallery;
-      saveImage
-        .mockResolvedValueOnce()
-        .mockRejectedValueOnce(new DeviceError('storage_full', 'full'));
-      await openReview(2);
-      await pressAndWaitForText(['Apply to 2 photos · Free', 'Save all'], 'Your storage is full');
-      saveImage.mockClear();
-
-      await pressAndWaitForText(['Save all'], '2 photos saved to your gallery');
-
-      expect(saveImage).toHaveBeenCalledTimes(1);
-    });
+    expect(screen.getByText('Sepia')).toBeOnTheScreen();
+    expect(screen.getByText('Warmth +40')).toBeOnTheScreen();
   });
 
-  describe('with an aesthetic and 4 credits', () => {
-    let jobApi: FakeJobApi;
+  it('deletes the imported photos when the review is closed', async () => {
+    await openReview(2);
 
-    beforeEach(async () => {
-      jobApi = new FakeJobApi(context.services.server);
-      context.services.server.balance = 6;
-      await grantAiConsent(context);
-      const projectId = await createSavedProject(context);
-      await runAiJob(context, projectId, 'movie-still');
-      await markProjectSaved(context, projectId);
-    });
+    await pressAndWaitForText(['Close'], '1 print');
 
-    it('lowers the total cost when a photo is removed', async () => {
-      await openReview(3);
+    // The source project's photo and thumbnail remain.
+    await waitFor(() => expect(context.services.fileStorage.fileByPath.size).toBe(2));
+  });
 
-      await pressAndWaitForText(['Remove photo 2'], '2 photos ready for this look');
+  it('shares all photos in one share sheet', async () => {
+    const {shareImages} = context.services.shareSheet;
+    await openReview(2);
 
-      expect(screen.getByText('Apply to 2 photos · 4 credits')).toBeOnTheScreen();
-    });
+    await pressAndWaitForText(['Apply to 2 photos · Free', 'Share all'], '2 of 2 done');
 
-    it('opens the credit store and spends nothing when the total exceeds the balance', async () => {
-      await openReview(3);
+    await waitFor(() => expect(shareImages.mock.calls.map(([uris]) => uris.length)).toEqual([2]));
+  });
 
-      await pressAndWaitForText(['Apply to 3 photos · 6 credits'], /^Buy \d+ credits/);
+  it('writes only the remaining photos when Save all is repeated after a failure', async () => {
+    const {saveImage} = context.services.gallery;
+    saveImage
+      .mockResolvedValueOnce()
+      .mockRejectedValueOnce(new DeviceError('storage_full', 'full'));
+    await openReview(2);
+    await pressAndWaitForText(['Apply to 2 photos · Free', 'Save all'], 'Your storage is full');
+    saveImage.mockClear();
 
-      expect(context.services.server.balance).toBe(4);
-    });
+    await pressAndWaitForText(['Save all'], '2 photos saved to your gallery');
 
-    it('does not start while offline', async () => {
-      onlineManager.setOnline(false);
-      await openReview(1);
+    expect(saveImage).toHaveBeenCalledTimes(1);
+  });
+});
 
-      await pressAndWaitForText(['Apply to 1 photo · 2 credits'], "You're offline");
+describe('with an aesthetic and 4 credits', () => {
+  let jobApi: FakeJobApi;
 
-      expect(screen.getByText('1 photo ready for this look')).toBeOnTheScreen();
-    });
+  beforeEach(async () => {
+    jobApi = new FakeJobApi(context.services.server);
+    context.services.server.balance = 6;
+    await grantAiConsent(context);
+    const projectId = await createSavedProject(context);
+    await runAiJob(context, projectId, 'movie-still');
+    await markProjectSaved(context, projectId);
+  });
 
-    it('retries a failed photo from its tile', async () => {
-      jobApi.queueOutcomes('error');
-      await openReview(1);
-      await pressAndWaitForText(['Apply to 1 photo · 2 credits'], "Photo 1: That edit didn't work");
+  it('lowers the total cost when a photo is removed', async () => {
+    await openReview(3);
 
-      await pressAndWaitForText(['Photo 1: Retry'], '1 of 1 done');
+    await pressAndWaitForText(['Remove photo 2'], '2 photos ready for this look');
 
-      expect(context.services.server.balance).toBe(2);
-    });
+    expect(screen.getByText('Apply to 2 photos · 4 credits')).toBeOnTheScreen();
+  });
 
-    it('leads back to the running batch instead of starting another', async () => {
-      jobApi.queueOutcomes('hang');
-      await openReview(1);
-      await pressAndWaitForText(['Apply to 1 photo · 2 credits'], 'Developing');
+  it('opens the credit store and spends nothing when the total exceeds the balance', async () => {
+    await openReview(3);
 
-      await pressAndWaitForText(['Close', ...DUPLICATE_BUTTONS, 'Cancel the rest'], 'Cancelled');
+    await pressAndWaitForText(['Apply to 3 photos · 6 credits'], /^Buy \d+ credits/);
 
-      expect(context.services.photoPicker.pickPhotos).toHaveBeenCalledTimes(1);
-    });
+    expect(context.services.server.balance).toBe(4);
+  });
 
-    it('shows a running batch in Prints as one row and no drafts', async () => {
-      jobApi.queueOutcomes('hang', 'hang');
-      await openReview(2);
-      await pressAndWaitForText(['Apply to 2 photos · 4 credits'], 'Developing');
+  it('does not start while offline', async () => {
+    onlineManager.setOnline(false);
+    await openReview(1);
 
-      await pressAndWaitForText(['Close'], '1 print');
+    await pressAndWaitForText(['Apply to 1 photo · 2 credits'], "You're offline");
 
-      expect(screen.queryByText('Unsaved edit')).toBeNull();
-      await pressAndWaitForText(
-        ['Matching your set. 0 of 2 done', 'Cancel the rest'],
-        'No prints were made',
-      );
-    });
+    expect(screen.getByText('1 photo ready for this look')).toBeOnTheScreen();
+  });
+
+  it('retries a failed photo from its tile', async () => {
+    jobApi.queueOutcomes('error');
+    await openReview(1);
+    await pressAndWaitForText(['Apply to 1 photo · 2 credits'], "Photo 1: That edit didn't work");
+
+    await pressAndWaitForText(['Photo 1: Retry'], '1 of 1 done');
+
+    expect(context.services.server.balance).toBe(2);
+  });
+
+  it('leads back to the running batch instead of starting another', async () => {
+    jobApi.queueOutcomes('hang');
+    await openReview(1);
+    await pressAndWaitForText(['Apply to 1 photo · 2 credits'], 'Developing');
+
+    await pressAndWaitForText(['Close', ...DUPLICATE_BUTTONS, 'Cancel the rest'], 'Cancelled');
+
+    expect(context.services.photoPicker.pickPhotos).toHaveBeenCalledTimes(1);
+  });
+
+  it('shows a running batch in Prints as one row and no drafts', async () => {
+    jobApi.queueOutcomes('hang', 'hang');
+    await openReview(2);
+    await pressAndWaitForText(['Apply to 2 photos · 4 credits'], 'Developing');
+
+    await pressAndWaitForText(['Close'], '1 print');
+
+    expect(screen.queryByText('Unsaved edit')).toBeNull();
+    await pressAndWaitForText(
+      ['Matching your set. 0 of 2 done', 'Cancel the rest'],
+      'No prints were made',
+    );
   });
 });

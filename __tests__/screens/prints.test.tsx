@@ -4,7 +4,7 @@ import {getRenderedFilePath} from '../../src/project/projectFiles';
 import {commitEdit} from '../../src/workflows/editProject';
 import {SEPIA_EDIT} from '../support/edits';
 import {decodeBitmap} from '../support/pixels';
-import {pressAndWaitForText, renderPrintsTab, unmountAfterEachTest} from '../support/printsTab';
+import {pressAndWaitForText, renderPrintsTab} from '../support/printsTab';
 import {createSavedProject} from '../support/testProjects';
 import {createTestContext, importTestPhoto, type TestContext} from '../support/testContext';
 
@@ -18,140 +18,136 @@ async function listCellLabels(): Promise<string[]> {
   return (await screen.findAllByTestId('project-cell')).map(cell => cell.props.accessibilityLabel);
 }
 
-describe('Prints tab', () => {
-  unmountAfterEachTest();
+it('leads from the empty state to the Re-shoot tab', async () => {
+  await renderPrintsTab(context.services);
 
-  it('leads from the empty state to the Re-shoot tab', async () => {
-    await renderPrintsTab(context.services);
+  await pressAndWaitForText(['Pick a look'], 'Free tools');
 
-    await pressAndWaitForText(['Pick a look'], 'Free tools');
+  expect(screen.getByRole('tab', {name: 'Re-shoot'})).toBeSelected();
+});
 
-    expect(screen.getByRole('tab', {name: 'Re-shoot'})).toBeSelected();
-  });
+it('lists saved projects newest first, each with its title and date', async () => {
+  await createSavedProject(context);
+  await createSavedProject(context, {kind: 'frame', params: {frameId: 'vhs'}});
+  await createSavedProject(context, {kind: 'frame', params: {frameId: 'vhs'}}, SEPIA_EDIT);
 
-  it('lists saved projects newest first, each with its title and date', async () => {
-    await createSavedProject(context);
-    await createSavedProject(context, {kind: 'frame', params: {frameId: 'vhs'}});
-    await createSavedProject(context, {kind: 'frame', params: {frameId: 'vhs'}}, SEPIA_EDIT);
+  await renderPrintsTab(context.services);
 
-    await renderPrintsTab(context.services);
+  expect(await listCellLabels()).toEqual(['Sepia. Today', 'VHS. Today', 'Print. Today']);
+});
 
-    expect(await listCellLabels()).toEqual(['Sepia. Today', 'VHS. Today', 'Print. Today']);
-  });
+it('reads one page of 2,000 projects, in one storage call', async () => {
+  const {keyValueStorage} = context.services;
+  const project = await context.stores.projects.getProject(await createSavedProject(context));
+  for (const id of Array.from({length: 1999}, () => createUuid())) {
+    await keyValueStorage.setItem(`project:${id}`, JSON.stringify({...project, id}));
+  }
+  const getMany = jest.spyOn(keyValueStorage, 'getMany');
 
-  it('reads one page of 2,000 projects, in one storage call', async () => {
-    const {keyValueStorage} = context.services;
-    const project = await context.stores.projects.getProject(await createSavedProject(context));
-    for (const id of Array.from({length: 1999}, () => createUuid())) {
-      await keyValueStorage.setItem(`project:${id}`, JSON.stringify({...project, id}));
-    }
-    const getMany = jest.spyOn(keyValueStorage, 'getMany');
+  await renderPrintsTab(context.services);
+  await screen.findAllByTestId('project-cell');
 
-    await renderPrintsTab(context.services);
-    await screen.findAllByTestId('project-cell');
+  const recordCounts = getMany.mock.calls.map(
+    ([keys]) => keys.filter(key => key.startsWith('project:')).length,
+  );
+  expect(recordCounts).toEqual([30]);
+});
 
-    const recordCounts = getMany.mock.calls.map(
-      ([keys]) => keys.filter(key => key.startsWith('project:')).length,
-    );
-    expect(recordCounts).toEqual([30]);
-  });
+it('shows two of many drafts until the user asks for all', async () => {
+  await Promise.all([1, 2, 3].map(() => importTestPhoto(context)));
+  await renderPrintsTab(context.services);
+  await waitFor(() => expect(screen.getAllByTestId('thumbnail')).toHaveLength(2));
+  expect(screen.getAllByTestId('draft-row')).toHaveLength(2);
 
-  it('shows two of many drafts until the user asks for all', async () => {
-    await Promise.all([1, 2, 3].map(() => importTestPhoto(context)));
-    await renderPrintsTab(context.services);
-    await waitFor(() => expect(screen.getAllByTestId('thumbnail')).toHaveLength(2));
-    expect(screen.getAllByTestId('draft-row')).toHaveLength(2);
+  await pressAndWaitForText(['Show all'], 'Show fewer');
 
-    await pressAndWaitForText(['Show all'], 'Show fewer');
+  await waitFor(() => expect(screen.getAllByTestId('thumbnail')).toHaveLength(3));
+});
 
-    await waitFor(() => expect(screen.getAllByTestId('thumbnail')).toHaveLength(3));
-  });
+it('decodes no photo for a project whose thumbnail is current', async () => {
+  await createSavedProject(context);
+  const hasFile = jest.spyOn(context.services.fileStorage, 'hasFile');
+  const readFile = jest.spyOn(context.services.fileStorage, 'readFile');
 
-  it('decodes no photo for a project whose thumbnail is current', async () => {
-    await createSavedProject(context);
-    const hasFile = jest.spyOn(context.services.fileStorage, 'hasFile');
-    const readFile = jest.spyOn(context.services.fileStorage, 'readFile');
+  await renderPrintsTab(context.services);
+  await waitFor(() => expect(hasFile).toHaveBeenCalledWith(expect.stringContaining('thumbnail')));
 
-    await renderPrintsTab(context.services);
-    await waitFor(() => expect(hasFile).toHaveBeenCalledWith(expect.stringContaining('thumbnail')));
+  expect(readFile).not.toHaveBeenCalled();
+});
 
-    expect(readFile).not.toHaveBeenCalled();
-  });
+it('renders a new thumbnail for a saved project that was edited again', async () => {
+  const projectId = await createSavedProject(context);
+  await commitEdit(context, projectId, SEPIA_EDIT);
+  const project = await context.stores.projects.getProject(projectId);
+  const uri = context.services.fileStorage.getUri(getRenderedFilePath(project, 'thumbnail'));
 
-  it('renders a new thumbnail for a saved project that was edited again', async () => {
-    const projectId = await createSavedProject(context);
-    await commitEdit(context, projectId, SEPIA_EDIT);
-    const project = await context.stores.projects.getProject(projectId);
-    const uri = context.services.fileStorage.getUri(getRenderedFilePath(project, 'thumbnail'));
+  await renderPrintsTab(context.services);
 
-    await renderPrintsTab(context.services);
+  await waitFor(() => expect(screen.getByTestId('thumbnail')).toHaveProp('source', {uri}));
+});
 
-    await waitFor(() => expect(screen.getByTestId('thumbnail')).toHaveProp('source', {uri}));
-  });
+it('renders a thumbnail again when its file is missing', async () => {
+  const {fileStorage} = context.services;
+  const project = await context.stores.projects.getProject(await createSavedProject(context));
+  await fileStorage.deletePath(project.thumbnailUri);
 
-  it('renders a thumbnail again when its file is missing', async () => {
-    const {fileStorage} = context.services;
-    const project = await context.stores.projects.getProject(await createSavedProject(context));
-    await fileStorage.deletePath(project.thumbnailUri);
+  await renderPrintsTab(context.services);
 
-    await renderPrintsTab(context.services);
+  await waitFor(() => expect(fileStorage.fileByPath.has(project.thumbnailUri)).toBe(true));
+});
 
-    await waitFor(() => expect(fileStorage.fileByPath.has(project.thumbnailUri)).toBe(true));
-  });
+it('shares the full-size image from the long-press actions', async () => {
+  const {fileStorage, shareSheet} = context.services;
+  await createSavedProject(context);
+  await renderPrintsTab(context.services);
 
-  it('shares the full-size image from the long-press actions', async () => {
-    const {fileStorage, shareSheet} = context.services;
-    await createSavedProject(context);
-    await renderPrintsTab(context.services);
+  fireEvent(await screen.findByTestId('project-cell'), 'longPress');
+  fireEvent.press(await screen.findByRole('button', {name: 'Share'}));
 
-    fireEvent(await screen.findByTestId('project-cell'), 'longPress');
-    fireEvent.press(await screen.findByRole('button', {name: 'Share'}));
+  await waitFor(() => expect(shareSheet.shareImages).toHaveBeenCalledTimes(1));
+  const [uri] = shareSheet.shareImages.mock.calls[0]![0];
+  expect(await decodeBitmap(fileStorage.getBytes(uri!))).toMatchObject({width: 120, height: 80});
+});
 
-    await waitFor(() => expect(shareSheet.shareImages).toHaveBeenCalledTimes(1));
-    const [uri] = shareSheet.shareImages.mock.calls[0]![0];
-    expect(await decodeBitmap(fileStorage.getBytes(uri!))).toMatchObject({width: 120, height: 80});
-  });
+it('keeps a project when its deletion is declined', async () => {
+  await createSavedProject(context, SEPIA_EDIT);
+  await renderPrintsTab(context.services);
 
-  it('keeps a project when its deletion is declined', async () => {
-    await createSavedProject(context, SEPIA_EDIT);
-    await renderPrintsTab(context.services);
+  await pressAndWaitForText(['Actions for Sepia', 'Delete', 'Keep it'], '1 print');
 
-    await pressAndWaitForText(['Actions for Sepia', 'Delete', 'Keep it'], '1 print');
+  expect(await listCellLabels()).toEqual(['Sepia. Today']);
+});
 
-    expect(await listCellLabels()).toEqual(['Sepia. Today']);
-  });
+it.each([
+  ['saved project', createSavedProject, 'Actions for Print', 'Delete print'],
+  ['draft', importTestPhoto, 'Actions for Unsaved edit', 'Delete edit'],
+])('deletes a %s with its files', async (_kind, createProject, actionsLabel, confirmLabel) => {
+  await createProject(context);
+  await renderPrintsTab(context.services);
 
-  it.each([
-    ['saved project', createSavedProject, 'Actions for Print', 'Delete print'],
-    ['draft', importTestPhoto, 'Actions for Unsaved edit', 'Delete edit'],
-  ])('deletes a %s with its files', async (_kind, createProject, actionsLabel, confirmLabel) => {
-    await createProject(context);
-    await renderPrintsTab(context.services);
+  await pressAndWaitForText([actionsLabel, 'Delete', confirmLabel], 'No prints yet');
 
-    await pressAndWaitForText([actionsLabel, 'Delete', confirmLabel], 'No prints yet');
+  expect(context.services.fileStorage.fileByPath.size).toBe(0);
+});
 
-    expect(context.services.fileStorage.fileByPath.size).toBe(0);
-  });
+it('marks only the project whose photo file is missing', async () => {
+  await createSavedProject(context);
+  const projectId = await createSavedProject(context, SEPIA_EDIT);
+  await context.services.fileStorage.deletePath(`projects/${projectId}/source.jpg`);
 
-  it('marks only the project whose photo file is missing', async () => {
-    await createSavedProject(context);
-    const projectId = await createSavedProject(context, SEPIA_EDIT);
-    await context.services.fileStorage.deletePath(`projects/${projectId}/source.jpg`);
+  await renderPrintsTab(context.services);
 
-    await renderPrintsTab(context.services);
+  await screen.findByText('Photo file missing');
+  expect(await listCellLabels()).toEqual(['Sepia. Photo file missing', 'Print. Today']);
+});
 
-    await screen.findByText('Photo file missing');
-    expect(await listCellLabels()).toEqual(['Sepia. Photo file missing', 'Print. Today']);
-  });
+it('deletes a project whose record is unreadable, and keeps the others', async () => {
+  await createSavedProject(context, SEPIA_EDIT);
+  const projectId = await createSavedProject(context);
+  await context.services.keyValueStorage.setItem(`project:${projectId}`, '{"schemaVersion":');
+  await renderPrintsTab(context.services);
 
-  it('deletes a project whose record is unreadable, and keeps the others', async () => {
-    await createSavedProject(context, SEPIA_EDIT);
-    const projectId = await createSavedProject(context);
-    await context.services.keyValueStorage.setItem(`project:${projectId}`, '{"schemaVersion":');
-    await renderPrintsTab(context.services);
+  await pressAndWaitForText(["Print. Can't be opened", 'Delete', 'Delete print'], '1 print');
 
-    await pressAndWaitForText(["Print. Can't be opened", 'Delete', 'Delete print'], '1 print');
-
-    expect(await listCellLabels()).toEqual(['Sepia. Today']);
-  });
+  expect(await listCellLabels()).toEqual(['Sepia. Today']);
 });
