@@ -124,9 +124,14 @@ it('a new op clears redo', () => {
   );
 });
 
-it('the cap keeps 50 ops and never changes the edit state', () => {
+it('the cap keeps at most 50 ops', () => {
   for (const {history, acceptedOps} of SEQUENCES) {
     expect(history.ops).toHaveLength(Math.min(acceptedOps.length, 50));
+  }
+});
+
+it('the cap never changes the edit state', () => {
+  for (const {history, acceptedOps} of SEQUENCES) {
     expect(getState(history)).toEqual(computeEditState(SOURCE_STATE, acceptedOps));
   }
 });

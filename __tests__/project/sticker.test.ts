@@ -9,8 +9,11 @@ import {createStickerParams} from '../support/edits';
 
 const OUTPUT_SIZE = {width: 2000, height: 1000};
 
-it('starts the first sticker at the centre and the second beside it', () => {
+it('starts the first sticker at the centre', () => {
   expect(createSticker('daisy', 0)).toMatchObject({x: 0.5, y: 0.5, scale: 1, rotation: 0});
+});
+
+it('offsets the second sticker from the first', () => {
   expect(createSticker('daisy', 1)).toMatchObject({x: 0.58, y: 0.58});
 });
 

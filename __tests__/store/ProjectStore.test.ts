@@ -131,8 +131,11 @@ describe('an op on a full device', () => {
     context.services.keyValueStorage.isFull = false;
   });
 
-  it('names the cause and leaves the stored record unchanged', async () => {
+  it('names the cause', () => {
     expect(getToastTitle(context)).toBe('Your storage is full');
+  });
+
+  it('leaves the stored record unchanged', async () => {
     expect((await readStoredProject()).ops).toEqual([]);
   });
 

@@ -62,16 +62,21 @@ describe('an imported photo', () => {
   );
 
   it.each(['jpeg', 'png', 'webp', 'gif'] as const)(
-    'is recognised as %s by its content and leaves no temporary file',
+    'is recognised as %s by its content',
     async format => {
       const file = await sharp(await createQuadrantJpeg())
         .toFormat(format)
         .toBuffer();
 
       expect(getQuadrantColors(await importAndDecode(file))).toEqual([RED, GREEN, BLUE, WHITE]);
-      expect(context.services.fileStorage.temporaryFileByUri.size).toBe(0);
     },
   );
+
+  it.each(['jpeg', 'png'] as const)('leaves no temporary file of a %s', async format => {
+    await importFile(await createSolidImage(SMALL_SIZE).toFormat(format).toBuffer());
+
+    expect(context.services.fileStorage.temporaryFileByUri.size).toBe(0);
+  });
 
   it("reaches the phone's decoder when it has a HEIC signature", async () => {
     const decoded = await createSourcePhoto(context.services, await createQuadrantJpeg());

@@ -22,7 +22,7 @@ beforeEach(async () => {
   projectId = await importTestPhoto(context);
 });
 
-it('writes the edited image to the gallery without a request', async () => {
+it('writes the edited image to the gallery', async () => {
   await commitCrop(context, projectId, {rect: LEFT_HALF});
 
   const result = await saveProject(context, projectId);
@@ -30,6 +30,11 @@ it('writes the edited image to the gallery without a request', async () => {
   const [uri] = context.services.gallery.saveImage.mock.lastCall!;
   expect(result).toEqual({image: {uri, width: 60, height: 80}, galleryError: null});
   expect(getQuadrantColors(await readBitmap(context, uri))).toEqual([RED, RED, BLUE, BLUE]);
+});
+
+it('sends no request', async () => {
+  await saveProject(context, projectId);
+
   expect(context.services.server.requestLog).toEqual([]);
 });
 

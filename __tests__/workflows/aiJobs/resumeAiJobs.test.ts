@@ -72,7 +72,7 @@ describe('resumePendingJobs', () => {
     });
   });
 
-  it('runs on reconnection, and clears the failure of the job that it completes', async () => {
+  it('runs on reconnection', async () => {
     await fixture.runJobWithFailedDownload();
     onlineManager.setOnline(false);
     const confirmation = blockResponses(fixture.server, CONFIRM_ROUTE);
@@ -83,6 +83,13 @@ describe('resumePendingJobs', () => {
     stopSync();
 
     expect(await fixture.getBalanceAndBase()).toEqual(CHARGED_RESULT);
+  });
+
+  it('clears the failure of a job that it completes', async () => {
+    await fixture.runJobWithFailedDownload();
+
+    await resumePendingJobs(fixture.context);
+
     expect(fixture.getFailureMessage()).toBeUndefined();
   });
 
