@@ -1,4 +1,3 @@
-import sharp from 'sharp';
 import {type ProjectIndex, readProjectIndex} from '../../src/store/projectRecords';
 import type {AppContext} from '../../src/workflows/AppContext';
 import {createAppContext} from '../../src/workflows/createAppContext';
