@@ -3,7 +3,7 @@ import {expect, test} from '../support/fixtures';
 
 test.use({allowsFailedRequests: true});
 
-test('A queued look, from consent to report', async ({app, editor, server}) => {
+test('A queued aesthetic, from consent to report', async ({app, editor, server}) => {
   await app.buyCredits(20);
   await app.openEditor('Portrait', '35mm Golden Hour');
   await captureScreen(app, 'editor-queued');

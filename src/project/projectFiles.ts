@@ -38,7 +38,7 @@ export function listProjectFiles(project: Project): Set<string> {
   return new Set(paths.filter(path => path !== null));
 }
 
-/** Returns the image at `path` at 2048 px or less. Only the source can be larger than that. */
+/** Returns the image to show for `path`. An AI result is about 2048 px, so it needs no preview. */
 export function getPreviewPath(project: Project, path: string): string {
   return path === project.sourceUri ? project.previewUri : path;
 }

@@ -1,9 +1,10 @@
 import {Skia, type SkImage} from '@shopify/react-native-skia';
+import {PixelRatio} from 'react-native';
 import {AESTHETIC_IDS, type AiEditId} from '../catalog/aiEditIds';
 import {STICKER_IDS} from '../catalog/stickers';
 import {selectAiInput} from '../project/aiInput';
 import {createCropOnlyState, type EditState, getCrop, getSourceCrop} from '../project/editState';
-import type {Size} from '../project/geometry';
+import {scaleSize, type Size} from '../project/geometry';
 import {type Crop, NO_CROP} from '../project/params';
 import {getEditState, type Project} from '../project/project';
 import {getPreviewPath} from '../project/projectFiles';
@@ -12,14 +13,14 @@ import {getImageSize} from '../renderer/drawPhoto';
 import {computeSceneSize} from '../renderer/scene';
 import {STICKER_PICTURE_EDGE} from '../renderer/stickers/stickerPictures';
 import type {ImageEncoding} from '../services/imaging';
+import {SIZE} from '../theme/layout';
 import type {AppContext} from './AppContext';
 import {createDataUri, encodeDrawing, runWithImage} from './imageFiles';
 import {encodeEditState} from './renderProject';
 
 const JPEG: ImageEncoding = {format: 'jpeg', quality: 90};
 const PNG: ImageEncoding = {format: 'png'};
-/** A dock tile at three pixels per point. */
-export const TILE_SIZE_PX = {width: 204, height: 216};
+const TILE_SIZE_PX = scaleSize({width: SIZE.tileWidth, height: SIZE.tileHeight}, PixelRatio.get());
 const TILE_PHOTO_MAX_EDGE_PX = 300;
 const AI_INPUT_MAX_EDGE_PX = 480;
 const COMPARISON_MAX_EDGE_PX = 1200;

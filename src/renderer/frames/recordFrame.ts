@@ -11,7 +11,7 @@ import {
 } from './FrameDesign';
 import {FRAME_DESIGNS} from './frameDesigns';
 
-export interface FrameRequest {
+interface FrameRequest {
   frameId: FrameChoice;
   /** The cropped photo, in pixels. */
   photoSize: Size;
