@@ -4,7 +4,7 @@ import logoArtwork from '../../assets/artwork/logo.png';
 import {AppText} from '../../components/AppText';
 import {useLayoutSize} from '../../hooks/useLayoutSize';
 import {fitRect, type Size} from '../../project/geometry';
-import {FIXED_COLORS, LIGHT_PALETTE} from '../../theme/colors';
+import {LIGHT_PALETTE} from '../../theme/colors';
 import {SPACING} from '../../theme/layout';
 import type {Comparison, PreviewImage} from '../../workflows/renderPreviews';
 
