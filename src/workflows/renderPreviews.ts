@@ -20,7 +20,10 @@ import {encodeEditState} from './renderProject';
 
 const JPEG: ImageEncoding = {format: 'jpeg', quality: 90};
 const PNG: ImageEncoding = {format: 'png'};
-const TILE_SIZE_PX = scaleSize({width: SIZE.tileWidth, height: SIZE.tileHeight}, PixelRatio.get());
+export const TILE_SIZE_PX = scaleSize(
+  {width: SIZE.tileWidth, height: SIZE.tileHeight},
+  PixelRatio.get(),
+);
 const TILE_PHOTO_MAX_EDGE_PX = 300;
 const AI_INPUT_MAX_EDGE_PX = 480;
 const COMPARISON_MAX_EDGE_PX = 1200;
