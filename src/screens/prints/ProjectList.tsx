@@ -11,6 +11,9 @@ import {COLUMN_COUNT, ProjectCell} from './ProjectCell';
 import {getPageIds} from './usePagedProject';
 
 const COLLAPSED_DRAFT_COUNT = 2;
+/** These two bound the mounted cells, and so the decoded thumbnails. */
+const DRAW_DISTANCE = 250;
+const MAX_RECYCLED_CELL_COUNT = 6;
 
 interface ProjectListProps {
   batch: Batch | null;
@@ -43,6 +46,8 @@ export function ProjectList({
       testID="project-list"
       data={projectIds}
       numColumns={COLUMN_COUNT}
+      drawDistance={DRAW_DISTANCE}
+      maxItemsInRecyclePool={MAX_RECYCLED_CELL_COUNT}
       keyExtractor={projectId => projectId}
       getItemType={(_projectId, index) => (isDraftIndex(index) ? 'draft' : 'saved')}
       overrideItemLayout={(layout, _projectId, index) => {
