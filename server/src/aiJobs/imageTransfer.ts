@@ -36,13 +36,17 @@ export async function receiveUpload(request: Request, response: Response): Promi
   return {editId, image: request.file.buffer};
 }
 
-/** Resolves to false when the connection closed before the whole body was sent. */
+/** Resolves to true only when the whole of `jpeg` was written to the connection. */
 export async function sendJpeg(response: Response, jpeg: Buffer): Promise<boolean> {
-  let isSent = false;
-  // Node also emits 'finish' when a reset connection discards the rest of the body.
+  const {method, socket} = response.req;
+  let isComplete = false;
+  // Node also emits 'finish' when a reset or a failed write discards the rest of the body.
+  // After a failed write, the socket is errored but not yet destroyed.
   response.once('finish', () => {
-    isSent = !response.req.socket.destroyed;
+    isComplete = !socket.destroyed && !socket.errored;
   });
   await Promise.allSettled([finished(response.type('image/jpeg').send(jpeg))]);
-  return isSent;
+  // Express omits the body for a HEAD request, and answers a fresh conditional GET with 304.
+  const hasBody = method === 'GET' && response.statusCode === 200;
+  return hasBody && isComplete;
 }
