@@ -79,3 +79,23 @@ export async function creditPurchase(
   });
   return {balance: await getBalance(pool, ownerId)};
 }
+
+/**
+ * Rejects only when the queue should retry. The queue deletes a task that resolves, but would keep
+ * one whose last attempt rejects, and `purchaseToken` with it.
+ */
+export async function acknowledgePlayPurchase(
+  {receiptVerifiers, logger}: Dependencies,
+  purchaseToken: string,
+  isLastAttempt: boolean,
+): Promise<void> {
+  try {
+    await receiptVerifiers.play_store.acknowledgePurchase(purchaseToken);
+  } catch (error) {
+    const isTokenRejected = error instanceof HttpError && error.code === 'invalid_receipt';
+    if (!isTokenRejected && !isLastAttempt) {
+      throw error;
+    }
+    logger.warn({err: error}, 'Play purchase was not acknowledged');
+  }
+}

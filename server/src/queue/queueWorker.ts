@@ -3,6 +3,7 @@ import {runJob} from '../aiJobs/runJob.js';
 import type {Dependencies} from '../dependencies.js';
 import type {Stoppable} from '../shutdown.js';
 import {syncPlayRefunds} from '../purchases/refundService.js';
+import {acknowledgePlayPurchase} from '../purchases/service.js';
 import {createQueueLogger} from './queueLogger.js';
 import type {TaskPayloads} from './repository.js';
 
@@ -15,9 +16,10 @@ function createTaskList(dependencies: Dependencies): TaskList {
       const {jobId} = payload as TaskPayloads['run_ai_job'];
       return runJob(dependencies, jobId, abortSignal);
     },
-    acknowledge_play_purchase: payload => {
+    acknowledge_play_purchase: (payload, {job}) => {
       const {purchaseToken} = payload as TaskPayloads['acknowledge_play_purchase'];
-      return dependencies.receiptVerifiers.play_store.acknowledgePurchase(purchaseToken);
+      const isLastAttempt = job.attempts >= job.max_attempts;
+      return acknowledgePlayPurchase(dependencies, purchaseToken, isLastAttempt);
     },
     sync_play_refunds: () => syncPlayRefunds(dependencies),
   };

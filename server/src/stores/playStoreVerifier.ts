@@ -9,7 +9,8 @@ const OAUTH_SCOPE = 'https://www.googleapis.com/auth/androidpublisher';
 const REQUEST_TIMEOUT_MS = 10_000;
 /** Also makes a token safe to use as a URL path segment. */
 const PURCHASE_TOKEN_PATTERN = /^[\w-][\w.-]*$/;
-const UNKNOWN_TOKEN_STATUSES = [400, 404, 410];
+const SUCCESS_STATUSES = [200, 204];
+const REJECTED_TOKEN_STATUSES = [400, 404, 410];
 const PURCHASE_STATES = {PURCHASED: 'purchased', PENDING: 'pending', CANCELLED: 'revoked'} as const;
 
 const lineItemSchema = z.object({
@@ -61,18 +62,25 @@ export function createPlayStoreVerifier(
     return client.request({...options, url}).catch(rejectRequest);
   }
 
+  /** Resolves to the response body. Rejects with `invalid_receipt` if Play rejects the token. */
+  async function sendTokenRequest(path: string, options?: gaxios.GaxiosOptions): Promise<unknown> {
+    const {status, data} = await sendRequest(path, {
+      ...options,
+      validateStatus: status =>
+        SUCCESS_STATUSES.includes(status) || REJECTED_TOKEN_STATUSES.includes(status),
+    });
+    if (REJECTED_TOKEN_STATUSES.includes(status)) {
+      throw new HttpError(400, 'invalid_receipt', `Play rejected the token with status ${status}`);
+    }
+    return data;
+  }
+
   /** Version 2 of the lookup takes only the token, so the product id comes from Play. */
   async function getPurchase(token: string): Promise<z.infer<typeof productPurchaseSchema>> {
     if (!PURCHASE_TOKEN_PATTERN.test(token)) {
       throw new HttpError(400, 'invalid_receipt', 'receipt is not a Play purchase token');
     }
-    const {status, data} = await sendRequest(`productsv2/tokens/${token}`, {
-      validateStatus: status => status === 200 || UNKNOWN_TOKEN_STATUSES.includes(status),
-    });
-    if (status !== 200) {
-      throw new HttpError(400, 'invalid_receipt', `Play rejected the token with status ${status}`);
-    }
-    return productPurchaseSchema.parse(data);
+    return productPurchaseSchema.parse(await sendTokenRequest(`productsv2/tokens/${token}`));
   }
 
   return {
@@ -92,7 +100,7 @@ export function createPlayStoreVerifier(
       const {acknowledgementState, productLineItem} = await getPurchase(token);
       if (acknowledgementState !== 'ACKNOWLEDGEMENT_STATE_ACKNOWLEDGED') {
         const [{productId}] = productLineItem;
-        await sendRequest(`products/${productId}/tokens/${token}:acknowledge`, {
+        await sendTokenRequest(`products/${productId}/tokens/${token}:acknowledge`, {
           method: 'POST',
           data: {},
         });

@@ -23,6 +23,8 @@ interface PlayState {
   voidedTokens: string[];
   /** When set, every request gets this status, the OAuth one included. */
   failureStatus?: number;
+  /** When set, only the acknowledge request gets this status. */
+  acknowledgeFailureStatus?: number;
 }
 
 interface PlayServer extends Stoppable {
@@ -54,6 +56,10 @@ function createPurchaseRoutes(state: PlayState): Router {
   router.post<{token: string}>(
     '/products/credits_20/tokens/:token\\:acknowledge',
     (request, response) => {
+      if (state.acknowledgeFailureStatus) {
+        response.status(state.acknowledgeFailureStatus).json({});
+        return;
+      }
       state.acknowledgedTokens.push(request.params.token);
       response.sendStatus(204);
     },

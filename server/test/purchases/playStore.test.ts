@@ -3,6 +3,8 @@ import {createPlayStoreVerifier} from '../../src/stores/playStoreVerifier.js';
 import {syncPlayRefunds} from '../../src/purchases/refundService.js';
 import {PLAY_STORE_OPTIONS, startPlayServer} from '../mocks/playServer.js';
 import {it as baseIt} from '../support/fixtures.js';
+import type {TestServer} from '../support/testServer.js';
+import {waitUntil} from '../support/waitUntil.js';
 
 const TOKEN = 'abcdefgh.AO-J1Oy_1';
 
@@ -19,6 +21,29 @@ const it = baseIt
   )
   .extend('client', ({server}) => server.createClient());
 
+/** Waits until no acknowledge task is new or running, and returns the number that remain stored. */
+async function countFailedAcknowledgeTasks({pool}: TestServer): Promise<number> {
+  const tasks = await waitUntil('every acknowledge task has ended or failed', async () => {
+    const {rows} = await pool.query<{hasFailed: boolean}>(
+      `SELECT last_error IS NOT NULL AS "hasFailed" FROM graphile_worker.jobs
+       WHERE task_identifier = 'acknowledge_play_purchase'`,
+    );
+    return rows.every(row => row.hasFailed) && rows;
+  });
+  return tasks.length;
+}
+
+async function enqueueAcknowledgeTask(
+  {pool}: TestServer,
+  purchaseToken: string,
+  maxAttemptCount: number,
+): Promise<void> {
+  await pool.query(
+    `SELECT graphile_worker.add_job('acknowledge_play_purchase', $1, max_attempts => $2)`,
+    [{purchaseToken}, maxAttemptCount],
+  );
+}
+
 it('credits the product and the quantity that Play reports', async ({play, client}) => {
   play.state.purchases[TOKEN] = {
     productLineItem: [{productId: 'credits_60', productOfferDetails: {quantity: 2}}],
@@ -31,6 +56,43 @@ it('acknowledges a credited purchase', async ({play, client}) => {
   await client.postReceipt(TOKEN, 'play_store');
 
   await expect.poll(() => play.state.acknowledgedTokens).toEqual([TOKEN]);
+});
+
+it.for([400, 404, 410])(
+  'deletes the acknowledge task when Play answers it with status %i',
+  async (status, {play, server, client}) => {
+    play.state.acknowledgeFailureStatus = status;
+
+    await client.postReceipt(TOKEN, 'play_store');
+
+    expect(await countFailedAcknowledgeTasks(server)).toBe(0);
+  },
+);
+
+it('deletes the acknowledge task when the token lookup is rejected', async ({server}) => {
+  await enqueueAcknowledgeTask(server, 'unknown-token', 25);
+
+  expect(await countFailedAcknowledgeTasks(server)).toBe(0);
+});
+
+it('keeps the acknowledge task for a retry during a Play outage', async ({
+  play,
+  server,
+  client,
+}) => {
+  play.state.acknowledgeFailureStatus = 500;
+
+  await client.postReceipt(TOKEN, 'play_store');
+
+  expect(await countFailedAcknowledgeTasks(server)).toBe(1);
+});
+
+it('deletes the acknowledge task when its last attempt fails', async ({play, server}) => {
+  play.state.acknowledgeFailureStatus = 500;
+
+  await enqueueAcknowledgeTask(server, TOKEN, 1);
+
+  expect(await countFailedAcknowledgeTasks(server)).toBe(0);
 });
 
 it('does not acknowledge a purchase that the app already consumed', async ({play, verifier}) => {
