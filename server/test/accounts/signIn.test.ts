@@ -1,7 +1,9 @@
-import {expect, vi} from 'vitest';
+import {expect, onTestFinished, vi} from 'vitest';
+import {deleteExpiredCodes} from '../../src/accounts/codeRepository.js';
+import {startExpirySweep} from '../../src/expirySweep.js';
 import {HttpError} from '../../src/http/httpError.js';
 import {ApiClient, type ApiResponse} from '../support/apiClient.js';
-import {advanceTime} from '../support/databaseState.js';
+import {advanceTime, countRows} from '../support/databaseState.js';
 import {it} from '../support/fixtures.js';
 import {runConcurrently} from '../support/runConcurrently.js';
 import {TEST_EMAIL, type TestServer} from '../support/testServer.js';
@@ -118,6 +120,25 @@ it('rejects a code after 10 minutes', async ({server}) => {
   await advanceTime(server.pool, '10 minutes');
 
   expect(await postCode(server, code)).toMatchObject({status: 400, code: 'invalid_code'});
+});
+
+it('deletes an expired code in the expiry sweep', async ({server}) => {
+  await server.requestCode();
+  await advanceTime(server.pool, '10 minutes');
+
+  const sweep = startExpirySweep(server.dependencies);
+  onTestFinished(() => sweep.stop());
+
+  await expect.poll(() => countRows(server.pool, 'sign_in_codes')).toBe(0);
+});
+
+it('keeps an unexpired code when expired codes are deleted', async ({server}) => {
+  const code = await server.requestCode();
+  await advanceTime(server.pool, '9 minutes');
+
+  await deleteExpiredCodes(server.pool);
+
+  expect((await postCode(server, code)).status).toBe(200);
 });
 
 it('accepts a code once, also when it is sent concurrently', async ({server}) => {

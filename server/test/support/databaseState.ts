@@ -12,6 +12,14 @@ export async function deleteAllRows(pool: Pool): Promise<void> {
   `);
 }
 
+/** Returns whether a statement in this database is blocked by another transaction's lock. */
+export async function hasLockWait(pool: Pool): Promise<boolean> {
+  const {rows} = await pool.query(
+    `SELECT FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'`,
+  );
+  return rows.length > 0;
+}
+
 /** Every row of every application table, as text. */
 export async function dumpRows(pool: Pool): Promise<string | undefined> {
   const {rows} = await pool.query<{dump: string}>(
