@@ -5,14 +5,18 @@ const PROMPTS = {...AESTHETIC_PROMPTS, ...RETOUCH_PROMPTS};
 
 export type EditId = keyof typeof PROMPTS;
 
+export const EDIT_KINDS = ['aesthetic', 'retouch'] as const;
+
+type EditKind = (typeof EDIT_KINDS)[number];
+
 export interface AiEdit {
   id: EditId;
-  kind: 'aesthetic' | 'retouch';
+  kind: EditKind;
   cost: number;
   prompt: string;
 }
 
-const EDIT_KINDS = {
+const KIND_SETTINGS: Record<EditKind, {cost: number; instruction: string}> = {
   aesthetic: {cost: 2, instruction: AESTHETIC_INSTRUCTION},
   retouch: {cost: 1, instruction: RETOUCH_INSTRUCTION},
 };
@@ -28,6 +32,6 @@ export const EDIT_IDS = Object.keys(PROMPTS) as EditId[];
 
 export function getAiEdit(id: EditId): AiEdit {
   const kind = id in AESTHETIC_PROMPTS ? 'aesthetic' : 'retouch';
-  const {cost, instruction} = EDIT_KINDS[kind];
+  const {cost, instruction} = KIND_SETTINGS[kind];
   return {id, kind, cost, prompt: [instruction, ...PROMPTS[id], ...COMMON_CONSTRAINTS].join(' ')};
 }

@@ -1,14 +1,12 @@
 import {z} from 'zod';
-import {EDIT_IDS} from './catalog.js';
+import {EDIT_IDS, EDIT_KINDS} from './catalog.js';
 
 export const editIdSchema = z.enum(EDIT_IDS).meta({id: 'EditId'});
 
 export const aiEditListSchema = z
   .object({
     processorName: z.string().meta({description: 'The party that receives uploaded photos.'}),
-    edits: z.array(
-      z.object({id: editIdSchema, kind: z.enum(['aesthetic', 'retouch']), cost: z.int()}),
-    ),
+    edits: z.array(z.object({id: editIdSchema, kind: z.enum(EDIT_KINDS), cost: z.int()})),
   })
   .meta({id: 'AiEditList'});
 
