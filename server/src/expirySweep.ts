@@ -8,7 +8,7 @@ const SWEEP_INTERVAL_MS = 2000;
 
 /** Runs in each API process, so that deadlines and retention hold while every worker is down. */
 export function startExpirySweep({pool, logger}: Dependencies): Stoppable {
-  return startPolling(logger, SWEEP_INTERVAL_MS, async () => {
+  return startPolling(logger.child({poll: 'expiry_sweep'}), SWEEP_INTERVAL_MS, async () => {
     await expireJobs(pool);
     await deleteExpiredCodes(pool);
   });

@@ -1,7 +1,10 @@
 import type {Logger} from 'pino';
 import type {Stoppable} from './shutdown.js';
 
-/** Calls `poll` every `intervalMs`, skipping a call while the previous one runs. Logs failures. */
+/**
+ * Calls `poll` every `intervalMs`, skipping a call while the previous one runs. Logs failures to
+ * `logger`, whose bindings must name the poll.
+ */
 export function startPolling(
   logger: Logger,
   intervalMs: number,

@@ -2,18 +2,18 @@ import {z} from 'zod';
 import {uuidSchema} from '../http/schemas.js';
 
 /** Folds full-width characters and drops the invisible ones that come with pasted text. */
-const typedTextSchema = z
+const normalizedTextSchema = z
   .string()
   .normalize('NFKC')
   .overwrite(text => text.replace(/\p{Format}/gu, ''))
   .trim();
 
-const emailSchema = typedTextSchema
+const emailSchema = normalizedTextSchema
   .toLowerCase()
   .max(254, {abort: true})
   .check(z.email('must be an address such as name@example.com'));
 
-const codeSchema = typedTextSchema
+const codeSchema = normalizedTextSchema
   .overwrite(code => code.replace(/[\s\p{Dash}]/gu, ''))
   .meta({description: 'Six digits. Spaces and dashes are ignored.'});
 

@@ -62,7 +62,7 @@ export function createSignInService(dependencies: Dependencies): SignInService {
         await mailer.sendSignInCode({email, code, lifetimeMinutes: CODE_LIFETIME_MINUTES});
       } catch (error) {
         await resendLimiter.resetCount(email);
-        await hourlyLimiter.releaseRequest(email);
+        await hourlyLimiter.decrementCount(email);
         throw error;
       }
       // Stored last, so that a failed delivery neither replaces the earlier code nor adds attempts.

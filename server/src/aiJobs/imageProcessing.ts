@@ -1,7 +1,7 @@
 import sharp, {type Metadata} from 'sharp';
 import {HttpError} from '../http/httpError.js';
 import {MODEL_INPUT_JPEG_OPTIONS, RESULT_JPEG_QUALITY} from '../imageModel/imageModel.js';
-import {fillsCanvas} from '../imageModel/modelInput.js';
+import {hasSameAspectRatio} from '../imageModel/modelInput.js';
 
 const MAX_UPLOAD_EDGE_PX = 2048;
 const MAX_MODEL_OUTPUT_PIXEL_COUNT = 8192 * 8192;
@@ -29,11 +29,12 @@ export async function normalizeUpload(image: Buffer): Promise<Buffer> {
   return decoder.jpeg(MODEL_INPUT_JPEG_OPTIONS).toBuffer().catch(rejectUndecodableImage);
 }
 
-function isDeliverableUnchanged(output: Metadata, upload: Metadata): boolean {
+function canSkipTranscode(output: Metadata, upload: Metadata): boolean {
   const isSrgbJpeg = output.format === 'jpeg' && output.space === 'srgb' && !output.hasProfile;
   const scale = output.width / upload.width;
-  const hasUploadShape = scale >= 1 && scale <= MAX_RESULT_SCALE && fillsCanvas(upload, output);
-  return isSrgbJpeg && !output.orientation && hasUploadShape;
+  const matchesUploadSize =
+    scale >= 1 && scale <= MAX_RESULT_SCALE && hasSameAspectRatio(upload, output);
+  return isSrgbJpeg && !output.orientation && matchesUploadSize;
 }
 
 /**
@@ -46,7 +47,7 @@ export async function normalizeResult(modelOutput: Buffer, upload: Buffer): Prom
     limitInputPixels: MAX_MODEL_OUTPUT_PIXEL_COUNT,
   });
   const uploadMetadata = await sharp(upload).metadata();
-  if (isDeliverableUnchanged(await decoder.metadata(), uploadMetadata)) {
+  if (canSkipTranscode(await decoder.metadata(), uploadMetadata)) {
     // Decoding at a reduced scale is the fastest way to detect a truncated or corrupt JPEG.
     await decoder.resize(VALIDATION_WIDTH_PX).raw().toBuffer();
     return modelOutput;

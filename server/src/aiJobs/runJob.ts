@@ -46,9 +46,10 @@ export async function runJob(
 
   // Polling the row sees a cancel or a deletion from any process, also after a lost connection.
   const controller = new AbortController();
-  const statusPolling = startPolling(logger, STATUS_POLL_INTERVAL_MS, async () => {
-    const isOutOfTime = shutdownSignal.aborted || job.deadline <= new Date();
-    if (isOutOfTime || (await findJob(pool, jobId))?.status !== 'running') {
+  const pollLogger = logger.child({poll: 'job_status', jobId});
+  const statusPolling = startPolling(pollLogger, STATUS_POLL_INTERVAL_MS, async () => {
+    const shouldAbort = shutdownSignal.aborted || job.deadline <= new Date();
+    if (shouldAbort || (await findJob(pool, jobId))?.status !== 'running') {
       controller.abort();
     }
   });

@@ -14,8 +14,8 @@ interface RateLimit {
 interface RateLimiter {
   /** Counts one request for `key`, and throws a 429 above the limit. */
   consumeRequest(key: string): Promise<void>;
-  /** Takes back one counted request. */
-  releaseRequest(key: string): Promise<void>;
+  /** Subtracts 1 from the request count of `key`. */
+  decrementCount(key: string): Promise<void>;
   resetCount(key: string): Promise<void>;
 }
 
@@ -48,7 +48,7 @@ export function createRateLimiter(
         throw new HttpError(429, 'rate_limited', message, {'Retry-After': `${retryAfterSeconds}`});
       }
     },
-    async releaseRequest(key) {
+    async decrementCount(key) {
       await limiter.reward(hashKey(key));
     },
     async resetCount(key) {

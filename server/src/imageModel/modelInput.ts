@@ -6,7 +6,7 @@ const EDGE_MULTIPLE_PX = 16;
 const MAX_ASPECT_RATIO = 3;
 const MIN_PIXEL_COUNT = 655_360;
 
-const LARGER_SIZE_COUNT = 7;
+const CANDIDATE_SIZE_COUNT = 7;
 
 interface Size {
   width: number;
@@ -23,7 +23,7 @@ function roundUpEdge(edgePx: number): number {
 }
 
 /** Lengthens the edges just enough to meet the edge multiple and the aspect ratio limit. */
-function growToAllowedShape(size: Size): Size {
+function roundUpToAllowedSize(size: Size): Size {
   const width = roundUpEdge(size.width);
   const height = roundUpEdge(size.height);
   return {
@@ -38,7 +38,7 @@ function scaleToFit(image: Size, canvas: Size): Size {
 }
 
 /** Compares the aspect ratios to within one pixel. */
-export function fillsCanvas(image: Size, canvas: Size): boolean {
+export function hasSameAspectRatio(image: Size, canvas: Size): boolean {
   const {width, height} = scaleToFit(image, canvas);
   return canvas.width - width <= 1 && canvas.height - height <= 1;
 }
@@ -52,15 +52,17 @@ export function getModelSize(image: Size): Size {
   const longEdge = Math.max(width, height);
   const paddedPixelCount = Math.max(width * height, longEdge ** 2 / MAX_ASPECT_RATIO);
   const minScale = Math.max(1, Math.sqrt(MIN_PIXEL_COUNT / paddedPixelCount));
-  const smallestSize = growToAllowedShape({width: width * minScale, height: height * minScale});
-  const largerSizes = Array.from({length: LARGER_SIZE_COUNT}, (_, index) => {
+  const smallestSize = roundUpToAllowedSize({width: width * minScale, height: height * minScale});
+  const candidateSizes = Array.from({length: CANDIDATE_SIZE_COUNT}, (_, index) => {
     const scale = minScale + ((index + 1) * EDGE_MULTIPLE_PX) / longEdge;
-    return growToAllowedShape({
+    return roundUpToAllowedSize({
       width: Math.floor(width * scale),
       height: Math.floor(height * scale),
     });
   });
-  return [smallestSize, ...largerSizes].find(size => fillsCanvas(image, size)) ?? smallestSize;
+  return (
+    [smallestSize, ...candidateSizes].find(size => hasSameAspectRatio(image, size)) ?? smallestSize
+  );
 }
 
 /**
@@ -70,7 +72,7 @@ export function getModelSize(image: Size): Size {
 export async function createModelInput(jpeg: Buffer): Promise<ModelInput> {
   const image = await sharp(jpeg).metadata();
   const canvas = getModelSize(image);
-  if (fillsCanvas(image, canvas)) {
+  if (hasSameAspectRatio(image, canvas)) {
     return {...canvas, jpeg};
   }
   const {width, height} = scaleToFit(image, canvas);

@@ -7,7 +7,7 @@ import {acknowledgePlayPurchase} from '../purchases/service.js';
 import {createQueueLogger} from './queueLogger.js';
 import type {TaskPayloads} from './repository.js';
 
-/** Daily at 03:17 UTC. `fill` makes up for a run that was missed while no worker was up. */
+/** Daily at 03:17 UTC. `fill` backfills a run that was missed while no worker was up. */
 const CRONTAB = '17 3 * * * sync_play_refunds ?fill=1d&max=10';
 
 function createTaskList(dependencies: Dependencies): TaskList {

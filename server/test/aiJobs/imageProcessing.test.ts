@@ -11,7 +11,7 @@ it('crops a model output of another aspect ratio instead of stretching it', asyn
   expect(await findMarker(result)).toEqual({left: 80, top: 30, width: 40, height: 40});
 });
 
-it('does not encode a JPEG of the right shape again', async () => {
+it('does not transcode a JPEG that matches the upload size', async () => {
   const output = await drawMarker(210, 140, 16, 24);
 
   expect(await normalizeResult(output, await createJpeg(201, 134))).toBe(output);
@@ -25,7 +25,7 @@ it('converts a PNG output to JPEG', async () => {
   expect((await sharp(result).metadata()).format).toBe('jpeg');
 });
 
-it('rejects a truncated JPEG of the right shape', async () => {
+it('rejects a truncated JPEG that matches the upload size', async () => {
   const upload = await createJpeg(2048, 1365);
 
   await expect(normalizeResult(upload.subarray(0, -20), upload)).rejects.toThrow(/premature end/i);

@@ -15,12 +15,12 @@ it.for([
   {upload: 'an empty file', image: Buffer.alloc(0), cause: 'not a JPEG'},
   {upload: 'a PNG', image: await createImage(64, 48).png().toBuffer(), cause: 'not a JPEG'},
   {
-    upload: 'a JPEG cut in its header',
+    upload: 'a JPEG truncated in its header',
     image: (await createJpeg(640, 480)).subarray(0, 40),
     cause: 'truncated',
   },
   {
-    upload: 'a JPEG cut in its pixels',
+    upload: 'a JPEG truncated in its scan data',
     image: (await createJpeg(640, 480)).subarray(0, -200),
     cause: 'truncated',
   },

@@ -5,7 +5,7 @@ import {FakeImageModel} from './fakeImageModel.js';
 import {FakeMailer} from './fakeMailer.js';
 import {createFakeReceiptVerifiers} from './fakeReceiptVerifiers.js';
 
-/** The per-IP limits are generous, because every local device has the address 127.0.0.1. */
+/** The per-IP limits are effectively disabled, because all local devices share 127.0.0.1. */
 const LOCAL_SETTINGS: Settings = {
   hashSecret: 'local-hash-secret',
   trustedProxyCount: 0,

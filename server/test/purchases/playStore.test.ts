@@ -131,7 +131,7 @@ it.for(['unknown-token', 'test:credits_20:1', `${TOKEN}?copy=1`, `copy/../${TOKE
   },
 );
 
-it('does not blame the receipt when the service account is refused', async ({play, verifier}) => {
+it('reports store_unavailable when the OAuth request is rejected', async ({play, verifier}) => {
   play.state.failureStatus = 400;
 
   await expect(verifier.verifyReceipt(TOKEN)).rejects.toMatchObject({
