@@ -1,6 +1,7 @@
 /**
- * Every move of a job to a terminal status. Each holds the job's row lock, so the first one wins,
- * and the status, the refund and the images change in one transaction.
+ * The transitions of an existing job to a terminal status. Each holds the job's row lock, and
+ * changes the status, the ledger and the images in one transaction. The first terminal status is
+ * final, except that `expireJob` fails a succeeded job whose result is gone and was not downloaded.
  */
 import {insertEntry} from '../credits/repository.js';
 import {withTransaction, type Pool, type Transaction} from '../db/pool.js';

@@ -9,7 +9,7 @@ export interface ImageEditRequest {
   /** An upright sRGB JPEG without metadata. */
   image: Buffer;
   edit: AiEdit;
-  /** A result after this time is discarded. */
+  /** No retry starts after this time. Only `signal` aborts a request in progress. */
   deadline: Date;
   signal: AbortSignal;
 }

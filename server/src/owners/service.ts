@@ -17,7 +17,7 @@ export function getDeviceOwner(deviceId: string): Owner {
 
 /**
  * Serializes the owner's transactions. To prevent deadlocks, locks are taken in this order:
- * device, account, then jobs and purchases.
+ * purchase key, sandbox total, device, account, then job and purchase rows.
  */
 export async function lockOwner(transaction: Transaction, owner: Owner): Promise<void> {
   if (owner.kind === 'device') {
