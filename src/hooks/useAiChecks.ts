@@ -37,7 +37,14 @@ export function useAiChecks(): (request: AiRequest) => Promise<void> {
         if (!context.stores.settings.getState().aiConsent) {
           requestAwaitingConsent.current = request;
           navigation.navigate('Consent', {editId, projectIds});
-        } else if (await hasEnoughCredits(context, getAiEdit(editId).cost * photoCount)) {
+          return;
+        }
+        const canPay = await hasEnoughCredits(context, getAiEdit(editId).cost * photoCount);
+        // The user may have left the screen during the balance request.
+        if (!navigation.isFocused()) {
+          return;
+        }
+        if (canPay) {
           onPassed();
         } else {
           onInsufficientCredits?.();

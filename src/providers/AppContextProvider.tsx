@@ -16,6 +16,19 @@ import {startBackgroundSync} from '../workflows/startBackgroundSync';
 
 const ReactAppContext = createContext<AppContext | null>(null);
 
+const contextByServices = new WeakMap<Services, Promise<AppContext>>();
+
+/**
+ * AI jobs outlive the component tree, which remounts after a crash and when Android recreates the
+ * activity. A second context would run the same jobs again, and overwrite the first one's records.
+ */
+function getOrCreateAppContext(services: Services): Promise<AppContext> {
+  const context = contextByServices.get(services) ?? createAppContext(services);
+  contextByServices.set(services, context);
+  context.catch(() => contextByServices.delete(services));
+  return context;
+}
+
 interface AppContextProviderProps extends PropsWithChildren {
   services: Services;
 }
@@ -26,7 +39,7 @@ export function AppContextProvider({services, children}: AppContextProviderProps
   const {showBoundary} = useErrorBoundary();
 
   useEffect(() => {
-    createAppContext(services).then(setContext, showBoundary);
+    getOrCreateAppContext(services).then(setContext, showBoundary);
   }, [services, showBoundary]);
 
   // A layout effect runs before the children's first queries, which need the network status.
