@@ -5,12 +5,14 @@ import type {KeyValueStorage} from '../services/KeyValueStorage';
 export interface PersistedStore<State> extends Omit<StoreApi<State>, 'setState'> {
   /** Updates the state at once, and resolves when it is written. */
   saveState(changes: Partial<State>): Promise<void>;
+  /** Restores the initial state at once and removes the key, which needs no free space. */
+  resetState(): Promise<void>;
 }
 
 /**
- * Loads the state under `key`, and writes `initialState` there on first use. A failed read
- * rejects. Zustand's `persist` would continue with the initial state instead, and its next write
- * would replace the device id that owns the user's credits.
+ * Loads the state under `key`, or `initialState` when there is none. A failed read rejects.
+ * Zustand's `persist` would continue with the initial state instead, and its next write would
+ * replace the device id that owns the user's credits.
  */
 export async function loadPersistedStore<State extends object>(
   storage: KeyValueStorage,
@@ -28,8 +30,10 @@ export async function loadPersistedStore<State extends object>(
     return storage.setItem(key, JSON.stringify(store.getState()));
   }
 
-  if (json === null) {
-    await saveState({});
+  function resetState(): Promise<void> {
+    setState(initialState);
+    return storage.removeItem(key);
   }
-  return {...store, saveState};
+
+  return {...store, saveState, resetState};
 }

@@ -19,11 +19,14 @@ const sessionSchema = z.object({
 export type Session = z.infer<typeof sessionSchema>;
 export type SessionStore = PersistedStore<Session>;
 
-export function loadSessionStore(storage: KeyValueStorage): Promise<SessionStore> {
-  return loadPersistedStore(storage, 'session', sessionSchema, {
-    deviceId: createRandomUuid(),
-    account: null,
-  });
+/** Creates and stores the device id on the first launch. */
+export async function loadSessionStore(storage: KeyValueStorage): Promise<SessionStore> {
+  const newSession: Session = {deviceId: createRandomUuid(), account: null};
+  const store = await loadPersistedStore(storage, 'session', sessionSchema, newSession);
+  if (store.getState().deviceId === newSession.deviceId) {
+    await store.saveState(newSession);
+  }
+  return store;
 }
 
 /** Returns the id of whoever owns the credits: the account, or else the device. */

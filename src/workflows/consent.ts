@@ -1,14 +1,17 @@
-import {cancelAllJobs} from './aiJobs/cancelAiJobs';
 import type {AppContext} from './AppContext';
+import {cancelAllJobs} from './cancelAllJobs';
 
-export function grantAiConsent({stores}: AppContext): Promise<void> {
-  return stores.settings.saveState({aiConsent: true, consentAt: new Date().toISOString()});
+/** A consent that cannot be stored does not take effect. */
+export async function grantAiConsent({stores}: AppContext): Promise<void> {
+  try {
+    await stores.settings.saveState({aiConsent: true, consentAt: new Date().toISOString()});
+  } catch (error) {
+    await stores.settings.resetState();
+    throw error;
+  }
 }
 
-/** Blocks new AI jobs and cancels the pending ones. Past results are kept. */
+/** Blocks new AI jobs and cancels the pending ones, also on a full device. Past results are kept. */
 export async function withdrawAiConsent(context: AppContext): Promise<void> {
-  await Promise.all([
-    context.stores.settings.saveState({aiConsent: false, consentAt: null}),
-    cancelAllJobs(context),
-  ]);
+  await Promise.all([context.stores.settings.resetState(), cancelAllJobs(context)]);
 }

@@ -1,5 +1,5 @@
-import {cancelAllJobs} from '../aiJobs/cancelAiJobs';
 import type {AppContext} from '../AppContext';
+import {cancelAllJobs} from '../cancelAllJobs';
 import {deleteProject} from '../deleteProject';
 import {showToast} from '../toasts';
 import {clearSession} from './clearSession';

@@ -1,7 +1,6 @@
 import type {PendingJob} from '../../project/project';
 import type {AiJobOutcome} from '../../store/aiJobStore';
 import type {AppContext} from '../AppContext';
-import {stopAiBatch} from '../batch/batchState';
 import {discardPendingJob, loadPendingJobs} from './pendingJobRecords';
 import {resumeJob} from './resumeAiJobs';
 
@@ -40,17 +39,5 @@ export async function discardProjectJobs(context: AppContext, projectId: string)
     ...abortRuns(context, projectId),
     ...jobs.map(job => cancelJob(context, projectId, job)),
     ...jobs.map(job => discardPendingJob(context, projectId, job)),
-  ]);
-}
-
-export async function cancelAllJobs(context: AppContext): Promise<void> {
-  const {aiJobs, projects} = context.stores;
-  const projectIds = new Set([
-    ...aiJobs.getState().runs.map(run => run.projectId),
-    ...projects.index.getState().idsWithPendingJobs,
-  ]);
-  await Promise.all([
-    stopAiBatch(context),
-    ...[...projectIds].map(projectId => cancelProjectJobs(context, projectId)),
   ]);
 }
