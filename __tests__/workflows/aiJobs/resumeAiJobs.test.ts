@@ -72,6 +72,15 @@ describe('resumePendingJobs', () => {
     });
   });
 
+  it('withdraws the free retry of a result that now belongs to another owner', async () => {
+    await fixture.runJobWithFailedDownload();
+    fixture.server.setRoute(CANCEL_ROUTE, () => createErrorResponse(404, 'not_found'));
+
+    await resumePendingJobs(fixture.context);
+
+    expect(fixture.getFailureMessage()?.title).toBe('Your sign-in changed during that edit');
+  });
+
   it('runs on reconnection', async () => {
     await fixture.runJobWithFailedDownload();
     onlineManager.setOnline(false);

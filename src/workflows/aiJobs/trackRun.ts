@@ -1,11 +1,18 @@
 import {type AiJobOutcome, type AiJobRun, findRun} from '../../store/aiJobStore';
 import type {AppContext} from '../AppContext';
 import {refreshCredits} from '../balance';
-import {hasAiJobErrorCode} from './AiJobError';
+import {type AiJobErrorCode, hasAiJobErrorCode} from './AiJobError';
 import {recordCancelRequest} from './pendingJobRecords';
 
 type RunDescription = Omit<AiJobRun, 'abortController' | 'outcome'>;
 type RunTask = (signal: AbortSignal) => Promise<void>;
+
+/** These errors end the offer of a free retry, so a background run reports them too. */
+const RESULT_UNAVAILABLE_CODES: AiJobErrorCode[] = [
+  'result_expired',
+  'sent_result_expired',
+  'owner_changed',
+];
 
 async function executeRun(
   context: AppContext,
@@ -27,9 +34,8 @@ async function executeRun(
     if (signal.aborted) {
       return {status: 'cancelled'};
     }
-    // An expiry ends the offer of a free retry, so a background run reports it too.
-    const isExpired = hasAiJobErrorCode(error, ['result_expired', 'sent_result_expired']);
-    if (isExpired || findRun(aiJobs.getState(), jobId)?.isForeground) {
+    const isResultUnavailable = hasAiJobErrorCode(error, RESULT_UNAVAILABLE_CODES);
+    if (isResultUnavailable || findRun(aiJobs.getState(), jobId)?.isForeground) {
       setFailure(projectId, {editId, error});
     }
     return {status: 'failed', error};
