@@ -2,8 +2,13 @@ import {type SkCanvas, Skia, type SkImage} from '@shopify/react-native-skia';
 import type {Size} from '../project/geometry';
 import {recordPicture} from '../renderer/recordPicture';
 import {DeviceError} from '../services/DeviceError';
-import type {ImageEncoding} from '../services/imaging';
+import type {ImageEncoding, TemporaryImage} from '../services/imaging';
 import type {AppContext} from './AppContext';
+
+export interface ResizeFormat {
+  maxEdgePx: number;
+  encoding: ImageEncoding;
+}
 
 /** Skia decodes the pixels on the thread that first draws the image. The caller disposes it. */
 export async function loadImage({services}: AppContext, uri: string): Promise<SkImage> {
@@ -43,6 +48,22 @@ export async function encodeDrawing(
   } finally {
     picture.dispose();
   }
+}
+
+/** Writes a copy of `source` with a long edge of at most `maxEdgePx` at `outputPath`. */
+export async function writeResizedImage(
+  {services: {fileStorage, imageResizer}}: AppContext,
+  source: TemporaryImage,
+  {maxEdgePx, encoding}: ResizeFormat,
+  outputPath: string,
+): Promise<Size> {
+  const {uri, width, height} = await imageResizer.resizeImage(source, maxEdgePx, encoding);
+  try {
+    await fileStorage.moveFile(uri, outputPath);
+  } finally {
+    await fileStorage.deleteTemporaryFile(uri);
+  }
+  return {width, height};
 }
 
 export function createDataUri(encoding: ImageEncoding, base64: string): string {

@@ -7,10 +7,9 @@ import {getEditState, type Project} from '../../project/project';
 import {drawPhoto, getImageSize} from '../../renderer/drawPhoto';
 import type {ImageEncoding} from '../../services/imaging';
 import type {AppContext} from '../AppContext';
-import {encodeDrawing, runWithImage} from '../imageFiles';
+import {encodeDrawing, type ResizeFormat, runWithImage, writeResizedImage} from '../imageFiles';
 
-const UPLOAD_MAX_EDGE_PX = 2048;
-const UPLOAD_ENCODING: ImageEncoding = {format: 'jpeg', quality: 85};
+const UPLOAD_FORMAT: ResizeFormat = {maxEdgePx: 2048, encoding: {format: 'jpeg', quality: 85}};
 const INTERMEDIATE_ENCODING: ImageEncoding = {format: 'jpeg', quality: 97};
 
 /**
@@ -23,7 +22,7 @@ export function writeJobInput(
   editId: AiEditId,
   outputPath: string,
 ): Promise<void> {
-  const {fileStorage, imageResizer} = context.services;
+  const {fileStorage} = context.services;
   const {path, crop} = selectAiInput(getEditState(project), editId);
   return context.enqueueImageTask(async () => {
     const cropped = await runWithImage(context, fileStorage.getUri(path), async image => {
@@ -37,11 +36,6 @@ export function writeJobInput(
       await fileStorage.writeFile(outputPath, base64);
       return {...size, uri: fileStorage.getUri(outputPath)};
     });
-    const upload = await imageResizer.resizeImage(cropped, UPLOAD_MAX_EDGE_PX, UPLOAD_ENCODING);
-    try {
-      await fileStorage.moveFile(upload.uri, outputPath);
-    } finally {
-      await fileStorage.deleteTemporaryFile(upload.uri);
-    }
+    await writeResizedImage(context, cropped, UPLOAD_FORMAT, outputPath);
   });
 }
