@@ -1,5 +1,5 @@
 import {CameraRoll} from '@react-native-camera-roll/camera-roll';
-import {PermissionsAndroid} from 'react-native';
+import {PermissionsAndroid, type PermissionStatus} from 'react-native';
 import {gallery} from '../../src/native/gallery';
 import {files, resetFileSystem, setFreeSpace} from './fakeReactNativeFs';
 import {createNativeError, simulateAndroid} from './support';
@@ -9,6 +9,13 @@ jest.mock('@react-native-camera-roll/camera-roll', () => ({CameraRoll: {saveAsse
 
 const saveAsset = jest.mocked(CameraRoll.saveAsset);
 const JPEG_URI = 'file:///documents/export.jpg';
+
+function mockPermissionRequest(status: PermissionStatus): jest.SpyInstance {
+  return jest.spyOn(PermissionsAndroid, 'requestMultiple').mockImplementation(async permissions => {
+    const entries = permissions.map(permission => [permission, status]);
+    return Object.fromEntries(entries);
+  });
+}
 
 beforeEach(() => {
   jest.restoreAllMocks();
@@ -51,18 +58,30 @@ it('rejects with storage_full when saving fails and free space is low', async ()
 
 it('rejects with gallery_permission_denied when API level 28 denies storage access', async () => {
   simulateAndroid(28);
-  jest.spyOn(PermissionsAndroid, 'request').mockResolvedValue('never_ask_again');
+  mockPermissionRequest('never_ask_again');
 
   await expect(gallery.saveImage(JPEG_URI)).rejects.toMatchObject({
     code: 'gallery_permission_denied',
   });
 });
 
-it('requests no permission on API level 29', async () => {
-  simulateAndroid(29);
-  const requestPermission = jest.spyOn(PermissionsAndroid, 'request');
+it('requests read and write access on API level 28', async () => {
+  simulateAndroid(28);
+  const requestPermissions = mockPermissionRequest('granted');
 
   await gallery.saveImage(JPEG_URI);
 
-  expect(requestPermission).not.toHaveBeenCalled();
+  expect(requestPermissions).toHaveBeenCalledWith([
+    'android.permission.READ_EXTERNAL_STORAGE',
+    'android.permission.WRITE_EXTERNAL_STORAGE',
+  ]);
+});
+
+it('requests no permission on API level 29', async () => {
+  simulateAndroid(29);
+  const requestPermissions = mockPermissionRequest('granted');
+
+  await gallery.saveImage(JPEG_URI);
+
+  expect(requestPermissions).not.toHaveBeenCalled();
 });

@@ -10,12 +10,16 @@ import {getErrorCode} from './getErrorCode';
 /** From this API level, Android saves through MediaStore, which needs no permission. */
 const SCOPED_STORAGE_API_LEVEL = 29;
 
-async function requireStoragePermission(): Promise<void> {
-  const status = await PermissionsAndroid.request('android.permission.WRITE_EXTERNAL_STORAGE');
-  if (status !== 'granted') {
+/** camera-roll reads the saved photo back from MediaStore. One prompt grants both permissions. */
+async function requireStoragePermissions(): Promise<void> {
+  const statusByPermission = await PermissionsAndroid.requestMultiple([
+    'android.permission.READ_EXTERNAL_STORAGE',
+    'android.permission.WRITE_EXTERNAL_STORAGE',
+  ]);
+  if (Object.values(statusByPermission).some(status => status !== 'granted')) {
     throw new DeviceError(
       'gallery_permission_denied',
-      `WRITE_EXTERNAL_STORAGE has status ${status}`,
+      `the storage permissions have statuses ${JSON.stringify(statusByPermission)}`,
     );
   }
 }
@@ -23,7 +27,7 @@ async function requireStoragePermission(): Promise<void> {
 export const gallery: Gallery = {
   async saveImage(jpegUri) {
     if (Platform.OS === 'android' && Platform.Version < SCOPED_STORAGE_API_LEVEL) {
-      await requireStoragePermission();
+      await requireStoragePermissions();
     }
     const temporaryDirectory = `${CachesDirectoryPath}/${createUuid()}`;
     try {

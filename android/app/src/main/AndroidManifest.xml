@@ -8,7 +8,7 @@
         android:name="android.permission.WRITE_EXTERNAL_STORAGE"
         android:maxSdkVersion="28"
         tools:node="replace" />
-    <!-- The manifest merger derives this permission from the previous one. -->
+    <!-- camera-roll reads a saved photo back from MediaStore. -->
     <uses-permission
         android:name="android.permission.READ_EXTERNAL_STORAGE"
         android:maxSdkVersion="28"
