@@ -27,8 +27,7 @@ test('acceptance 3: a frame, a sticker and a crop are saved offline with no requ
   editor,
   context,
 }) => {
-  // The preview fetches the card images, which a phone has in its bundle.
-  await app.page.waitForLoadState('networkidle');
+  await app.waitForLaunchRequests();
   await context.setOffline(true);
   await expect(app.getButton('Last known balance: 0 credits')).toBeVisible();
   const requestUrls: string[] = [];

@@ -48,6 +48,17 @@ export class AppDriver {
     await expect(this.getButton('Free tools')).toBeVisible();
   }
 
+  /** Waits for the balance, and for the images and fonts that a phone has in its bundle. */
+  async waitForLaunchRequests(): Promise<void> {
+    await expect(this.root.getByRole('list', {name: 'Looks'}).locator('img')).toHaveCount(10);
+    await this.page.waitForFunction(
+      () =>
+        [...document.images].every(image => image.complete) &&
+        document.fonts.status === 'loaded' &&
+        performance.getEntriesByType('resource').some(({name}) => name.endsWith('/api/credits')),
+    );
+  }
+
   async setDevSetting(label: string, value: string): Promise<void> {
     await this.page
       .locator('#dev-menu')

@@ -1,6 +1,6 @@
 import {type APIRequestContext, expect} from '@playwright/test';
 
-type ModelOutcome = 'success' | 'error' | 'refused' | 'hang' | 'invalid_image';
+type ModelOutcome = 'success' | 'error' | 'refused' | 'hang';
 
 /** Controls the stand-ins of the server's dev entry. */
 export class DevServer {
