@@ -4,17 +4,21 @@ import {editPresetSchema} from '../project/editPreset';
 import type {KeyValueStorage} from '../services/KeyValueStorage';
 import {loadPersistedStore, type PersistedStore} from './persistedStore';
 
-const MAX_CONCURRENT_ITEM_COUNT = 3;
+const MAX_CONCURRENT_JOB_COUNT = 3;
+/** While the jobs wait for the model, as many further items prepare their uploads. */
+const MAX_CONCURRENT_ITEM_COUNT = 2 * MAX_CONCURRENT_JOB_COUNT;
 
 /**
- * importing → imported → queued → running → succeeded, failed or (through cancelling) cancelled.
- * A photo that cannot be imported is `rejected`. Only a failed or cancelled item can be retried.
+ * importing → imported → queued → preparing → running → succeeded, failed or (through cancelling)
+ * cancelled. `preparing` lasts until the item's AI job may start, and a free edit skips it. A photo
+ * that cannot be imported is `rejected`. Only a failed or cancelled item can be retried.
  */
 const statusSchema = z.enum([
   'importing',
   'rejected',
   'imported',
   'queued',
+  'preparing',
   'running',
   'cancelling',
   'succeeded',
@@ -23,11 +27,17 @@ const statusSchema = z.enum([
 ]);
 export type BatchItemStatus = z.infer<typeof statusSchema>;
 
-export const IN_PROGRESS_STATUSES: BatchItemStatus[] = ['queued', 'running', 'cancelling'];
+export const STARTED_STATUSES: BatchItemStatus[] = ['preparing', 'running'];
+export const IN_PROGRESS_STATUSES: BatchItemStatus[] = [
+  'queued',
+  ...STARTED_STATUSES,
+  'cancelling',
+];
 
 /** The work behind each of these statuses ends with the process. */
 const STATUS_AFTER_RESTART: Partial<Record<BatchItemStatus, BatchItemStatus>> = {
   importing: 'rejected',
+  preparing: 'queued',
   running: 'queued',
   cancelling: 'cancelled',
 };
@@ -56,6 +66,7 @@ type BatchState = z.infer<typeof batchStateSchema>;
 
 export interface BatchStore extends PersistedStore<BatchState> {
   enqueueItemTask: LimitFunction;
+  enqueueJobTask: LimitFunction;
   enqueueCleanup: LimitFunction;
 }
 
@@ -66,6 +77,7 @@ export async function loadBatchStore(storage: KeyValueStorage): Promise<BatchSto
   return {
     ...(await loadPersistedStore(storage, 'batch', schema, initialState)),
     enqueueItemTask: pLimit(MAX_CONCURRENT_ITEM_COUNT),
+    enqueueJobTask: pLimit(MAX_CONCURRENT_JOB_COUNT),
     enqueueCleanup: pLimit(1),
   };
 }

@@ -5,11 +5,6 @@ import {DeviceError} from '../services/DeviceError';
 import type {ImageEncoding, TemporaryImage} from '../services/imaging';
 import type {AppContext} from './AppContext';
 
-export interface ResizeFormat {
-  maxEdgePx: number;
-  encoding: ImageEncoding;
-}
-
 /** Skia decodes the pixels on the thread that first draws the image. The caller disposes it. */
 export async function loadImage({services}: AppContext, uri: string): Promise<SkImage> {
   const data = await services.fileStorage.readFile(uri);
@@ -50,20 +45,17 @@ export async function encodeDrawing(
   }
 }
 
-/** Writes a copy of `source` with a long edge of at most `maxEdgePx` at `outputPath`. */
-export async function writeResizedImage(
-  {services: {fileStorage, imageResizer}}: AppContext,
-  source: TemporaryImage,
-  {maxEdgePx, encoding}: ResizeFormat,
+/** Moves `image` to `outputPath`, and deletes its temporary file if that fails. */
+export async function storeTemporaryImage(
+  {services: {fileStorage}}: AppContext,
+  image: TemporaryImage,
   outputPath: string,
-): Promise<Size> {
-  const {uri, width, height} = await imageResizer.resizeImage(source, maxEdgePx, encoding);
+): Promise<void> {
   try {
-    await fileStorage.moveFile(uri, outputPath);
+    await fileStorage.moveFile(image.uri, outputPath);
   } finally {
-    await fileStorage.deleteTemporaryFile(uri);
+    await fileStorage.deleteTemporaryFile(image.uri);
   }
-  return {width, height};
 }
 
 export function createDataUri(encoding: ImageEncoding, base64: string): string {

@@ -4,15 +4,16 @@ import {computeDownscaleFactor, scaleSize, type Size} from '../project/geometry'
 import {createProject, type Project} from '../project/project';
 import {getProjectDirectory, getProjectFilePath} from '../project/projectFiles';
 import {DeviceError} from '../services/DeviceError';
-import type {ImageEncoding, SourcePhoto} from '../services/imaging';
+import type {ImageEncoding, SourcePhoto, TemporaryImage} from '../services/imaging';
 import type {AppContext} from './AppContext';
-import {encodeDrawing, type ResizeFormat, runWithImage, writeResizedImage} from './imageFiles';
+import {encodeDrawing, runWithImage, storeTemporaryImage} from './imageFiles';
 
 const MAX_INPUT_PIXEL_COUNT = 250_000_000;
 const MAX_INPUT_BYTE_COUNT = 100_000_000;
 const SOURCE_SIZE_LIMIT = {maxEdgePx: 8192, maxPixelCount: 25_000_000};
 const SOURCE_ENCODING: ImageEncoding = {format: 'jpeg', quality: 97};
-const PREVIEW_FORMAT: ResizeFormat = {maxEdgePx: 2048, encoding: {format: 'jpeg', quality: 92}};
+const PREVIEW_MAX_EDGE_PX = 2048;
+const PREVIEW_ENCODING: ImageEncoding = {format: 'jpeg', quality: 92};
 
 const SIGNATURE_BYTE_COUNT = 12;
 /** JPEG and HEIC. */
@@ -46,15 +47,13 @@ function computeSourceMaxEdge(photo: SourcePhoto): number {
   return factor < 1 ? Math.max(width, height) : SOURCE_SIZE_LIMIT.maxEdgePx;
 }
 
-/** Puts the photo on white, because Android's resizer makes transparent pixels black in a JPEG. */
-async function writeFlattenedSource(
+/** Android's resizer would make transparent pixels black in a JPEG. */
+async function storeFlattenedImage(
   context: AppContext,
-  photo: SourcePhoto,
-  maxEdgePx: number,
-  path: string,
-): Promise<Size> {
-  const {fileStorage, imageResizer} = context.services;
-  const png = await imageResizer.resizeImage(photo, maxEdgePx, {format: 'png'});
+  png: TemporaryImage,
+  outputPath: string,
+): Promise<void> {
+  const {fileStorage} = context.services;
   try {
     const base64 = await runWithImage(context, png.uri, image =>
       encodeDrawing(context, png, SOURCE_ENCODING, canvas => {
@@ -62,18 +61,20 @@ async function writeFlattenedSource(
         canvas.drawImage(image, 0, 0);
       }),
     );
-    await fileStorage.writeFile(path, base64);
+    await fileStorage.writeFile(outputPath, base64);
   } finally {
     await fileStorage.deleteTemporaryFile(png.uri);
   }
-  return {width: png.width, height: png.height};
 }
 
 async function writeSource(context: AppContext, photo: SourcePhoto, path: string): Promise<Size> {
-  const maxEdgePx = computeSourceMaxEdge(photo);
-  return (await canHaveAlpha(context, photo.uri))
-    ? writeFlattenedSource(context, photo, maxEdgePx, path)
-    : writeResizedImage(context, photo, {maxEdgePx, encoding: SOURCE_ENCODING}, path);
+  const {imageResizer} = context.services;
+  const needsFlattening = await canHaveAlpha(context, photo.uri);
+  const encoding: ImageEncoding = needsFlattening ? {format: 'png'} : SOURCE_ENCODING;
+  const upright = await imageResizer.resizeImage(photo, computeSourceMaxEdge(photo), encoding);
+  const storeImage = needsFlattening ? storeFlattenedImage : storeTemporaryImage;
+  await storeImage(context, upright, path);
+  return {width: upright.width, height: upright.height};
 }
 
 /** Returns the path of the preview, which is `sourcePath` for a source that needs none. */
@@ -83,12 +84,14 @@ async function writePreview(
   sourcePath: string,
   sourceSize: Size,
 ): Promise<string> {
-  if (Math.max(sourceSize.width, sourceSize.height) <= PREVIEW_FORMAT.maxEdgePx) {
+  if (Math.max(sourceSize.width, sourceSize.height) <= PREVIEW_MAX_EDGE_PX) {
     return sourcePath;
   }
-  const source = {...sourceSize, uri: context.services.fileStorage.getUri(sourcePath)};
+  const {fileStorage, imageResizer} = context.services;
+  const source = {...sourceSize, uri: fileStorage.getUri(sourcePath)};
+  const preview = await imageResizer.resizeImage(source, PREVIEW_MAX_EDGE_PX, PREVIEW_ENCODING);
   const previewPath = getProjectFilePath(projectId, 'preview');
-  await writeResizedImage(context, source, PREVIEW_FORMAT, previewPath);
+  await storeTemporaryImage(context, preview, previewPath);
   return previewPath;
 }
 

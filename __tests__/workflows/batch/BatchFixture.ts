@@ -72,12 +72,13 @@ export class BatchFixture {
     return runBatch(this.context, this.listItemIds(status));
   }
 
-  /** Starts a batch of four, and resolves while three jobs hang and the fourth item waits. */
-  async startHangingBatch(): Promise<{completion: Promise<void>}> {
-    await this.createBatch(4);
+  /** Resolves while three jobs hang and the other items wait. */
+  async startHangingBatch(photoCount = 4): Promise<{completion: Promise<void>}> {
+    await this.createBatch(photoCount);
     this.jobApi.queueOutcomes('hang', 'hang', 'hang');
     const completion = this.runItems();
     await waitUntil(() => this.server.requestLog.filter(route => route === POLL_ROUTE).length >= 3);
+    await waitUntil(() => this.context.enqueueImageTask.activeCount === 0);
     await jest.advanceTimersByTimeAsync(0);
     return {completion};
   }

@@ -9,6 +9,8 @@ import {BLUE, decodeBitmap, getQuadrantColors, GREEN, RED, WHITE} from '../../su
 import {DOWNLOAD_ROUTE} from '../../support/routes';
 import {BatchFixture, FREE_PRESET} from './BatchFixture';
 
+const JOB_TIMEOUT_MS = 90_000;
+
 let fixture: BatchFixture;
 
 installFakeClock();
@@ -65,7 +67,22 @@ it('uploads the centred crop without the filter', async () => {
 it('runs three jobs at a time', async () => {
   await fixture.startHangingBatch();
 
-  expect(fixture.listStatuses()).toEqual(['running', 'running', 'running', 'queued']);
+  expect(fixture.listStatuses()).toEqual(['running', 'running', 'running', 'preparing']);
+});
+
+it('prepares three further uploads while the jobs run', async () => {
+  await fixture.startHangingBatch(7);
+
+  expect(fixture.context.services.fileStorage.temporaryFileByUri.size).toBe(3);
+});
+
+it('returns a prepared item to the queue when the device has gone offline', async () => {
+  const {completion} = await fixture.startHangingBatch();
+  onlineManager.setOnline(false);
+
+  await Promise.all([jest.advanceTimersByTimeAsync(JOB_TIMEOUT_MS), completion]);
+
+  expect(fixture.listStatuses()).toEqual(['failed', 'failed', 'failed', 'queued']);
 });
 
 it('charges once when the same items are started twice', async () => {
@@ -157,11 +174,20 @@ describe('cancellation', () => {
   });
 
   it("does not spend the device's credits after the session has ended", async () => {
-    await fixture.startHangingBatch();
+    const {completion} = await fixture.startHangingBatch();
 
     await endInvalidSession(fixture.context);
+    await Promise.all([jest.advanceTimersByTimeAsync(JOB_TIMEOUT_MS), completion]);
 
-    expect(fixture.listItemIds('queued')).toEqual([]);
+    expect(fixture.jobApi.uploads).toHaveLength(3);
+  });
+
+  it('deletes the prepared uploads', async () => {
+    const {completion} = await fixture.startHangingBatch();
+
+    await Promise.all([cancelBatch(fixture.context), completion]);
+
+    expect(fixture.context.services.fileStorage.temporaryFileByUri.size).toBe(0);
   });
 
   it('continues a free batch when consent is withdrawn', async () => {

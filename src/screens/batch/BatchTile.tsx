@@ -10,10 +10,12 @@ import {useThumbnail} from '../../hooks/useThumbnail';
 import type {Size} from '../../project/geometry';
 import {useAppContext} from '../../providers/AppContextProvider';
 import {findForegroundRun} from '../../store/aiJobStore';
-import type {BatchItem} from '../../store/batchStore';
+import type {BatchItem, BatchItemStatus} from '../../store/batchStore';
 import {FIXED_COLORS} from '../../theme/colors';
 import {RADIUS} from '../../theme/layout';
 import {STATUS_BADGES, StatusBadge} from './StatusBadge';
+
+const DIMMED_STATUSES: BatchItemStatus[] = ['queued', 'preparing', 'cancelled'];
 
 interface BatchTileProps {
   item: BatchItem;
@@ -44,7 +46,7 @@ export function BatchTile({
 
   const content = (
     <>
-      <View style={(status === 'queued' || status === 'cancelled') && styles.dimmed}>
+      <View style={DIMMED_STATUSES.includes(status) && styles.dimmed}>
         <ThumbnailImage
           thumbnail={status === 'importing' ? {status: 'loading'} : thumbnail}
           size={size}

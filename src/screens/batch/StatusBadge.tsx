@@ -18,6 +18,7 @@ interface StatusBadgeProps {
 export const STATUS_BADGES: Record<BatchItemStatus | AiJobPhase, StatusBadgeProps> = {
   importing: {label: 'Opening', icon: 'image', iconColor: 'overlayText'},
   rejected: {label: 'Skipped', icon: 'alert-circle', iconColor: 'overlayAccent'},
+  preparing: {label: 'Waiting', icon: 'time', iconColor: 'overlayText'},
   imported: {label: 'Ready', icon: 'image', iconColor: 'overlayText'},
   queued: {label: 'Waiting', icon: 'time', iconColor: 'overlayText'},
   running: {label: 'Finishing', icon: 'color-wand', iconColor: 'overlayCreditIcon'},

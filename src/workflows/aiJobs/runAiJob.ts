@@ -1,6 +1,7 @@
 import {v4 as createRandomUuid} from 'uuid';
 import type {AiEditId} from '../../catalog/aiEditIds';
 import {createPendingJob, findEquivalentJob} from '../../project/pendingJobs';
+import type {TemporaryImage} from '../../services/imaging';
 import {type AiJobOutcome, findForegroundRun} from '../../store/aiJobStore';
 import type {AppContext} from '../AppContext';
 import {refreshCredits} from '../balance';
@@ -30,11 +31,15 @@ async function settleEquivalentJob(
   return outcome.status === 'succeeded';
 }
 
-/** Runs an AI edit on the project. A call while the project has a running job joins that job. */
+/**
+ * Runs an AI edit on the project. A call while the project has a running job joins that job.
+ * `preparedInput` is the result of `createJobInput` for this edit, if the caller already has it.
+ */
 export function runAiJob(
   context: AppContext,
   projectId: string,
   editId: AiEditId,
+  preparedInput?: TemporaryImage,
 ): Promise<AiJobOutcome> {
   const currentRun = findForegroundRun(context.stores.aiJobs.getState(), projectId);
   if (currentRun) {
@@ -48,7 +53,7 @@ export function runAiJob(
     }
     const project = await context.stores.projects.getProject(projectId);
     const job = createPendingJob(project, identity);
-    await submitJob(context, project, job, signal);
+    await submitJob(context, project, job, signal, preparedInput);
     refreshCredits(context);
     await settleJob(context, projectId, job, signal);
   });

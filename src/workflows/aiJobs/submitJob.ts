@@ -2,10 +2,12 @@ import {onlineManager} from '@tanstack/react-query';
 import {ApiError, NetworkError} from '../../api/errors';
 import {addPendingJob} from '../../project/pendingJobs';
 import type {PendingJob, Project} from '../../project/project';
+import type {TemporaryImage} from '../../services/imaging';
 import type {AppContext} from '../AppContext';
+import {storeTemporaryImage} from '../imageFiles';
 import {AiJobError} from './AiJobError';
+import {createJobInput} from './createJobInput';
 import {discardPendingJob} from './pendingJobRecords';
-import {writeJobInput} from './writeJobInput';
 
 function assertCanUpload({stores}: AppContext, jobId: string): void {
   if (!onlineManager.isOnline()) {
@@ -46,9 +48,11 @@ export async function submitJob(
   project: Project,
   job: PendingJob,
   signal: AbortSignal,
+  preparedInput: TemporaryImage | undefined,
 ): Promise<void> {
   try {
-    await writeJobInput(context, project, job.editId, job.inputUri);
+    const input = preparedInput ?? (await createJobInput(context, project, job.editId));
+    await storeTemporaryImage(context, input, job.inputUri);
     await context.stores.projects.updateProject(project.id, latest => addPendingJob(latest, job));
     assertCanUpload(context, job.jobId);
   } catch (error) {

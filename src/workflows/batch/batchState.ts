@@ -1,4 +1,4 @@
-import {type Batch, type BatchItem, listItemIds} from '../../store/batchStore';
+import {type Batch, type BatchItem, listItemIds, STARTED_STATUSES} from '../../store/batchStore';
 import type {AppContext} from '../AppContext';
 import {showErrorToast} from '../toasts';
 
@@ -33,7 +33,7 @@ export async function stopBatch(context: AppContext): Promise<void> {
   const batch = getBatch(context);
   await Promise.all([
     updateItems(context, listItemIds(batch, ['queued']), {status: 'cancelled'}),
-    updateItems(context, listItemIds(batch, ['running']), {status: 'cancelling'}),
+    updateItems(context, listItemIds(batch, STARTED_STATUSES), {status: 'cancelling'}),
   ]);
 }
 

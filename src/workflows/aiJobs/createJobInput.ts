@@ -4,26 +4,28 @@ import {selectAiInput} from '../../project/aiInput';
 import {computeCroppedSize} from '../../project/crop';
 import {NO_CROP} from '../../project/params';
 import {getEditState, type Project} from '../../project/project';
+import {getProjectFilePath} from '../../project/projectFiles';
 import {drawPhoto, getImageSize} from '../../renderer/drawPhoto';
-import type {ImageEncoding} from '../../services/imaging';
+import type {ImageEncoding, TemporaryImage} from '../../services/imaging';
 import type {AppContext} from '../AppContext';
-import {encodeDrawing, type ResizeFormat, runWithImage, writeResizedImage} from '../imageFiles';
+import {encodeDrawing, runWithImage} from '../imageFiles';
 
-const UPLOAD_FORMAT: ResizeFormat = {maxEdgePx: 2048, encoding: {format: 'jpeg', quality: 85}};
+const UPLOAD_MAX_EDGE_PX = 2048;
+const UPLOAD_ENCODING: ImageEncoding = {format: 'jpeg', quality: 85};
 const INTERMEDIATE_ENCODING: ImageEncoding = {format: 'jpeg', quality: 97};
 
 /**
- * Writes the JPEG to upload at `outputPath`. The crop is cut at full resolution before the
- * downscale, so that no cropped-out pixel is blended into the edge.
+ * Returns the JPEG to upload. The crop is cut at full resolution before the downscale, so that no
+ * cropped-out pixel is blended into the edge.
  */
-export function writeJobInput(
+export function createJobInput(
   context: AppContext,
   project: Project,
   editId: AiEditId,
-  outputPath: string,
-): Promise<void> {
-  const {fileStorage} = context.services;
+): Promise<TemporaryImage> {
+  const {fileStorage, imageResizer} = context.services;
   const {path, crop} = selectAiInput(getEditState(project), editId);
+  const intermediatePath = getProjectFilePath(project.id, 'cropped');
   return context.enqueueImageTask(async () => {
     const cropped = await runWithImage(context, fileStorage.getUri(path), async image => {
       const size = computeCroppedSize(crop, getImageSize(image));
@@ -33,9 +35,13 @@ export function writeJobInput(
       const base64 = await encodeDrawing(context, size, INTERMEDIATE_ENCODING, canvas =>
         drawPhoto(canvas, {image, crop}, {x: 0, y: 0, ...size}, null),
       );
-      await fileStorage.writeFile(outputPath, base64);
-      return {...size, uri: fileStorage.getUri(outputPath)};
+      await fileStorage.writeFile(intermediatePath, base64);
+      return {...size, uri: fileStorage.getUri(intermediatePath)};
     });
-    await writeResizedImage(context, cropped, UPLOAD_FORMAT, outputPath);
+    try {
+      return await imageResizer.resizeImage(cropped, UPLOAD_MAX_EDGE_PX, UPLOAD_ENCODING);
+    } finally {
+      await fileStorage.deletePath(intermediatePath);
+    }
   });
 }
