@@ -48,15 +48,19 @@ export function createRadialGradient(center: Point, radius: number, stops: Color
     );
 }
 
-/** Stretches `image` over `target`, with linear sampling. */
-export function createImageFill(image: SkImage, target: Rect): ShaderFill {
+/** Stretches `image` over `target`. */
+export function createImageFill(
+  image: SkImage,
+  target: Rect,
+  filterMode = FilterMode.Linear,
+): ShaderFill {
   return (paint, track) => {
     const matrix = track(Skia.Matrix());
     matrix.translate(target.x, target.y);
     matrix.scale(target.width / image.width(), target.height / image.height());
     const {Clamp} = TileMode;
     paint.setShader(
-      track(image.makeShaderOptions(Clamp, Clamp, FilterMode.Linear, MipmapMode.None, matrix)),
+      track(image.makeShaderOptions(Clamp, Clamp, filterMode, MipmapMode.None, matrix)),
     );
   };
 }
