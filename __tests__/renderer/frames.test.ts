@@ -20,7 +20,13 @@ const OVERLAY_FRAME_IDS: FrameId[] = [
   'dust-and-scratches',
   'film-burn',
 ];
-const SEEDED_FRAME_IDS = FRAME_IDS.filter(id => id !== 'booth-strip' && id !== 'date-stamp');
+const UNSEEDED_FRAME_IDS: FrameId[] = [
+  'instant-film',
+  'booth-strip',
+  'instant-black',
+  'date-stamp',
+];
+const SEEDED_FRAME_IDS = FRAME_IDS.filter(id => !UNSEEDED_FRAME_IDS.includes(id));
 const DATED_FRAME_IDS: FrameId[] = [
   'instant-film',
   'booth-strip',

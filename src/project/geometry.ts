@@ -48,3 +48,10 @@ export function computeDownscaleFactor(size: Size, limit: SizeLimit): number {
     pixelCount > maxPixelCount ? Math.sqrt((maxPixelCount - roundingPixelCount) / pixelCount) : 1;
   return Math.min(areaFactor, maxEdgePx / Math.max(size.width, size.height));
 }
+
+export function rotatePoint(point: Point, radians: number): Point {
+  'worklet';
+  const cosine = Math.cos(radians);
+  const sine = Math.sin(radians);
+  return {x: point.x * cosine - point.y * sine, y: point.x * sine + point.y * cosine};
+}

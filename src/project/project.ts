@@ -90,7 +90,7 @@ export function updateHistory(
   return {...project, baseState, ops, redo, baseUri, aestheticId, updatedAt};
 }
 
-/** True for a library import with nothing in it that the user would miss. */
+/** True for an unsaved library import that has no ops, pending jobs or unapplied results. */
 export function isDiscardable(project: Project): boolean {
   const {ops, redo, pendingJobs, unappliedOps} = project;
   const isUnedited = [ops, redo, pendingJobs, unappliedOps].every(list => list.length === 0);

@@ -11,15 +11,15 @@ export function getProjectFilePath(projectId: string, baseName: string): string 
   return `${getProjectDirectory(projectId)}/${baseName}.jpg`;
 }
 
-/** Returns a hash of the edit state. Parsing puts the state's keys in one order first. */
-function getRevision(project: Project): string {
+/** Parsing puts the state's keys in one order, so that equal states have equal hashes. */
+function computeEditStateHash(project: Project): string {
   const serializedState = JSON.stringify(editStateSchema.parse(getEditState(project)));
   return createNameBasedUuid(serializedState, createNameBasedUuid.URL);
 }
 
-/** A rendered file is named after its revision, so its name shows whether it is current. */
+/** A rendered file is named after its edit state, so its name shows whether it is current. */
 export function getRenderedFilePath(project: Project, kind: 'thumbnail' | 'export'): string {
-  return getProjectFilePath(project.id, `${kind}-${getRevision(project)}`);
+  return getProjectFilePath(project.id, `${kind}-${computeEditStateHash(project)}`);
 }
 
 /** Returns every file that the record refers to. */

@@ -1,6 +1,6 @@
 import {v7 as createUuid} from 'uuid';
 import type {StickerId} from '../catalog/stickers';
-import {clamp, type Point, type Rect, type Size} from './geometry';
+import {clamp, type Point, type Rect, rotatePoint, type Size} from './geometry';
 import type {StickerParams} from './params';
 
 export const MAX_STICKER_COUNT = 50;
@@ -53,13 +53,6 @@ export function hasEnteredSnap(previous: StickerParams, next: StickerParams): bo
     (next.y === 0.5 && previous.y !== 0.5) ||
     (isRightAngle && previous.rotation !== next.rotation)
   );
-}
-
-export function rotatePoint(point: Point, radians: number): Point {
-  'worklet';
-  const cosine = Math.cos(radians);
-  const sine = Math.sin(radians);
-  return {x: point.x * cosine - point.y * sine, y: point.x * sine + point.y * cosine};
 }
 
 /** Returns the sticker's square before its rotation, for an output shown at `outputRect`. */

@@ -1,32 +1,32 @@
 import {loadData, Skia, type SkTypeface} from '@shopify/react-native-skia';
 import handwritingFont from '../assets/fonts/Caveat-SemiBold.ttf';
 import sevenSegmentFont from '../assets/fonts/DSEG7Classic-BoldItalic.ttf';
-import printFont from '../assets/fonts/SpaceGrotesk-Bold.ttf';
-import videoFont from '../assets/fonts/VT323-Regular.ttf';
+import sansSerifFont from '../assets/fonts/SpaceGrotesk-Bold.ttf';
+import monospaceFont from '../assets/fonts/VT323-Regular.ttf';
 
 /** The typefaces of the small print on frames. */
 export interface Typefaces {
-  print: SkTypeface;
-  video: SkTypeface;
+  sansSerif: SkTypeface;
+  monospace: SkTypeface;
   handwriting: SkTypeface;
   /** Has no apostrophe glyph. */
   sevenSegment: SkTypeface;
 }
 
-async function loadTypeface(fontAsset: number): Promise<SkTypeface> {
+async function loadTypeface(name: keyof Typefaces, fontAsset: number): Promise<SkTypeface> {
   const typeface = await loadData(fontAsset, data => Skia.Typeface.MakeFreeTypeFaceFromData(data));
   if (!typeface) {
-    throw new Error(`fontAsset ${fontAsset} is not a valid font`);
+    throw new Error(`the asset of typeface ${name} is not a valid font`);
   }
   return typeface;
 }
 
 export async function loadTypefaces(): Promise<Typefaces> {
-  const [print, video, handwriting, sevenSegment] = await Promise.all([
-    loadTypeface(printFont),
-    loadTypeface(videoFont),
-    loadTypeface(handwritingFont),
-    loadTypeface(sevenSegmentFont),
+  const [sansSerif, monospace, handwriting, sevenSegment] = await Promise.all([
+    loadTypeface('sansSerif', sansSerifFont),
+    loadTypeface('monospace', monospaceFont),
+    loadTypeface('handwriting', handwritingFont),
+    loadTypeface('sevenSegment', sevenSegmentFont),
   ]);
-  return {print, video, handwriting, sevenSegment};
+  return {sansSerif, monospace, handwriting, sevenSegment};
 }

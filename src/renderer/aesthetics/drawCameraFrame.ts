@@ -7,7 +7,7 @@ import {drawTransformedAesthetic} from './drawAesthetic';
 /** Larger seeds would exceed the precision of the shader's noise. */
 const GRAIN_SEED_COUNT = 100;
 
-/** Draws a viewfinder frame upright. Each call has new grain, which moves like that of film. */
+/** Draws a viewfinder frame upright. Each call uses a new `grainSeed`, which animates the grain. */
 export function drawCameraFrame(
   canvas: SkCanvas,
   {image, matrix, outputSize}: CameraFrame,

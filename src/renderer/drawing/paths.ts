@@ -28,3 +28,8 @@ export function computePolarPoint(center: Point, distance: number, angleDegrees:
   const radians = (angleDegrees * Math.PI) / 180;
   return {x: center.x + distance * Math.sin(radians), y: center.y - distance * Math.cos(radians)};
 }
+
+/** A triangle that points right, with its bottom left corner at (`x`, `y`). */
+export function createArrowPath(x: number, y: number, height: number): string {
+  return `M${x} ${y}v${-height}l${height} ${height / 2}z`;
+}

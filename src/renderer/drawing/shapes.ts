@@ -45,7 +45,7 @@ export function drawShape(canvas: SkCanvas, shape: Shape, style: DrawStyle): voi
 }
 
 /** Runs `draw` with its origin and rotation at `transform`. */
-export function drawTransformed(canvas: SkCanvas, transform: Transform, draw: () => void): void {
+export function drawWithTransform(canvas: SkCanvas, transform: Transform, draw: () => void): void {
   canvas.save();
   canvas.translate(transform.x, transform.y);
   canvas.rotate(transform.rotationDegrees ?? 0, 0, 0);
@@ -54,7 +54,7 @@ export function drawTransformed(canvas: SkCanvas, transform: Transform, draw: ()
 }
 
 /** Runs `draw` with `excludedRects` clipped out. */
-export function drawOutside(
+export function drawOutsideRects(
   canvas: SkCanvas,
   excludedRects: readonly RoundedRect[],
   draw: () => void,

@@ -1,7 +1,7 @@
 import {FontHinting, type SkCanvas, Skia, type SkTypeface} from '@shopify/react-native-skia';
 import {runInDisposalScope} from './disposalScope';
 import {createPaint, type DrawStyle} from './paint';
-import {drawTransformed, type Transform} from './shapes';
+import {drawWithTransform, type Transform} from './shapes';
 
 const ANCHOR_FRACTIONS = {left: 0, center: 0.5, right: 1};
 
@@ -30,7 +30,7 @@ export function drawText(canvas: SkCanvas, text: string, style: TextStyle): void
       return position;
     });
     const startX = -(advance - letterSpacing) * ANCHOR_FRACTIONS[align];
-    drawTransformed(canvas, style, () =>
+    drawWithTransform(canvas, style, () =>
       canvas.drawGlyphs(glyphIds, positions, startX, 0, font, createPaint(style, track)),
     );
   });

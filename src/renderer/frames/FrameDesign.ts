@@ -1,6 +1,6 @@
 import type {SkCanvas} from '@shopify/react-native-skia';
 import type {Rect, Size} from '../../project/geometry';
-import type {GetRandom} from '../drawing/sequences';
+import type {GetRandom} from '../drawing/random';
 import type {Typefaces} from '../typefaces';
 import type {Textures} from './textures';
 
@@ -33,11 +33,10 @@ export interface FrameContext extends FrameResources {
   /** The whole output. */
   bounds: Rect;
   /** The first slot. */
-  photo: Rect;
+  photoRect: Rect;
   /** The visible part of every slot. */
   slotRects: Rect[];
-  /** The project's creation time. */
-  date: Date;
+  createdAt: Date;
   /** Seeded with the project's `randomSeed`. */
   getRandom: GetRandom;
 }

@@ -1,7 +1,7 @@
 import type {SkPicture} from '@shopify/react-native-skia';
 import {scaleSize, type Size} from '../../project/geometry';
 import type {FrameChoice} from '../../project/params';
-import {createRandom} from '../drawing/sequences';
+import {createRandom} from '../drawing/random';
 import {recordPicture} from '../recordPicture';
 import {
   type FrameContext,
@@ -54,9 +54,9 @@ export function recordFrame(request: FrameRequest, resources: FrameResources): R
   const context: FrameContext = {
     ...resources,
     bounds: {x: 0, y: 0, ...layout.size},
-    photo: layout.slots[0].rect,
+    photoRect: layout.slots[0].rect,
     slotRects: layout.slots.map(slot => slot.clip ?? slot.rect),
-    date: new Date(createdAt),
+    createdAt: new Date(createdAt),
     getRandom: createRandom(randomSeed),
   };
   const picture = recordPicture(layout.size, canvas =>

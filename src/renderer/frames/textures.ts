@@ -2,8 +2,9 @@ import type {SkCanvas, SkImage} from '@shopify/react-native-skia';
 import {runInDisposalScope} from '../drawing/disposalScope';
 import {createImageFill, createTextureFill} from '../drawing/fills';
 import {generateImage, rasterizeImage} from '../drawing/images';
-import {createArray, createRandom, type GetRandom} from '../drawing/sequences';
-import {drawShape, drawTransformed} from '../drawing/shapes';
+import {createArray} from '../drawing/createArray';
+import {createRandom, type GetRandom} from '../drawing/random';
+import {drawShape, drawWithTransform} from '../drawing/shapes';
 import {createLazyRecord} from '../lazyRecord';
 
 /** Seamless grey tiles whose mean is middle grey. They are the same in every project. */
@@ -23,7 +24,7 @@ const EMBOSS_EDGE_PX = 64;
 /** A power of two, so the pattern averages out in small mipmaps and causes no moiré. */
 const EMBOSS_PERIOD_PX = 16;
 
-function generateGreyImage(edgePx: number, getLevel: (x: number, y: number) => number): SkImage {
+function generateGrayImage(edgePx: number, getLevel: (x: number, y: number) => number): SkImage {
   return generateImage({width: edgePx, height: edgePx}, (x, y) => {
     const level = getLevel(x, y);
     return [level, level, level, 255];
@@ -31,20 +32,21 @@ function generateGreyImage(edgePx: number, getLevel: (x: number, y: number) => n
 }
 
 function createGrainTexture(getRandom: GetRandom): SkImage {
-  return generateGreyImage(GRAIN_EDGE_PX, () => getRandom(0, 256));
+  return generateGrayImage(GRAIN_EDGE_PX, () => getRandom(0, 256));
 }
 
 function drawFibers(canvas: SkCanvas, color: string, getRandom: GetRandom): void {
-  const getOffset = (max: number): string => `${getRandom(-max, max)} ${getRandom(-max, max)}`;
+  const createRandomOffset = (max: number): string =>
+    `${getRandom(-max, max)} ${getRandom(-max, max)}`;
   const path = createArray(
     70,
     () =>
-      `M${getRandom(24, PAPER_EDGE_PX + 24)} ${getRandom(24, PAPER_EDGE_PX + 24)}q${getOffset(10)} ${getOffset(22)}`,
+      `M${getRandom(24, PAPER_EDGE_PX + 24)} ${getRandom(24, PAPER_EDGE_PX + 24)}q${createRandomOffset(10)} ${createRandomOffset(22)}`,
   ).join('');
   // The copies continue the fibres that cross the right and bottom edges of the tile.
   for (const x of [0, -PAPER_EDGE_PX]) {
     for (const y of [0, -PAPER_EDGE_PX]) {
-      drawTransformed(canvas, {x, y}, () =>
+      drawWithTransform(canvas, {x, y}, () =>
         drawShape(canvas, path, {fill: color, strokeWidth: 1.2}),
       );
     }
@@ -54,7 +56,7 @@ function drawFibers(canvas: SkCanvas, color: string, getRandom: GetRandom): void
 function createPaperTexture(grain: SkImage, getRandom: GetRandom): SkImage {
   const tile = {x: 0, y: 0, width: PAPER_EDGE_PX, height: PAPER_EDGE_PX};
   return runInDisposalScope(track => {
-    const mottle = track(generateGreyImage(MOTTLE_EDGE_PX, () => getRandom(64, 192)));
+    const mottle = track(generateGrayImage(MOTTLE_EDGE_PX, () => getRandom(64, 192)));
     return rasterizeImage(PAPER_EDGE_PX, canvas => {
       drawShape(canvas, tile, {fill: createImageFill(mottle, tile)});
       drawShape(canvas, tile, {fill: createImageFill(grain, tile), opacity: 0.55});
@@ -67,7 +69,7 @@ function createPaperTexture(grain: SkImage, getRandom: GetRandom): SkImage {
 
 function createEmbossTexture(getRandom: GetRandom): SkImage {
   const radiansPerPx = (2 * Math.PI) / EMBOSS_PERIOD_PX;
-  return generateGreyImage(
+  return generateGrayImage(
     EMBOSS_EDGE_PX,
     (x, y) =>
       getRandom(88, 168) +

@@ -3,7 +3,7 @@ import {runInDisposalScope, type TrackObject} from '../drawing/disposalScope';
 import {createImageFill} from '../drawing/fills';
 import {rasterizeImage} from '../drawing/images';
 import {createPaint} from '../drawing/paint';
-import {drawShape, drawShapes, drawTransformed, parsePath} from '../drawing/shapes';
+import {drawShape, drawShapes, drawWithTransform, parsePath} from '../drawing/shapes';
 import type {StickerDesign} from './StickerDesign';
 
 const DESIGN_EDGE = 100;
@@ -30,25 +30,35 @@ function computeDieCutPath(design: StickerDesign, track: TrackObject): SkPath {
  * The shadow is blurred once, into a small image, because a blur in the picture would run at the
  * output's resolution on every draw. Only the visible band along the edge is drawn.
  */
-function drawShadow(canvas: SkCanvas, design: StickerDesign, edge: number, margin: number): void {
+function drawShadow(
+  canvas: SkCanvas,
+  design: StickerDesign,
+  edgeLength: number,
+  margin: number,
+): void {
   runInDisposalScope(track => {
     const path = computeDieCutPath(design, track);
     const blurPaint = createPaint({fill: '#1E100A66', blurSigma: SHADOW_SIGMA}, track);
-    const image = rasterizeImage(edge, imageCanvas => {
+    const image = rasterizeImage(edgeLength, imageCanvas => {
       imageCanvas.translate(margin, margin);
       imageCanvas.drawPath(path, blurPaint);
     });
-    const fill = createImageFill(track(image), {x: -margin, y: -margin, width: edge, height: edge});
+    const fill = createImageFill(track(image), {
+      x: -margin,
+      y: -margin,
+      width: edgeLength,
+      height: edgeLength,
+    });
     const bandPaint = createPaint({fill, strokeWidth: 5 * SHADOW_SIGMA}, track);
-    drawTransformed(canvas, {x: 0, y: SHADOW_OFFSET_Y}, () => canvas.drawPath(path, bandPaint));
+    drawWithTransform(canvas, {x: 0, y: SHADOW_OFFSET_Y}, () => canvas.drawPath(path, bandPaint));
   });
 }
 
-/** Draws the design with its outline and shadow, centred in a square of `edge` from (0, 0). */
-export function drawSticker(canvas: SkCanvas, design: StickerDesign, edge: number): void {
-  const margin = (edge - DESIGN_EDGE) / 2;
-  drawTransformed(canvas, {x: margin, y: margin}, () => {
-    drawShadow(canvas, design, edge, margin);
+/** Draws the design with its outline and shadow, centred in a square of `edgeLength` from (0, 0). */
+export function drawSticker(canvas: SkCanvas, design: StickerDesign, edgeLength: number): void {
+  const margin = (edgeLength - DESIGN_EDGE) / 2;
+  drawWithTransform(canvas, {x: margin, y: margin}, () => {
+    drawShadow(canvas, design, edgeLength, margin);
     drawShapes(canvas, design.silhouettePaths, {fill: '#FFFFFF'});
     drawShapes(canvas, design.silhouettePaths, {
       fill: '#FFFFFF',

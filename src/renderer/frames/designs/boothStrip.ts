@@ -1,7 +1,7 @@
 import {format} from 'date-fns';
 import type {Rect} from '../../../project/geometry';
 import {createGlintPath} from '../../drawing/paths';
-import {drawOutside, drawShapes} from '../../drawing/shapes';
+import {drawOutsideRects, drawShapes} from '../../drawing/shapes';
 import {drawText} from '../../drawing/text';
 import type {FrameDesign, PhotoSlot} from '../FrameDesign';
 import {addMargins, computeBorderLayout} from '../parts/layouts';
@@ -37,7 +37,7 @@ export const BOOTH_STRIP: FrameDesign = {
       right: 2 * step.x + MARGIN,
       bottom: 2 * step.y + FOOTER_HEIGHT,
     };
-    const getCell = (index: number): Rect => ({
+    const computeCellRect = (index: number): Rect => ({
       x: MARGIN + index * step.x,
       y: MARGIN + index * step.y,
       width,
@@ -46,20 +46,20 @@ export const BOOTH_STRIP: FrameDesign = {
     return {
       ...computeBorderLayout(photoSize, margins, PAPER_COLOR),
       slots: [
-        {rect: getCell(0)},
-        createZoomedSlot(getCell(1), 1.22),
-        createZoomedSlot(getCell(2), 1.5),
+        {rect: computeCellRect(0)},
+        createZoomedSlot(computeCellRect(1), 1.22),
+        createZoomedSlot(computeCellRect(2), 1.5),
       ],
     };
   },
-  drawFrame(canvas, {bounds, slotRects, typefaces, textures, date}) {
+  drawFrame(canvas, {bounds, slotRects, typefaces, textures, createdAt}) {
     const x = bounds.width / 2;
     const y = bounds.height - FOOTER_HEIGHT;
-    const style = {typeface: typefaces.print, align: 'center', x} as const;
-    drawOutside(canvas, slotRects, () => {
+    const style = {typeface: typefaces.sansSerif, align: 'center', x} as const;
+    drawOutsideRects(canvas, slotRects, () => {
       drawShading(canvas, bounds, '#FFFDF9', PAPER_COLOR);
       drawShapes(canvas, slotRects, {fill: '#1D1815', strokeWidth: 14});
-      drawText(canvas, format(date, 'MMM d, yyyy').toUpperCase(), {
+      drawText(canvas, format(createdAt, 'MMM d, yyyy').toUpperCase(), {
         ...style,
         y: y + 148,
         fontSize: 78,

@@ -2,7 +2,7 @@ import type {SkCanvas} from '@shopify/react-native-skia';
 import {format} from 'date-fns';
 import type {Point} from '../../../project/geometry';
 import {createCirclePath} from '../../drawing/paths';
-import {createArray} from '../../drawing/sequences';
+import {createArray} from '../../drawing/createArray';
 import {drawShape} from '../../drawing/shapes';
 import type {FrameDesign} from '../FrameDesign';
 import {computeOverlayLayout, getBottom, getRight, outsetRect} from '../parts/layouts';
@@ -26,9 +26,9 @@ function drawBattery(canvas: SkCanvas, x: number, y: number): void {
   drawDisplayShapes(canvas, [...cells, {x: x - 8, y: y + 16, width: 10, height: 24}]);
 }
 
-function drawAudioMeter(canvas: SkCanvas, {x, y}: Point, level: number): void {
+function drawAudioMeter(canvas: SkCanvas, {x, y}: Point, litSegmentCount: number): void {
   const segments = createArray(METER_SEGMENT_COUNT, index => {
-    const height = index < level ? 28 : 5;
+    const height = index < litSegmentCount ? 28 : 5;
     return {x: x + index * 22, y: y - height, width: 13, height};
   });
   drawDisplayShapes(canvas, segments);
@@ -36,14 +36,14 @@ function drawAudioMeter(canvas: SkCanvas, {x, y}: Point, level: number): void {
 
 export const CAMCORDER: FrameDesign = {
   computeLayout: computeOverlayLayout,
-  drawFrame(canvas, {photo, typefaces, date, getRandom}) {
-    const content = outsetRect(photo, -CONTENT_INSET);
+  drawFrame(canvas, {photoRect, typefaces, createdAt, getRandom}) {
+    const content = outsetRect(photoRect, -CONTENT_INSET);
     const {x: left, y: top} = content;
     const right = getRight(content);
     const bottom = getBottom(content);
-    const typeface = typefaces.video;
+    const typeface = typefaces.monospace;
 
-    drawOnEachSide(canvas, outsetRect(photo, -BRACKET_INSET), ({length}) => {
+    drawOnEachSide(canvas, outsetRect(photoRect, -BRACKET_INSET), ({length}) => {
       drawDisplayShapes(canvas, ['M0 160V0H160'], 9);
       drawDisplayShapes(canvas, [`M${length / 2} 0v26`], 5);
     });
@@ -65,7 +65,7 @@ export const CAMCORDER: FrameDesign = {
       drawAudioMeter(canvas, {x: left + 38, y}, getRandom(4, 9));
     });
     const style = {typeface, align: 'right', x: right} as const;
-    drawDisplayText(canvas, format(date, 'MMM d yyyy').toUpperCase(), {
+    drawDisplayText(canvas, format(createdAt, 'MMM d yyyy').toUpperCase(), {
       ...style,
       fontSize: 58,
       y: bottom - 76,

@@ -1,8 +1,8 @@
 import type {SkCanvas} from '@shopify/react-native-skia';
 import type {Rect} from '../../../project/geometry';
 import {createSpeckledFill} from '../../drawing/fills';
-import type {GetRandom} from '../../drawing/sequences';
-import {drawOutside, drawShapes} from '../../drawing/shapes';
+import type {GetRandom} from '../../drawing/random';
+import {drawOutsideRects, drawShapes} from '../../drawing/shapes';
 import type {FrameContext, FrameDesign} from '../FrameDesign';
 import {createHoleRow, createSprocketHoles, drawEdgePrint, REBATE_WIDTH} from '../parts/film';
 import {
@@ -14,13 +14,13 @@ import {
   isPortrait,
   outsetRect,
 } from '../parts/layouts';
-import {orientToPhoto} from '../parts/orientation';
+import {createOrientedDrawFunction} from '../parts/orientation';
 
 const PAPER_COLOR = '#070707';
 const FILM_COLOR = '#2B2927';
 const FRAME_GAP = 96;
 const STRIP_GAP = 22;
-/** The wax is dense in the middle of the stroke, and breaks up towards its edges. */
+/** The widest stroke is first. `coverage` rises towards the centre line. */
 const PENCIL_LAYERS = [
   {strokeWidth: 29, coverage: -0.1},
   {strokeWidth: 23, coverage: 0.35},
@@ -48,18 +48,18 @@ function createSelectionPath(rect: Rect, getRandom: GetRandom): string {
   ].join('');
 }
 
-function drawPencilMarks(canvas: SkCanvas, {photo, textures, getRandom}: FrameContext): void {
-  const checkMark = `M${getRight(photo) - 250} ${getBottom(photo) + 190}q34 30 54 76q60-110 176-160`;
-  const paths = [createSelectionPath(outsetRect(photo, 48), getRandom), checkMark];
+function drawPencilMarks(canvas: SkCanvas, {photoRect, textures, getRandom}: FrameContext): void {
+  const checkMark = `M${getRight(photoRect) - 250} ${getBottom(photoRect) + 190}q34 30 54 76q60-110 176-160`;
+  const paths = [createSelectionPath(outsetRect(photoRect, 48), getRandom), checkMark];
   for (const {strokeWidth, coverage} of PENCIL_LAYERS) {
     const fill = createSpeckledFill('#EE3524', textures.paper, coverage);
     drawShapes(canvas, paths, {fill, strokeWidth});
   }
 }
 
-const drawStrips = orientToPhoto((canvas, context) => {
-  const {bounds, photo, slotRects} = context;
-  const strip = addMargins(photo, {top: REBATE_WIDTH, left: 2 * photo.x});
+const drawStrips = createOrientedDrawFunction((canvas, context) => {
+  const {bounds, photoRect, slotRects} = context;
+  const strip = addMargins(photoRect, {top: REBATE_WIDTH, left: 2 * photoRect.x});
   const strips = [-1, 0, 1].map(index => ({
     ...strip,
     y: strip.y + index * (strip.height + STRIP_GAP),
@@ -69,7 +69,7 @@ const drawStrips = orientToPhoto((canvas, context) => {
     ...createHoleRow(bounds, -52),
     ...createHoleRow(bounds, bounds.height - 36),
   ];
-  drawOutside(canvas, slotRects, () => {
+  drawOutsideRects(canvas, slotRects, () => {
     drawShapes(canvas, strips, {fill: FILM_COLOR});
     drawShapes(canvas, holes, {fill: PAPER_COLOR});
     drawShapes(canvas, [...strips, ...holes], {fill: '#57534F', strokeWidth: 1.6});

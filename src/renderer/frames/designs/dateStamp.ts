@@ -20,10 +20,10 @@ const GLOW_LAYERS: readonly DrawStyle[] = [
 
 export const DATE_STAMP: FrameDesign = {
   computeLayout: computeOverlayLayout,
-  drawFrame(canvas, {photo, typefaces, date}) {
-    const text = format(date, 'yy!M!dd');
-    const x = photo.width - MARGIN - text.length * DIGIT_WIDTH;
-    const y = photo.height - MARGIN;
+  drawFrame(canvas, {photoRect, typefaces, createdAt}) {
+    const text = format(createdAt, 'yy!M!dd');
+    const x = photoRect.width - MARGIN - text.length * DIGIT_WIDTH;
+    const y = photoRect.height - MARGIN;
     const apostrophe = `M${x - 9} ${y - FONT_SIZE}h9l-4 23h-8z`;
     for (const layer of GLOW_LAYERS) {
       drawShape(canvas, apostrophe, layer);

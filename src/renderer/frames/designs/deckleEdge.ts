@@ -2,17 +2,18 @@ import type {SkCanvas} from '@shopify/react-native-skia';
 import {format} from 'date-fns';
 import type {Point} from '../../../project/geometry';
 import {createLinearGradient, createSpeckledFill} from '../../drawing/fills';
-import {createArray, createNoise, type GetRandom} from '../../drawing/sequences';
-import {drawOutside, drawShape} from '../../drawing/shapes';
+import {createArray} from '../../drawing/createArray';
+import {createNoise, type GetRandom} from '../../drawing/random';
+import {drawOutsideRects, drawShape} from '../../drawing/shapes';
 import {drawText} from '../../drawing/text';
 import type {FrameDesign} from '../FrameDesign';
 import {createProfiledOutline} from '../parts/edges';
 import {computeBorderLayout, getBottom, outsetRect} from '../parts/layouts';
 import {drawOnEachSide} from '../parts/orientation';
-import {drawSheet} from '../parts/shadows';
+import {drawPaper} from '../parts/paper';
 import {drawTexture} from '../parts/surfaces';
 
-const PRINT_BORDER = 78;
+const PAPER_BORDER_WIDTH = 78;
 const WAVE_LENGTH = 46;
 const POINTS_PER_WAVE = 10;
 
@@ -46,27 +47,27 @@ function drawPhotoCorner(canvas: SkCanvas): void {
 export const DECKLE_EDGE: FrameDesign = {
   computeLayout: photoSize =>
     computeBorderLayout(photoSize, {top: 168, left: 168, bottom: 268}, '#2F3B35'),
-  drawFrame(canvas, {bounds, photo, typefaces, textures, date, getRandom}) {
-    const print = outsetRect(photo, PRINT_BORDER);
-    const outline = createProfiledOutline(print, sideLength =>
+  drawFrame(canvas, {bounds, photoRect, typefaces, textures, createdAt, getRandom}) {
+    const paperRect = outsetRect(photoRect, PAPER_BORDER_WIDTH);
+    const outline = createProfiledOutline(paperRect, sideLength =>
       createDeckleProfile(sideLength, getRandom),
     );
-    const centered = {align: 'center', x: bounds.width / 2} as const;
-    drawOutside(canvas, [photo], () => {
-      drawSheet(canvas, {rect: print, outline, color: '#F6ECD4'});
+    const centeredStyle = {align: 'center', x: bounds.width / 2} as const;
+    drawOutsideRects(canvas, [photoRect], () => {
+      drawPaper(canvas, {rect: paperRect, outline, color: '#F6ECD4'});
       drawShape(canvas, outline, {fill: '#DCCBA4', strokeWidth: 2});
-      drawShape(canvas, outsetRect(photo, 12), {fill: '#D6C49C', strokeWidth: 1.6});
+      drawShape(canvas, outsetRect(photoRect, 12), {fill: '#D6C49C', strokeWidth: 1.6});
       drawText(canvas, '· SAFELIGHT ·', {
-        ...centered,
-        typeface: typefaces.print,
+        ...centeredStyle,
+        typeface: typefaces.sansSerif,
         fontSize: 20,
         letterSpacing: 9,
         fill: '#9A8560',
-        y: getBottom(photo) + 47,
+        y: getBottom(photoRect) + 47,
       });
-      drawOnEachSide(canvas, print, () => drawPhotoCorner(canvas));
-      drawText(canvas, format(date, 'MMMM yyyy'), {
-        ...centered,
+      drawOnEachSide(canvas, paperRect, () => drawPhotoCorner(canvas));
+      drawText(canvas, format(createdAt, 'MMMM yyyy'), {
+        ...centeredStyle,
         typeface: typefaces.handwriting,
         fontSize: 92,
         fill: createSpeckledFill('#F3EFE2', textures.paper, 0.9),

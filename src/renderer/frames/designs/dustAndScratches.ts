@@ -3,7 +3,8 @@ import type {Point} from '../../../project/geometry';
 import {createLinearGradient, createSpeckledFill, createTextureFill} from '../../drawing/fills';
 import type {Fill} from '../../drawing/paint';
 import {computePolarPoint, createPolygonPath, createPolylinePath} from '../../drawing/paths';
-import {createArray, type GetRandom} from '../../drawing/sequences';
+import {createArray} from '../../drawing/createArray';
+import type {GetRandom} from '../../drawing/random';
 import {drawShape, drawShapes} from '../../drawing/shapes';
 import {type FrameContext, type FrameDesign, PHOTO_SHORT_EDGE_UNITS} from '../FrameDesign';
 import {computeOverlayLayout} from '../parts/layouts';
@@ -22,13 +23,13 @@ function getRandomCoordinate(length: number, getRandom: GetRandom): number {
 
 /** Returns `density` marks for each square of the photo's short edge. */
 function createMarks(
-  {photo, getRandom}: FrameContext,
+  {photoRect, getRandom}: FrameContext,
   density: number,
   createMark: (point: Point) => string,
 ): string[] {
-  const {width, height} = photo;
-  const count = Math.round((density * width * height) / PHOTO_SHORT_EDGE_UNITS ** 2);
-  return createArray(count, () =>
+  const {width, height} = photoRect;
+  const markCount = Math.round((density * width * height) / PHOTO_SHORT_EDGE_UNITS ** 2);
+  return createArray(markCount, () =>
     createMark({
       x: getRandomCoordinate(width, getRandom),
       y: getRandomCoordinate(height, getRandom),
@@ -37,10 +38,10 @@ function createMarks(
 }
 
 /** Draws grain on a fifth of the rows, because a texture over the whole photo is too slow. */
-function drawGrain(canvas: SkCanvas, {photo, textures, getRandom}: FrameContext): void {
-  const rows = createArray(Math.ceil(photo.height / GRAIN_ROW_PITCH), index => {
+function drawGrain(canvas: SkCanvas, {photoRect, textures, getRandom}: FrameContext): void {
+  const rows = createArray(Math.ceil(photoRect.height / GRAIN_ROW_PITCH), index => {
     const y = (index + getRandom(0, 0.7)) * GRAIN_ROW_PITCH;
-    return `M0 ${y.toFixed(2)}H${Math.ceil(photo.width)}v${GRAIN_ROW_HEIGHT}H0z`;
+    return `M0 ${y.toFixed(2)}H${Math.ceil(photoRect.width)}v${GRAIN_ROW_HEIGHT}H0z`;
   });
   drawShape(canvas, rows.join(''), {
     fill: createTextureFill(textures.grain, 0.36),
@@ -90,11 +91,11 @@ function drawHairs(canvas: SkCanvas, context: FrameContext): void {
 }
 
 /** Each scratch fades in and out along its length. */
-function drawScratches(canvas: SkCanvas, {photo, getRandom}: FrameContext): void {
-  for (let index = 0; index < photo.width / 110; index++) {
+function drawScratches(canvas: SkCanvas, {photoRect, getRandom}: FrameContext): void {
+  for (let index = 0; index < photoRect.width / 110; index++) {
     const color = index % 4 === 3 ? DIRT_COLOR : DUST_COLOR;
-    const top = photo.height * getRandom(-0.4, 0.4);
-    const length = photo.height * getRandom(0.6, 1.3);
+    const top = photoRect.height * getRandom(-0.4, 0.4);
+    const length = photoRect.height * getRandom(0.6, 1.3);
     const fill = createLinearGradient([0, top, 0, top + length], {
       0: `${color}00`,
       15: color,
@@ -104,22 +105,22 @@ function drawScratches(canvas: SkCanvas, {photo, getRandom}: FrameContext): void
       75: color,
       100: `${color}00`,
     });
-    const path = `M${getRandomCoordinate(photo.width, getRandom)} ${top}q${getRandom(-6, 6)} ${length / 2} ${getRandom(-8, 8)} ${length}`;
+    const path = `M${getRandomCoordinate(photoRect.width, getRandom)} ${top}q${getRandom(-6, 6)} ${length / 2} ${getRandom(-8, 8)} ${length}`;
     drawShape(canvas, path, {fill, strokeWidth: getRandom(0.7, 2), opacity: getRandom(0.4, 0.8)});
   }
 }
 
-/** The emulsion is worn away along the edges, and in two deep scratches near the sides. */
-function drawAbrasion(canvas: SkCanvas, {photo, textures, getRandom}: FrameContext): void {
+/** Draws a speckled stroke around the photo, and a vertical scratch near each side. */
+function drawAbrasion(canvas: SkCanvas, {photoRect, textures, getRandom}: FrameContext): void {
   const createFill = (coverage: number): Fill =>
     createSpeckledFill(DUST_COLOR, textures.paper, coverage);
   const scratches = [getRandom(0.08, 0.2), getRandom(0.8, 0.92)].map(
-    fraction => `M${fraction * photo.width} 0l${getRandom(-14, 14)} ${photo.height}`,
+    fraction => `M${fraction * photoRect.width} 0l${getRandom(-14, 14)} ${photoRect.height}`,
   );
   drawShapes(canvas, scratches, {fill: DIRT_COLOR, strokeWidth: 8, opacity: 0.16});
   drawShapes(canvas, scratches, {fill: createFill(0.85), strokeWidth: 4.4});
-  drawShape(canvas, photo, {fill: createFill(-0.15), strokeWidth: 22});
-  drawShape(canvas, photo, {fill: createFill(0.6), strokeWidth: 10});
+  drawShape(canvas, photoRect, {fill: createFill(-0.15), strokeWidth: 22});
+  drawShape(canvas, photoRect, {fill: createFill(0.6), strokeWidth: 10});
 }
 
 export const DUST_AND_SCRATCHES: FrameDesign = {

@@ -3,7 +3,8 @@ import {clamp, type Rect} from '../../../project/geometry';
 import {createSpeckledFill} from '../../drawing/fills';
 import type {Rgba} from '../../drawing/images';
 import {createPolygonPath, createPolylinePath} from '../../drawing/paths';
-import {createArray, createNoise, type GetRandom} from '../../drawing/sequences';
+import {createArray} from '../../drawing/createArray';
+import {createNoise, type GetRandom} from '../../drawing/random';
 import {drawShape, drawShapes} from '../../drawing/shapes';
 import type {FrameContext, FrameDesign} from '../FrameDesign';
 import {computeOverlayLayout} from '../parts/layouts';
@@ -48,45 +49,49 @@ function drawGlow(canvas: SkCanvas, rect: Rect, getEdgeX: GetEdgeX, getRandom: G
   });
 }
 
-/** The felt of the canister's light trap leaves a fringe of fibres along the edge. */
+/** Fills the area to the right of `getEdgeX`, and draws fibres along that edge. */
 function drawClearFilm(
   canvas: SkCanvas,
-  {photo, textures, getRandom}: FrameContext,
+  {photoRect, textures, getRandom}: FrameContext,
   getEdgeX: GetEdgeX,
 ): void {
   const getNoise = createNoise(getRandom);
-  const edge = createArray(Math.ceil(photo.height / EDGE_STEP) + 1, index => ({
+  const edgePoints = createArray(Math.ceil(photoRect.height / EDGE_STEP) + 1, index => ({
     x: getEdgeX(index * EDGE_STEP) + 5 * getNoise(index / 3) + getRandom(-2, 2),
     y: index * EDGE_STEP,
   }));
-  const fibers = edge.map(({x, y}) => {
+  const fibers = edgePoints.map(({x, y}) => {
     const length = 12 + 30 * getRandom(0, 1) ** 3;
     return `M${x + 3} ${y}q${-length / 2} ${getRandom(-3, 3)} ${-length} ${length * getRandom(-0.22, 0.22)}`;
   });
   drawShapes(canvas, fibers, {fill: '#FFE08A40', strokeWidth: 1.6});
   for (const {strokeWidth, coverage} of EDGE_GRAIN_LAYERS) {
     const fill = createSpeckledFill(CLEAR_FILM_COLOR, textures.paper, coverage);
-    drawShape(canvas, createPolylinePath(edge), {fill, strokeWidth, opacity: 0.6});
+    drawShape(canvas, createPolylinePath(edgePoints), {fill, strokeWidth, opacity: 0.6});
   }
   const corners = [
-    {x: photo.width, y: photo.height + EDGE_STEP},
-    {x: photo.width, y: 0},
+    {x: photoRect.width, y: photoRect.height + EDGE_STEP},
+    {x: photoRect.width, y: 0},
   ];
-  drawShape(canvas, createPolygonPath([...edge, ...corners]), {fill: CLEAR_FILM_COLOR});
+  drawShape(canvas, createPolygonPath([...edgePoints, ...corners]), {fill: CLEAR_FILM_COLOR});
 }
 
 export const FILM_BURN: FrameDesign = {
   computeLayout: computeOverlayLayout,
   drawFrame(canvas, context) {
-    const {photo, getRandom} = context;
-    const meanEdgeX = photo.width * 0.91;
+    const {photoRect, getRandom} = context;
+    const meanEdgeX = photoRect.width * 0.91;
     const getNoise = createNoise(getRandom);
     const getEdgeX: GetEdgeX = y =>
       meanEdgeX +
       EDGE_AMPLITUDE *
         (0.62 * getNoise(y / 520) + 0.26 * getNoise(40 + y / 130) + 0.12 * getNoise(90 + y / 44));
-    const glowWidth = photo.width * GLOW_WIDTH_FRACTION;
-    const glowRect = {...photo, x: meanEdgeX - glowWidth, width: glowWidth + EDGE_AMPLITUDE + 8};
+    const glowWidth = photoRect.width * GLOW_WIDTH_FRACTION;
+    const glowRect = {
+      ...photoRect,
+      x: meanEdgeX - glowWidth,
+      width: glowWidth + EDGE_AMPLITUDE + 8,
+    };
     drawGlow(canvas, glowRect, getEdgeX, getRandom);
     drawClearFilm(canvas, context, getEdgeX);
   },

@@ -1,10 +1,10 @@
-import {createArray} from '../../drawing/sequences';
-import {drawOutside, drawShape, drawShapes} from '../../drawing/shapes';
+import {createArray} from '../../drawing/createArray';
+import {drawOutsideRects, drawShape, drawShapes} from '../../drawing/shapes';
 import type {FrameDesign} from '../FrameDesign';
 import {drawGateCorners} from '../parts/edges';
 import {createSprocketHoles, drawEdgePrint, REBATE_WIDTH} from '../parts/film';
 import {computeOrientedLayout} from '../parts/layouts';
-import {orientToPhoto} from '../parts/orientation';
+import {createOrientedDrawFunction} from '../parts/orientation';
 import {drawTexture} from '../parts/surfaces';
 
 const FILM_COLOR = '#0F0907';
@@ -12,9 +12,9 @@ const FILM_COLOR = '#0F0907';
 export const FILM_STRIP: FrameDesign = {
   computeLayout: photoSize =>
     computeOrientedLayout(photoSize, {top: REBATE_WIDTH, left: 62}, FILM_COLOR),
-  drawFrame: orientToPhoto((canvas, context) => {
-    const {bounds, photo, textures, getRandom} = context;
-    const gate = {...photo, radius: 16};
+  drawFrame: createOrientedDrawFunction((canvas, context) => {
+    const {bounds, photoRect, textures, getRandom} = context;
+    const gate = {...photoRect, radius: 16};
     const holes = createSprocketHoles(context);
     const scratches = createArray(
       26,
@@ -22,7 +22,7 @@ export const FILM_STRIP: FrameDesign = {
         `M${getRandom(-200, bounds.width)} ${getRandom(0, bounds.height)}h${getRandom(200, 900)}`,
     );
     drawGateCorners(canvas, gate, FILM_COLOR);
-    drawOutside(canvas, [gate], () => {
+    drawOutsideRects(canvas, [gate], () => {
       drawShape(canvas, gate, {fill: '#22100A', strokeWidth: 9});
       drawShape(canvas, gate, {fill: '#4A1E0C', strokeWidth: 4});
       drawShapes(canvas, scratches, {fill: '#2A1E18', strokeWidth: 1});

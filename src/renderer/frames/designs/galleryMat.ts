@@ -2,8 +2,8 @@ import type {SkCanvas} from '@shopify/react-native-skia';
 import {format} from 'date-fns';
 import {clamp} from '../../../project/geometry';
 import {createLinearGradient} from '../../drawing/fills';
-import {createArray} from '../../drawing/sequences';
-import {drawOutside, drawShape, drawShapes} from '../../drawing/shapes';
+import {createArray} from '../../drawing/createArray';
+import {drawOutsideRects, drawShape, drawShapes} from '../../drawing/shapes';
 import {drawText} from '../../drawing/text';
 import type {FrameContext, FrameDesign} from '../FrameDesign';
 import {drawBevel} from '../parts/edges';
@@ -11,13 +11,13 @@ import {computeBorderLayout, getBottom, getRight, outsetRect} from '../parts/lay
 import {drawOnEachSide} from '../parts/orientation';
 import {drawShading, drawTexture} from '../parts/surfaces';
 
-const MOULDING_WIDTH = 50;
-const MOULDING_COLOR = '#2A1C15';
+const MOLDING_WIDTH = 50;
+const MOLDING_COLOR = '#2A1C15';
 const BEVEL_WIDTH = 14;
 const MARGINS = {top: 230, left: 230, bottom: 262};
 
-function drawMoulding(canvas: SkCanvas, {bounds, getRandom}: FrameContext): void {
-  drawBevel(canvas, bounds, MOULDING_WIDTH, {
+function drawMolding(canvas: SkCanvas, {bounds, getRandom}: FrameContext): void {
+  drawBevel(canvas, bounds, MOLDING_WIDTH, {
     top: '#3D2A1F',
     right: '#281A13',
     bottom: '#2F2018',
@@ -26,7 +26,7 @@ function drawMoulding(canvas: SkCanvas, {bounds, getRandom}: FrameContext): void
   drawOnEachSide(canvas, bounds, ({length}) => {
     for (const fill of ['#0E070466', '#8A634438']) {
       const woodGrain = createArray(Math.round(length / 70), () => {
-        const y = getRandom(6, MOULDING_WIDTH - 10);
+        const y = getRandom(6, MOLDING_WIDTH - 10);
         const startX = getRandom(y, length - y);
         const endX = clamp(startX + getRandom(-500, 500), y, length - y);
         return `M${startX} ${y}Q${(startX + endX) / 2} ${y + getRandom(-4, 4)} ${endX} ${y}`;
@@ -40,7 +40,7 @@ function drawMoulding(canvas: SkCanvas, {bounds, getRandom}: FrameContext): void
     bottom: '#140C08',
     left: '#553D2E',
   });
-  drawBevel(canvas, outsetRect(bounds, 7 - MOULDING_WIDTH), 8, {
+  drawBevel(canvas, outsetRect(bounds, 7 - MOLDING_WIDTH), 8, {
     top: '#7A5A2A',
     right: '#C9A45E',
     bottom: '#E0C080',
@@ -50,47 +50,51 @@ function drawMoulding(canvas: SkCanvas, {bounds, getRandom}: FrameContext): void
 
 function drawInscription(
   canvas: SkCanvas,
-  {bounds, photo, typefaces, date, getRandom}: FrameContext,
+  {bounds, photoRect, typefaces, createdAt, getRandom}: FrameContext,
 ): void {
-  const y = getBottom(photo) + 82;
-  const pencil = {
+  const y = getBottom(photoRect) + 82;
+  const pencilStyle = {
     typeface: typefaces.handwriting,
     fontSize: 48,
     fill: '#6E6962',
     y,
     rotationDegrees: -1,
   };
-  drawText(canvas, `${Math.floor(getRandom(1, 26))} / 25`, {...pencil, x: photo.x});
-  drawText(canvas, format(date, 'MMM yyyy'), {...pencil, x: getRight(photo), align: 'right'});
+  drawText(canvas, `${Math.floor(getRandom(1, 26))} / 25`, {...pencilStyle, x: photoRect.x});
+  drawText(canvas, format(createdAt, 'MMM yyyy'), {
+    ...pencilStyle,
+    x: getRight(photoRect),
+    align: 'right',
+  });
 
-  const blindStamp = {
-    typeface: typefaces.print,
+  const embossStyle = {
+    typeface: typefaces.sansSerif,
     fontSize: 24,
     letterSpacing: 12,
     align: 'center',
     x: bounds.width / 2,
   } as const;
-  drawText(canvas, 'SAFELIGHT', {...blindStamp, y: y - 2.5, fill: '#FFFFFF'});
-  drawText(canvas, 'SAFELIGHT', {...blindStamp, y: y - 4, fill: '#CFC7B6'});
+  drawText(canvas, 'SAFELIGHT', {...embossStyle, y: y - 2.5, fill: '#FFFFFF'});
+  drawText(canvas, 'SAFELIGHT', {...embossStyle, y: y - 4, fill: '#CFC7B6'});
 }
 
 export const GALLERY_MAT: FrameDesign = {
-  computeLayout: photoSize => computeBorderLayout(photoSize, MARGINS, MOULDING_COLOR),
+  computeLayout: photoSize => computeBorderLayout(photoSize, MARGINS, MOLDING_COLOR),
   drawFrame(canvas, context) {
-    const {bounds, photo, textures} = context;
-    const mat = outsetRect(bounds, -MOULDING_WIDTH);
+    const {bounds, photoRect, textures} = context;
+    const mat = outsetRect(bounds, -MOLDING_WIDTH);
     const shadowStops = {0: '#2A1A0C66', 40: '#2A1A0C24', 100: '#2A1A0C00'};
-    drawOutside(canvas, [photo], () => {
+    drawOutsideRects(canvas, [photoRect], () => {
       drawShading(canvas, mat, '#F7F3EA', '#EDE7DA');
       drawInscription(canvas, context);
       drawTexture(canvas, mat, textures.paper, 0.08);
-      drawBevel(canvas, outsetRect(photo, BEVEL_WIDTH), BEVEL_WIDTH, {
+      drawBevel(canvas, outsetRect(photoRect, BEVEL_WIDTH), BEVEL_WIDTH, {
         top: '#C9C0AD',
         right: '#FDFBF5',
         bottom: '#FFFFFF',
         left: '#DDD5C4',
       });
-      drawShape(canvas, photo, {fill: '#5A4E3C80', strokeWidth: 2});
+      drawShape(canvas, photoRect, {fill: '#5A4E3C80', strokeWidth: 2});
       drawShape(
         canvas,
         {...mat, height: 38},
@@ -101,7 +105,7 @@ export const GALLERY_MAT: FrameDesign = {
         {...mat, width: 22},
         {fill: createLinearGradient([mat.x, 0, mat.x + 22, 0], shadowStops)},
       );
-      drawMoulding(canvas, context);
+      drawMolding(canvas, context);
     });
   },
 };

@@ -1,11 +1,11 @@
 import type {SkCanvas} from '@shopify/react-native-skia';
 import {format} from 'date-fns';
 import type {Rect} from '../../../project/geometry';
-import {createArray} from '../../drawing/sequences';
+import {createArray} from '../../drawing/createArray';
 import {
-  drawOutside,
+  drawOutsideRects,
   drawShapes,
-  drawTransformed,
+  drawWithTransform,
   type RoundedRect,
   type Shape,
 } from '../../drawing/shapes';
@@ -35,18 +35,18 @@ function drawCreases(
   opacity: number,
 ): void {
   const style = {strokeWidth: 2, opacity};
-  drawTransformed(canvas, {x: 0.6, y: 2}, () =>
+  drawWithTransform(canvas, {x: 0.6, y: 2}, () =>
     drawShapes(canvas, shapes, {...style, fill: palette.highlightColor}),
   );
   drawShapes(canvas, shapes, {...style, fill: palette.shadowColor});
 }
 
 /** The flat pods of developer that show through the bottom margin. */
-function createPods(photo: Rect): RoundedRect[] {
-  const pitch = (photo.width + POD_GAP) / POD_COUNT;
+function createPods(photoRect: Rect): RoundedRect[] {
+  const pitch = (photoRect.width + POD_GAP) / POD_COUNT;
   return createArray(POD_COUNT, index => ({
-    x: photo.x + index * pitch,
-    y: getBottom(photo) + 52,
+    x: photoRect.x + index * pitch,
+    y: getBottom(photoRect) + 52,
     width: pitch - POD_GAP,
     height: 132,
     radius: 12,
@@ -54,21 +54,21 @@ function createPods(photo: Rect): RoundedRect[] {
 }
 
 function drawCard(canvas: SkCanvas, context: FrameContext, palette: CardPalette): void {
-  const {bounds, photo, typefaces, textures, date, getRandom} = context;
+  const {bounds, photoRect, typefaces, textures, createdAt} = context;
   drawShading(canvas, bounds, palette.topColor, palette.bottomColor);
-  drawCreases(canvas, [outsetRect(photo, 1.5), outsetRect(bounds, -1)], palette, 1);
-  drawCreases(canvas, createPods(photo), palette, 0.22);
+  drawCreases(canvas, [outsetRect(photoRect, 1.5), outsetRect(bounds, -1)], palette, 1);
+  drawCreases(canvas, createPods(photoRect), palette, 0.22);
 
   const style = {
-    typeface: typefaces.print,
+    typeface: typefaces.sansSerif,
     fontSize: 21,
     letterSpacing: 7,
     fill: palette.textColor,
     y: bounds.height - 38,
   };
-  const serialNumber = `${format(date, 'MM yy')} ${Math.floor(getRandom(1000, 10000))}`;
-  drawText(canvas, 'SAFELIGHT INSTANT', {...style, x: photo.x});
-  drawText(canvas, serialNumber, {...style, x: getRight(photo), align: 'right'});
+  const dateLabel = format(createdAt, 'd MMM yyyy').toUpperCase();
+  drawText(canvas, 'SAFELIGHT INSTANT', {...style, x: photoRect.x});
+  drawText(canvas, dateLabel, {...style, x: getRight(photoRect), align: 'right'});
   drawTexture(canvas, bounds, textures.emboss, 0.05);
 }
 
@@ -76,8 +76,8 @@ function createInstantDesign(palette: CardPalette): FrameDesign {
   return {
     computeLayout: photoSize => computeBorderLayout(photoSize, MARGINS, palette.bottomColor),
     drawFrame(canvas, context) {
-      drawOutside(canvas, [context.photo], () => drawCard(canvas, context, palette));
-      drawInnerShadow(canvas, context.photo, {width: 11, color: '#1E120A', opacity: 0.42});
+      drawOutsideRects(canvas, [context.photoRect], () => drawCard(canvas, context, palette));
+      drawInnerShadow(canvas, context.photoRect, {width: 11, color: '#1E120A', opacity: 0.42});
     },
   };
 }

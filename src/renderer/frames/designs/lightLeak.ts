@@ -1,6 +1,6 @@
 import {BlendMode} from '@shopify/react-native-skia';
 import type {Rgba} from '../../drawing/images';
-import {createNoise} from '../../drawing/sequences';
+import {createNoise} from '../../drawing/random';
 import type {FrameDesign} from '../FrameDesign';
 import {computeOverlayLayout} from '../parts/layouts';
 import {drawLightField} from '../parts/lightField';
@@ -25,7 +25,7 @@ function convertExposureToColor(exposure: number): Rgba {
 
 export const LIGHT_LEAK: FrameDesign = {
   computeLayout: computeOverlayLayout,
-  drawFrame(canvas, {photo, getRandom}) {
+  drawFrame(canvas, {photoRect, getRandom}) {
     const amberV = getRandom(0.15, 0.4);
     const redV = getRandom(0.8, 1);
     const streakU = getRandom(0.36, 0.5);
@@ -42,7 +42,7 @@ export const LIGHT_LEAK: FrameDesign = {
     };
 
     drawLightField(canvas, {
-      rect: {...photo, width: photo.width * WIDTH_FRACTION},
+      rect: {...photoRect, width: photoRect.width * WIDTH_FRACTION},
       resolution: RESOLUTION,
       blendMode: BlendMode.Screen,
       getColor: (u, v) => convertExposureToColor(computeExposure(u, v)),

@@ -1,10 +1,12 @@
 import type {SkCanvas} from '@shopify/react-native-skia';
 import type {Rect} from '../../../project/geometry';
-import {createArray, createNoise, createRandom, type GetRandom} from '../../drawing/sequences';
-import {drawOutside, drawShape, drawShapes, drawTransformed} from '../../drawing/shapes';
+import {createArray} from '../../drawing/createArray';
+import {createArrowPath} from '../../drawing/paths';
+import {createNoise, createRandom, type GetRandom} from '../../drawing/random';
+import {drawOutsideRects, drawShape, drawShapes, drawWithTransform} from '../../drawing/shapes';
 import type {FrameContext, FrameDesign} from '../FrameDesign';
 import {createProfiledOutline} from '../parts/edges';
-import {createArrowPath, drawExposedText} from '../parts/film';
+import {drawExposedText} from '../parts/film';
 import {addMargins, computeBorderLayout, getRight, outsetRect} from '../parts/layouts';
 import {drawTexture} from '../parts/surfaces';
 
@@ -16,8 +18,8 @@ const PROFILE_STEP = 9;
 /** From the paper to the film. Light that reflects off the carrier softens the edge. */
 const FLARE_COLORS = ['#E4DED3', '#A9A094', '#4F4741', FILM_COLOR];
 
-/** The edge that a hand-filed negative carrier prints. */
-function createFiledOutline(rect: Rect, roughness: number, getRandom: GetRandom): string {
+/** Returns the outline of `rect`, displaced by noise in proportion to `roughness`. */
+function createRoughOutline(rect: Rect, roughness: number, getRandom: GetRandom): string {
   return createProfiledOutline(rect, sideLength => {
     const getNoise = createNoise(getRandom);
     return createArray(Math.floor(sideLength / PROFILE_STEP) - 2, index => {
@@ -30,32 +32,41 @@ function createFiledOutline(rect: Rect, roughness: number, getRandom: GetRandom)
   });
 }
 
-function drawEdgeMarks(canvas: SkCanvas, {photo, typefaces, getRandom}: FrameContext): void {
+function drawEdgeMarks(canvas: SkCanvas, {photoRect, typefaces, getRandom}: FrameContext): void {
   const frameNumber = Math.floor(getRandom(1, 12));
   const style = {
-    typeface: typefaces.print,
+    typeface: typefaces.sansSerif,
     fontSize: 30,
     letterSpacing: 8,
     fill: PRINT_COLOR,
     y: 0,
   };
-  drawTransformed(canvas, {x: getRight(photo) + 20, y: photo.y, rotationDegrees: 90}, () => {
-    drawExposedText(canvas, `${40 + frameNumber}`, {...style, x: 60});
-    drawExposedText(canvas, 'SAFELIGHT 160 PRO', {...style, x: photo.height / 2, align: 'center'});
-    drawExposedText(canvas, `${41 + frameNumber}`, {
-      ...style,
-      x: photo.height - 60,
-      align: 'right',
-    });
-  });
-  drawTransformed(canvas, {x: photo.x - 42, y: photo.y, rotationDegrees: 90}, () => {
-    [90, photo.height - 150].forEach((x, index) => {
+  drawWithTransform(
+    canvas,
+    {x: getRight(photoRect) + 20, y: photoRect.y, rotationDegrees: 90},
+    () => {
+      drawExposedText(canvas, `${40 + frameNumber}`, {...style, x: 60});
+      drawExposedText(canvas, 'SAFELIGHT 160 PRO', {
+        ...style,
+        x: photoRect.height / 2,
+        align: 'center',
+      });
+      drawExposedText(canvas, `${41 + frameNumber}`, {
+        ...style,
+        x: photoRect.height - 60,
+        align: 'right',
+      });
+    },
+  );
+  drawWithTransform(canvas, {x: photoRect.x - 42, y: photoRect.y, rotationDegrees: 90}, () => {
+    [90, photoRect.height - 150].forEach((x, index) => {
       drawShape(canvas, createArrowPath(x, 0, 21), {fill: PRINT_COLOR});
       drawExposedText(canvas, `${frameNumber + index}`, {...style, x: x + 34});
     });
   });
   const notches = [-52, 16].map(
-    offset => `M${photo.x} ${photo.y + photo.height / 2 + offset}l-24 15q-3 3 0 6l24 15z`,
+    offset =>
+      `M${photoRect.x} ${photoRect.y + photoRect.height / 2 + offset}l-24 15q-3 3 0 6l24 15z`,
   );
   drawShapes(canvas, notches, {fill: '#EFE6D6'});
 }
@@ -68,15 +79,15 @@ export const MEDIUM_FORMAT: FrameDesign = {
       '#F7F4EC',
     ),
   drawFrame(canvas, context) {
-    const {bounds, photo, textures, getRandom} = context;
-    const rebate = addMargins(photo, REBATE);
+    const {bounds, photoRect, textures, getRandom} = context;
+    const rebate = addMargins(photoRect, REBATE);
     const edgeSeed = Math.floor(getRandom(0, 1e6));
-    drawOutside(canvas, [{...photo, radius: 9}], () => {
+    drawOutsideRects(canvas, [{...photoRect, radius: 9}], () => {
       FLARE_COLORS.forEach((fill, index) => {
         const distance = 1.1 * (FLARE_COLORS.length - index);
         drawShape(
           canvas,
-          createFiledOutline(
+          createRoughOutline(
             outsetRect(rebate, distance),
             2.6 + 0.45 * distance,
             createRandom(edgeSeed),

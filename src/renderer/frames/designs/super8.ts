@@ -1,7 +1,7 @@
 import type {SkCanvas} from '@shopify/react-native-skia';
 import {createLinearGradient, createRadialGradient} from '../../drawing/fills';
-import {createArray} from '../../drawing/sequences';
-import {drawOutside, drawShape, drawShapes} from '../../drawing/shapes';
+import {createArray} from '../../drawing/createArray';
+import {drawOutsideRects, drawShape, drawShapes} from '../../drawing/shapes';
 import type {FrameDesign} from '../FrameDesign';
 import {drawGateCorners} from '../parts/edges';
 import {drawExposedText} from '../parts/film';
@@ -37,17 +37,17 @@ function drawPerforation(canvas: SkCanvas, centerY: number): void {
 export const SUPER_8: FrameDesign = {
   computeLayout: photoSize =>
     addNeighborSlots(computeBorderLayout(photoSize, MARGINS, FILM_COLOR), 'y', 30),
-  drawFrame(canvas, {bounds, photo, slotRects, typefaces, getRandom}) {
+  drawFrame(canvas, {bounds, photoRect, slotRects, typefaces, getRandom}) {
     for (const rect of slotRects) {
       const gate = {...rect, radius: 84};
       drawInnerShadow(canvas, gate, {width: 18, color: FILM_COLOR, opacity: 1});
       drawGateCorners(canvas, gate, FILM_COLOR);
     }
-    drawOutside(canvas, slotRects, () => {
+    drawOutsideRects(canvas, slotRects, () => {
       const scratches = createArray(
         7,
         () =>
-          `M${getRandom(10, photo.x - 10)} ${getRandom(-300, bounds.height)}v${getRandom(300, 1100)}`,
+          `M${getRandom(10, photoRect.x - 10)} ${getRandom(-300, bounds.height)}v${getRandom(300, 1100)}`,
       );
       drawShape(
         canvas,
@@ -64,17 +64,17 @@ export const SUPER_8: FrameDesign = {
       drawPerforation(canvas, bounds.height / 2);
     });
     const style = {
-      typeface: typefaces.print,
+      typeface: typefaces.sansSerif,
       fontSize: 28,
       letterSpacing: 12,
       fill: '#D9772B',
-      x: getRight(photo) + 30,
+      x: getRight(photoRect) + 30,
       rotationDegrees: 90,
     };
-    drawExposedText(canvas, 'SAFELIGHT 50D', {...style, y: photo.y + 90});
+    drawExposedText(canvas, 'SAFELIGHT 50D', {...style, y: photoRect.y + 90});
     drawExposedText(canvas, `${Math.floor(getRandom(1000, 10000))}`, {
       ...style,
-      y: getBottom(photo) - 90,
+      y: getBottom(photoRect) - 90,
       align: 'right',
     });
   },

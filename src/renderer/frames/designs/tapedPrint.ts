@@ -2,15 +2,16 @@ import type {SkCanvas} from '@shopify/react-native-skia';
 import {format} from 'date-fns';
 import type {Point} from '../../../project/geometry';
 import {createPolygonPath} from '../../drawing/paths';
-import {createArray, type GetRandom} from '../../drawing/sequences';
-import {drawOutside, drawShape, drawShapes, drawTransformed} from '../../drawing/shapes';
+import {createArray} from '../../drawing/createArray';
+import type {GetRandom} from '../../drawing/random';
+import {drawOutsideRects, drawShape, drawShapes, drawWithTransform} from '../../drawing/shapes';
 import {drawText} from '../../drawing/text';
 import type {FrameContext, FrameDesign} from '../FrameDesign';
 import {computeBorderLayout, getBottom, getRight, outsetRect} from '../parts/layouts';
-import {drawSheet} from '../parts/shadows';
+import {drawPaper} from '../parts/paper';
 import {drawShading, drawTexture} from '../parts/surfaces';
 
-const PRINT_BORDER = 52;
+const PAPER_BORDER_WIDTH = 52;
 const TAPE_LENGTH = 310;
 const TAPE_WIDTH = 104;
 /** From the print's corner to the tape's centre, on each axis. The tape ends short of the photo. */
@@ -39,7 +40,7 @@ function drawTape(canvas: SkCanvas, center: Point, {textures, getRandom}: FrameC
       () =>
         `M${getRandom(-0.45, 0.45) * TAPE_LENGTH} ${getRandom(-0.5, 0.1) * TAPE_WIDTH}l${getRandom(-2, 2)} ${getRandom(0.2, 0.4) * TAPE_WIDTH}`,
     );
-  drawTransformed(canvas, {...center, rotationDegrees: getRandom(-49, -39)}, () => {
+  drawWithTransform(canvas, {...center, rotationDegrees: getRandom(-49, -39)}, () => {
     drawShape(canvas, outline, {fill: '#3A220C50', strokeWidth: 3, blurSigma: 2});
     drawShape(canvas, outline, {fill: '#F0DFAEC4'});
     drawShapes(canvas, createWrinkles(), {fill: '#FFFFFF26', strokeWidth: 1.4});
@@ -49,42 +50,49 @@ function drawTape(canvas: SkCanvas, center: Point, {textures, getRandom}: FrameC
   });
 }
 
-function drawCaption(canvas: SkCanvas, {bounds, photo, typefaces, date}: FrameContext): void {
+function drawCaption(
+  canvas: SkCanvas,
+  {bounds, photoRect, typefaces, createdAt}: FrameContext,
+): void {
   const fill = '#2A1C14';
-  drawTransformed(canvas, {x: photo.x - 10, y: bounds.height - 92, rotationDegrees: -2.5}, () => {
-    drawText(canvas, format(date, 'MMM d, yyyy'), {
-      typeface: typefaces.handwriting,
-      fontSize: 112,
-      fill,
-      x: 0,
-      y: 0,
-    });
-    drawShape(canvas, 'M6 38Q220 14 470 26Q260 24 6 43Z', {fill});
-  });
+  drawWithTransform(
+    canvas,
+    {x: photoRect.x - 10, y: bounds.height - 92, rotationDegrees: -2.5},
+    () => {
+      drawText(canvas, format(createdAt, 'MMM d, yyyy'), {
+        typeface: typefaces.handwriting,
+        fontSize: 112,
+        fill,
+        x: 0,
+        y: 0,
+      });
+      drawShape(canvas, 'M6 38Q220 14 470 26Q260 24 6 43Z', {fill});
+    },
+  );
 }
 
 export const TAPED_PRINT: FrameDesign = {
   computeLayout: photoSize =>
     computeBorderLayout(photoSize, {top: 196, left: 196, bottom: 286}, '#BC9363'),
   drawFrame(canvas, context) {
-    const {bounds, photo, typefaces, textures} = context;
-    const print = outsetRect(photo, PRINT_BORDER);
-    const tapeRect = outsetRect(print, -TAPE_INSET);
-    drawOutside(canvas, [print], () => {
+    const {bounds, photoRect, typefaces, textures} = context;
+    const paperRect = outsetRect(photoRect, PAPER_BORDER_WIDTH);
+    const tapeRect = outsetRect(paperRect, -TAPE_INSET);
+    drawOutsideRects(canvas, [paperRect], () => {
       drawShading(canvas, bounds, '#C9A373', '#B88E5E');
       drawCaption(canvas, context);
       drawTexture(canvas, bounds, textures.paper, 0.3);
     });
-    drawOutside(canvas, [photo], () => {
-      drawSheet(canvas, {rect: print, color: '#FDFBF6'});
-      drawShape(canvas, print, {fill: '#DDD2BF', strokeWidth: 1.5});
+    drawOutsideRects(canvas, [photoRect], () => {
+      drawPaper(canvas, {rect: paperRect, color: '#FDFBF6'});
+      drawShape(canvas, paperRect, {fill: '#DDD2BF', strokeWidth: 1.5});
       drawText(canvas, 'SAFELIGHT', {
-        typeface: typefaces.print,
+        typeface: typefaces.sansSerif,
         fontSize: 17,
         letterSpacing: 8,
         fill: '#B5AA98',
-        x: photo.x,
-        y: getBottom(photo) + 32,
+        x: photoRect.x,
+        y: getBottom(photoRect) + 32,
       });
       drawTape(canvas, {x: tapeRect.x, y: tapeRect.y}, context);
       drawTape(canvas, {x: getRight(tapeRect), y: getBottom(tapeRect)}, context);

@@ -2,11 +2,12 @@ import type {SkCanvas} from '@shopify/react-native-skia';
 import {format} from 'date-fns';
 import type {Rect, Size} from '../../../project/geometry';
 import {createLinearGradient} from '../../drawing/fills';
-import {createArray, type GetRandom} from '../../drawing/sequences';
+import {createArray} from '../../drawing/createArray';
+import {createArrowPath} from '../../drawing/paths';
+import type {GetRandom} from '../../drawing/random';
 import {drawShape, drawShapes} from '../../drawing/shapes';
 import {drawText} from '../../drawing/text';
 import type {FrameContext, FrameDesign, PhotoSlot} from '../FrameDesign';
-import {createArrowPath} from '../parts/film';
 import {computeOverlayLayout} from '../parts/layouts';
 import {drawDisplayShapes, drawDisplayText} from '../parts/onScreenDisplay';
 
@@ -15,19 +16,24 @@ const SCAN_LINE_HEIGHT = 2;
 const TEXT_MARGIN = 70;
 const TRACKING_BAND_HEIGHT = 46;
 
-function getTrackingBandY(photo: Size): number {
-  return Math.min(photo.height * 0.78, photo.height - 290);
+function getTrackingBandY({height}: Size): number {
+  return Math.min(height * 0.78, height - 290);
 }
 
 /** Returns a slot that repeats the rows from `y` to `y + height`, moved right by `shift`. */
-function createShiftedSlot(photo: Size, y: number, height: number, shift: number): PhotoSlot {
-  return {rect: {...photo, x: shift, y: 0}, clip: {x: 0, y, width: photo.width, height}};
+function createShiftedSlot(size: Size, y: number, height: number, shift: number): PhotoSlot {
+  return {rect: {...size, x: shift, y: 0}, clip: {x: 0, y, width: size.width, height}};
 }
 
 /** Short bright streaks where the tape lost its signal, densest at the middle of `band`. */
-function drawDropouts(canvas: SkCanvas, band: Rect, count: number, getRandom: GetRandom): void {
+function drawDropouts(
+  canvas: SkCanvas,
+  band: Rect,
+  streakCount: number,
+  getRandom: GetRandom,
+): void {
   for (const fill of ['#FFFFFFD0', '#FFFFFF70', '#7DF5FF80', '#FF6BE080']) {
-    const streaks = createArray(Math.round(count / 4), () => ({
+    const streaks = createArray(Math.round(streakCount / 4), () => ({
       x: getRandom(-20, band.width),
       y: band.y + getRandom(0, band.height / 2) + getRandom(0, band.height / 2),
       width: 4 + 70 * getRandom(0, 1) ** 4,
@@ -38,12 +44,12 @@ function drawDropouts(canvas: SkCanvas, band: Rect, count: number, getRandom: Ge
   }
 }
 
-function drawEdgeTints(canvas: SkCanvas, photo: Rect): void {
+function drawEdgeTints(canvas: SkCanvas, photoRect: Rect): void {
   const width = 20;
-  const x = photo.width - width;
+  const x = photoRect.width - width;
   drawShape(
     canvas,
-    {...photo, width},
+    {...photoRect, width},
     {
       fill: createLinearGradient([0, 0, width, 0], {
         15: '#0A0612',
@@ -54,9 +60,9 @@ function drawEdgeTints(canvas: SkCanvas, photo: Rect): void {
   );
   drawShape(
     canvas,
-    {...photo, x, width},
+    {...photoRect, x, width},
     {
-      fill: createLinearGradient([photo.width, 0, x, 0], {
+      fill: createLinearGradient([photoRect.width, 0, x, 0], {
         15: '#0A0612',
         35: '#1FE0A080',
         100: '#1FE0A000',
@@ -65,21 +71,21 @@ function drawEdgeTints(canvas: SkCanvas, photo: Rect): void {
   );
 }
 
-function drawDisplay(canvas: SkCanvas, {photo, typefaces, date}: FrameContext): void {
-  const right = photo.width - TEXT_MARGIN;
+function drawDisplay(canvas: SkCanvas, {photoRect, typefaces, createdAt}: FrameContext): void {
+  const right = photoRect.width - TEXT_MARGIN;
   const labels = [
     {text: 'PLAY', x: TEXT_MARGIN, y: 148, fontSize: 136},
     {text: 'SP', x: right, y: 148, fontSize: 136, align: 'right'},
-    {text: format(date, 'a h:mm'), x: TEXT_MARGIN, y: photo.height - 156, fontSize: 96},
+    {text: format(createdAt, 'a h:mm'), x: TEXT_MARGIN, y: photoRect.height - 156, fontSize: 96},
     {
-      text: format(date, 'MMM. dd yyyy').toUpperCase(),
+      text: format(createdAt, 'MMM. dd yyyy').toUpperCase(),
       x: TEXT_MARGIN,
-      y: photo.height - 76,
+      y: photoRect.height - 76,
       fontSize: 96,
     },
   ] as const;
   for (const {text, ...label} of labels) {
-    const style = {...label, typeface: typefaces.video, letterSpacing: 3};
+    const style = {...label, typeface: typefaces.monospace, letterSpacing: 3};
     drawText(canvas, text, {...style, x: label.x - 6, fill: '#FF2E88D0'});
     drawText(canvas, text, {...style, x: label.x + 6, fill: '#22E3FFD0'});
     drawDisplayText(canvas, text, style);
@@ -108,18 +114,27 @@ export const VHS: FrameDesign = {
     };
   },
   drawFrame(canvas, context) {
-    const {photo, getRandom} = context;
-    const trackingBand = {...photo, y: getTrackingBandY(photo), height: TRACKING_BAND_HEIGHT};
-    const scanLines = createArray(Math.ceil(photo.height / SCAN_LINE_PITCH), index => ({
-      ...photo,
+    const {photoRect, getRandom} = context;
+    const trackingBand = {
+      ...photoRect,
+      y: getTrackingBandY(photoRect),
+      height: TRACKING_BAND_HEIGHT,
+    };
+    const scanLines = createArray(Math.ceil(photoRect.height / SCAN_LINE_PITCH), index => ({
+      ...photoRect,
       y: index * SCAN_LINE_PITCH,
       height: SCAN_LINE_HEIGHT,
     }));
 
-    drawDropouts(canvas, trackingBand, photo.width / 3, getRandom);
-    drawDropouts(canvas, {...photo, y: photo.height - 26, height: 30}, photo.width / 14, getRandom);
-    drawDropouts(canvas, photo, 16, getRandom);
-    drawEdgeTints(canvas, photo);
+    drawDropouts(canvas, trackingBand, photoRect.width / 3, getRandom);
+    drawDropouts(
+      canvas,
+      {...photoRect, y: photoRect.height - 26, height: 30},
+      photoRect.width / 14,
+      getRandom,
+    );
+    drawDropouts(canvas, photoRect, 16, getRandom);
+    drawEdgeTints(canvas, photoRect);
     drawDisplay(canvas, context);
     drawShapes(canvas, scanLines, {fill: '#140A3C48'});
   },

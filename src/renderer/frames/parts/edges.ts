@@ -1,8 +1,7 @@
 import type {SkCanvas} from '@shopify/react-native-skia';
-import type {Point, Rect} from '../../../project/geometry';
-import {rotatePoint} from '../../../project/sticker';
+import {type Point, type Rect, rotatePoint} from '../../../project/geometry';
 import {createPolygonPath} from '../../drawing/paths';
-import {drawOutside, drawShape, type RoundedRect} from '../../drawing/shapes';
+import {drawOutsideRects, drawShape, type RoundedRect} from '../../drawing/shapes';
 import {outsetRect} from './layouts';
 import {drawOnEachSide, getSides, type SideColors} from './orientation';
 
@@ -25,7 +24,7 @@ export function createProfiledOutline(
 
 /** Covers the corners of the photo that lie outside the rounded `gate`. */
 export function drawGateCorners(canvas: SkCanvas, gate: RoundedRect, color: string): void {
-  drawOutside(canvas, [gate], () => drawShape(canvas, outsetRect(gate, 4), {fill: color}));
+  drawOutsideRects(canvas, [gate], () => drawShape(canvas, outsetRect(gate, 4), {fill: color}));
 }
 
 /** Draws four mitred faces of `width` inside the edges of `rect`. */

@@ -1,6 +1,8 @@
 import type {SkCanvas} from '@shopify/react-native-skia';
 import type {Rect} from '../../../project/geometry';
-import {createArray, type GetRandom} from '../../drawing/sequences';
+import {createArray} from '../../drawing/createArray';
+import {createArrowPath} from '../../drawing/paths';
+import type {GetRandom} from '../../drawing/random';
 import {drawShapes, type RoundedRect} from '../../drawing/shapes';
 import {drawText, type TextStyle} from '../../drawing/text';
 import type {FrameContext} from '../FrameDesign';
@@ -22,10 +24,10 @@ export function createHoleRow(bounds: Rect, y: number): RoundedRect[] {
   return createArray(holeCount, index => ({...HOLE, x: (index + 0.5) * pitch - HOLE.width / 2, y}));
 }
 
-export function createSprocketHoles({bounds, photo}: FrameContext): RoundedRect[] {
+export function createSprocketHoles({bounds, photoRect}: FrameContext): RoundedRect[] {
   return [
-    ...createHoleRow(bounds, photo.y - HOLE_DISTANCE_FROM_PHOTO - HOLE.height),
-    ...createHoleRow(bounds, getBottom(photo) + HOLE_DISTANCE_FROM_PHOTO),
+    ...createHoleRow(bounds, photoRect.y - HOLE_DISTANCE_FROM_PHOTO - HOLE.height),
+    ...createHoleRow(bounds, getBottom(photoRect) + HOLE_DISTANCE_FROM_PHOTO),
   ];
 }
 
@@ -33,11 +35,6 @@ export function createSprocketHoles({bounds, photo}: FrameContext): RoundedRect[
 export function drawExposedText(canvas: SkCanvas, text: string, style: TextStyle): void {
   drawText(canvas, text, {...style, blurSigma: 4, opacity: 0.45});
   drawText(canvas, text, style);
-}
-
-/** A triangle that points right, with its bottom left corner at (`x`, `y`). */
-export function createArrowPath(x: number, y: number, height: number): string {
-  return `M${x} ${y}v${-height}l${height} ${height / 2}z`;
 }
 
 /** The upper track is a clock signal, and the lower track holds random data. */
@@ -55,17 +52,17 @@ function createBarcodePath(x: number, y: number, getRandom: GetRandom): string {
 /** Draws the stock name, frame numbers and barcodes of 35 mm film around a landscape photo. */
 export function drawEdgePrint(
   canvas: SkCanvas,
-  {photo, typefaces, getRandom}: FrameContext,
+  {photoRect, typefaces, getRandom}: FrameContext,
   color: string,
 ): void {
   const firstNumber = Math.floor(getRandom(10, 33));
-  const frameCount = Math.max(1, Math.floor(photo.width / 1200));
-  const pitch = photo.width / frameCount;
-  const style = {typeface: typefaces.print, fontSize: 42, letterSpacing: 5, fill: color};
-  const topY = photo.y - REBATE_WIDTH + 52;
-  const y = getBottom(photo) + REBATE_WIDTH - 22;
+  const frameCount = Math.max(1, Math.floor(photoRect.width / 1200));
+  const pitch = photoRect.width / frameCount;
+  const style = {typeface: typefaces.sansSerif, fontSize: 42, letterSpacing: 5, fill: color};
+  const topY = photoRect.y - REBATE_WIDTH + 52;
+  const y = getBottom(photoRect) + REBATE_WIDTH - 22;
   for (let index = 0; index < frameCount; index++) {
-    const x = photo.x + index * pitch;
+    const x = photoRect.x + index * pitch;
     const middleX = x + pitch / 2;
     const frameNumber = firstNumber + index;
     drawExposedText(canvas, 'SAFELIGHT 400', {...style, x: x + 50, y: topY, letterSpacing: 9});

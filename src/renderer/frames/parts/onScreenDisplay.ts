@@ -1,5 +1,5 @@
 import type {SkCanvas} from '@shopify/react-native-skia';
-import type {GetRandom} from '../../drawing/sequences';
+import type {GetRandom} from '../../drawing/random';
 import {drawShapes, type Shape} from '../../drawing/shapes';
 import {drawText, type TextStyle} from '../../drawing/text';
 

@@ -1,6 +1,6 @@
 import type {SkCanvas} from '@shopify/react-native-skia';
 import type {Rect} from '../../../project/geometry';
-import {drawTransformed, type Transform} from '../../drawing/shapes';
+import {drawWithTransform, type Transform} from '../../drawing/shapes';
 import type {FrameDesign} from '../FrameDesign';
 import {getRight, isPortrait} from './layouts';
 
@@ -26,14 +26,14 @@ export function getSides(rect: Rect): Side[] {
 
 /** Runs `draw` in the coordinates of each side of `rect`. */
 export function drawOnEachSide(canvas: SkCanvas, rect: Rect, draw: (side: Side) => void): void {
-  getSides(rect).forEach(side => drawTransformed(canvas, side, () => draw(side)));
+  getSides(rect).forEach(side => drawWithTransform(canvas, side, () => draw(side)));
 }
 
 /** Adapts a drawing for landscape photos to portrait photos, by a clockwise quarter turn. */
-export function orientToPhoto(drawLandscape: DrawFrame): DrawFrame {
+export function createOrientedDrawFunction(drawLandscape: DrawFrame): DrawFrame {
   return (canvas, context) => {
-    const {bounds, photo, slotRects} = context;
-    if (!isPortrait(photo)) {
+    const {bounds, photoRect, slotRects} = context;
+    if (!isPortrait(photoRect)) {
       drawLandscape(canvas, context);
       return;
     }
@@ -43,11 +43,11 @@ export function orientToPhoto(drawLandscape: DrawFrame): DrawFrame {
       width: rect.height,
       height: rect.width,
     });
-    drawTransformed(canvas, {x: bounds.width, y: 0, rotationDegrees: 90}, () =>
+    drawWithTransform(canvas, {x: bounds.width, y: 0, rotationDegrees: 90}, () =>
       drawLandscape(canvas, {
         ...context,
         bounds: rotateRect(bounds),
-        photo: rotateRect(photo),
+        photoRect: rotateRect(photoRect),
         slotRects: slotRects.map(rotateRect),
       }),
     );

@@ -1,14 +1,6 @@
 import type {SkCanvas} from '@shopify/react-native-skia';
-import type {Rect} from '../../../project/geometry';
 import {createLinearGradient, createRadialGradient} from '../../drawing/fills';
-import {
-  drawOutside,
-  drawShape,
-  drawTransformed,
-  type RoundedRect,
-  type Shape,
-} from '../../drawing/shapes';
-import {outsetRect} from './layouts';
+import {drawShape, type RoundedRect} from '../../drawing/shapes';
 import {drawOnEachSide} from './orientation';
 
 interface InnerShadow {
@@ -25,10 +17,10 @@ export function drawInnerShadow(
   {width, color, opacity}: InnerShadow,
 ): void {
   const radius = Math.max(rect.radius ?? 0, width);
-  const getPercent = (depth: number): number => Math.round(100 * (1 - depth / radius));
+  const computeStopPercent = (depth: number): number => Math.round(100 * (1 - depth / radius));
   const stops = {
-    [getPercent(width)]: `${color}00`,
-    [getPercent(width / 2)]: `${color}48`,
+    [computeStopPercent(width)]: `${color}00`,
+    [computeStopPercent(width / 2)]: `${color}48`,
     100: color,
   };
   const cornerFill = createRadialGradient({x: radius, y: radius}, radius, stops);
@@ -42,24 +34,4 @@ export function drawInnerShadow(
       {...style, fill: sideFill},
     );
   });
-}
-
-interface Sheet {
-  rect: Rect;
-  /** The cut edge, at most `MAX_CUT_DEPTH` inside `rect`. Defaults to `rect`. */
-  outline?: Shape;
-  color: string;
-}
-
-const MAX_CUT_DEPTH = 22;
-
-/** Draws a sheet of paper and the shadow that it casts on the page under it. */
-export function drawSheet(canvas: SkCanvas, {rect, outline = rect, color}: Sheet): void {
-  drawOutside(canvas, [outsetRect(rect, -MAX_CUT_DEPTH)], () => {
-    drawTransformed(canvas, {x: 3, y: 9}, () =>
-      drawShape(canvas, outsetRect(rect, -4), {fill: '#140A0459', blurSigma: 9}),
-    );
-    drawTransformed(canvas, {x: 1, y: 2.5}, () => drawShape(canvas, outline, {fill: '#140A0450'}));
-  });
-  drawShape(canvas, outline, {fill: color});
 }

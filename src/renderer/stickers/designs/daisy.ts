@@ -1,6 +1,6 @@
 import {createRadialGradient} from '../../drawing/fills';
 import {computePolarPoint, createCirclePath} from '../../drawing/paths';
-import {createArray} from '../../drawing/sequences';
+import {createArray} from '../../drawing/createArray';
 import type {StickerDesign} from '../StickerDesign';
 
 const CENTER = {x: 50, y: 50};
@@ -13,19 +13,19 @@ function formatPoint(distance: number, angleDegrees: number): string {
   return `${x} ${y}`;
 }
 
-function createPetalPath(angle: number): string {
+function createPetalPath(angleDegrees: number): string {
   return [
-    `M${formatPoint(13, angle - 30)}`,
-    `C${formatPoint(31, angle - 30)} ${formatPoint(46, angle - 13)} ${formatPoint(45, angle)}`,
-    `C${formatPoint(46, angle + 13)} ${formatPoint(31, angle + 30)} ${formatPoint(13, angle + 30)}Z`,
+    `M${formatPoint(13, angleDegrees - 30)}`,
+    `C${formatPoint(31, angleDegrees - 30)} ${formatPoint(46, angleDegrees - 13)} ${formatPoint(45, angleDegrees)}`,
+    `C${formatPoint(46, angleDegrees + 13)} ${formatPoint(31, angleDegrees + 30)} ${formatPoint(13, angleDegrees + 30)}Z`,
   ].join('');
 }
 
-function createVeinPath(angle: number): string {
+function createVeinPath(angleDegrees: number): string {
   return [
-    `M${formatPoint(18, angle)}L${formatPoint(33, angle)}`,
-    `M${formatPoint(18, angle - 10)}L${formatPoint(28, angle - 9)}`,
-    `M${formatPoint(18, angle + 10)}L${formatPoint(28, angle + 9)}`,
+    `M${formatPoint(18, angleDegrees)}L${formatPoint(33, angleDegrees)}`,
+    `M${formatPoint(18, angleDegrees - 10)}L${formatPoint(28, angleDegrees - 9)}`,
+    `M${formatPoint(18, angleDegrees + 10)}L${formatPoint(28, angleDegrees + 9)}`,
   ].join('');
 }
 

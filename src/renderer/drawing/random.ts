@@ -1,13 +1,11 @@
+import {createArray} from './createArray';
+
 /** Returns the next pseudorandom number, from `min` up to but excluding `max`. */
 export type GetRandom = (min: number, max: number) => number;
 
 const MODULUS = 2 ** 31 - 1;
 const MULTIPLIER = 48271;
 const NOISE_PERIOD = 256;
-
-export function createArray<Item>(length: number, createItem: (index: number) => Item): Item[] {
-  return Array.from({length}, (_item, index) => createItem(index));
-}
 
 /** The Park–Miller generator. Changing it changes the random marks of every stored project. */
 export function createRandom(seed: number): GetRandom {
