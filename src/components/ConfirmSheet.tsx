@@ -36,7 +36,6 @@ export function ConfirmSheet({
     <Sheet label={title} isVisible={isVisible} onClose={onClose}>
       <IconBadge icon={icon} color="error" isLarge />
       <View style={styles.text}>
-        {' '}
         <AppText variant="heading" role="heading">
           {title}
         </AppText>
