@@ -2,7 +2,14 @@ import type {ReactNode} from 'react';
 import {StyleSheet, Text, type TextProps, type TextStyle} from 'react-native';
 import {useTheme} from '../providers/ThemeProvider';
 import type {ColorName} from '../theme/colors';
-import {TEXT_STYLES, type TextVariant} from '../theme/typography';
+import {MAX_CONTROL_FONT_SCALE, TEXT_STYLES, type TextVariant} from '../theme/typography';
+
+/** Props for text in a control of fixed height: it shrinks instead of wrapping. */
+export const SINGLE_LINE = {
+  numberOfLines: 1,
+  adjustsFontSizeToFit: true,
+  maxFontSizeMultiplier: MAX_CONTROL_FONT_SCALE,
+};
 
 interface AppTextProps extends TextProps {
   variant?: TextVariant;

@@ -1,5 +1,7 @@
 import {format, isThisYear, isToday, isYesterday} from 'date-fns';
+import {ADJUST_NAMES} from '../catalog/adjustments';
 import type {Size} from '../project/geometry';
+import type {AdjustKey} from '../project/params';
 
 /** "1 credit", "2 credits". */
 export function formatCount(count: number, singularNoun: string): string {
@@ -30,6 +32,11 @@ export function formatSignedNumber(value: number): string {
     return '0';
   }
   return value > 0 ? `+${value}` : `−${-value}`;
+}
+
+/** "Warmth +40". */
+export function formatAdjustment(key: AdjustKey, value: number): string {
+  return `${ADJUST_NAMES[key]} ${formatSignedNumber(value)}`;
 }
 
 export function formatPixelSize({width, height}: Size): string {

@@ -1,13 +1,12 @@
 import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {ADJUST_NAMES} from '../../catalog/adjustments';
 import {AESTHETIC_COST} from '../../catalog/aesthetics';
 import {FILTERS} from '../../catalog/filters';
 import {FRAME_NAMES} from '../../catalog/frames';
 import {AppText} from '../../components/AppText';
 import {Card} from '../../components/Card';
 import {CreditPill} from '../../components/CreditPill';
-import {formatSignedNumber} from '../../components/formatting';
+import {formatAdjustment} from '../../components/formatting';
 import {ThumbnailImage} from '../../components/ThumbnailImage';
 import {useProject} from '../../hooks/useProject';
 import {useThumbnail} from '../../hooks/useThumbnail';
@@ -19,9 +18,7 @@ import {SPACING} from '../../theme/layout';
 function listLocalEditNames({filter, adjust, frameId, cropRatio}: EditPreset): string[] {
   return [
     filter.filterId !== 'none' && FILTERS[filter.filterId].name,
-    ...ADJUST_KEYS.map(
-      key => adjust[key] !== 0 && `${ADJUST_NAMES[key]} ${formatSignedNumber(adjust[key])}`,
-    ),
+    ...ADJUST_KEYS.map(key => adjust[key] !== 0 && formatAdjustment(key, adjust[key])),
     frameId !== 'none' && FRAME_NAMES[frameId],
     cropRatio !== 'free' && `${cropRatio} crop`,
   ].filter(name => name !== false);

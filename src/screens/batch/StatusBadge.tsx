@@ -1,13 +1,13 @@
 import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {AppText} from '../../components/AppText';
+import {AI_JOB_PHASE_NAMES} from '../../components/aiJobText';
+import {AppText, SINGLE_LINE} from '../../components/AppText';
 import {Icon} from '../../components/Icon';
 import type {AiJobPhase} from '../../store/aiJobStore';
 import type {BatchItemStatus} from '../../store/batchStore';
 import {type ColorName, FIXED_COLORS} from '../../theme/colors';
 import type {IconName} from '../../theme/icons';
 import {RADIUS, SPACING} from '../../theme/layout';
-import {MAX_CONTROL_FONT_SCALE} from '../../theme/typography';
 
 interface StatusBadgeProps {
   label: string;
@@ -21,10 +21,26 @@ export const STATUS_BADGES: Record<BatchItemStatus | AiJobPhase, StatusBadgeProp
   preparing: {label: 'Waiting', icon: 'time', iconColor: 'overlayText'},
   imported: {label: 'Ready', icon: 'image', iconColor: 'overlayText'},
   queued: {label: 'Waiting', icon: 'time', iconColor: 'overlayText'},
-  running: {label: 'Finishing', icon: 'color-wand', iconColor: 'overlayCreditIcon'},
-  uploading: {label: 'Sending', icon: 'arrow-up-circle', iconColor: 'overlayCreditIcon'},
-  processing: {label: 'Developing', icon: 'sparkles', iconColor: 'overlayCreditIcon'},
-  downloading: {label: 'Finishing', icon: 'color-wand', iconColor: 'overlayCreditIcon'},
+  running: {
+    label: AI_JOB_PHASE_NAMES.downloading,
+    icon: 'color-wand',
+    iconColor: 'overlayCreditIcon',
+  },
+  uploading: {
+    label: AI_JOB_PHASE_NAMES.uploading,
+    icon: 'arrow-up-circle',
+    iconColor: 'overlayCreditIcon',
+  },
+  processing: {
+    label: AI_JOB_PHASE_NAMES.processing,
+    icon: 'sparkles',
+    iconColor: 'overlayCreditIcon',
+  },
+  downloading: {
+    label: AI_JOB_PHASE_NAMES.downloading,
+    icon: 'color-wand',
+    iconColor: 'overlayCreditIcon',
+  },
   cancelling: {label: 'Cancelling', icon: 'close-circle', iconColor: 'overlayText'},
   succeeded: {label: 'Done', icon: 'checkmark-circle', iconColor: 'overlaySuccess'},
   failed: {label: 'Retry', icon: 'refresh', iconColor: 'overlayAccent'},
@@ -36,14 +52,7 @@ export function StatusBadge({label, icon, iconColor}: StatusBadgeProps): ReactNo
   return (
     <View style={styles.badge}>
       <Icon name={icon} size={13} color={iconColor} />
-      <AppText
-        variant="footnote"
-        color="overlayText"
-        numberOfLines={1}
-        adjustsFontSizeToFit
-        maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
-        style={styles.label}
-      >
+      <AppText variant="footnote" color="overlayText" {...SINGLE_LINE} style={styles.label}>
         {label}
       </AppText>
     </View>

@@ -69,7 +69,7 @@ export function ProjectActions({
   const closeConfirmation = (): void => setIsConfirmingDeletion(false);
   const noun = isDraft ? 'edit' : 'print';
 
-  function closeAndRun(action: () => void): void {
+  function runSheetAction(action: () => void): void {
     onClose();
     action();
   }
@@ -92,7 +92,7 @@ export function ProjectActions({
               <ListRow
                 icon="copy-outline"
                 title="Duplicate look to other photos"
-                onPress={() => closeAndRun(() => startBatch(projectId))}
+                onPress={() => runSheetAction(() => startBatch(projectId))}
               />
             </ListCard>
           </>
@@ -102,7 +102,7 @@ export function ProjectActions({
             icon="trash-outline"
             title="Delete"
             isDestructive
-            onPress={() => closeAndRun(() => setIsConfirmingDeletion(true))}
+            onPress={() => runSheetAction(() => setIsConfirmingDeletion(true))}
           />
         </ListCard>
       </Sheet>

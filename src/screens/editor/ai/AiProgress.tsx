@@ -2,27 +2,16 @@ import {differenceInSeconds} from 'date-fns';
 import {type ReactNode, useEffect, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {getAiEdit} from '../../../catalog/aiEdits';
-import {AppText} from '../../../components/AppText';
+import {AI_JOB_PHASE_NAMES} from '../../../components/aiJobText';
+import {AppText, SINGLE_LINE} from '../../../components/AppText';
 import {Button} from '../../../components/Button';
 import {formatDuration} from '../../../components/formatting';
 import {Pulse} from '../../../components/Pulse';
 import {useAnnouncement} from '../../../hooks/useAnnouncement';
 import {useTheme} from '../../../providers/ThemeProvider';
-import {AI_JOB_PHASES, type AiJobPhase, type AiJobRun} from '../../../store/aiJobStore';
+import {AI_JOB_PHASES, type AiJobRun} from '../../../store/aiJobStore';
 import {RADIUS, SPACING} from '../../../theme/layout';
-import {MAX_CONTROL_FONT_SCALE} from '../../../theme/typography';
 import {DockSurface} from '../dock/DockSurface';
-
-const PHASE_NAMES: Record<AiJobPhase, string> = {
-  uploading: 'Sending',
-  processing: 'Developing',
-  downloading: 'Finishing',
-};
-const SINGLE_LINE = {
-  numberOfLines: 1,
-  adjustsFontSizeToFit: true,
-  maxFontSizeMultiplier: MAX_CONTROL_FONT_SCALE,
-};
 
 function useElapsedSeconds(startedAt: string): number {
   const [nowMs, setNowMs] = useState(Date.now);
@@ -44,7 +33,7 @@ export function AiProgress({run, onCancel}: AiProgressProps): ReactNode {
   const {name, description} = getAiEdit(run.editId);
   const elapsedSeconds = useElapsedSeconds(run.startedAt);
   const currentIndex = AI_JOB_PHASES.indexOf(run.phase);
-  const title = `${PHASE_NAMES[run.phase]} your photo`;
+  const title = `${AI_JOB_PHASE_NAMES[run.phase]} your photo`;
   useAnnouncement(title);
 
   return (
@@ -84,7 +73,7 @@ export function AiProgress({run, onCancel}: AiProgressProps): ReactNode {
                 color={index === currentIndex ? 'textPrimary' : 'textSecondary'}
                 {...SINGLE_LINE}
               >
-                {PHASE_NAMES[phase]}
+                {AI_JOB_PHASE_NAMES[phase]}
               </AppText>
             </View>
           ))}

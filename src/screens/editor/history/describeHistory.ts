@@ -1,9 +1,8 @@
-import {ADJUST_NAMES} from '../../../catalog/adjustments';
 import {getAiEdit} from '../../../catalog/aiEdits';
 import {FILTERS} from '../../../catalog/filters';
 import {FRAME_NAMES} from '../../../catalog/frames';
 import {STICKER_NAMES} from '../../../catalog/stickers';
-import {formatSignedNumber} from '../../../components/formatting';
+import {formatAdjustment} from '../../../components/formatting';
 import {computeEditState, type EditState} from '../../../project/editState';
 import {type EditHistory, listAllOps} from '../../../project/history';
 import {isAiOp, type Op} from '../../../project/op';
@@ -38,7 +37,7 @@ function describeFilter({filterId, strength}: FilterParams): string {
 
 function describeAdjustChange(previous: AdjustParams, next: AdjustParams): string {
   return ADJUST_KEYS.filter(key => next[key] !== previous[key])
-    .map(key => `${ADJUST_NAMES[key]} ${formatSignedNumber(next[key])}`)
+    .map(key => formatAdjustment(key, next[key]))
     .join(', ');
 }
 

@@ -1,0 +1,7 @@
+import type {AiJobPhase} from '../store/aiJobStore';
+
+export const AI_JOB_PHASE_NAMES: Record<AiJobPhase, string> = {
+  uploading: 'Sending',
+  processing: 'Developing',
+  downloading: 'Finishing',
+};
