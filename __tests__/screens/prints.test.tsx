@@ -1,5 +1,6 @@
 import {fireEvent, screen, waitFor} from '@testing-library/react-native';
 import {v7 as createUuid} from 'uuid';
+import {TAB_ROLE} from '../../src/components/tabRole';
 import {getRenderedFilePath} from '../../src/project/projectFiles';
 import {commitEdit} from '../../src/workflows/editProject';
 import {SEPIA_EDIT} from '../support/edits';
@@ -23,7 +24,7 @@ it('leads from the empty state to the Re-shoot tab', async () => {
 
   await pressAndWaitForText(['Pick a look'], 'Free tools');
 
-  expect(screen.getByRole('tab', {name: 'Re-shoot'})).toBeSelected();
+  expect(screen.getByRole(TAB_ROLE, {name: 'Re-shoot'})).toBeSelected();
 });
 
 it('lists saved projects newest first, each with its title and date', async () => {

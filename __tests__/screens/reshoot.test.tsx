@@ -1,5 +1,6 @@
 import {onlineManager} from '@tanstack/react-query';
 import {screen} from '@testing-library/react-native';
+import {TAB_ROLE} from '../../src/components/tabRole';
 import {DeviceError} from '../../src/services/DeviceError';
 import {createSourcePhoto} from '../support/photoFiles';
 import {pressButton, renderApp} from '../support/renderApp';
@@ -45,7 +46,7 @@ it('hides the screen behind an open sheet from screen readers', async () => {
 
   await pressButton('Free tools');
 
-  expect(screen.queryByRole('tab', {name: 'Prints'})).toBeNull();
+  expect(screen.queryByRole(TAB_ROLE, {name: 'Prints'})).toBeNull();
 });
 
 it('exposes the screen to screen readers again when the sheet closes', async () => {
@@ -54,5 +55,5 @@ it('exposes the screen to screen readers again when the sheet closes', async () 
 
   await pressButton('Close');
 
-  expect(screen.getByRole('tab', {name: 'Prints'})).toBeOnTheScreen();
+  expect(screen.getByRole(TAB_ROLE, {name: 'Prints'})).toBeOnTheScreen();
 });

@@ -1,5 +1,6 @@
 import {fireEventAsync, renderAsync, screen} from '@testing-library/react-native';
 import {App} from '../../App';
+import {TAB_ROLE} from '../../src/components/tabRole';
 import {createTestServices, type TestServices} from './testServices';
 
 /** Renders the whole app on fakes, and waits for the Re-shoot tab. */
@@ -14,5 +15,5 @@ export async function pressButton(name: string | RegExp): Promise<void> {
 }
 
 export async function selectTab(name: string): Promise<void> {
-  await fireEventAsync.press(await screen.findByRole('tab', {name}));
+  await fireEventAsync.press(await screen.findByRole(TAB_ROLE, {name}));
 }

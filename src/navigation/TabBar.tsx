@@ -3,6 +3,7 @@ import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {AppText} from '../components/AppText';
 import {PressableScale} from '../components/PressableScale';
+import {TAB_ROLE} from '../components/tabRole';
 import {useTabBarLayout} from '../hooks/useTabBarLayout';
 import {useAppContext} from '../providers/AppContextProvider';
 import {FIXED_COLORS} from '../theme/colors';
@@ -23,7 +24,7 @@ export function TabBar({state, descriptors, navigation}: BottomTabBarProps): Rea
         return (
           <PressableScale
             key={route.key}
-            role="tab"
+            role={TAB_ROLE}
             aria-label={title}
             aria-selected={isSelected}
             onPress={() => {

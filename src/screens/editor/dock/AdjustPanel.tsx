@@ -2,14 +2,14 @@ import {type ReactNode, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useDerivedValue} from 'react-native-reanimated';
 import {ADJUST_NAMES} from '../../../catalog/adjustments';
-import {AppText} from '../../../components/AppText';
+import {AppText, SINGLE_LINE} from '../../../components/AppText';
 import {formatSignedNumber} from '../../../components/formatting';
 import {LiveText} from '../../../components/LiveText';
 import {PressableScale} from '../../../components/PressableScale';
+import {TAB_ROLE} from '../../../components/tabRole';
 import {ADJUST_KEYS, type AdjustKey} from '../../../project/params';
 import {useTheme} from '../../../providers/ThemeProvider';
 import {PAGE_MARGIN, RADIUS} from '../../../theme/layout';
-import {MAX_CONTROL_FONT_SCALE} from '../../../theme/typography';
 import {Slider} from '../Slider';
 import type {EditSession} from '../useEditSession';
 
@@ -33,7 +33,7 @@ function AdjustChip({
     : {backgroundColor: palette.tileSurface, borderColor: palette.tileSurface};
   return (
     <PressableScale
-      role="tab"
+      role={TAB_ROLE}
       aria-label={ADJUST_NAMES[adjustKey]}
       aria-valuetext={String(state.adjust[adjustKey])}
       aria-selected={isSelected}
@@ -41,13 +41,7 @@ function AdjustChip({
       style={[styles.chip, colors]}
     >
       <LiveText text={liveText} variant="subheading" style={styles.value} />
-      <AppText
-        variant="footnote"
-        color="textSecondary"
-        numberOfLines={1}
-        adjustsFontSizeToFit
-        maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
-      >
+      <AppText variant="footnote" color="textSecondary" {...SINGLE_LINE}>
         {ADJUST_NAMES[adjustKey]}
       </AppText>
     </PressableScale>

@@ -3,6 +3,7 @@ import {StyleSheet, View} from 'react-native';
 import {AppText} from '../../../components/AppText';
 import {Icon} from '../../../components/Icon';
 import {PressableScale} from '../../../components/PressableScale';
+import {TAB_ROLE} from '../../../components/tabRole';
 import {useAppContext} from '../../../providers/AppContextProvider';
 import {useTheme} from '../../../providers/ThemeProvider';
 import {PAGE_MARGIN, RADIUS, SPACING} from '../../../theme/layout';
@@ -34,7 +35,7 @@ export function Dock({tool: selectedTool, onSelectTool, children}: DockProps): R
         {selectedGroup?.tools.map(tool => (
           <PressableScale
             key={tool}
-            role="tab"
+            role={TAB_ROLE}
             aria-selected={tool === selectedTool}
             onPress={() => selectTool(tool)}
             style={styles.tool}
@@ -61,7 +62,7 @@ export function Dock({tool: selectedTool, onSelectTool, children}: DockProps): R
           return (
             <PressableScale
               key={group.name}
-              role="tab"
+              role={TAB_ROLE}
               aria-label={group.name}
               accessibilityHint={`${group.badge} tools`}
               aria-selected={isSelected}
@@ -99,8 +100,8 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.md,
   },
   tool: {flexGrow: 1, maxWidth: 96, alignItems: 'center', justifyContent: 'center'},
-  underline: {position: 'absolute', bottom: 6, width: 18, height: 3, borderRadius: RADIUS.pill},
-  panel: {flex: 1},
+  underline: {position: 'absolute', bottom: 7, width: 18, height: 3, borderRadius: RADIUS.pill},
+  panel: {flex: 1, paddingTop: 6},
   groups: {
     flexDirection: 'row',
     marginHorizontal: PAGE_MARGIN,

@@ -4,7 +4,7 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useTheme} from '../../../providers/ThemeProvider';
 import {RADIUS, SPACING} from '../../../theme/layout';
 
-const CONTENT_HEIGHT = 222;
+const CONTENT_HEIGHT = 226;
 
 /** Has one height whatever it holds, so that the photo does not move when the tool changes. */
 export function DockSurface({children}: PropsWithChildren): ReactNode {
