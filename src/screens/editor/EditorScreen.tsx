@@ -1,14 +1,14 @@
 import {type StaticScreenProps, useNavigation} from '@react-navigation/native';
+import {useQuery} from '@tanstack/react-query';
 import {type ReactNode, useEffect} from 'react';
+import {useStore} from 'zustand';
 import type {AiEditId} from '../../catalog/aiEditIds';
 import {Screen} from '../../components/Screen';
-import {useProject} from '../../hooks/useProject';
 import {useAppContext} from '../../providers/AppContextProvider';
-import {DeviceError} from '../../services/DeviceError';
 import {closeProject} from '../../workflows/closeProject';
 import {showErrorToast} from '../../workflows/toasts';
 import {Editor} from './Editor';
-import {ProjectErrorState} from './ProjectErrorState';
+import {ProjectDeletedState, ProjectErrorState} from './ProjectErrorState';
 
 type EditorScreenProps = StaticScreenProps<{projectId: string; queuedEditId?: AiEditId}>;
 
@@ -16,7 +16,14 @@ export function EditorScreen({route}: EditorScreenProps): ReactNode {
   const {projectId, queuedEditId} = route.params;
   const context = useAppContext();
   const navigation = useNavigation();
-  const {status, project} = useProject(projectId);
+  const {projects} = context.stores;
+  const {status, project} = useStore(projects.getEntry(projectId));
+  const {error: loadError} = useQuery({
+    queryKey: ['editorProject', projectId],
+    queryFn: () => projects.getProject(projectId),
+    staleTime: 'static',
+    gcTime: 0,
+  });
 
   // The project closes after the exit transition, and not when an error unmounts the screen.
   useEffect(() => {
@@ -30,13 +37,19 @@ export function EditorScreen({route}: EditorScreenProps): ReactNode {
     };
   }, [context, navigation, projectId]);
 
+  if (project) {
+    return (
+      <Screen>
+        <Editor project={project} initialQueuedEditId={queuedEditId} />
+      </Screen>
+    );
+  }
   return (
     <Screen>
-      {project && <Editor project={project} initialQueuedEditId={queuedEditId} />}
-      {status === 'unreadable' && (
-        <ProjectErrorState
-          error={new DeviceError('project_unreadable', `project ${projectId} is unreadable`)}
-        />
+      {status === 'deleted' ? (
+        <ProjectDeletedState />
+      ) : (
+        loadError && <ProjectErrorState error={loadError} />
       )}
     </Screen>
   );
