@@ -142,3 +142,12 @@ it('reports a receipt that fails after the store was closed', async () => {
 
   expect(await screen.findByText('Paid, but not added yet')).toBeOnTheScreen();
 });
+
+it('shows an empty restore in the store instead of a toast', async () => {
+  await openStore();
+
+  await pressButton('Restore purchases');
+
+  expect(await screen.findByText('Nothing to restore')).toBeOnTheScreen();
+  expect(screen.queryByRole('button', {name: 'Dismiss'})).toBeNull();
+});

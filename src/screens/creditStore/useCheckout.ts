@@ -8,6 +8,7 @@ import {useAppContext} from '../../providers/AppContextProvider';
 import type {Toast} from '../../store/toastStore';
 import {getErrorMessage} from '../../workflows/errorMessages';
 import {
+  getNothingToRestoreMessage,
   getOutstandingPurchaseMessage,
   showCreditedToast,
 } from '../../workflows/purchases/purchaseMessages';
@@ -16,7 +17,7 @@ import {
   redeemUnfinishedPurchases,
   type RedemptionResult,
 } from '../../workflows/purchases/redeemPurchases';
-import {restorePurchases} from '../../workflows/purchases/restorePurchases';
+import {redeemOrRefetchBalance} from '../../workflows/purchases/restorePurchases';
 import {showToast} from '../../workflows/toasts';
 
 export interface Checkout {
@@ -28,7 +29,7 @@ export interface Checkout {
   isRetrying: boolean;
   restorePurchases: () => void;
   isRestoring: boolean;
-  /** Why the latest purchase has added no credits. */
+  /** Why the latest purchase or restore has added no credits. */
   notice: Toast | null;
 }
 
@@ -62,22 +63,31 @@ export function useCheckout(): Checkout {
     },
   });
   const retry = useWorkflow(async () => handleResult(await redeemUnfinishedPurchases(context)));
-  const restore = useWorkflow(restorePurchases);
+  const restore = useMutation({
+    mutationFn: () => redeemOrRefetchBalance(context),
+    onSuccess: result => result && handleResult(result),
+    onError: () => context.services.haptics.playEffect('error'),
+  });
 
   function getNotice(): Toast | null {
-    if (purchase.error && !canRetry) {
-      return {tone: 'error', ...getErrorMessage(purchase.error)};
+    const error = purchase.error ?? restore.error;
+    if (error && !canRetry) {
+      return {tone: 'error', ...getErrorMessage(error)};
     }
     if (purchase.data === 'cancelled' && !canRetry) {
       return {tone: 'info', title: 'Purchase cancelled', detail: 'Your balance is unchanged.'};
     }
-    return outstandingPurchase && getOutstandingPurchaseMessage(outstandingPurchase);
+    if (outstandingPurchase) {
+      return getOutstandingPurchaseMessage(outstandingPurchase);
+    }
+    return restore.data === null ? getNothingToRestoreMessage(context) : null;
   }
 
   return {
     buyPack(packId) {
       if (!isBuyingRef.current) {
         isBuyingRef.current = true;
+        restore.reset();
         purchase.mutate(packId);
       }
     },

@@ -23,6 +23,16 @@ export function getOutstandingPurchaseMessage(purchase: OutstandingPurchase): To
   };
 }
 
+export function getNothingToRestoreMessage({stores}: AppContext): Toast {
+  return {
+    tone: 'info',
+    title: 'Nothing to restore',
+    detail: stores.session.getState().account
+      ? 'Your balance is up to date.'
+      : 'Bought credits on another phone? Sign in to get them back.',
+  };
+}
+
 /** Confirms the credits, and offers sign-in to an anonymous buyer. */
 export function showCreditedToast(
   context: AppContext,

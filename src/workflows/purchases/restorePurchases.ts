@@ -1,28 +1,35 @@
 import type {AppContext} from '../AppContext';
 import {refetchBalance} from '../balance';
 import {showToast} from '../toasts';
-import {getOutstandingPurchaseMessage, showCreditedToast} from './purchaseMessages';
-import {redeemUnfinishedPurchases} from './redeemPurchases';
+import {
+  getNothingToRestoreMessage,
+  getOutstandingPurchaseMessage,
+  showCreditedToast,
+} from './purchaseMessages';
+import {redeemUnfinishedPurchases, type RedemptionResult} from './redeemPurchases';
 
-/** Redeems unfinished purchases at the user's request, and says what it found. */
-export async function restorePurchases(context: AppContext): Promise<void> {
-  const {creditCount, outstandingPurchase} = await redeemUnfinishedPurchases(context);
-  if (outstandingPurchase) {
-    showToast(context, getOutstandingPurchaseMessage(outstandingPurchase));
-    return;
-  }
-  if (creditCount > 0) {
-    showCreditedToast(context, creditCount);
-    return;
+/** Redeems unfinished purchases. When there are none, refetches the balance and returns null. */
+export async function redeemOrRefetchBalance(
+  context: AppContext,
+): Promise<RedemptionResult | null> {
+  const result = await redeemUnfinishedPurchases(context);
+  if (result.outstandingPurchase || result.creditCount > 0) {
+    return result;
   }
   await refetchBalance(context);
-  showToast(context, {
-    tone: 'info',
-    title: 'Nothing to restore',
-    detail: context.stores.session.getState().account
-      ? 'No paid purchase is waiting, and your balance is up to date.'
-      : 'No paid purchase is waiting. If your credits are in an account, sign in to reach them.',
-  });
+  return null;
+}
+
+/** Redeems unfinished purchases at the user's request, and shows the result in a toast. */
+export async function restorePurchases(context: AppContext): Promise<void> {
+  const result = await redeemOrRefetchBalance(context);
+  if (!result) {
+    showToast(context, getNothingToRestoreMessage(context));
+  } else if (result.outstandingPurchase) {
+    showToast(context, getOutstandingPurchaseMessage(result.outstandingPurchase));
+  } else {
+    showCreditedToast(context, result.creditCount);
+  }
 }
 
 /** Redeems unfinished purchases in the background, and reports only success. Never rejects. */
