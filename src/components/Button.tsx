@@ -12,10 +12,13 @@ import {Spinner} from './Spinner';
 
 type ButtonVariant = 'primary' | 'secondary' | 'destructive' | 'text' | 'link' | 'overlay';
 
-const VARIANT_COLORS: Record<
-  ButtonVariant,
-  {text: ColorName; fill?: ColorName; border?: ColorName}
-> = {
+interface ButtonColors {
+  text: ColorName;
+  fill?: ColorName;
+  border?: ColorName;
+}
+
+const VARIANT_COLORS: Record<ButtonVariant, ButtonColors> = {
   primary: {text: 'buttonText', fill: 'buttonFill'},
   secondary: {text: 'textPrimary', fill: 'surface', border: 'border'},
   destructive: {text: 'buttonText', fill: 'destructiveFill'},
@@ -23,6 +26,8 @@ const VARIANT_COLORS: Record<
   link: {text: 'accent'},
   overlay: {text: 'overlayText', fill: 'overlayFill'},
 };
+
+const DISABLED_FILLED_COLORS: ButtonColors = {text: 'textSecondary', fill: 'tileSurface'};
 
 interface ButtonProps {
   label: string;
@@ -47,12 +52,15 @@ export function Button({
   style,
 }: ButtonProps): ReactNode {
   const {palette} = useTheme();
-  const {text, fill, border} = VARIANT_COLORS[variant];
+  const isFilled = VARIANT_COLORS[variant].fill !== undefined;
+  const {text, fill, border} =
+    isDisabled && isFilled ? DISABLED_FILLED_COLORS : VARIANT_COLORS[variant];
   return (
     <PressableScale
       aria-label={label}
       aria-busy={isBusy}
       disabled={isDisabled || isBusy}
+      isDimmedWhenDisabled={!isFilled}
       onPress={() => onPress()}
       style={[
         styles.button,

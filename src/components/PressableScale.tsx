@@ -20,19 +20,22 @@ const AnimatedPressable = Animated.createAnimatedComponent(Pressable);
 const PRESSED_OPACITY = 0.82;
 
 export interface PressableScaleProps extends Omit<PressableProps, 'style' | 'children'> {
+  /** False for a control that has colours of its own for its disabled state. */
+  isDimmedWhenDisabled?: boolean;
   style?: StyleProp<ViewStyle>;
   children: ReactNode;
 }
 
 /** The base of every control: a button of at least 44 × 44 pt that shrinks while it is pressed. */
 export function PressableScale({
+  isDimmedWhenDisabled = true,
   style,
   onPressIn,
   onPressOut,
   ...pressableProps
 }: PressableScaleProps): ReactNode {
   const pressProgress = useSharedValue(0);
-  const isDimmed = pressableProps.disabled && !pressableProps['aria-busy'];
+  const isDimmed = isDimmedWhenDisabled && pressableProps.disabled && !pressableProps['aria-busy'];
   const animatedStyle = useAnimatedStyle(() => ({
     opacity: isDimmed
       ? DISABLED_OPACITY

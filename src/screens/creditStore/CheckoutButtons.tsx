@@ -26,8 +26,7 @@ export function CheckoutButtons({pack, checkout}: CheckoutButtonsProps): ReactNo
       <Button
         label={isBuying ? BUYING_LABEL : buyLabel}
         variant={canRetry ? 'text' : 'primary'}
-        isDisabled={!pack}
-        isBusy={isBuying}
+        isBusy={isBuying || !pack}
         onPress={() => pack && checkout.buyPack(pack.id)}
       />
       {!canRetry && (
