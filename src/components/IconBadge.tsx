@@ -6,6 +6,8 @@ import type {IconName} from '../theme/icons';
 import {RADIUS} from '../theme/layout';
 import {Icon} from './Icon';
 
+export const ICON_BADGE_SIZE = 32;
+
 interface IconBadgeProps {
   icon: IconName;
   color?: ColorName;
@@ -23,8 +25,8 @@ export function IconBadge({icon, color = 'accent', isLarge = false}: IconBadgePr
 
 const styles = StyleSheet.create({
   badge: {
-    width: 32,
-    height: 32,
+    width: ICON_BADGE_SIZE,
+    height: ICON_BADGE_SIZE,
     borderRadius: RADIUS.badge,
     alignItems: 'center',
     justifyContent: 'center',

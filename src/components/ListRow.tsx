@@ -1,12 +1,14 @@
 import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import type {IconName} from '../theme/icons';
-import {SIZE, SPACING} from '../theme/layout';
+import {RADIUS, SIZE, SPACING} from '../theme/layout';
 import {AppText} from './AppText';
 import {Icon} from './Icon';
-import {IconBadge} from './IconBadge';
+import {ICON_BADGE_SIZE, IconBadge} from './IconBadge';
 import {PressableScale} from './PressableScale';
+import {Pulse} from './Pulse';
 import {Spinner} from './Spinner';
+import {TextSkeleton} from './TextSkeleton';
 
 interface ListRowProps {
   icon: IconName;
@@ -70,6 +72,20 @@ export function ListRow({
   );
 }
 
+/** The shape of a row with a detail and a value, while it loads. */
+export function ListRowSkeleton(): ReactNode {
+  return (
+    <View style={styles.row}>
+      <Pulse style={styles.badgeSkeleton} />
+      <View style={styles.text}>
+        <TextSkeleton variant="bodyMedium" width="55%" />
+        <TextSkeleton variant="caption" width="40%" />
+      </View>
+      <TextSkeleton variant="subheading" width={26} />
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({
   row: {
     minHeight: SIZE.button,
@@ -80,4 +96,5 @@ const styles = StyleSheet.create({
     paddingVertical: 10,
   },
   text: {flex: 1},
+  badgeSkeleton: {width: ICON_BADGE_SIZE, height: ICON_BADGE_SIZE, borderRadius: RADIUS.badge},
 });

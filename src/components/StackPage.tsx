@@ -3,11 +3,12 @@ import {type PropsWithChildren, type ReactNode, useState} from 'react';
 import {KeyboardAvoidingView, ScrollView, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useLayoutSize} from '../hooks/useLayoutSize';
-import {useTheme} from '../providers/ThemeProvider';
 import {SPACING} from '../theme/layout';
 import {IconButton} from './IconButton';
 import {Screen} from './Screen';
+import {ScrollDivider, useIsScrolled} from './ScrollDivider';
 
+const SCROLL_THROTTLE_MS = 16;
 const EXIT_BUTTONS = {
   back: {icon: 'chevron-back', label: 'Back'},
   close: {icon: 'close', label: 'Close'},
@@ -29,12 +30,12 @@ export function StackPage({
   children,
 }: StackPageProps): ReactNode {
   const navigation = useNavigation();
-  const paddingBottom = Math.max(useSafeAreaInsets().bottom, SPACING.sm);
-  const {palette} = useTheme();
+  const bottomInset = Math.max(useSafeAreaInsets().bottom, SPACING.sm);
+  const [isScrolled, handleScroll] = useIsScrolled();
   const [viewportSize, handleViewportLayout] = useLayoutSize();
   const [contentHeight, setContentHeight] = useState(0);
   const isOverflowing = viewportSize !== null && contentHeight > viewportSize.height + SPACING.md;
-  const borderColor = footer && isOverflowing ? palette.border : palette.overlayTransparent;
+  const contentPaddingBottom = SPACING.md + (footer ? 0 : bottomInset);
   return (
     <Screen>
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
@@ -44,19 +45,27 @@ export function StackPage({
           onPress={() => navigation.goBack()}
           style={styles.exitButton}
         />
+        <ScrollDivider isVisible={isScrolled} />
         {isScrollable ? (
           <ScrollView
             onLayout={handleViewportLayout}
             onContentSizeChange={(_width, height) => setContentHeight(height)}
+            onScroll={handleScroll}
+            scrollEventThrottle={SCROLL_THROTTLE_MS}
             keyboardShouldPersistTaps="handled"
-            contentContainerStyle={styles.content}
+            contentContainerStyle={[styles.content, {paddingBottom: contentPaddingBottom}]}
           >
             {children}
           </ScrollView>
         ) : (
           <View style={styles.fill}>{children}</View>
         )}
-        <View style={[styles.footer, {paddingBottom, borderColor}]}>{footer}</View>
+        {footer && (
+          <>
+            <ScrollDivider isVisible={isOverflowing} />
+            <View style={[styles.footer, {paddingBottom: bottomInset}]}>{footer}</View>
+          </>
+        )}
       </KeyboardAvoidingView>
     </Screen>
   );
@@ -65,6 +74,6 @@ export function StackPage({
 const styles = StyleSheet.create({
   fill: {flex: 1},
   exitButton: {alignSelf: 'flex-start', marginLeft: SPACING.sm},
-  content: {flexGrow: 1, gap: SPACING.md, paddingHorizontal: SPACING.xl, paddingBottom: SPACING.md},
-  footer: {paddingTop: SPACING.sm, paddingHorizontal: SPACING.xl, borderTopWidth: 1},
+  content: {flexGrow: 1, gap: SPACING.md, paddingHorizontal: SPACING.xl},
+  footer: {paddingTop: SPACING.sm, paddingHorizontal: SPACING.xl},
 });

@@ -8,7 +8,7 @@ export const FIXED_COLORS = {
   tabBarText: '#CDBDB3',
   filmBase: '#2A1712',
   paper: '#FBF8F1',
-  packTile: '#9A897E',
+  packTile: '#F1E4DA',
   paperText: '#2A2420',
   dateStamp: '#FF9440',
   scrim: '#0C0807A6',

@@ -9,21 +9,24 @@ import {LedgerList} from './LedgerList';
 export function CreditHistoryScreen(): ReactNode {
   return (
     <StackPage exitButton="back" isScrollable={false}>
-      <View style={styles.content}>
-        <View style={styles.header}>
-          <AppText variant="title" role="heading" style={styles.title}>
-            Credit history
-          </AppText>
-          <BalanceChip />
-        </View>
-        <LedgerList />
+      <View style={styles.header}>
+        <AppText variant="title" role="heading" style={styles.title}>
+          Credit history
+        </AppText>
+        <BalanceChip />
       </View>
+      <LedgerList />
     </StackPage>
   );
 }
 
 const styles = StyleSheet.create({
-  content: {flex: 1, gap: SPACING.sm, paddingHorizontal: SPACING.xl},
-  header: {flexDirection: 'row', alignItems: 'center', gap: SPACING.sm},
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.xl,
+    paddingBottom: SPACING.sm,
+  },
   title: {flex: 1},
 });

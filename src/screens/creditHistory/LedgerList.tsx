@@ -3,15 +3,19 @@ import {FlashList} from '@shopify/flash-list';
 import {isSameDay} from 'date-fns';
 import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import type {LedgerEntry} from '../../api/apiClient';
 import {Button} from '../../components/Button';
+import {ListCard} from '../../components/Card';
 import {ErrorState} from '../../components/ErrorState';
 import {IconBadge} from '../../components/IconBadge';
+import {ListRowSkeleton} from '../../components/ListRow';
 import {Notice} from '../../components/Notice';
-import {Pulse} from '../../components/Pulse';
+import {ScrollDivider, useIsScrolled} from '../../components/ScrollDivider';
 import {StateMessage} from '../../components/StateMessage';
+import {TextSkeleton} from '../../components/TextSkeleton';
 import {useLedgerEntries} from '../../hooks/queries/useLedgerEntries';
-import {RADIUS, SPACING} from '../../theme/layout';
+import {SPACING} from '../../theme/layout';
 import {getErrorMessage} from '../../workflows/errorMessages';
 import {LedgerEntryRow} from './LedgerEntryRow';
 
@@ -26,15 +30,22 @@ interface SkeletonRowsProps {
 function SkeletonRows({rowCount}: SkeletonRowsProps): ReactNode {
   return (
     <View accessible role="progressbar" aria-label="Loading credit history">
-      {Array.from({length: rowCount}, (_value, index) => (
-        <Pulse key={index} style={styles.skeleton} />
-      ))}
+      <View style={styles.dateSkeleton}>
+        <TextSkeleton variant="overline" width={56} />
+      </View>
+      <ListCard>
+        {Array.from({length: rowCount}, (_value, index) => (
+          <ListRowSkeleton key={index} />
+        ))}
+      </ListCard>
     </View>
   );
 }
 
 export function LedgerList(): ReactNode {
   const navigation = useNavigation();
+  const paddingBottom = useSafeAreaInsets().bottom + SPACING.sm;
+  const [isScrolled, handleScroll] = useIsScrolled();
   const query = useLedgerEntries();
   const {data: entries, error, isFetching, hasNextPage, fetchNextPage, refetch} = query;
 
@@ -46,7 +57,11 @@ export function LedgerList(): ReactNode {
     );
   }
   if (!entries) {
-    return <SkeletonRows rowCount={6} />;
+    return (
+      <View style={styles.content}>
+        <SkeletonRows rowCount={6} />
+      </View>
+    );
   }
   if (entries.length === 0) {
     return (
@@ -68,6 +83,7 @@ export function LedgerList(): ReactNode {
 
   return (
     <>
+      <ScrollDivider isVisible={isScrolled} />
       <FlashList
         role="list"
         aria-label="Credit history entries"
@@ -83,23 +99,29 @@ export function LedgerList(): ReactNode {
         // By default, entries that a refetch adds at the top would stay scrolled out of view.
         maintainVisibleContentPosition={{disabled: true}}
         showsVerticalScrollIndicator={false}
+        contentContainerStyle={[styles.content, !error && {paddingBottom}]}
+        onScroll={handleScroll}
         onEndReached={loadNextPage}
         ListFooterComponent={query.isFetchingNextPage ? <SkeletonRows rowCount={1} /> : null}
       />
       {error && (
-        <Notice tone="error" {...getErrorMessage(error)}>
-          <Button
-            label="Retry"
-            isCompact
-            isBusy={isFetching}
-            onPress={query.isFetchNextPageError ? fetchNextPage : refetch}
-          />
-        </Notice>
+        <View style={[styles.content, styles.notice, {paddingBottom}]}>
+          <Notice tone="error" {...getErrorMessage(error)}>
+            <Button
+              label="Retry"
+              isCompact
+              isBusy={isFetching}
+              onPress={query.isFetchNextPageError ? fetchNextPage : refetch}
+            />
+          </Notice>
+        </View>
       )}
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  skeleton: {height: 60, marginBottom: SPACING.sm, borderRadius: RADIUS.card},
+  content: {paddingHorizontal: SPACING.xl},
+  notice: {paddingTop: SPACING.sm},
+  dateSkeleton: {margin: SPACING.xs, marginBottom: 6},
 });

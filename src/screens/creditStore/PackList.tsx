@@ -2,10 +2,8 @@ import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {type Pack, PACKS} from '../../catalog/packs';
 import {FadeIn} from '../../components/FadeIn';
-import {Pulse} from '../../components/Pulse';
 import type {PricedPack} from '../../hooks/queries/usePricedPacks';
-import {RADIUS} from '../../theme/layout';
-import {PACK_OPTION_HEIGHT, PackOption} from './PackOption';
+import {PackOption, PackOptionSkeleton} from './PackOption';
 
 interface PackListProps {
   /** Undefined while the prices load. */
@@ -20,7 +18,7 @@ export function PackList({packs, selectedPackId, isLocked, onSelect}: PackListPr
     return (
       <View accessible role="progressbar" aria-label="Loading packs" style={styles.list}>
         {PACKS.map(({id}) => (
-          <Pulse key={id} style={styles.skeleton} />
+          <PackOptionSkeleton key={id} />
         ))}
       </View>
     );
@@ -43,5 +41,4 @@ export function PackList({packs, selectedPackId, isLocked, onSelect}: PackListPr
 
 const styles = StyleSheet.create({
   list: {gap: 10},
-  skeleton: {height: PACK_OPTION_HEIGHT, borderRadius: RADIUS.card},
 });

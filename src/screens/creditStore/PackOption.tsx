@@ -5,12 +5,12 @@ import {RETOUCH_COST} from '../../catalog/retouches';
 import {AppText} from '../../components/AppText';
 import {Card} from '../../components/Card';
 import {PressableScale} from '../../components/PressableScale';
+import {Pulse} from '../../components/Pulse';
+import {TextSkeleton} from '../../components/TextSkeleton';
 import type {PricedPack} from '../../hooks/queries/usePricedPacks';
 import {useTheme} from '../../providers/ThemeProvider';
 import {FIXED_COLORS} from '../../theme/colors';
 import {RADIUS, SPACING} from '../../theme/layout';
-
-export const PACK_OPTION_HEIGHT = 92;
 
 interface PackOptionProps {
   pack: PricedPack;
@@ -33,6 +33,9 @@ export function PackOption({pack, isSelected, isDisabled, onPress}: PackOptionPr
       onPress={onPress}
     >
       <Card style={styles.card}>
+        {isSelected && (
+          <View style={[StyleSheet.absoluteFill, {backgroundColor: palette.accentSurface}]} />
+        )}
         <View style={[styles.artworkTile, isDark && styles.lightTile]}>
           <Image source={artworkAsset} resizeMode="contain" style={styles.artwork} />
         </View>
@@ -56,18 +59,34 @@ export function PackOption({pack, isSelected, isDisabled, onPress}: PackOptionPr
   );
 }
 
+export function PackOptionSkeleton(): ReactNode {
+  return (
+    <Card style={styles.card}>
+      <Pulse style={styles.artworkTile} />
+      <View style={styles.text}>
+        <TextSkeleton variant="overline" width="40%" />
+        <View style={styles.priceRow}>
+          <TextSkeleton variant="bannerTitle" width="45%" />
+          <TextSkeleton variant="subheading" width={46} />
+        </View>
+        <TextSkeleton variant="caption" width="65%" />
+      </View>
+    </Card>
+  );
+}
+
 const styles = StyleSheet.create({
   card: {
-    minHeight: PACK_OPTION_HEIGHT,
+    minHeight: 92,
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.md,
     padding: SPACING.md,
     paddingRight: SPACING.lg,
   },
-  artworkTile: {width: 64, height: 64},
+  artworkTile: {width: 64, height: 64, borderRadius: RADIUS.tile},
   // The artwork's black caps are invisible on a dark card.
-  lightTile: {padding: 6, borderRadius: RADIUS.tile, backgroundColor: FIXED_COLORS.packTile},
+  lightTile: {padding: 6, backgroundColor: FIXED_COLORS.packTile},
   artwork: {width: '100%', height: '100%'},
   text: {flex: 1},
   priceRow: {
