@@ -14,6 +14,7 @@ interface AestheticCardProps {
   onPress: () => void;
 }
 
+/** A caption that wraps makes the card taller, so that it covers no more of the photo. */
 export function AestheticCard({aestheticId, onPress}: AestheticCardProps): ReactNode {
   const {LinearGradient} = useAppContext().services;
   const {name, mood, previewAsset} = AESTHETICS[aestheticId];
@@ -26,28 +27,33 @@ export function AestheticCard({aestheticId, onPress}: AestheticCardProps): React
       onPress={onPress}
       style={[styles.card, hasWhiteBorder && styles.whiteCard]}
     >
-      <View
-        style={[
-          isFullBleed && StyleSheet.absoluteFill,
-          hasWhiteBorder && styles.borderedPhoto,
-          hasLetterbox && styles.letterboxedPhoto,
-        ]}
-      >
-        <Image source={previewAsset} style={styles.photo} />
-      </View>
-      {aestheticId === 'y2k-digicam-flash' && (
-        <Text allowFontScaling={false} style={styles.dateStamp}>
-          {'03  8  14'}
-        </Text>
-      )}
-      <View style={styles.caption}>
-        {isFullBleed && (
+      {isFullBleed && (
+        <View style={styles.fullBleedPhoto}>
+          <Image source={previewAsset} style={styles.photo} />
           <LinearGradient
-            colors={[FIXED_COLORS.overlayTransparent, FIXED_COLORS.scrim, FIXED_COLORS.overlayFill]}
-            locations={[0, 0.55, 1]}
-            style={styles.captionGradient}
+            colors={[
+              FIXED_COLORS.overlayTransparent,
+              FIXED_COLORS.scrim,
+              FIXED_COLORS.overlayOpaque,
+            ]}
+            locations={[0.54, 0.77, 1]}
+            style={StyleSheet.absoluteFill}
           />
+        </View>
+      )}
+      <View style={styles.pictureArea}>
+        {!isFullBleed && (
+          <View style={hasWhiteBorder ? styles.borderedPhoto : styles.letterboxedPhoto}>
+            <Image source={previewAsset} style={styles.photo} />
+          </View>
         )}
+        {aestheticId === 'y2k-digicam-flash' && (
+          <Text allowFontScaling={false} style={styles.dateStamp}>
+            {'03  8  14'}
+          </Text>
+        )}
+      </View>
+      <View style={styles.caption}>
         <AppText
           variant="cardTitle"
           color={hasWhiteBorder ? 'paperText' : 'overlayText'}
@@ -69,19 +75,18 @@ export function AestheticCard({aestheticId, onPress}: AestheticCardProps): React
 
 const styles = StyleSheet.create({
   card: {
-    aspectRatio: 4 / 5,
-    justifyContent: 'flex-end',
+    flexGrow: 1,
     borderRadius: RADIUS.card,
     backgroundColor: FIXED_COLORS.overlayOpaque,
     overflow: 'hidden',
   },
+  pictureArea: {aspectRatio: 1.08, justifyContent: 'flex-end'},
+  fullBleedPhoto: {position: 'absolute', width: '100%', aspectRatio: 4 / 5},
   whiteCard: {backgroundColor: FIXED_COLORS.paper},
   borderedPhoto: {flex: 1, marginTop: SPACING.md, marginHorizontal: SPACING.md},
   letterboxedPhoto: {flex: 1, marginTop: 26},
   photo: {position: 'absolute', width: '100%', height: '100%'},
-  captionGradient: {position: 'absolute', top: -48, left: 0, right: 0, bottom: 0},
   dateStamp: {
-    zIndex: 1,
     alignSelf: 'flex-end',
     marginRight: SPACING.md,
     fontFamily: FONT_FAMILIES.sevenSegment,

@@ -10,8 +10,10 @@ import {Button} from '../../components/Button';
 import {ListCard} from '../../components/Card';
 import {CreditPill} from '../../components/CreditPill';
 import {formatCount} from '../../components/formatting';
+import {InstantPhotoStack} from '../../components/InstantPhotoStack';
 import {ListRow} from '../../components/ListRow';
 import {Sheet} from '../../components/Sheet';
+import {useIsShortScreen} from '../../hooks/useIsShortScreen';
 import {ADJUST_KEYS} from '../../project/params';
 import {RADIUS, SPACING} from '../../theme/layout';
 
@@ -36,8 +38,18 @@ function AestheticSummary({aestheticId}: {aestheticId: AestheticId}): ReactNode 
 }
 
 function FreeToolsSummary(): ReactNode {
+  const hasArtwork = !useIsShortScreen();
   return (
     <>
+      {hasArtwork && (
+        <View style={styles.artwork}>
+          <InstantPhotoStack
+            frontAsset={AESTHETICS['summer-instant'].previewAsset}
+            leftAsset={AESTHETICS['35mm-golden-hour'].previewAsset}
+            rightAsset={AESTHETICS['movie-still'].previewAsset}
+          />
+        </View>
+      )}
       <View>
         <AppText variant="heading" role="heading">
           Free tools
@@ -95,8 +107,10 @@ export function SourceSheet({
 }
 
 const styles = StyleSheet.create({
-  preview: {aspectRatio: 1.3, borderRadius: RADIUS.card, overflow: 'hidden'},
-  previewImage: {width: '100%', height: '100%'},
+  preview: {aspectRatio: 1.08, borderRadius: RADIUS.card, overflow: 'hidden'},
+  // The faces are in the upper part of the 4:5 previews, so most of the crop is at the bottom.
+  previewImage: {width: '100%', height: '135%', top: '-8%'},
+  artwork: {alignItems: 'center', paddingTop: SPACING.sm},
   row: {flexDirection: 'row', alignItems: 'center', gap: 10, marginTop: SPACING.xs},
   fill: {flex: 1},
 });
