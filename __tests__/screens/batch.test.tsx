@@ -133,6 +133,15 @@ describe('with an aesthetic and 4 credits', () => {
     expect(context.services.server.balance).toBe(2);
   });
 
+  it('counts the prints of a partly successful batch', async () => {
+    jobApi.queueOutcomes('error');
+    await openReview(2);
+
+    await pressAndWaitForText(['Apply to 2 photos · 4 credits'], '1 print is ready');
+
+    expect(screen.getByRole('button', {name: 'Save 1'})).toBeOnTheScreen();
+  });
+
   it('leads back to the running batch instead of starting another', async () => {
     jobApi.queueOutcomes('hang');
     await openReview(1);

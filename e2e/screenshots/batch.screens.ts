@@ -43,8 +43,21 @@ test('Batch with an aesthetic', async ({app, context, page, server}) => {
   }
 
   await app.tapButton('Cancel the rest');
-  await expect(app.getButton('Save all')).toBeVisible();
+  await expect(app.getButton('Save 1')).toBeVisible();
   await captureScreen(app, 'batch-cancelled');
+});
+
+test('Batch in which every photo fails', async ({app, page, server}) => {
+  await page.setViewportSize(OTHER_VIEWPORTS[0]!);
+  const prints = new PrintsDriver(app);
+  await prints.seedProjects({photoName: 'street', edits: {aestheticId: '35mm-golden-hour'}});
+  await prints.buyCredits();
+  await prints.createBatch('35mm Golden Hour', (await createSamplePhotos()).slice(0, 2));
+  await server.queueModelOutcomes('error', 'error');
+  await app.tapButton(/^Apply to /);
+  await app.tapButton('Allow');
+  await expect(app.getText('No prints were made')).toBeVisible();
+  await captureScreen(app, 'batch-failed');
 });
 
 test('Free batch', async ({app, page}) => {
@@ -60,10 +73,10 @@ test('Free batch', async ({app, page}) => {
   await waitForThumbnails(app, 5);
   await captureScreen(app, 'batch-review-free');
   await app.tapButton(/^Apply to /);
-  await expect(app.getButton('Save all')).toBeVisible();
+  await expect(app.getButton('Save 5')).toBeVisible();
   await captureScreen(app, 'batch-finished');
   await page.emulateMedia({colorScheme: 'dark'});
-  await app.tapButton('Save all');
+  await app.tapButton('Save 5');
   await expect(app.getText('5 photos saved to your gallery')).toBeVisible();
   await captureScreen(app, 'batch-saved-dark');
 });

@@ -1,15 +1,21 @@
 import {type Batch, getBatchPhase, listItemIds} from '../store/batchStore';
 import {formatCount} from './formatting';
 
-function getFinishedTitle(succeededCount: number, itemCount: number): string {
-  if (succeededCount === 0) {
-    return 'No prints were made';
-  }
-  return succeededCount === itemCount ? 'Your set is ready' : 'Your set is partly done';
+interface BatchText {
+  title: string;
+  detail: string;
+}
+
+function describePartialResult(succeededCount: number, itemCount: number): BatchText {
+  const uneditedCount = itemCount - succeededCount;
+  return {
+    title: succeededCount === 1 ? '1 print is ready' : `${succeededCount} prints are ready`,
+    detail: `${uneditedCount} of ${itemCount} photos ${uneditedCount === 1 ? "wasn't" : "weren't"} edited`,
+  };
 }
 
 /** The heading of the Batch screen, and of the row in Prints that leads to it. */
-export function describeBatch(batch: Batch): {title: string; detail: string} {
+export function describeBatch(batch: Batch): BatchText {
   const itemCount = batch.items.length;
   const succeededCount = listItemIds(batch, ['succeeded']).length;
   const progress = `${succeededCount} of ${itemCount} done`;
@@ -28,6 +34,11 @@ export function describeBatch(batch: Batch): {title: string; detail: string} {
       return {title: 'Matching your set', detail};
     }
     case 'finished':
-      return {title: getFinishedTitle(succeededCount, itemCount), detail: progress};
+      if (succeededCount === 0) {
+        return {title: 'No prints were made', detail: progress};
+      }
+      return succeededCount === itemCount
+        ? {title: 'Your set is ready', detail: progress}
+        : describePartialResult(succeededCount, itemCount);
   }
 }

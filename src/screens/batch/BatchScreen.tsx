@@ -1,14 +1,11 @@
 import {useNavigation} from '@react-navigation/native';
 import {type ReactNode, useEffect} from 'react';
 import {useStore} from 'zustand';
-import {AESTHETIC_COST} from '../../catalog/aesthetics';
-import {Button} from '../../components/Button';
-import {formatCount} from '../../components/formatting';
 import {Notice} from '../../components/Notice';
 import {StackPage} from '../../components/StackPage';
 import {useIsOnline} from '../../hooks/useIsOnline';
 import {useAppContext} from '../../providers/AppContextProvider';
-import {type Batch, getBatchPhase, listItemIds} from '../../store/batchStore';
+import {type Batch, getBatchPhase} from '../../store/batchStore';
 import {closeBatch} from '../../workflows/batch/closeBatch';
 import {BATCH_MESSAGES} from '../../workflows/errorMessages';
 import {BatchFooter} from './BatchFooter';
@@ -18,14 +15,6 @@ import {FailureNotices} from './FailureNotices';
 import {PresetCard} from './PresetCard';
 import {useBatchActions} from './useBatchActions';
 
-/** The cost is an upper bound, because a result that is already paid is only downloaded. */
-function formatRetryLabel({preset}: Batch, photoCount: number): string {
-  const label = `Retry ${formatCount(photoCount, 'photo')}`;
-  return preset.aestheticId
-    ? `${label} · up to ${formatCount(photoCount * AESTHETIC_COST, 'credit')}`
-    : label;
-}
-
 function BatchPage({batch}: {batch: Batch}): ReactNode {
   const context = useAppContext();
   const navigation = useNavigation();
@@ -33,7 +22,6 @@ function BatchPage({batch}: {batch: Batch}): ReactNode {
   const isOnline = useIsOnline();
   const isRunning = getBatchPhase(batch) === 'running';
   const isPaused = isRunning && !isOnline && batch.preset.aestheticId !== null;
-  const retryableIds = listItemIds(batch, ['failed', 'cancelled']);
 
   // A running batch continues without its screen, and Prints leads back to it.
   useEffect(
@@ -49,16 +37,6 @@ function BatchPage({batch}: {batch: Batch}): ReactNode {
       <PresetCard batch={batch} />
       <BatchGrid batch={batch} onRetry={actions.retryItems} />
       <FailureNotices items={batch.items} />
-      {!isRunning && retryableIds.length > 0 && (
-        <Button
-          label={formatRetryLabel(batch, retryableIds.length)}
-          icon="refresh"
-          variant="secondary"
-          isCompact
-          isBusy={actions.isChecking}
-          onPress={() => actions.retryItems(retryableIds)}
-        />
-      )}
     </StackPage>
   );
 }

@@ -1,6 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
+import {AESTHETIC_COST} from '../../catalog/aesthetics';
 import {AppText} from '../../components/AppText';
 import {BusyOverlay} from '../../components/BusyOverlay';
 import {Button} from '../../components/Button';
@@ -11,6 +12,15 @@ import {useWorkflow} from '../../hooks/useWorkflow';
 import {type Batch, listItemIds} from '../../store/batchStore';
 import {saveBatchToGallery} from '../../workflows/batch/saveBatch';
 import {shareProjects} from '../../workflows/shareProjects';
+import type {BatchActions} from './useBatchActions';
+
+/** The cost is an upper bound, because a result that is already paid is only downloaded. */
+function formatRetryLabel({preset}: Batch, photoCount: number): string {
+  const label = `Retry ${formatCount(photoCount, 'photo')}`;
+  return preset.aestheticId
+    ? `${label} · up to ${formatCount(photoCount * AESTHETIC_COST, 'credit')}`
+    : label;
+}
 
 function SavedMessage({photoCount}: {photoCount: number}): ReactNode {
   const message = `${formatCount(photoCount, 'photo')} saved to your gallery`;
@@ -25,22 +35,41 @@ function SavedMessage({photoCount}: {photoCount: number}): ReactNode {
 
 interface FinishedFooterProps {
   batch: Batch;
+  actions: BatchActions;
 }
 
-export function FinishedFooter({batch}: FinishedFooterProps): ReactNode {
+export function FinishedFooter({batch, actions}: FinishedFooterProps): ReactNode {
   const navigation = useNavigation();
   const projectIds = listItemIds(batch, ['succeeded']);
   const totalCount = projectIds.length;
   const savedCount = batch.items.filter(item => item.isInGallery).length;
   const isSaved = savedCount === totalCount;
+  const quantity = totalCount === batch.items.length ? 'all' : totalCount;
+  const retryableIds = listItemIds(batch, ['failed', 'cancelled']);
+  const canRetry = retryableIds.length > 0;
   const sharing = useWorkflow(shareProjects);
   const saving = useWorkflow(async context => {
     await saveBatchToGallery(context);
     context.services.haptics.playEffect('success');
   });
 
+  const retryButton = canRetry && (
+    <Button
+      label={formatRetryLabel(batch, retryableIds.length)}
+      icon="refresh"
+      variant={totalCount === 0 ? 'primary' : 'link'}
+      isBusy={actions.isChecking}
+      onPress={() => actions.retryItems(retryableIds)}
+    />
+  );
+
   if (totalCount === 0) {
-    return <Button label="Done" variant="secondary" onPress={navigation.goBack} />;
+    return (
+      <>
+        {retryButton}
+        <Button label="Done" variant="secondary" onPress={navigation.goBack} />
+      </>
+    );
   }
   return (
     <>
@@ -48,14 +77,14 @@ export function FinishedFooter({batch}: FinishedFooterProps): ReactNode {
       <View style={styles.row}>
         {!isSaved && (
           <Button
-            label="Save all"
+            label={`Save ${quantity}`}
             icon="download-outline"
             onPress={saving.mutate}
             style={styles.fill}
           />
         )}
         <Button
-          label="Share all"
+          label={`Share ${quantity}`}
           icon="share-outline"
           variant={isSaved ? 'primary' : 'secondary'}
           isBusy={sharing.isPending}
@@ -63,7 +92,8 @@ export function FinishedFooter({batch}: FinishedFooterProps): ReactNode {
           style={styles.fill}
         />
       </View>
-      <Button label="Done" variant="text" onPress={navigation.goBack} />
+      {retryButton}
+      {(isSaved || !canRetry) && <Button label="Done" variant="text" onPress={navigation.goBack} />}
       {saving.isPending && !isSaved && (
         <BusyOverlay label={`Saving ${savedCount + 1} of ${totalCount}`} />
       )}
