@@ -91,7 +91,7 @@ describe('after Allow', () => {
     jobApi.queueOutcomes('error');
     await applyMovieStill();
 
-    await pressButton('Retry');
+    await pressButton('Retry · 2 credits');
 
     await waitFor(() => expect(listStoredProjects(services)[0]!.aestheticId).toBe('movie-still'));
     expect(await screen.findByLabelText('Balance: 18 credits')).toBeOnTheScreen();

@@ -40,6 +40,11 @@ test('AI failures', async ({app, editor, server, context}) => {
   await expect(app.getText("This edit couldn't be made for this photo")).toBeVisible();
   await captureScreen(app, 'editor-refused');
   await app.tapButton('Dismiss');
+  await server.queueModelOutcomes('error');
+  await app.tapButton(/^Enhance/);
+  await expect(app.getButton('Retry · 1 credit')).toBeVisible();
+  await captureScreen(app, 'editor-failed');
+  await app.tapButton('Dismiss');
   await context.setOffline(true);
   await app.tapButton(/^Sky/);
   await captureScreen(app, 'editor-offline');

@@ -4,11 +4,13 @@ import {getAiEdit} from '../../../catalog/aiEdits';
 import {Button} from '../../../components/Button';
 import {ConfirmSheet} from '../../../components/ConfirmSheet';
 import {FadeIn} from '../../../components/FadeIn';
+import {formatCount} from '../../../components/formatting';
 import {Notice} from '../../../components/Notice';
 import {useWorkflow} from '../../../hooks/useWorkflow';
 import type {AiOp} from '../../../project/op';
 import {applyUnappliedOp, removeUnappliedOp} from '../../../project/pendingJobs';
 import type {Project} from '../../../project/project';
+import type {AiJobFailure} from '../../../store/aiJobStore';
 import {SPACING} from '../../../theme/layout';
 import {hasAiJobErrorCode} from '../../../workflows/aiJobs/AiJobError';
 import {getErrorMessage} from '../../../workflows/errorMessages';
@@ -46,6 +48,16 @@ function UnappliedResultBar({session, op}: {session: EditSession; op: AiOp}): Re
   );
 }
 
+/** A job that is still pending may have a paid result, which a retry only downloads. */
+function formatRetryLabel({editId, error}: AiJobFailure, {pendingJobs}: Project): string {
+  if (hasAiJobErrorCode(error, ['download_failed'])) {
+    return 'Retry';
+  }
+  const cost = formatCount(getAiEdit(editId).cost, 'credit');
+  const isPending = pendingJobs.some(job => job.editId === editId);
+  return isPending ? `Retry · up to ${cost}` : `Retry · ${cost}`;
+}
+
 interface AiBarProps {
   session: EditSession;
   aiEdits: AiEdits;
@@ -63,7 +75,7 @@ export function AiBar({session, aiEdits}: AiBarProps): ReactNode {
         <Notice tone="error" title={title} detail={detail} onDismiss={aiEdits.dismissFailure}>
           {!hasAiJobErrorCode(failure.error, ['refused']) && (
             <Button
-              label="Retry"
+              label={formatRetryLabel(failure, session.project)}
               icon="refresh"
               isCompact
               onPress={() => aiEdits.retryEdit(failure.editId)}

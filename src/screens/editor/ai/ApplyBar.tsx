@@ -1,9 +1,9 @@
 import type {ReactNode} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {AESTHETIC_IDS, type AiEditId, isAestheticId} from '../../../catalog/aiEditIds';
 import {getAiEdit} from '../../../catalog/aiEdits';
 import {RETOUCHES} from '../../../catalog/retouches';
-import {AppText} from '../../../components/AppText';
+import {AppText, SINGLE_LINE} from '../../../components/AppText';
 import {Card} from '../../../components/Card';
 import {formatCount} from '../../../components/formatting';
 import {Icon} from '../../../components/Icon';
@@ -13,9 +13,12 @@ import {useAnnouncement} from '../../../hooks/useAnnouncement';
 import {useIsShortScreen} from '../../../hooks/useIsShortScreen';
 import {useTheme} from '../../../providers/ThemeProvider';
 import {RADIUS, SIZE, SPACING} from '../../../theme/layout';
+import {MAX_CONTROL_FONT_SCALE} from '../../../theme/typography';
 import {TileImage} from '../dock/TileImage';
 import {useAestheticTiles} from '../dock/useTiles';
 import type {EditSession} from '../useEditSession';
+
+const STATUS_TEXT = 'Not applied yet';
 
 interface ApplyBarProps {
   session: EditSession;
@@ -37,8 +40,9 @@ export function ApplyBar({
   const {palette} = useTheme();
   const tileUris = useAestheticTiles(session);
   const {name} = getAiEdit(editId);
-  const hasThumbnail = !useIsShortScreen();
-  useAnnouncement(`${name}. ${description}`);
+  const {fontScale} = useWindowDimensions();
+  const hasThumbnail = !useIsShortScreen() && fontScale <= 1;
+  useAnnouncement(`${STATUS_TEXT}: ${name}. ${description}`);
   return (
     <Card style={styles.bar}>
       {hasThumbnail && (
@@ -51,8 +55,13 @@ export function ApplyBar({
         </View>
       )}
       <View style={styles.text}>
-        <AppText variant="buttonSmall">{name}</AppText>
-        <AppText variant="footnote" color="textSecondary">
+        <AppText variant="label" color="accent" {...SINGLE_LINE}>
+          {STATUS_TEXT}
+        </AppText>
+        <AppText variant="buttonSmall" {...SINGLE_LINE}>
+          {name}
+        </AppText>
+        <AppText variant="footnote" color="textSecondary" {...SINGLE_LINE}>
           {description}
         </AppText>
       </View>
@@ -61,13 +70,21 @@ export function ApplyBar({
         onPress={onApply}
         style={[styles.applyButton, {backgroundColor: palette.buttonFill}]}
       >
-        <AppText variant="buttonSmall" color="buttonText">
+        <AppText
+          variant="buttonSmall"
+          color="buttonText"
+          maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+        >
           Apply
         </AppText>
         {cost > 0 && (
           <>
             <Icon name="sparkles" size={13} color="buttonText" />
-            <AppText variant="buttonSmall" color="buttonText">
+            <AppText
+              variant="buttonSmall"
+              color="buttonText"
+              maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+            >
               {cost}
             </AppText>
           </>
@@ -99,7 +116,7 @@ const styles = StyleSheet.create({
     borderRadius: 12,
     overflow: 'hidden',
   },
-  text: {flex: 1, gap: 1, marginLeft: 10, marginRight: SPACING.xs},
+  text: {flex: 1, marginLeft: 10, marginRight: SPACING.xs},
   applyButton: {
     flexDirection: 'row',
     alignItems: 'center',
