@@ -121,6 +121,15 @@ it('deletes the projects when "Delete local prints" is checked', async () => {
   expect((await readStoredIndex(context)).draftIds).toEqual([]);
 });
 
+it('hides "Delete local prints" when there is no project', async () => {
+  await openMe(await createSignedInContext());
+
+  await pressButton('Delete account');
+
+  await screen.findByLabelText('Delete your account?');
+  expect(screen.queryByRole('checkbox')).toBeNull();
+});
+
 it('can retry a deletion that did not reach the server', async () => {
   const context = await createSignedInContext();
   const restoreRoute = dropRequests(context.services.server, 'DELETE /account');

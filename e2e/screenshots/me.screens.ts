@@ -1,6 +1,7 @@
 import {subHours} from 'date-fns';
 import {captureScreen, OTHER_VIEWPORTS} from '../support/captureScreen';
 import {expect, test} from '../support/fixtures';
+import {PrintsDriver} from '../support/PrintsDriver';
 import {completeSignIn, enterCode, openSignIn, submitEmail} from '../support/signIn';
 
 const ENTRIES_URL = '**/credits/entries*';
@@ -23,7 +24,9 @@ const LEDGER_ENTRIES = [
 test.use({allowsFailedRequests: true});
 
 test('Me tab', async ({app, page, context, server}) => {
-  await app.buyCredits(20);
+  const prints = new PrintsDriver(app);
+  await prints.seedProjects({photoName: 'street'}, {photoName: 'dogs'});
+  await prints.buyCredits();
   await app.selectTabs('Me');
   await captureScreen(app, 'me-signed-out');
   await openSignIn(app);
@@ -98,6 +101,9 @@ test('Credit history', async ({app, page}) => {
   await captureScreen(app, 'credit-history');
   await page.emulateMedia({colorScheme: 'dark'});
   await captureScreen(app, 'credit-history-dark');
+  await page.setViewportSize(OTHER_VIEWPORTS[0]!);
+  await app.getText('Weekend Roll').scrollIntoViewIfNeeded();
+  await captureScreen(app, 'credit-history-scrolled-dark');
 });
 
 test('About and privacy', async ({app}) => {

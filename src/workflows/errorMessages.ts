@@ -140,6 +140,14 @@ export const BATCH_MESSAGES = {
   offline: {title: "You're offline", detail: 'Your set will carry on when you reconnect.'},
 } satisfies Record<string, ErrorMessage>;
 
+export function getAccountDeletionMessage(error: unknown): ErrorMessage {
+  const message = getErrorMessage(error);
+  // After any other network error, the request may have reached the server.
+  return error instanceof NetworkError && error.code === 'offline'
+    ? {...message, detail: "Your account wasn't deleted. Reconnect and try again."}
+    : message;
+}
+
 export function getErrorMessage(error: unknown): ErrorMessage {
   if (error instanceof DeviceError) {
     return DEVICE_MESSAGES[error.code];

@@ -8,7 +8,7 @@ import {Notice} from '../../components/Notice';
 import {useBalance} from '../../hooks/queries/useBalance';
 import {useAppContext} from '../../providers/AppContextProvider';
 import {deleteAccount} from '../../workflows/account/deleteAccount';
-import {getErrorMessage} from '../../workflows/errorMessages';
+import {getAccountDeletionMessage} from '../../workflows/errorMessages';
 import {CheckboxCard} from './CheckboxCard';
 
 interface DeleteAccountSheetProps {
@@ -39,6 +39,7 @@ export function DeleteAccountSheet({isVisible, onClose}: DeleteAccountSheetProps
     balance > 0 && !isStale
       ? `Your ${formatCount(balance, 'unused credit')}`
       : 'Any unused credits';
+  const hasProjects = savedIds.length + draftIds.length > 0;
   const draftText =
     draftIds.length > 0 ? ` and ${formatCount(draftIds.length, 'unsaved edit')}` : '';
   return (
@@ -58,14 +59,16 @@ export function DeleteAccountSheet({isVisible, onClose}: DeleteAccountSheetProps
       onConfirm={mutate}
       onClose={closeSheet}
     >
-      <CheckboxCard
-        label="Delete local prints"
-        detail={`${formatCount(savedIds.length, 'print')}${draftText}. Your gallery is not touched.`}
-        isChecked={shouldDeleteProjects}
-        isDisabled={isPending}
-        onChange={setShouldDeleteProjects}
-      />
-      {error && <Notice tone="error" {...getErrorMessage(error)} />}
+      {hasProjects && (
+        <CheckboxCard
+          label="Delete local prints"
+          detail={`${formatCount(savedIds.length, 'print')}${draftText}. Your gallery is not touched.`}
+          isChecked={shouldDeleteProjects}
+          isDisabled={isPending}
+          onChange={setShouldDeleteProjects}
+        />
+      )}
+      {error && <Notice tone="error" {...getAccountDeletionMessage(error)} />}
     </ConfirmSheet>
   );
 }

@@ -4,13 +4,13 @@ import Animated, {useAnimatedStyle, withTiming} from 'react-native-reanimated';
 import {PressableScale} from '../../components/PressableScale';
 import {useAppContext} from '../../providers/AppContextProvider';
 import {useTheme} from '../../providers/ThemeProvider';
-import {FIXED_COLORS} from '../../theme/colors';
 import {RADIUS} from '../../theme/layout';
 import {MOTION} from '../../theme/motion';
 
 const THUMB_SIZE = 26;
 const THUMB_TRAVEL = 20;
-const TRACK_PADDING = 2;
+const OFF_THUMB_SCALE = 0.7;
+const TRACK_BORDER_WIDTH = 2;
 
 interface SwitchProps {
   label: string;
@@ -25,8 +25,13 @@ export function Switch({label, isOn, onChange}: SwitchProps): ReactNode {
   const thumbStyle = useAnimatedStyle(() => ({
     transform: [
       {translateX: withTiming(isOn ? THUMB_TRAVEL : 0, {duration: MOTION.pressDurationMs})},
+      {scale: withTiming(isOn ? 1 : OFF_THUMB_SCALE, {duration: MOTION.pressDurationMs})},
     ],
   }));
+  const thumbColor = isOn ? palette.overlayText : palette.textSecondary;
+  const trackColors = isOn
+    ? {backgroundColor: palette.buttonFill, borderColor: palette.buttonFill}
+    : {backgroundColor: palette.tileSurface, borderColor: palette.textSecondary};
   return (
     <PressableScale
       role="switch"
@@ -38,8 +43,8 @@ export function Switch({label, isOn, onChange}: SwitchProps): ReactNode {
       }}
       style={styles.touchTarget}
     >
-      <View style={[styles.track, {backgroundColor: isOn ? palette.buttonFill : palette.track}]}>
-        <Animated.View style={[styles.thumb, thumbStyle]} />
+      <View style={[styles.track, trackColors]}>
+        <Animated.View style={[styles.thumb, {backgroundColor: thumbColor}, thumbStyle]} />
       </View>
     </PressableScale>
   );
@@ -48,15 +53,13 @@ export function Switch({label, isOn, onChange}: SwitchProps): ReactNode {
 const styles = StyleSheet.create({
   touchTarget: {justifyContent: 'center', marginVertical: -3},
   track: {
-    width: THUMB_SIZE + THUMB_TRAVEL + 2 * TRACK_PADDING,
-    padding: TRACK_PADDING,
+    width: THUMB_SIZE + THUMB_TRAVEL + 2 * TRACK_BORDER_WIDTH,
+    borderWidth: TRACK_BORDER_WIDTH,
     borderRadius: RADIUS.pill,
   },
   thumb: {
     width: THUMB_SIZE,
     height: THUMB_SIZE,
     borderRadius: RADIUS.pill,
-    backgroundColor: FIXED_COLORS.overlayText,
-    boxShadow: `0 1px 3px ${FIXED_COLORS.shadow}`,
   },
 });
