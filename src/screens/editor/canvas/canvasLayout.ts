@@ -4,6 +4,7 @@ import {SIZE} from '../../../theme/layout';
 
 const CANVAS_MARGIN = 12;
 const MIN_SLIDER_ROW_WIDTH = 280;
+const MIN_OVERLAID_PICTURE_HEIGHT = 160;
 
 export const PIXEL_RATIO = PixelRatio.get();
 
@@ -23,7 +24,7 @@ export function computeUnzoomedRect(sceneSize: Size, viewSize: Size): Rect {
   return fitRectWithMargin(sceneSize, viewSize, CANVAS_MARGIN);
 }
 
-/** Places the floating controls below the picture where they fit, and otherwise inside it. */
+/** Places the floating controls on the picture's bottom edge, or below a panorama. */
 export function computeControlsPosition(
   unzoomedRect: Rect,
   viewSize: Size,
@@ -33,10 +34,9 @@ export function computeControlsPosition(
     unzoomedRect.width - 2 * CANVAS_MARGIN,
     hasSlider ? MIN_SLIDER_ROW_WIDTH : SIZE.touchTarget,
   );
-  const fitsBelow = unzoomedRect.y >= SIZE.touchTarget + CANVAS_MARGIN;
-  const bottom = fitsBelow
-    ? Math.min((unzoomedRect.y - SIZE.touchTarget) / 2, CANVAS_MARGIN)
-    : unzoomedRect.y + CANVAS_MARGIN;
+  const belowOffset = unzoomedRect.y - CANVAS_MARGIN - SIZE.touchTarget;
+  const isBelow = unzoomedRect.height < MIN_OVERLAID_PICTURE_HEIGHT && belowOffset >= 0;
+  const bottom = isBelow ? belowOffset : unzoomedRect.y + CANVAS_MARGIN;
   return {position: 'absolute', left: (viewSize.width - width) / 2, bottom, width};
 }
 

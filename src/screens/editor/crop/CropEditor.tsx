@@ -54,11 +54,21 @@ export function CropEditor({session, image, onExit}: CropEditorProps): ReactNode
   return (
     <>
       <View style={styles.header}>
-        <Button label="Cancel" variant="text" isCompact onPress={onExit} />
+        <View style={styles.leading}>
+          <Button
+            label="Cancel"
+            variant="text"
+            isCompact
+            onPress={onExit}
+            style={styles.cancelButton}
+          />
+        </View>
         <AppText variant="subheading" role="heading">
           Crop
         </AppText>
-        <Button label="Done" isCompact onPress={commitCrop} />
+        <View style={styles.trailing}>
+          <Button label="Done" isCompact onPress={commitCrop} />
+        </View>
       </View>
       <View testID="crop-area" onLayout={handleLayout} style={styles.fill}>
         {viewSize && (
@@ -108,10 +118,11 @@ const styles = StyleSheet.create({
     height: SIZE.button,
     flexDirection: 'row',
     alignItems: 'center',
-    justifyContent: 'space-between',
-    paddingLeft: 2,
-    paddingRight: SPACING.md,
+    paddingHorizontal: SPACING.md,
   },
+  leading: {flex: 1, alignItems: 'flex-start'},
+  trailing: {flex: 1, alignItems: 'flex-end'},
+  cancelButton: {marginLeft: -10},
   fill: {flex: 1},
   toolbar: {
     flexDirection: 'row',
