@@ -37,7 +37,7 @@ it('offers the system settings when the gallery refuses the save', async () => {
 
   await pressButton('Open settings');
 
-  expect(screen.getByText('In Prints only · 300 × 300')).toBeOnTheScreen();
+  expect(screen.getByText('Saved to Prints')).toBeOnTheScreen();
   expect(systemSettings.openAppSettings).toHaveBeenCalledTimes(1);
 });
 

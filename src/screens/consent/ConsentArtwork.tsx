@@ -1,13 +1,14 @@
 import {useQuery} from '@tanstack/react-query';
 import type {ReactNode} from 'react';
 import {Image, ScrollView, StyleSheet, View} from 'react-native';
+import glowArtwork from '../../assets/artwork/glow.jpg';
 import type {AiEditId} from '../../catalog/aiEditIds';
 import {Icon} from '../../components/Icon';
 import {useIsShortScreen} from '../../hooks/useIsShortScreen';
 import {fitRect, scaleSize} from '../../project/geometry';
 import {useAppContext} from '../../providers/AppContextProvider';
 import {useTheme} from '../../providers/ThemeProvider';
-import {FIXED_COLORS, LIGHT_PALETTE} from '../../theme/colors';
+import {FIXED_COLORS} from '../../theme/colors';
 import {RADIUS, SPACING} from '../../theme/layout';
 import {type PreviewImage, renderAiInputPreview} from '../../workflows/renderPreviews';
 
@@ -30,9 +31,7 @@ function PhotoCard({image}: {image?: PreviewImage}): ReactNode {
           style={{width, height}}
         />
       ) : (
-        <View style={[styles.placeholder, {width, height}]}>
-          <Icon name="image" size={36} color="buttonFill" />
-        </View>
+        <Image source={glowArtwork} style={{width, height}} />
       )}
     </View>
   );
@@ -102,11 +101,6 @@ const styles = StyleSheet.create({
     backgroundColor: FIXED_COLORS.paper,
     boxShadow: `0 4px 12px ${FIXED_COLORS.shadow}`,
     transform: [{rotate: '-4deg'}],
-  },
-  placeholder: {
-    alignItems: 'center',
-    justifyContent: 'center',
-    backgroundColor: LIGHT_PALETTE.tileSurface,
   },
   dot: {width: 3, height: 3, marginRight: 4, borderRadius: RADIUS.pill},
   processor: {

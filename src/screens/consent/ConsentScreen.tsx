@@ -47,7 +47,7 @@ export function ConsentScreen({route}: ConsentScreenProps): ReactNode {
         <Notice
           tone="error"
           title={getErrorMessage(processorName.error).title}
-          detail="We can't name the AI processor yet, so nothing is sent."
+          detail="Nothing was sent. Try again in a moment."
         >
           <Button label="Retry" isCompact onPress={processorName.refetch} />
         </Notice>
@@ -79,7 +79,7 @@ export function ConsentScreen({route}: ConsentScreenProps): ReactNode {
           detail={`Only ${photos}, without stickers, and the edit name. No location.`}
         />
         <ListRow
-          icon="hourglass"
+          icon="server"
           title="Where it goes"
           detail={`Through our server to ${processorName.data ?? 'the AI processor'}. Our copies are gone within 24 hours.`}
         />

@@ -62,8 +62,8 @@ export function SignInCodeScreen({route}: StaticScreenProps<{email: string}>): R
       title="Check your email"
       description={
         <>
-          We sent a six-digit code to <AppText variant="bodyStrong">{email}</AppText>.{'\n'}It works
-          for 10 minutes.
+          We sent a six-digit code to <AppText variant="bodyStrong">{email}</AppText>. It works for
+          10 minutes.
         </>
       }
       field={<CodeInput code={code} isInvalid={isInvalid} onChangeText={changeText} />}

@@ -69,8 +69,6 @@ export function SignInEmailScreen(): ReactNode {
       <TextInput
         aria-label="Email address"
         value={text}
-        placeholder="you@example.com"
-        placeholderTextColor={palette.textSecondary}
         inputMode="email"
         autoComplete="email"
         autoCapitalize="none"
@@ -92,7 +90,7 @@ export function SignInEmailScreen(): ReactNode {
     <SignInPage
       icon="mail"
       title="Keep your credits"
-      description="Sign in and they survive a reinstall or a new phone. No password, just a code."
+      description="Sign in to keep them if you reinstall or change phones. No password, just a code."
       field={field}
       error={error}
     >

@@ -46,7 +46,7 @@ export function ReportForm({jobId, onSent}: ReportFormProps): ReactNode {
         ))}
       </ListCard>
       <AppText variant="caption" color="textSecondary" align="center">
-        We receive the edit's name and your reason, not the photo.
+        Your photo isn't sent with the report.
       </AppText>
     </>
   );

@@ -50,8 +50,9 @@ export function SavedSummary({
   const share = useWorkflow(shareProjects);
   const thumbnailMaxHeight = useSafeAreaFrame().height * (galleryError ? 0.15 : 0.29);
   const {width, height} = fitRect(image, {width: THUMBNAIL_MAX_WIDTH, height: thumbnailMaxHeight});
-  const destination = galleryError ? 'In Prints only' : 'In your gallery and in Prints';
-  useAnnouncement(`Saved. ${destination}`);
+  const title = galleryError ? 'Saved to Prints' : 'Saved';
+  const destination = galleryError ? 'Not in your gallery yet' : 'In your gallery and in Prints';
+  useAnnouncement(`${title}. ${destination}`);
 
   return (
     <>
@@ -61,10 +62,13 @@ export function SavedSummary({
       />
       <View style={styles.caption}>
         <AppText variant="heading" role="heading" align="center">
-          Saved
+          {title}
         </AppText>
         <AppText color="textSecondary" align="center">
-          {destination} · {formatPixelSize(image)}
+          {destination}
+        </AppText>
+        <AppText variant="caption" color="textSecondary" align="center">
+          {formatPixelSize(image)}
         </AppText>
       </View>
       {galleryError !== null && <GalleryErrorNotice error={galleryError} />}
@@ -76,12 +80,7 @@ export function SavedSummary({
         onPress={() => share.mutate([project.id])}
       />
       <ListCard>
-        <ListRow
-          icon="git-compare-outline"
-          title="Share before and after"
-          hasChevron
-          onPress={onCompare}
-        />
+        <ListRow icon="contrast" title="Share before and after" hasChevron onPress={onCompare} />
         <ListRow
           icon="copy-outline"
           title="Duplicate look to other photos"
