@@ -1,6 +1,14 @@
+import {writeFile} from 'node:fs/promises';
+import sharp from 'sharp';
 import {captureScreen, OTHER_VIEWPORTS} from '../support/captureScreen';
 import {expect, test} from '../support/fixtures';
 import {dragFinger, getPointIn, performTouchGesture} from '../support/touch';
+
+const COMPARISON_PHOTOS = [
+  {shape: 'portrait', photoName: 'portrait', width: 750, height: 1000},
+  {shape: 'landscape', photoName: 'coffee', width: 1200, height: 800},
+  {shape: 'panorama', photoName: 'skyline', width: 1600, height: 400},
+];
 
 test('Filters, Adjust, compare and history', async ({app, editor, page}) => {
   await app.openEditor('Dogs');
@@ -53,6 +61,24 @@ test('Stickers, the Saved sheet and the before-and-after card', async ({app, edi
   await expect(app.getButton('Share')).toBeEnabled();
   await captureScreen(app, 'before-and-after');
 });
+
+for (const {shape, photoName, width, height} of COMPARISON_PHOTOS) {
+  test(`The before-and-after card of a ${shape} photo`, async ({app}) => {
+    const buffer = await sharp(`dev/photos/${photoName}.jpg`)
+      .autoOrient()
+      .resize(width, height)
+      .toBuffer();
+    await app.openEditor({name: `${photoName}.jpg`, mimeType: 'image/jpeg', buffer});
+    await app.tapButton('Vintage');
+    await captureScreen(app, `editor-${shape}`);
+    await app.tapAndReceiveImage('Save');
+    await app.tapButton('Share before and after');
+    await expect(app.getButton('Save to gallery')).toBeEnabled();
+    await captureScreen(app, `before-and-after-${shape}`);
+    const card = await app.tapAndReceiveImage('Save to gallery');
+    await writeFile(`screenshots/before-and-after-${shape}.jpg`, card);
+  });
+}
 
 test('Import and save errors', async ({app}) => {
   await app.tapButton('Free tools');

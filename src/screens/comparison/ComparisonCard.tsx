@@ -1,38 +1,22 @@
 import type {ReactNode, Ref} from 'react';
-import {Image, type StyleProp, StyleSheet, View, type ViewStyle} from 'react-native';
+import {Image, StyleSheet, View} from 'react-native';
+import {useSafeAreaFrame} from 'react-native-safe-area-context';
+import glowArtwork from '../../assets/artwork/glow.jpg';
 import logoArtwork from '../../assets/artwork/logo.png';
 import {AppText} from '../../components/AppText';
-import {useLayoutSize} from '../../hooks/useLayoutSize';
-import {fitRect, type Size} from '../../project/geometry';
-import {LIGHT_PALETTE} from '../../theme/colors';
+import {FIXED_COLORS} from '../../theme/colors';
 import {SPACING} from '../../theme/layout';
-import type {Comparison, PreviewImage} from '../../workflows/renderPreviews';
+import type {Comparison} from '../../workflows/renderPreviews';
+import {computeComparisonLayout} from './comparisonLayout';
 
-/** The largest size of each photo, as fractions of the card's size. Their corners may overlap. */
-const BEFORE_BOUNDS = {width: 0.62, height: 0.38};
-const AFTER_BOUNDS = {width: 0.88, height: 0.54};
+const PERFORATION_COUNT = 18;
 
-interface LabeledPhotoProps {
-  label: string;
-  image: PreviewImage;
-  bounds: Size;
-  cardSize: Size;
-  style: StyleProp<ViewStyle>;
-}
-
-function LabeledPhoto({label, image, bounds, cardSize, style}: LabeledPhotoProps): ReactNode {
-  const {width, height} = fitRect(image, {
-    width: bounds.width * cardSize.width,
-    height: bounds.height * cardSize.height,
-  });
+function PerforationRow(): ReactNode {
   return (
-    <View style={[styles.photo, style]}>
-      <AppText variant="overline" color="paperText" allowFontScaling={false} style={styles.label}>
-        {label}
-      </AppText>
-      <View style={styles.photoBorder}>
-        <Image source={{uri: image.uri}} fadeDuration={0} style={{width, height}} />
-      </View>
+    <View style={styles.perforationRow}>
+      {Array.from({length: PERFORATION_COUNT}, (_value, index) => (
+        <View key={index} style={styles.perforation} />
+      ))}
     </View>
   );
 }
@@ -42,9 +26,10 @@ interface ComparisonCardProps {
   ref: Ref<View>;
 }
 
-/** The 4:5 view that is captured. */
+/** The view that is captured. It is about 4:5, and shorter for a wide photo. */
 export function ComparisonCard({comparison: {before, after}, ref}: ComparisonCardProps): ReactNode {
-  const [cardSize, handleLayout] = useLayoutSize();
+  const cardWidth = useSafeAreaFrame().width - 2 * SPACING.xl;
+  const layout = computeComparisonLayout(before, after, cardWidth);
   return (
     <View
       ref={ref}
@@ -52,56 +37,79 @@ export function ComparisonCard({comparison: {before, after}, ref}: ComparisonCar
       accessible
       role="img"
       aria-label="Before and after"
-      onLayout={handleLayout}
       style={styles.card}
     >
-      {cardSize && (
-        <>
-          <LabeledPhoto
-            label="Before"
-            image={before}
-            bounds={BEFORE_BOUNDS}
-            cardSize={cardSize}
-            style={styles.before}
-          />
-          <LabeledPhoto
-            label="After"
-            image={after}
-            bounds={AFTER_BOUNDS}
-            cardSize={cardSize}
-            style={styles.after}
-          />
-        </>
-      )}
-      <View style={styles.brand}>
+      <Image source={glowArtwork} resizeMode="stretch" fadeDuration={0} style={styles.glow} />
+      <PerforationRow />
+      <View style={[styles.collage, layout.collageSize]}>
+        <View style={styles.after}>
+          <Image source={{uri: after.uri}} fadeDuration={0} style={layout.afterSize} />
+        </View>
+        <View style={[styles.before, {padding: layout.beforeBorderWidth}]}>
+          <Image source={{uri: before.uri}} fadeDuration={0} style={layout.beforeSize} />
+          <View style={[styles.beforeLabel, {height: layout.beforeLabelHeight}]}>
+            <AppText variant="overline" color="paperText" allowFontScaling={false}>
+              Before
+            </AppText>
+          </View>
+        </View>
+      </View>
+      <View style={[styles.caption, {width: layout.collageSize.width}]}>
         <Image source={logoArtwork} fadeDuration={0} style={styles.logo} />
-        <AppText variant="cardTitle" color="paperText" allowFontScaling={false}>
+        <AppText
+          variant="cardTitle"
+          color="overlayText"
+          allowFontScaling={false}
+          style={styles.brandName}
+        >
           Safelight
         </AppText>
+        <AppText variant="overline" color="overlayCreditIcon" allowFontScaling={false}>
+          After
+        </AppText>
       </View>
+      <PerforationRow />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  card: {aspectRatio: 4 / 5, backgroundColor: LIGHT_PALETTE.tileSurface},
-  photo: {position: 'absolute'},
-  before: {top: SPACING.md, left: SPACING.md},
-  after: {
-    right: SPACING.md,
-    bottom: SPACING.md,
-    flexDirection: 'column-reverse',
-    alignItems: 'flex-end',
+  card: {alignItems: 'center', backgroundColor: FIXED_COLORS.filmBase, overflow: 'hidden'},
+  glow: {position: 'absolute', width: '100%', height: '100%', opacity: 0.65},
+  perforationRow: {
+    alignSelf: 'stretch',
+    flexDirection: 'row',
+    justifyContent: 'space-around',
+    marginVertical: 6,
   },
-  label: {margin: SPACING.xs},
-  photoBorder: {padding: SPACING.xs, backgroundColor: LIGHT_PALETTE.tileSurface},
-  brand: {
+  perforation: {width: 9, height: 6, borderRadius: 1.5, backgroundColor: FIXED_COLORS.overlayLine},
+  collage: {marginTop: SPACING.md},
+  after: {
     position: 'absolute',
-    left: SPACING.lg,
-    bottom: 13,
+    right: 0,
+    bottom: 0,
+    borderWidth: 1,
+    borderColor: FIXED_COLORS.overlayLine,
+    boxShadow: `0 4px 16px ${FIXED_COLORS.scrim}`,
+  },
+  before: {
+    position: 'absolute',
+    top: 0,
+    left: 0,
+    alignItems: 'center',
+    paddingBottom: 0,
+    backgroundColor: FIXED_COLORS.paper,
+    boxShadow: `0 3px 10px ${FIXED_COLORS.scrim}`,
+    transform: [{rotate: '-3deg'}],
+  },
+  beforeLabel: {justifyContent: 'center'},
+  caption: {
+    minWidth: '50%',
     flexDirection: 'row',
     alignItems: 'center',
-    gap: 6,
+    gap: SPACING.xs,
+    marginTop: SPACING.sm,
   },
-  logo: {width: 20, height: 20},
+  logo: {width: 22, height: 22},
+  brandName: {flex: 1},
 });

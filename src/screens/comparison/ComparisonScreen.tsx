@@ -87,6 +87,6 @@ export function ComparisonScreen({route}: ComparisonScreenProps): ReactNode {
 
 const styles = StyleSheet.create({
   cardArea: {flexGrow: 1, justifyContent: 'center'},
-  skeleton: {aspectRatio: 1},
+  skeleton: {aspectRatio: 4 / 5},
   footer: {gap: SPACING.sm},
 });
