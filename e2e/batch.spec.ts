@@ -25,7 +25,7 @@ test('six photos with a failed job and an unreadable file make four projects for
 
   await app.tapButton('Apply to 5 photos · 10 credits');
   await app.tapButton('Allow');
-  await expect(app.getButton('Save 4')).toBeVisible();
+  await expect(app.getButton('Save all')).toBeVisible();
   await expect(app.getText("2 of 6 photos weren't edited")).toBeVisible();
   await expect(app.getText('Photo 6: Unsupported image')).toBeVisible();
   await expect(app.getButton(/^Photo \d: Retry$/)).toBeVisible();

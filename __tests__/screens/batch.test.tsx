@@ -139,7 +139,7 @@ describe('with an aesthetic and 4 credits', () => {
 
     await pressAndWaitForText(['Apply to 2 photos · 4 credits'], '1 print is ready');
 
-    expect(screen.getByRole('button', {name: 'Save 1'})).toBeOnTheScreen();
+    expect(screen.getByRole('button', {name: 'Save photo'})).toBeOnTheScreen();
   });
 
   it('leads back to the running batch instead of starting another', async () => {

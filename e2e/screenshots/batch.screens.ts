@@ -43,7 +43,7 @@ test('Batch with an aesthetic', async ({app, context, page, server}) => {
   }
 
   await app.tapButton('Cancel the rest');
-  await expect(app.getButton('Save 1')).toBeVisible();
+  await expect(app.getButton('Save photo')).toBeVisible();
   await captureScreen(app, 'batch-cancelled');
 });
 
@@ -73,10 +73,10 @@ test('Free batch', async ({app, page}) => {
   await waitForThumbnails(app, 5);
   await captureScreen(app, 'batch-review-free');
   await app.tapButton(/^Apply to /);
-  await expect(app.getButton('Save 5')).toBeVisible();
+  await expect(app.getButton('Save all')).toBeVisible();
   await captureScreen(app, 'batch-finished');
   await page.emulateMedia({colorScheme: 'dark'});
-  await app.tapButton('Save 5');
+  await app.tapButton('Save all');
   await expect(app.getText('5 photos saved to your gallery')).toBeVisible();
   await captureScreen(app, 'batch-saved-dark');
 });

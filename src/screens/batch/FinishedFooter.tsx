@@ -44,7 +44,7 @@ export function FinishedFooter({batch, actions}: FinishedFooterProps): ReactNode
   const totalCount = projectIds.length;
   const savedCount = batch.items.filter(item => item.isInGallery).length;
   const isSaved = savedCount === totalCount;
-  const quantity = totalCount === batch.items.length ? 'all' : totalCount;
+  const quantity = totalCount === 1 ? 'photo' : 'all';
   const retryableIds = listItemIds(batch, ['failed', 'cancelled']);
   const canRetry = retryableIds.length > 0;
   const sharing = useWorkflow(shareProjects);
