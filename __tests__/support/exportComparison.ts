@@ -51,7 +51,6 @@ async function renderCanvas(scene: Scene): Promise<Bitmap> {
 function renderExport(scene: Scene): Promise<Bitmap> {
   const picture = recordPicture(scene.size, canvas => drawScene(canvas, scene, 1));
   const base64 = encodePicture({picture, ...scene.size, encoding: {format: 'jpeg', quality: 95}});
-  picture.dispose();
   return decodeBitmap(Buffer.from(base64, 'base64'));
 }
 

@@ -5,10 +5,12 @@ import type {EncodeRequest} from '../services/imaging';
 export function encodePicture({picture, width, height, encoding}: EncodeRequest): string {
   'worklet';
   const surface = Skia.Surface.Make(width, height);
+  surface?.getCanvas().drawPicture(picture);
+  // This frees the decoded photo before the snapshot and the encoded file are allocated.
+  picture.dispose();
   if (!surface) {
     throw new Error(`cannot allocate a surface of width ${width} and height ${height}`);
   }
-  surface.getCanvas().drawPicture(picture);
   const snapshot = surface.makeImageSnapshot();
   surface.dispose();
   const base64 =

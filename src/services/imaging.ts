@@ -44,7 +44,7 @@ export interface EncodeRequest {
 }
 
 export interface PictureEncoder {
-  /** Rasterizes the picture, which decodes the images in it, and returns the file as base64. */
+  /** Rasterizes the picture, which decodes its images, and disposes it. Returns base64. */
   encodePicture(request: EncodeRequest): Promise<string>;
 }
 

@@ -31,18 +31,14 @@ export async function runWithImage<Result>(
 }
 
 /** Records `draw` here, rasterizes it off the JS thread, and returns the file as base64. */
-export async function encodeDrawing(
+export function encodeDrawing(
   {services}: AppContext,
   {width, height}: Size,
   encoding: ImageEncoding,
   draw: (canvas: SkCanvas) => void,
 ): Promise<string> {
   const picture = recordPicture({width, height}, draw);
-  try {
-    return await services.pictureEncoder.encodePicture({picture, width, height, encoding});
-  } finally {
-    picture.dispose();
-  }
+  return services.pictureEncoder.encodePicture({picture, width, height, encoding});
 }
 
 /** Moves `image` to `outputPath`, and deletes its temporary file if that fails. */

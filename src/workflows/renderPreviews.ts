@@ -16,7 +16,7 @@ import type {ImageEncoding} from '../services/imaging';
 import {SIZE} from '../theme/layout';
 import type {AppContext} from './AppContext';
 import {createDataUri, encodeDrawing, runWithImage} from './imageFiles';
-import {encodeEditState} from './renderProject';
+import {recordEditState} from './renderProject';
 
 const JPEG: ImageEncoding = {format: 'jpeg', quality: 90};
 const PNG: ImageEncoding = {format: 'png'};
@@ -49,7 +49,8 @@ function encodePreview(
   return runWithImage(context, uri, async image => {
     const state = {...createCropOnlyState(getImageSize(image), crop), ...edits};
     const format = {sizeLimit: {maxEdgePx}, encoding: JPEG};
-    const base64 = await encodeEditState(context, project, state, image, format);
+    const request = recordEditState(context, project, state, image, format);
+    const base64 = await context.services.pictureEncoder.encodePicture(request);
     return {...computeSceneSize(state), base64};
   });
 }
@@ -124,7 +125,8 @@ export function renderEditTiles(
   return renderPhotoTiles(context, project, source, photo =>
     variants.map(edits => {
       const state = {...createCropOnlyState(getImageSize(photo), NO_CROP), ...edits};
-      return encodeEditState(context, project, state, photo, format);
+      const request = recordEditState(context, project, state, photo, format);
+      return context.services.pictureEncoder.encodePicture(request);
     }),
   );
 }

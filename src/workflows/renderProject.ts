@@ -4,10 +4,11 @@ import {computeDownscaleFactor, scaleSize, type Size, type SizeLimit} from '../p
 import {getEditState, type Project} from '../project/project';
 import {getPreviewPath, getRenderedFilePath} from '../project/projectFiles';
 import {drawScene} from '../renderer/drawScene';
+import {recordPicture} from '../renderer/recordPicture';
 import {computeSceneSize, createScene} from '../renderer/scene';
-import type {ImageEncoding} from '../services/imaging';
+import type {EncodeRequest, ImageEncoding} from '../services/imaging';
 import type {AppContext} from './AppContext';
-import {encodeDrawing, runWithImage} from './imageFiles';
+import {runWithImage} from './imageFiles';
 
 interface OutputFormat {
   sizeLimit: SizeLimit;
@@ -24,23 +25,20 @@ const THUMBNAIL_FORMAT: OutputFormat = {
   encoding: {format: 'jpeg', quality: 88},
 };
 
-/** Draws `state` over `image`, the base at any resolution, and returns the file as base64. */
-export async function encodeEditState(
+/** Records `state` over `image`, the base at any resolution, for `PictureEncoder`. */
+export function recordEditState(
   context: AppContext,
   project: Pick<Project, 'createdAt' | 'randomSeed'>,
   state: EditState,
   image: SkImage,
   {sizeLimit, encoding}: OutputFormat,
-): Promise<string> {
+): EncodeRequest {
   const scene = createScene(state, image, project, context.renderResources);
   const scale = computeDownscaleFactor(scene.size, sizeLimit);
-  try {
-    return await encodeDrawing(context, scaleSize(scene.size, scale), encoding, canvas =>
-      drawScene(canvas, scene, scale),
-    );
-  } finally {
-    scene.frame.picture.dispose();
-  }
+  const size = scaleSize(scene.size, scale);
+  const picture = recordPicture(size, canvas => drawScene(canvas, scene, scale));
+  scene.frame.picture.dispose();
+  return {picture, ...size, encoding};
 }
 
 async function writeRenderedFile(
@@ -49,11 +47,12 @@ async function writeRenderedFile(
   paths: {input: string; output: string},
   format: OutputFormat,
 ): Promise<void> {
-  const {fileStorage} = context.services;
-  const base64 = await runWithImage(context, fileStorage.getUri(paths.input), image =>
-    encodeEditState(context, project, getEditState(project), image, format),
+  const {fileStorage, pictureEncoder} = context.services;
+  // Afterwards the picture holds the only reference to the image, so the encoder can free it early.
+  const request = await runWithImage(context, fileStorage.getUri(paths.input), image =>
+    recordEditState(context, project, getEditState(project), image, format),
   );
-  await fileStorage.writeFile(paths.output, base64);
+  await fileStorage.writeFile(paths.output, await pictureEncoder.encodePicture(request));
 }
 
 export function hasCurrentThumbnail(project: Project): boolean {
