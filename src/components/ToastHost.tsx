@@ -33,7 +33,7 @@ export function ToastHost(): ReactNode {
   }
   const {action, ...message} = toast;
   return (
-    <FadeIn key={toast.title} style={[styles.toast, {top: insets.top + SIZE.button + SPACING.sm}]}>
+    <FadeIn key={toast.title} style={[styles.toast, {top: insets.top + SIZE.button + SPACING.xs}]}>
       <Notice {...message} onDismiss={() => dismissToast(context)}>
         {action && (
           <Button
