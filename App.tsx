@@ -18,7 +18,7 @@ export function App({services}: AppProps): ReactNode {
     <GestureHandlerRootView>
       <services.SafeAreaProvider>
         <ThemeProvider mode="system">
-          <ErrorBoundary FallbackComponent={CrashScreen}>
+          <ErrorBoundary FallbackComponent={CrashScreen} onError={services.logger.logError}>
             <AppContextProvider services={services}>
               <OverlayHost>
                 <AppNavigator />

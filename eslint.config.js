@@ -8,6 +8,7 @@ const LAYERS = [
   'hooks',
   'providers',
   'workflows',
+  'text',
   'store',
   'api',
   'renderer',

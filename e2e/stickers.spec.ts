@@ -1,8 +1,8 @@
 import sharp from 'sharp';
 import type {Point} from '../src/project/geometry';
-import {expect, test} from './support/fixtures';
 import type {AppDriver} from './support/AppDriver';
 import {takeStableScreenshot} from './support/captureScreen';
+import {expect, test} from './support/fixtures';
 import {createPlainPhoto} from './support/images';
 import {dragFinger, getPointIn, performTouchGesture} from './support/touch';
 

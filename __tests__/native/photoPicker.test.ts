@@ -1,4 +1,4 @@
-import {launchImageLibrary, type ImagePickerResponse} from 'react-native-image-picker';
+import {type ImagePickerResponse, launchImageLibrary} from 'react-native-image-picker';
 import {photoPicker} from '../../src/native/photoPicker';
 import {files, resetFileSystem} from './fakeReactNativeFs';
 

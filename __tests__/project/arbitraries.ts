@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import type {Crop, NormalizedRect} from '../../src/project/params';
+import type {Crop, NormalizedRect} from '../../src/project/cropParams';
 
 export const PROPERTY_OPTIONS = {seed: 20270109, numRuns: 200};
 

@@ -7,8 +7,8 @@ import {
   convertToOrientedRect,
   convertToUprightRect,
 } from '../../src/project/crop';
+import {type Crop, NO_CROP} from '../../src/project/cropParams';
 import type {Point, Size} from '../../src/project/geometry';
-import {type Crop, NO_CROP} from '../../src/project/params';
 import {LEFT_HALF, TOP_HALF} from '../support/edits';
 import {cropArbitrary, PROPERTY_OPTIONS, rectArbitrary} from './arbitraries';
 

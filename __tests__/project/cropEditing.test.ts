@@ -8,8 +8,8 @@ import {
   flipCrop,
   rotateCrop,
 } from '../../src/project/cropEditing';
+import {type Crop, NO_CROP} from '../../src/project/cropParams';
 import type {Size} from '../../src/project/geometry';
-import {type Crop, NO_CROP} from '../../src/project/params';
 import {PROPERTY_OPTIONS} from './arbitraries';
 
 const MIN_SIZE = {width: 0.125, height: 0.125};

@@ -1,3 +1,5 @@
+import {NO_ADJUST} from '../../src/project/colorParams';
+import {NO_CROP} from '../../src/project/cropParams';
 import {
   applyEditPreset,
   createEditPreset,
@@ -6,7 +8,6 @@ import {
   isEmptyPreset,
 } from '../../src/project/editPreset';
 import {createEditState, type EditState, getCrop} from '../../src/project/editState';
-import {NO_ADJUST, NO_CROP} from '../../src/project/params';
 import {createProject, getEditState, type Project} from '../../src/project/project';
 import {createStickerParams, LEFT_HALF} from '../support/edits';
 

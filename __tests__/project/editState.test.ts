@@ -1,7 +1,8 @@
+import {NO_CROP, type NormalizedRect} from '../../src/project/cropParams';
 import {getCrop, getVisibleFrameId} from '../../src/project/editState';
+import type {FrameChoice} from '../../src/project/frameParams';
 import {undoLastOp} from '../../src/project/history';
 import type {LocalEdit} from '../../src/project/op';
-import {type FrameChoice, NO_CROP, type NormalizedRect} from '../../src/project/params';
 import {
   createStickerEdit,
   createWarmthEdit,

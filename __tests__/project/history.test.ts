@@ -1,3 +1,4 @@
+import {NO_CROP} from '../../src/project/cropParams';
 import {
   appendOp,
   getHistoryRevision,
@@ -7,7 +8,6 @@ import {
   undoLastOp,
 } from '../../src/project/history';
 import {type AiOp, createOp, type LocalEdit} from '../../src/project/op';
-import {NO_CROP} from '../../src/project/params';
 import {createStickerEdit, createWarmthEdit, SEPIA_EDIT} from '../support/edits';
 import {createAiOp, createHistory, getState, SOURCE_STATE} from './ops';
 

@@ -1,9 +1,9 @@
 import {randomUUID} from 'node:crypto';
 import {type AiEditId, isAestheticId} from '../../src/catalog/aiEditIds';
+import {NO_CROP} from '../../src/project/cropParams';
 import {computeEditState, createEditState, type EditState} from '../../src/project/editState';
 import {appendOp, type EditHistory} from '../../src/project/history';
 import {type AiOp, aiOpSchema, createOp, type LocalEdit, type Op} from '../../src/project/op';
-import {NO_CROP} from '../../src/project/params';
 
 export const SOURCE_STATE = createEditState('source.jpg', {width: 4000, height: 3000});
 

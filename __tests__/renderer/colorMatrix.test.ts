@@ -1,5 +1,10 @@
 import {FILTER_IDS} from '../../src/catalog/filters';
-import {type AdjustParams, type FilterParams, NO_ADJUST, NO_FILTER} from '../../src/project/params';
+import {
+  type AdjustParams,
+  type FilterParams,
+  NO_ADJUST,
+  NO_FILTER,
+} from '../../src/project/colorParams';
 import {createBitmap, getPixel, type Pixel} from '../support/pixels';
 import {renderScene} from '../support/scenes';
 

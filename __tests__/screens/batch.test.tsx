@@ -3,13 +3,13 @@ import {screen, waitFor} from '@testing-library/react-native';
 import {DeviceError} from '../../src/services/DeviceError';
 import {runAiJob} from '../../src/workflows/aiJobs/runAiJob';
 import {grantAiConsent} from '../../src/workflows/consent';
-import {markProjectSaved} from '../../src/workflows/saveProject';
+import {markProjectSaved} from '../../src/workflows/projects/saveProject';
 import {createWarmthEdit, SEPIA_EDIT} from '../support/edits';
 import {FakeJobApi} from '../support/FakeJobApi';
 import {createSourcePhotos} from '../support/photoFiles';
 import {pressAndWaitForText, renderPrintsTab} from '../support/printsTab';
-import {createSavedProject} from '../support/testProjects';
 import {createTestContext, type TestContext} from '../support/testContext';
+import {createSavedProject} from '../support/testProjects';
 
 const DUPLICATE_BUTTONS = [/^Actions for /, 'Duplicate look to other photos'];
 

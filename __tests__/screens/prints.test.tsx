@@ -2,12 +2,12 @@ import {fireEvent, screen, waitFor} from '@testing-library/react-native';
 import {v7 as createUuid} from 'uuid';
 import {TAB_ROLE} from '../../src/components/tabRole';
 import {getRenderedFilePath} from '../../src/project/projectFiles';
-import {commitEdit} from '../../src/workflows/editProject';
+import {commitEdit} from '../../src/workflows/projects/editProject';
 import {SEPIA_EDIT} from '../support/edits';
 import {decodeBitmap} from '../support/pixels';
 import {pressAndWaitForText, renderPrintsTab} from '../support/printsTab';
-import {createSavedProject} from '../support/testProjects';
 import {createTestContext, importTestPhoto, type TestContext} from '../support/testContext';
+import {createSavedProject} from '../support/testProjects';
 
 let context: TestContext;
 

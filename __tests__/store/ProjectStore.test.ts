@@ -3,7 +3,7 @@ import {appendOp, undoLastOp} from '../../src/project/history';
 import type {AiOp} from '../../src/project/op';
 import {addPendingJob, createPendingJob, removePendingJob} from '../../src/project/pendingJobs';
 import type {Project} from '../../src/project/project';
-import {changeHistory, commitEdit} from '../../src/workflows/editProject';
+import {changeHistory, commitEdit} from '../../src/workflows/projects/editProject';
 import {startBackgroundSync} from '../../src/workflows/startBackgroundSync';
 import {createAiOp} from '../project/ops';
 import {createStickerEdit, createWarmthEdit, SEPIA_EDIT} from '../support/edits';

@@ -1,5 +1,5 @@
-import {type SkData, Skia} from '@shopify/react-native-skia';
 import {randomUUID} from 'node:crypto';
+import {type SkData, Skia} from '@shopify/react-native-skia';
 import {DeviceError} from '../../src/services/DeviceError';
 import type {DownloadRequest, FileStorage, UploadPart} from '../../src/services/FileStorage';
 import type {Services} from '../../src/services/Services';

@@ -1,6 +1,8 @@
+import {NO_ADJUST} from '../../src/project/colorParams';
+import {type Crop, NO_CROP} from '../../src/project/cropParams';
 import type {LocalEdit} from '../../src/project/op';
-import {type Crop, NO_ADJUST, NO_CROP, type StickerParams} from '../../src/project/params';
-import {commitEdit} from '../../src/workflows/editProject';
+import type {StickerParams} from '../../src/project/stickerParams';
+import {commitEdit} from '../../src/workflows/projects/editProject';
 import type {TestContext} from './testContext';
 
 export const SEPIA_EDIT: LocalEdit = {kind: 'filter', params: {filterId: 'sepia', strength: 100}};

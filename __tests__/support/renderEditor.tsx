@@ -2,7 +2,7 @@ import {fireEventAsync, renderAsync, screen} from '@testing-library/react-native
 import {Profiler} from 'react';
 import {App} from '../../App';
 import type {Project} from '../../src/project/project';
-import {TILE_SIZE_PX} from '../../src/workflows/renderPreviews';
+import {TILE_SIZE_PX} from '../../src/workflows/images/renderPreviews';
 import {createQuadrantJpeg, createSourcePhoto} from './photoFiles';
 import {pressButton} from './renderApp';
 import {createTestServices, type TestServices} from './testServices';

@@ -1,6 +1,6 @@
+import {type Crop, NO_CROP} from '../../src/project/cropParams';
 import {createEditState, type EditState} from '../../src/project/editState';
 import {scaleSize} from '../../src/project/geometry';
-import {type Crop, NO_CROP} from '../../src/project/params';
 import {drawScene} from '../../src/renderer/drawScene';
 import {loadRenderResources} from '../../src/renderer/renderResources';
 import {createScene, type Scene} from '../../src/renderer/scene';

@@ -1,7 +1,7 @@
 import {type ProjectIndex, readProjectIndex} from '../../src/store/projectRecords';
 import type {AppContext} from '../../src/workflows/AppContext';
 import {createAppContext} from '../../src/workflows/createAppContext';
-import {importPhoto} from '../../src/workflows/importPhoto';
+import {importPhoto} from '../../src/workflows/projects/importPhoto';
 import {createQuadrantJpeg, createSourcePhoto} from './photoFiles';
 import {type Bitmap, decodeBitmap} from './pixels';
 import {createTestServices, type TestServices} from './testServices';

@@ -1,6 +1,6 @@
 import type {LocalEdit} from '../../src/project/op';
-import {commitEdit} from '../../src/workflows/editProject';
-import {markProjectSaved} from '../../src/workflows/saveProject';
+import {commitEdit} from '../../src/workflows/projects/editProject';
+import {markProjectSaved} from '../../src/workflows/projects/saveProject';
 import {importTestPhoto, type TestContext} from './testContext';
 
 /** Imports a photo, applies `edits`, saves the project and returns its id. */

@@ -12,7 +12,13 @@ import {MemoryFileStorage} from './MemoryFileStorage';
 import {MemoryKeyValueStorage} from './MemoryKeyValueStorage';
 
 type MockedServiceName =
-  'gallery' | 'haptics' | 'photoPicker' | 'shareSheet' | 'systemSettings' | 'viewCapture';
+  | 'gallery'
+  | 'haptics'
+  | 'logger'
+  | 'photoPicker'
+  | 'shareSheet'
+  | 'systemSettings'
+  | 'viewCapture';
 
 /** The device starts online. A test goes offline with `onlineManager.setOnline(false)`. */
 export type TestServices = Services & {[Name in MockedServiceName]: jest.Mocked<Services[Name]>} & {
@@ -58,6 +64,7 @@ export function createTestServices(previous?: TestServices): TestServices {
     haptics: {playEffect: jest.fn()},
     imageResizer: createSharpResizer(fileStorage),
     keyValueStorage,
+    logger: {logError: jest.fn()},
     networkStatus: {subscribe: () => () => {}},
     photoPicker: {pickPhotos: jest.fn()},
     pictureEncoder: {encodePicture: async request => encodePicture(request)},

@@ -70,6 +70,7 @@ export async function createPreviewServices(photoPickerRoot: Root): Promise<Prev
     haptics: {playEffect: effect => recordSystemCall(`haptic ${effect}`)},
     imageResizer: canvasImageResizer,
     keyValueStorage,
+    logger: {logError: error => console.error(error)},
     networkStatus: browserNetworkStatus,
     photoPicker: createSamplePhotoPicker(photoPickerRoot),
     pictureEncoder: mainThreadPictureEncoder,

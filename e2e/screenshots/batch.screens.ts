@@ -1,4 +1,4 @@
-import {NO_ADJUST} from '../../src/project/params';
+import {NO_ADJUST} from '../../src/project/colorParams';
 import type {AppDriver, PhotoChoice} from '../support/AppDriver';
 import {captureScreen, OTHER_VIEWPORTS} from '../support/captureScreen';
 import {expect, test} from '../support/fixtures';

@@ -1,5 +1,5 @@
-import {expect, type Locator, type Page} from '@playwright/test';
 import {readFile} from 'node:fs/promises';
+import {expect, type Locator, type Page} from '@playwright/test';
 
 export interface PhotoFile {
   name: string;

@@ -1,5 +1,5 @@
-import {expect} from '@playwright/test';
 import {createHash} from 'node:crypto';
+import {expect} from '@playwright/test';
 import type {AppDriver} from './AppDriver';
 import {takeStableScreenshot} from './captureScreen';
 import {dragFinger, getPointIn} from './touch';

@@ -1,5 +1,5 @@
-import {expect, type Page} from '@playwright/test';
 import {mkdir, writeFile} from 'node:fs/promises';
+import {expect, type Page} from '@playwright/test';
 import type {Rect} from '../../src/project/geometry';
 import type {AppDriver} from './AppDriver';
 

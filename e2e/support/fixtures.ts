@@ -1,4 +1,4 @@
-import {test as baseTest, expect} from '@playwright/test';
+import {expect, test as baseTest} from '@playwright/test';
 import {AppDriver} from './AppDriver';
 import {DevServer} from './DevServer';
 import {EditorDriver} from './EditorDriver';

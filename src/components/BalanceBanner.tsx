@@ -1,11 +1,11 @@
 import type {PropsWithChildren, ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useBalance} from '../hooks/queries/useBalance';
+import {formatCount} from '../text/formatting';
 import {SPACING} from '../theme/layout';
 import {MAX_CONTROL_FONT_SCALE} from '../theme/typography';
 import {AppText} from './AppText';
 import {FilmBanner} from './FilmBanner';
-import {formatCount} from './formatting';
 import {Icon} from './Icon';
 
 export function getBalanceLabel(isStale: boolean): string {

@@ -2,8 +2,8 @@ import {useNavigation} from '@react-navigation/native';
 import type {ReactNode} from 'react';
 import {StyleSheet} from 'react-native';
 import {useBalance} from '../hooks/queries/useBalance';
+import {formatCount} from '../text/formatting';
 import {CreditPill} from './CreditPill';
-import {formatCount} from './formatting';
 import {PressableScale} from './PressableScale';
 
 /** Shows the balance and opens the credit store. */

@@ -1,7 +1,7 @@
 import type {PropsWithChildren, ReactNode} from 'react';
 import {NetworkError} from '../api/errors';
 import {useAnnouncement} from '../hooks/useAnnouncement';
-import {getErrorMessage} from '../workflows/errorMessages';
+import {getErrorMessage} from '../text/errorMessages';
 import {IconBadge} from './IconBadge';
 import {StateMessage} from './StateMessage';
 

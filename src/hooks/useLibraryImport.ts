@@ -1,5 +1,5 @@
 import {useState} from 'react';
-import {importPhoto} from '../workflows/importPhoto';
+import {importPhoto} from '../workflows/projects/importPhoto';
 import {useWorkflow} from './useWorkflow';
 
 interface LibraryImport {

@@ -2,10 +2,10 @@ import {useNavigation} from '@react-navigation/native';
 import {createEditPreset, isEmptyPreset} from '../project/editPreset';
 import {getEditState} from '../project/project';
 import {getBatchPhase} from '../store/batchStore';
+import {BATCH_MESSAGES} from '../text/errorMessages';
 import {getBatch} from '../workflows/batch/batchState';
 import {closeBatch} from '../workflows/batch/closeBatch';
 import {createBatch} from '../workflows/batch/createBatch';
-import {BATCH_MESSAGES} from '../workflows/errorMessages';
 import {showToast} from '../workflows/toasts';
 import {useWorkflow} from './useWorkflow';
 

@@ -6,7 +6,7 @@ import {useAppContext} from '../providers/AppContextProvider';
 import {computeSceneSize} from '../renderer/scene';
 import {DeviceError} from '../services/DeviceError';
 import type {ProjectEntry} from '../store/ProjectStore';
-import {prepareThumbnail} from '../workflows/prepareThumbnail';
+import {prepareThumbnail} from '../workflows/images/prepareThumbnail';
 
 /** A `failed` thumbnail belongs to a project that still opens. A `damaged` project does not open. */
 export type Thumbnail =

@@ -30,6 +30,7 @@ export function createNativeServices(): Services {
     haptics,
     imageResizer,
     keyValueStorage: createKeyValueStorage(),
+    logger: {logError: error => console.error(error)},
     networkStatus: createNetworkStatus(),
     photoPicker,
     pictureEncoder: createPictureEncoder(),

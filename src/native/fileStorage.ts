@@ -1,10 +1,10 @@
 import {Skia} from '@shopify/react-native-skia';
 import pLimit from 'p-limit';
-import * as fs from 'react-native-fs';
 import {v4 as createUuid} from 'uuid';
 import {DeviceError} from '../services/DeviceError';
 import type {FileStorage} from '../services/FileStorage';
 import {deleteIfPresent, throwWriteError, toAbsolutePath, toFileUri} from './files';
+import * as fs from 'react-native-fs';
 
 const READ_TIMEOUT_MS = 30_000;
 

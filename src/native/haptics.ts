@@ -1,4 +1,4 @@
-import {trigger, type HapticFeedbackTypes} from 'react-native-haptic-feedback';
+import {type HapticFeedbackTypes, trigger} from 'react-native-haptic-feedback';
 import type {HapticEffect, Haptics} from '../services/system';
 
 const FEEDBACK_TYPES: Record<HapticEffect, keyof typeof HapticFeedbackTypes> = {

@@ -1,4 +1,4 @@
-import {launchImageLibrary, type Asset} from 'react-native-image-picker';
+import {type Asset, launchImageLibrary} from 'react-native-image-picker';
 import {DeviceError} from '../services/DeviceError';
 import type {PhotoPicker, SourcePhoto} from '../services/imaging';
 import {deleteIfPresent, toAbsolutePath} from './files';

@@ -1,6 +1,6 @@
 import {type AiEditId, isAestheticId} from '../catalog/aiEditIds';
+import type {Crop} from './cropParams';
 import {type EditState, getCrop} from './editState';
-import type {Crop} from './params';
 
 interface AiInput {
   path: string;

@@ -1,6 +1,6 @@
 import {ASPECT_RATIOS} from '../catalog/cropRatios';
+import type {Crop, NormalizedRect} from './cropParams';
 import {clamp, type Rect, type Size} from './geometry';
-import type {Crop, NormalizedRect} from './params';
 
 type Orientation = Pick<Crop, 'quarterTurnCount' | 'isFlipped'>;
 

@@ -1,7 +1,7 @@
 import {ASPECT_RATIOS, type CropRatio} from '../catalog/cropRatios';
 import {composeCrops, convertToOrientedRect, convertToUprightRect, rotateSize} from './crop';
+import {type Crop, NO_CROP, type NormalizedRect} from './cropParams';
 import {clamp, fitRect, type Point, type Rect, type Size} from './geometry';
-import {type Crop, NO_CROP, type NormalizedRect} from './params';
 
 /** On one axis: -1 is the start edge, 1 is the end edge, and 0 is neither. */
 type Edge = -1 | 0 | 1;

@@ -4,10 +4,12 @@ import {AESTHETICS} from '../catalog/aesthetics';
 import {CROP_RATIOS} from '../catalog/cropRatios';
 import {FILTERS} from '../catalog/filters';
 import {FRAME_NAMES} from '../catalog/frames';
+import {NO_ADJUST} from './colorParams';
 import {applyCropRatio} from './cropEditing';
+import {NO_CROP} from './cropParams';
 import {type EditState, editStateSchema, getVisibleFrameId} from './editState';
+import {frameChoiceSchema} from './frameParams';
 import {createOp, type LocalEdit} from './op';
-import {frameChoiceSchema, NO_ADJUST, NO_CROP} from './params';
 import {type Project, updateHistory} from './project';
 
 export const editPresetSchema = editStateSchema

@@ -1,22 +1,12 @@
 import {z} from 'zod';
 import {AESTHETIC_IDS} from '../catalog/aiEditIds';
+import {adjustSchema, filterSchema, NO_ADJUST, NO_FILTER} from './colorParams';
 import {composeCrops} from './crop';
+import {type Crop, cropSchema, NO_CROP, sizeSchema} from './cropParams';
+import {type FrameChoice, frameChoiceSchema} from './frameParams';
 import type {Size} from './geometry';
 import type {AiOp, Op} from './op';
-import {
-  adjustSchema,
-  type Crop,
-  cropSchema,
-  filterSchema,
-  type FrameChoice,
-  frameChoiceSchema,
-  NO_ADJUST,
-  NO_CROP,
-  NO_FILTER,
-  sizeSchema,
-  type StickerParams,
-  stickerSchema,
-} from './params';
+import {type StickerParams, stickerSchema} from './stickerParams';
 
 export const editStateSchema = z.object({
   baseUri: z.string(),

@@ -1,14 +1,10 @@
 import {v7 as createUuid} from 'uuid';
 import {z} from 'zod';
 import {AESTHETIC_IDS, RETOUCH_IDS} from '../catalog/aiEditIds';
-import {
-  adjustSchema,
-  cropSchema,
-  filterSchema,
-  frameChoiceSchema,
-  sizeSchema,
-  stickerSchema,
-} from './params';
+import {adjustSchema, filterSchema} from './colorParams';
+import {cropSchema, sizeSchema} from './cropParams';
+import {frameChoiceSchema} from './frameParams';
+import {stickerSchema} from './stickerParams';
 
 const opBaseSchema = z.object({id: z.string(), createdAt: z.iso.datetime()});
 

@@ -1,10 +1,10 @@
 import {z} from 'zod';
 import {AESTHETIC_IDS, AI_EDIT_IDS} from '../catalog/aiEditIds';
+import {cropSchema} from './cropParams';
 import {computeEditState, createEditState, type EditState, editStateSchema} from './editState';
 import type {Size} from './geometry';
 import type {EditHistory} from './history';
 import {aiOpSchema, opSchema} from './op';
-import {cropSchema} from './params';
 
 /** An AI job whose outcome has not reached the project. It is persisted before the upload. */
 const pendingJobSchema = z.object({

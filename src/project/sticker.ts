@@ -1,7 +1,7 @@
 import {v7 as createUuid} from 'uuid';
 import type {StickerId} from '../catalog/stickers';
 import {clamp, type Point, type Rect, rotatePoint, type Size} from './geometry';
-import type {StickerParams} from './params';
+import type {StickerParams} from './stickerParams';
 
 export const MAX_STICKER_COUNT = 50;
 

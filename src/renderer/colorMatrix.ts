@@ -1,5 +1,5 @@
 import {FILTERS, type Rgb} from '../catalog/filters';
-import type {AdjustParams, FilterParams} from '../project/params';
+import type {AdjustParams, FilterParams} from '../project/colorParams';
 
 /** The weights of the input's red, green and blue in one output channel, and its offset. */
 type ChannelRow = readonly [red: number, green: number, blue: number, offset: number];

@@ -7,8 +7,8 @@ import {
   type SkPaint,
 } from '@shopify/react-native-skia';
 import {computePixelRect, rotateSize} from '../project/crop';
+import type {Crop} from '../project/cropParams';
 import type {Rect, Size} from '../project/geometry';
-import type {Crop} from '../project/params';
 
 export interface CroppedImage {
   image: SkImage;

@@ -4,7 +4,7 @@ import type {Camera} from './Camera';
 import type {FileStorage} from './FileStorage';
 import type {ImageResizer, PhotoPicker, PictureEncoder, ViewCapture} from './imaging';
 import type {KeyValueStorage} from './KeyValueStorage';
-import type {Gallery, Haptics, NetworkStatus, ShareSheet, SystemSettings} from './system';
+import type {Gallery, Haptics, Logger, NetworkStatus, ShareSheet, SystemSettings} from './system';
 import type {AdBannerProps, LinearGradientProps} from './views';
 
 /** Everything that the app needs from its platform. An entry point passes it to `<App>`. */
@@ -19,6 +19,7 @@ export interface Services {
   haptics: Haptics;
   imageResizer: ImageResizer;
   keyValueStorage: KeyValueStorage;
+  logger: Logger;
   networkStatus: NetworkStatus;
   photoPicker: PhotoPicker;
   pictureEncoder: PictureEncoder;

@@ -24,3 +24,8 @@ export interface Haptics {
 export interface SystemSettings {
   openAppSettings(): Promise<void>;
 }
+
+export interface Logger {
+  /** Receives an error that no screen or retry expects, which therefore indicates a defect. */
+  logError(error: unknown): void;
+}

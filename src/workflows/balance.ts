@@ -1,6 +1,7 @@
 import type {UseQueryOptions} from '@tanstack/react-query';
 import {getOwnerId} from '../store/sessionStore';
 import type {AppContext} from './AppContext';
+import {logError} from './logError';
 
 /** The first element of the key of every query that a ledger change makes stale. */
 export const CREDITS_QUERY_KEY = 'credits';
@@ -19,7 +20,9 @@ export function createBalanceQuery(context: AppContext, ownerId: string): UseQue
       const {balance} = await context.api.getBalance();
       if (!signal.aborted) {
         // A full device must not hide a balance that the server has just reported.
-        await context.stores.balanceCache.saveState({ownerId, balance}).catch(() => {});
+        await context.stores.balanceCache
+          .saveState({ownerId, balance})
+          .catch(error => logError(context, error));
       }
       return balance;
     },

@@ -1,4 +1,4 @@
-import {QueryClient} from '@tanstack/react-query';
+import {QueryCache, QueryClient} from '@tanstack/react-query';
 import pLimit from 'p-limit';
 import {createApiClient} from '../api/apiClient';
 import {loadRenderResources} from '../renderer/renderResources';
@@ -8,6 +8,7 @@ import {loadStores} from '../store/stores';
 import {endInvalidSession} from './account/endInvalidSession';
 import {sendAfterMerge} from './account/mergeDevice';
 import type {AppContext} from './AppContext';
+import {logError} from './logError';
 
 export async function createAppContext(services: Services): Promise<AppContext> {
   const [stores, renderResources] = await Promise.all([
@@ -26,6 +27,7 @@ export async function createAppContext(services: Services): Promise<AppContext> 
       },
     ),
     queryClient: new QueryClient({
+      queryCache: new QueryCache({onError: error => logError(context, error)}),
       defaultOptions: {
         queries: {...requestDefaults, refetchOnReconnect: 'always'},
         mutations: requestDefaults,

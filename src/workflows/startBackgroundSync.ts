@@ -5,6 +5,7 @@ import {resumeSession} from './account/resumeSession';
 import {resumePendingJobs} from './aiJobs/resumeAiJobs';
 import type {AppContext} from './AppContext';
 import {startBatchSync} from './batch/resumeBatch';
+import {settleTasks} from './logError';
 import {resumeUnfinishedPurchases} from './purchases/restorePurchases';
 
 const JOB_RETRY_INTERVAL_MS = 20_000;
@@ -12,7 +13,7 @@ const JOB_RETRY_INTERVAL_MS = 20_000;
 /** Each task keeps what it could not finish, and does nothing when nothing is unfinished. */
 async function resumeUnfinishedWork(context: AppContext): Promise<void> {
   if (onlineManager.isOnline() && focusManager.isFocused()) {
-    await Promise.allSettled([
+    await settleTasks(context, [
       resumeSession(context),
       resumeUnfinishedPurchases(context),
       resumePendingJobs(context),

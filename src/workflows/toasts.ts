@@ -1,6 +1,7 @@
 import type {Toast} from '../store/toastStore';
+import {getErrorMessage} from '../text/errorMessages';
 import type {AppContext} from './AppContext';
-import {getErrorMessage} from './errorMessages';
+import {logError} from './logError';
 
 export function showToast({services, stores}: AppContext, toast: Toast): void {
   if (toast.tone !== 'info') {
@@ -10,6 +11,7 @@ export function showToast({services, stores}: AppContext, toast: Toast): void {
 }
 
 export function showErrorToast(context: AppContext, error: unknown): void {
+  logError(context, error);
   const {title, detail, needsSettings} = getErrorMessage(error);
   const settingsAction = {
     label: 'Open settings',

@@ -5,7 +5,7 @@ import {resumeSession} from '../../../src/workflows/account/resumeSession';
 import {signOut} from '../../../src/workflows/account/signOut';
 import {runAiJob} from '../../../src/workflows/aiJobs/runAiJob';
 import {grantAiConsent} from '../../../src/workflows/consent';
-import {saveProject} from '../../../src/workflows/saveProject';
+import {saveProject} from '../../../src/workflows/projects/saveProject';
 import {
   type AccountContext,
   createAnonymousContext,

@@ -1,9 +1,9 @@
 import type {AiEditId} from '../../../src/catalog/aiEditIds';
 import type {Project} from '../../../src/project/project';
 import {type AiJobOutcome, findForegroundRun} from '../../../src/store/aiJobStore';
+import {type ErrorMessage, getErrorMessage} from '../../../src/text/errorMessages';
 import {runAiJob} from '../../../src/workflows/aiJobs/runAiJob';
 import {grantAiConsent} from '../../../src/workflows/consent';
-import {type ErrorMessage, getErrorMessage} from '../../../src/workflows/errorMessages';
 import {FakeJobApi} from '../../support/FakeJobApi';
 import type {FakeServer} from '../../support/FakeServer';
 import {blockResponses, dropRequests} from '../../support/faults';

@@ -3,7 +3,7 @@ import {undoLastOp} from '../../../src/project/history';
 import {applyUnappliedOp} from '../../../src/project/pendingJobs';
 import {cancelProjectJobs} from '../../../src/workflows/aiJobs/cancelAiJobs';
 import {resumePendingJobs} from '../../../src/workflows/aiJobs/resumeAiJobs';
-import {changeHistory, commitEdit} from '../../../src/workflows/editProject';
+import {changeHistory, commitEdit} from '../../../src/workflows/projects/editProject';
 import {startBackgroundSync} from '../../../src/workflows/startBackgroundSync';
 import {SEPIA_EDIT} from '../../support/edits';
 import {blockResponses, dropRequests, installFakeClock, setStorageFull} from '../../support/faults';

@@ -1,9 +1,9 @@
 import sharp from 'sharp';
+import {type Crop, NO_CROP} from '../../../src/project/cropParams';
 import {getCrop, getSourceCrop} from '../../../src/project/editState';
 import {undoLastOp} from '../../../src/project/history';
-import {type Crop, NO_CROP} from '../../../src/project/params';
 import {getEditState} from '../../../src/project/project';
-import {changeHistory, commitEdit} from '../../../src/workflows/editProject';
+import {changeHistory, commitEdit} from '../../../src/workflows/projects/editProject';
 import {
   commitCrop,
   createStickerEdit,

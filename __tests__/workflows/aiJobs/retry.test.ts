@@ -1,7 +1,7 @@
 import type {AiJobOutcome} from '../../../src/store/aiJobStore';
 import {cancelProjectJobs} from '../../../src/workflows/aiJobs/cancelAiJobs';
 import {recoverFailedJob, resumePendingJobs} from '../../../src/workflows/aiJobs/resumeAiJobs';
-import {commitEdit} from '../../../src/workflows/editProject';
+import {commitEdit} from '../../../src/workflows/projects/editProject';
 import {SEPIA_EDIT} from '../../support/edits';
 import {createErrorResponse} from '../../support/FakeServer';
 import {blockResponses, dropRequests, dropResponses, installFakeClock} from '../../support/faults';

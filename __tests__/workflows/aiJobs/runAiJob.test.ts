@@ -1,6 +1,6 @@
 import {onlineManager} from '@tanstack/react-query';
 import {undoLastOp} from '../../../src/project/history';
-import {changeHistory} from '../../../src/workflows/editProject';
+import {changeHistory} from '../../../src/workflows/projects/editProject';
 import {createErrorResponse} from '../../support/FakeServer';
 import {dropRequests, dropResponses, installFakeClock} from '../../support/faults';
 import {CONFIRM_ROUTE, CREATE_ROUTE, POLL_ROUTE} from '../../support/routes';

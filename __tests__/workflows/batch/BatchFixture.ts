@@ -1,5 +1,5 @@
+import {NO_ADJUST} from '../../../src/project/colorParams';
 import type {EditPreset} from '../../../src/project/editPreset';
-import {NO_ADJUST} from '../../../src/project/params';
 import type {SourcePhoto} from '../../../src/services/imaging';
 import {type BatchItemStatus, listItemIds} from '../../../src/store/batchStore';
 import {getBatch} from '../../../src/workflows/batch/batchState';

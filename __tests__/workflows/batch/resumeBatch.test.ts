@@ -3,7 +3,7 @@ import type {Unsubscribe} from '../../../src/services/system';
 import {resumePendingJobs} from '../../../src/workflows/aiJobs/resumeAiJobs';
 import {resumeBatch, startBatchSync} from '../../../src/workflows/batch/resumeBatch';
 import {cancelBatch} from '../../../src/workflows/batch/runBatch';
-import {deleteProject} from '../../../src/workflows/deleteProject';
+import {deleteProject} from '../../../src/workflows/projects/deleteProject';
 import {blockResponses, dropRequests, installFakeClock} from '../../support/faults';
 import {createSourcePhotos} from '../../support/photoFiles';
 import {CANCEL_ROUTE, DOWNLOAD_ROUTE} from '../../support/routes';

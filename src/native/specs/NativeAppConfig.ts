@@ -1,4 +1,4 @@
-import {TurboModuleRegistry, type TurboModule} from 'react-native';
+import {type TurboModule, TurboModuleRegistry} from 'react-native';
 
 /** Values that Xcode or Gradle fixed at build time. A URL that was not set is empty. */
 type AppConfig = {

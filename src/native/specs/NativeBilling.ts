@@ -1,4 +1,4 @@
-import {TurboModuleRegistry, type CodegenTypes, type TurboModule} from 'react-native';
+import {type CodegenTypes, type TurboModule, TurboModuleRegistry} from 'react-native';
 
 type StoreProduct = {
   productId: string;

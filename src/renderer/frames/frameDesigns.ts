@@ -1,4 +1,4 @@
-import type {FrameChoice} from '../../project/params';
+import type {FrameChoice} from '../../project/frameParams';
 import {BOOTH_STRIP} from './designs/boothStrip';
 import {CAMCORDER} from './designs/camcorder';
 import {CINEMA_BARS} from './designs/cinemaBars';

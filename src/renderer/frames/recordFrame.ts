@@ -1,6 +1,6 @@
 import type {SkPicture} from '@shopify/react-native-skia';
+import type {FrameChoice} from '../../project/frameParams';
 import {scaleSize, type Size} from '../../project/geometry';
-import type {FrameChoice} from '../../project/params';
 import {createRandom} from '../drawing/random';
 import {recordPicture} from '../recordPicture';
 import {

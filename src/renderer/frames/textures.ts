@@ -1,8 +1,8 @@
 import type {SkCanvas, SkImage} from '@shopify/react-native-skia';
+import {createArray} from '../drawing/createArray';
 import {runInDisposalScope} from '../drawing/disposalScope';
 import {createImageFill, createTextureFill} from '../drawing/fills';
 import {generateImage, rasterizeImage} from '../drawing/images';
-import {createArray} from '../drawing/createArray';
 import {createRandom, type GetRandom} from '../drawing/random';
 import {drawShape, drawWithTransform} from '../drawing/shapes';
 import {createLazyRecord} from '../lazyRecord';

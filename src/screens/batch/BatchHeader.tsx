@@ -2,10 +2,10 @@ import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import Animated, {useAnimatedStyle, withTiming} from 'react-native-reanimated';
 import {AppText} from '../../components/AppText';
-import {describeBatch} from '../../components/batchText';
 import {useAnnouncement} from '../../hooks/useAnnouncement';
 import {useTheme} from '../../providers/ThemeProvider';
 import {type Batch, getBatchPhase, IN_PROGRESS_STATUSES, listItemIds} from '../../store/batchStore';
+import {describeBatch} from '../../text/batchText';
 import {RADIUS, SPACING} from '../../theme/layout';
 import {MOTION} from '../../theme/motion';
 

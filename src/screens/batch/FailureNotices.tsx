@@ -1,7 +1,7 @@
 import type {ReactNode} from 'react';
 import {Notice} from '../../components/Notice';
 import type {BatchItem} from '../../store/batchStore';
-import {BATCH_MESSAGES, type ErrorMessage} from '../../workflows/errorMessages';
+import {BATCH_MESSAGES, type ErrorMessage} from '../../text/errorMessages';
 
 interface FailureGroup extends ErrorMessage {
   photoNumbers: number[];

@@ -5,13 +5,13 @@ import {AESTHETIC_COST} from '../../catalog/aesthetics';
 import {AppText} from '../../components/AppText';
 import {BusyOverlay} from '../../components/BusyOverlay';
 import {Button} from '../../components/Button';
-import {formatCount} from '../../components/formatting';
 import {Icon} from '../../components/Icon';
 import {useAnnouncement} from '../../hooks/useAnnouncement';
 import {useWorkflow} from '../../hooks/useWorkflow';
 import {type Batch, listItemIds} from '../../store/batchStore';
+import {formatCount} from '../../text/formatting';
 import {saveBatchToGallery} from '../../workflows/batch/saveBatch';
-import {shareProjects} from '../../workflows/shareProjects';
+import {shareProjects} from '../../workflows/projects/shareProjects';
 import type {BatchActions} from './useBatchActions';
 
 /** The cost is an upper bound, because a result that is already paid is only downloaded. */

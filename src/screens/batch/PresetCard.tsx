@@ -6,13 +6,13 @@ import {FRAME_NAMES} from '../../catalog/frames';
 import {AppText} from '../../components/AppText';
 import {Card} from '../../components/Card';
 import {CreditPill} from '../../components/CreditPill';
-import {formatAdjustment} from '../../components/formatting';
 import {ThumbnailImage} from '../../components/ThumbnailImage';
 import {useProject} from '../../hooks/useProject';
 import {useThumbnail} from '../../hooks/useThumbnail';
+import {ADJUST_KEYS} from '../../project/colorParams';
 import {type EditPreset, getPresetName} from '../../project/editPreset';
-import {ADJUST_KEYS} from '../../project/params';
 import type {Batch} from '../../store/batchStore';
+import {formatAdjustment} from '../../text/formatting';
 import {SPACING} from '../../theme/layout';
 
 function listLocalEditNames({filter, adjust, frameId, cropRatio}: EditPreset): string[] {

@@ -1,10 +1,10 @@
 import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {AI_JOB_PHASE_NAMES} from '../../components/aiJobText';
 import {AppText, SINGLE_LINE} from '../../components/AppText';
 import {Icon} from '../../components/Icon';
 import type {AiJobPhase} from '../../store/aiJobStore';
 import type {BatchItemStatus} from '../../store/batchStore';
+import {AI_JOB_PHASE_NAMES} from '../../text/aiJobText';
 import {type ColorName, FIXED_COLORS} from '../../theme/colors';
 import type {IconName} from '../../theme/icons';
 import {RADIUS, SPACING} from '../../theme/layout';

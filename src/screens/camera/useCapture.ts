@@ -2,7 +2,7 @@ import {type RefObject, useState} from 'react';
 import {useWorkflow} from '../../hooks/useWorkflow';
 import type {ViewfinderHandle} from '../../services/Camera';
 import {DeviceError} from '../../services/DeviceError';
-import {importPhoto} from '../../workflows/importPhoto';
+import {importPhoto} from '../../workflows/projects/importPhoto';
 
 interface Capture {
   capturePhoto: (isFlashOn: boolean) => void;

@@ -6,7 +6,7 @@ import logoArtwork from '../../assets/artwork/logo.png';
 import {AppText} from '../../components/AppText';
 import {FIXED_COLORS} from '../../theme/colors';
 import {SPACING} from '../../theme/layout';
-import type {Comparison} from '../../workflows/renderPreviews';
+import type {Comparison} from '../../workflows/images/renderPreviews';
 import {computeComparisonLayout} from './comparisonLayout';
 
 const PERFORATION_COUNT = 18;

@@ -11,7 +11,7 @@ import {useWorkflow} from '../../hooks/useWorkflow';
 import {useAppContext} from '../../providers/AppContextProvider';
 import type {Services} from '../../services/Services';
 import {SPACING} from '../../theme/layout';
-import {renderComparison} from '../../workflows/renderPreviews';
+import {renderComparison} from '../../workflows/images/renderPreviews';
 import {showToast} from '../../workflows/toasts';
 import {ComparisonCard} from './ComparisonCard';
 

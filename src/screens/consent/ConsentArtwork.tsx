@@ -10,7 +10,7 @@ import {useAppContext} from '../../providers/AppContextProvider';
 import {useTheme} from '../../providers/ThemeProvider';
 import {FIXED_COLORS} from '../../theme/colors';
 import {RADIUS, SPACING} from '../../theme/layout';
-import {type PreviewImage, renderAiInputPreview} from '../../workflows/renderPreviews';
+import {type PreviewImage, renderAiInputPreview} from '../../workflows/images/renderPreviews';
 
 const PHOTO_BOUNDS = {width: 136, height: 120};
 const PLACEHOLDER_SHAPE = {width: 1, height: 1};

@@ -11,9 +11,9 @@ import {PageHeading} from '../../components/PageHeading';
 import {StackPage} from '../../components/StackPage';
 import {useProcessorName} from '../../hooks/queries/useProcessorName';
 import {useWorkflow} from '../../hooks/useWorkflow';
+import {getErrorMessage} from '../../text/errorMessages';
 import {SPACING} from '../../theme/layout';
 import {grantAiConsent} from '../../workflows/consent';
-import {getErrorMessage} from '../../workflows/errorMessages';
 import {ConsentArtwork, type ConsentSubject} from './ConsentArtwork';
 
 function getSubjectTexts(subject: ConsentSubject | undefined): {

@@ -5,7 +5,7 @@ import logoArtwork from '../../assets/artwork/logo.png';
 import {Button} from '../../components/Button';
 import {StateMessage} from '../../components/StateMessage';
 import {useTheme} from '../../providers/ThemeProvider';
-import {getErrorMessage} from '../../workflows/errorMessages';
+import {getErrorMessage} from '../../text/errorMessages';
 
 /** The error boundary's fallback. It renders outside the navigator and the app context. */
 export function CrashScreen({error, resetErrorBoundary}: FallbackProps): ReactNode {

@@ -7,9 +7,9 @@ import {getAiEdit} from '../../catalog/aiEdits';
 import {PACKS} from '../../catalog/packs';
 import {AppText} from '../../components/AppText';
 import {Card} from '../../components/Card';
-import {formatRelativeDate, formatSignedNumber} from '../../components/formatting';
 import {ListRow} from '../../components/ListRow';
 import {SectionTitle} from '../../components/ListSection';
+import {formatRelativeDate, formatSignedNumber} from '../../text/formatting';
 import type {IconName} from '../../theme/icons';
 import {SPACING} from '../../theme/layout';
 

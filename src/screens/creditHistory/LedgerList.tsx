@@ -15,8 +15,8 @@ import {ScrollDivider, useIsScrolled} from '../../components/ScrollDivider';
 import {StateMessage} from '../../components/StateMessage';
 import {TextSkeleton} from '../../components/TextSkeleton';
 import {useLedgerEntries} from '../../hooks/queries/useLedgerEntries';
+import {getErrorMessage} from '../../text/errorMessages';
 import {SPACING} from '../../theme/layout';
-import {getErrorMessage} from '../../workflows/errorMessages';
 import {LedgerEntryRow} from './LedgerEntryRow';
 
 function hasSameDay(entry: LedgerEntry, neighbor: LedgerEntry | undefined): boolean {

@@ -2,10 +2,10 @@ import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {BalanceBanner, getBalanceLabel} from '../../components/BalanceBanner';
 import {CreditPill} from '../../components/CreditPill';
-import {formatCount} from '../../components/formatting';
 import {PageHeading} from '../../components/PageHeading';
 import {useBalance} from '../../hooks/queries/useBalance';
 import {useIsShortScreen} from '../../hooks/useIsShortScreen';
+import {formatCount} from '../../text/formatting';
 import {SPACING} from '../../theme/layout';
 
 interface StoreHeaderProps {

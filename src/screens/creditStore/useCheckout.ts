@@ -6,7 +6,7 @@ import type {Pack} from '../../catalog/packs';
 import {useWorkflow} from '../../hooks/useWorkflow';
 import {useAppContext} from '../../providers/AppContextProvider';
 import type {Toast} from '../../store/toastStore';
-import {getErrorMessage} from '../../workflows/errorMessages';
+import {getErrorMessage} from '../../text/errorMessages';
 import {
   getNothingToRestoreMessage,
   getOutstandingPurchaseMessage,

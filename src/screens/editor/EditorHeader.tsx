@@ -7,7 +7,7 @@ import {type EditHistory, redoNextOp, undoLastOp} from '../../project/history';
 import type {Project} from '../../project/project';
 import {useAppContext} from '../../providers/AppContextProvider';
 import {SIZE, SPACING} from '../../theme/layout';
-import {changeHistory} from '../../workflows/editProject';
+import {changeHistory} from '../../workflows/projects/editProject';
 import {HistoryButton} from './history/HistoryButton';
 import {SaveButton} from './save/SaveButton';
 

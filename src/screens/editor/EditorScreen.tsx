@@ -5,7 +5,7 @@ import {useStore} from 'zustand';
 import type {AiEditId} from '../../catalog/aiEditIds';
 import {Screen} from '../../components/Screen';
 import {useAppContext} from '../../providers/AppContextProvider';
-import {closeProject} from '../../workflows/closeProject';
+import {closeProject} from '../../workflows/projects/closeProject';
 import {showErrorToast} from '../../workflows/toasts';
 import {Editor} from './Editor';
 import {ProjectDeletedState, ProjectErrorState} from './ProjectErrorState';

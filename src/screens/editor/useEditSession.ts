@@ -4,7 +4,7 @@ import {computeEditState, type EditState} from '../../project/editState';
 import type {LocalEdit} from '../../project/op';
 import type {Project} from '../../project/project';
 import {useAppContext} from '../../providers/AppContextProvider';
-import {commitEdit} from '../../workflows/editProject';
+import {commitEdit} from '../../workflows/projects/editProject';
 
 /** The part of the edit state that a gesture changes. */
 export type LiveEdits = Pick<EditState, 'filter' | 'adjust' | 'stickers'>;

@@ -1,10 +1,10 @@
 import {useNavigation} from '@react-navigation/native';
 import type {ReactNode} from 'react';
 import {useStore} from 'zustand';
-import {formatDate} from '../../components/formatting';
 import {ListRow} from '../../components/ListRow';
 import {useWorkflow} from '../../hooks/useWorkflow';
 import {useAppContext} from '../../providers/AppContextProvider';
+import {formatDate} from '../../text/formatting';
 import {withdrawAiConsent} from '../../workflows/consent';
 import {Switch} from './Switch';
 

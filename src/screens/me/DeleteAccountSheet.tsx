@@ -3,12 +3,12 @@ import {type ReactNode, useState} from 'react';
 import {useStore} from 'zustand';
 import {AppText} from '../../components/AppText';
 import {ConfirmSheet} from '../../components/ConfirmSheet';
-import {formatCount} from '../../components/formatting';
 import {Notice} from '../../components/Notice';
 import {useBalance} from '../../hooks/queries/useBalance';
 import {useAppContext} from '../../providers/AppContextProvider';
+import {getAccountDeletionMessage} from '../../text/errorMessages';
+import {formatCount} from '../../text/formatting';
 import {deleteAccount} from '../../workflows/account/deleteAccount';
-import {getAccountDeletionMessage} from '../../workflows/errorMessages';
 import {CheckboxCard} from './CheckboxCard';
 
 interface DeleteAccountSheetProps {

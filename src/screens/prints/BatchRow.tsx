@@ -1,13 +1,13 @@
 import {useNavigation} from '@react-navigation/native';
 import type {ReactNode} from 'react';
 import {StyleSheet} from 'react-native';
-import {describeBatch} from '../../components/batchText';
 import {Card} from '../../components/Card';
 import {Icon} from '../../components/Icon';
 import {PressableScale} from '../../components/PressableScale';
 import {useProject} from '../../hooks/useProject';
 import {useThumbnail} from '../../hooks/useThumbnail';
 import type {Batch} from '../../store/batchStore';
+import {describeBatch} from '../../text/batchText';
 import {GRID_GAP, SPACING} from '../../theme/layout';
 import {ThumbnailRow} from './ThumbnailRow';
 

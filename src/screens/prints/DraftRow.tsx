@@ -2,9 +2,9 @@ import type {ReactNode} from 'react';
 import {StyleSheet} from 'react-native';
 import {Card} from '../../components/Card';
 import {useThumbnail} from '../../hooks/useThumbnail';
+import {describeDraft, DRAFT_TITLE, getDamageLabel} from '../../text/projectText';
 import {GRID_GAP, SPACING} from '../../theme/layout';
 import {ProjectButton, type ProjectItemProps} from './ProjectButton';
-import {describeDraft, DRAFT_TITLE, getDamageLabel} from './projectText';
 import {ThumbnailRow} from './ThumbnailRow';
 import {usePagedProject} from './usePagedProject';
 

@@ -1,8 +1,8 @@
 import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {AppText} from '../../components/AppText';
-import {formatCount} from '../../components/formatting';
 import {PressableScale} from '../../components/PressableScale';
+import {formatCount} from '../../text/formatting';
 
 interface DraftsHeaderProps {
   draftCount: number;

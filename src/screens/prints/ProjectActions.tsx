@@ -3,7 +3,6 @@ import {StyleSheet, View} from 'react-native';
 import {AppText} from '../../components/AppText';
 import {ListCard} from '../../components/Card';
 import {ConfirmSheet} from '../../components/ConfirmSheet';
-import {formatCount, formatRelativeDate} from '../../components/formatting';
 import {ListRow} from '../../components/ListRow';
 import {Notice} from '../../components/Notice';
 import {Sheet} from '../../components/Sheet';
@@ -13,11 +12,12 @@ import {useStartBatch} from '../../hooks/useStartBatch';
 import {type Thumbnail, useThumbnail} from '../../hooks/useThumbnail';
 import {useWorkflow} from '../../hooks/useWorkflow';
 import type {Project} from '../../project/project';
+import {getErrorMessage} from '../../text/errorMessages';
+import {formatCount, formatRelativeDate} from '../../text/formatting';
+import {DRAFT_TITLE, getProjectTitle} from '../../text/projectText';
 import {RADIUS, SPACING} from '../../theme/layout';
-import {deleteProject} from '../../workflows/deleteProject';
-import {getErrorMessage} from '../../workflows/errorMessages';
-import {shareProjects} from '../../workflows/shareProjects';
-import {DRAFT_TITLE, getProjectTitle} from './projectText';
+import {deleteProject} from '../../workflows/projects/deleteProject';
+import {shareProjects} from '../../workflows/projects/shareProjects';
 
 interface ProjectSummaryProps {
   project: Project;

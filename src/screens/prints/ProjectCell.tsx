@@ -2,13 +2,13 @@ import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useSafeAreaFrame} from 'react-native-safe-area-context';
 import {AppText} from '../../components/AppText';
-import {formatRelativeDate} from '../../components/formatting';
 import {Pulse} from '../../components/Pulse';
 import {ThumbnailImage} from '../../components/ThumbnailImage';
 import {useThumbnail} from '../../hooks/useThumbnail';
+import {formatRelativeDate} from '../../text/formatting';
+import {getDamageLabel, getProjectTitle} from '../../text/projectText';
 import {GRID_GAP, PAGE_MARGIN, RADIUS, SPACING} from '../../theme/layout';
 import {ProjectButton, type ProjectItemProps} from './ProjectButton';
-import {getDamageLabel, getProjectTitle} from './projectText';
 import {usePagedProject} from './usePagedProject';
 
 export const COLUMN_COUNT = 2;

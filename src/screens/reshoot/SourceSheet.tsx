@@ -9,12 +9,12 @@ import {AppText} from '../../components/AppText';
 import {Button} from '../../components/Button';
 import {ListCard} from '../../components/Card';
 import {CreditPill} from '../../components/CreditPill';
-import {formatCount} from '../../components/formatting';
 import {InstantPhotoStack} from '../../components/InstantPhotoStack';
 import {ListRow} from '../../components/ListRow';
 import {Sheet} from '../../components/Sheet';
 import {useIsShortScreen} from '../../hooks/useIsShortScreen';
-import {ADJUST_KEYS} from '../../project/params';
+import {ADJUST_KEYS} from '../../project/colorParams';
+import {formatCount} from '../../text/formatting';
 import {RADIUS, SPACING} from '../../theme/layout';
 
 function AestheticSummary({aestheticId}: {aestheticId: AestheticId}): ReactNode {

@@ -3,7 +3,7 @@ import {StyleSheet, View} from 'react-native';
 import {AppText} from '../../components/AppText';
 import {Icon} from '../../components/Icon';
 import {useAnnouncement} from '../../hooks/useAnnouncement';
-import {getErrorMessage} from '../../workflows/errorMessages';
+import {getErrorMessage} from '../../text/errorMessages';
 
 interface FieldErrorProps {
   error: unknown;

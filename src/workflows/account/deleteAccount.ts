@@ -1,6 +1,7 @@
 import type {AppContext} from '../AppContext';
 import {cancelAllJobs} from '../cancelAllJobs';
-import {deleteProject} from '../deleteProject';
+import {logError} from '../logError';
+import {deleteProject} from '../projects/deleteProject';
 import {showToast} from '../toasts';
 import {clearSession} from './clearSession';
 
@@ -23,7 +24,7 @@ export async function deleteAccount(
   await cancelAllJobs(context);
   await context.api.deleteAccount();
   // If the write fails, the account check at the next launch ends the session.
-  await clearSession(context).catch(() => {});
+  await clearSession(context).catch(error => logError(context, error));
   if (shouldDeleteProjects && !(await deleteAllProjects(context))) {
     const detail = "Some prints couldn't be removed. You can delete them in Prints.";
     showToast(context, {tone: 'error', title: DELETED_TITLE, detail});

@@ -1,5 +1,6 @@
 import type {AppContext} from '../AppContext';
 import {stopAiBatch} from '../batch/batchState';
+import {settleTasks} from '../logError';
 import {showToast} from '../toasts';
 import {clearSession} from './clearSession';
 
@@ -12,5 +13,5 @@ export async function endInvalidSession(context: AppContext): Promise<void> {
       'This sign-in is no longer valid, or its account was deleted. You can sign in again in Me.',
   });
   // If the write fails, the server rejects the stored token again at the next launch.
-  await Promise.allSettled([stopAiBatch(context), clearSession(context)]);
+  await settleTasks(context, [stopAiBatch(context), clearSession(context)]);
 }

@@ -1,4 +1,5 @@
 import type {AppContext} from '../AppContext';
+import {logError} from '../logError';
 
 /** The routes whose rows the merge moves from the device to the account. */
 const OWNER_PATH_PREFIXES = ['/credits', '/ai/jobs'];
@@ -7,7 +8,8 @@ const OWNER_PATH_PREFIXES = ['/credits', '/ai/jobs'];
  * Moves the device's credits and jobs into the account, unless that is already done. Concurrent
  * calls are safe, because the server counts a repeated merge once.
  */
-export async function completePendingMerge({api, stores}: AppContext): Promise<void> {
+export async function completePendingMerge(context: AppContext): Promise<void> {
+  const {api, stores} = context;
   const {account} = stores.session.getState();
   if (!account?.isMergePending) {
     return;
@@ -15,7 +17,9 @@ export async function completePendingMerge({api, stores}: AppContext): Promise<v
   await api.mergeDeviceLedger();
   if (stores.session.getState().account === account) {
     // If the write fails, the next launch repeats the merge.
-    await stores.session.saveState({account: {...account, isMergePending: false}}).catch(() => {});
+    await stores.session
+      .saveState({account: {...account, isMergePending: false}})
+      .catch(error => logError(context, error));
   }
 }
 

@@ -1,5 +1,5 @@
+import {getErrorMessage} from '../../text/errorMessages';
 import type {AppContext} from '../AppContext';
-import {getErrorMessage} from '../errorMessages';
 import {showToast} from '../toasts';
 import {completePendingMerge} from './mergeDevice';
 

@@ -1,5 +1,6 @@
 import type {AppContext} from '../AppContext';
 import {cancelAllJobs} from '../cancelAllJobs';
+import {logError} from '../logError';
 import {showToast} from '../toasts';
 import {clearSession} from './clearSession';
 
@@ -7,7 +8,7 @@ import {clearSession} from './clearSession';
 export async function signOut(context: AppContext): Promise<void> {
   await cancelAllJobs(context);
   // If the token cannot be revoked, its only copy is still deleted below.
-  await context.api.deleteSession().catch(() => {});
+  await context.api.deleteSession().catch(error => logError(context, error));
   await clearSession(context);
   showToast(context, {
     tone: 'info',

@@ -2,13 +2,13 @@ import isEqual from 'fast-deep-equal';
 import type {AiEditId} from '../../catalog/aiEditIds';
 import {selectAiInput} from '../../project/aiInput';
 import {computeCroppedSize} from '../../project/crop';
-import {NO_CROP} from '../../project/params';
+import {NO_CROP} from '../../project/cropParams';
 import {getEditState, type Project} from '../../project/project';
 import {getProjectFilePath} from '../../project/projectFiles';
 import {drawPhoto, getImageSize} from '../../renderer/drawPhoto';
 import type {ImageEncoding, TemporaryImage} from '../../services/imaging';
 import type {AppContext} from '../AppContext';
-import {encodeDrawing, runWithImage} from '../imageFiles';
+import {encodeDrawing, runWithImage} from '../images/imageFiles';
 
 const UPLOAD_MAX_EDGE_PX = 2048;
 const UPLOAD_ENCODING: ImageEncoding = {format: 'jpeg', quality: 85};

@@ -1,8 +1,8 @@
 import {onlineManager} from '@tanstack/react-query';
+import {type AiJobErrorCode, hasAiJobErrorCode} from '../../api/AiJobError';
 import type {PendingJob} from '../../project/project';
 import {type AiJobOutcome, findRun} from '../../store/aiJobStore';
 import type {AppContext} from '../AppContext';
-import {type AiJobErrorCode, hasAiJobErrorCode} from './AiJobError';
 import {loadPendingJobs} from './pendingJobRecords';
 import {settleJob} from './settleJob';
 import {trackRun} from './trackRun';

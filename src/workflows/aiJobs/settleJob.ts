@@ -1,8 +1,8 @@
+import {AiJobError, type AiJobErrorCode} from '../../api/AiJobError';
 import type {AiJob} from '../../api/apiClient';
 import {hasApiErrorCode} from '../../api/errors';
 import type {PendingJob} from '../../project/project';
 import type {AppContext} from '../AppContext';
-import {AiJobError, type AiJobErrorCode} from './AiJobError';
 import {discardPendingJob, isJobPending, recordCancelRequest} from './pendingJobRecords';
 import {storeJobResult} from './storeJobResult';
 import {waitForJob} from './waitForJob';

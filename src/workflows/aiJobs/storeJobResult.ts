@@ -1,13 +1,13 @@
+import {AiJobError} from '../../api/AiJobError';
+import type {Size} from '../../project/geometry';
 import {completePendingJob} from '../../project/pendingJobs';
 import type {PendingJob} from '../../project/project';
 import {getProjectFilePath} from '../../project/projectFiles';
 import {getImageSize} from '../../renderer/drawPhoto';
-import type {Size} from '../../project/geometry';
 import {DeviceError} from '../../services/DeviceError';
 import type {AppContext} from '../AppContext';
-import {runWithImage} from '../imageFiles';
+import {runWithImage} from '../images/imageFiles';
 import {showErrorToast} from '../toasts';
-import {AiJobError} from './AiJobError';
 
 /** Returns the size of the downloaded image, or null when no complete image arrived. */
 async function downloadImage(context: AppContext, url: string, path: string): Promise<Size | null> {

@@ -1,11 +1,11 @@
 import {onlineManager} from '@tanstack/react-query';
+import {AiJobError} from '../../api/AiJobError';
 import {ApiError, NetworkError} from '../../api/errors';
 import {addPendingJob} from '../../project/pendingJobs';
 import type {PendingJob, Project} from '../../project/project';
 import type {TemporaryImage} from '../../services/imaging';
 import type {AppContext} from '../AppContext';
-import {storeTemporaryImage} from '../imageFiles';
-import {AiJobError} from './AiJobError';
+import {storeTemporaryImage} from '../images/imageFiles';
 import {createJobInput} from './createJobInput';
 import {discardPendingJob} from './pendingJobRecords';
 

@@ -1,7 +1,7 @@
+import {type AiJobErrorCode, hasAiJobErrorCode} from '../../api/AiJobError';
 import {type AiJobOutcome, type AiJobRun, findRun} from '../../store/aiJobStore';
 import type {AppContext} from '../AppContext';
 import {refreshCredits} from '../balance';
-import {type AiJobErrorCode, hasAiJobErrorCode} from './AiJobError';
 import {recordCancelRequest} from './pendingJobRecords';
 
 type RunDescription = Omit<AiJobRun, 'abortController' | 'outcome'>;

@@ -1,7 +1,8 @@
 import {listItemIds} from '../../store/batchStore';
 import type {AppContext} from '../AppContext';
-import {deleteProject} from '../deleteProject';
-import {markProjectSaved} from '../saveProject';
+import {logError, settleTasks} from '../logError';
+import {deleteProject} from '../projects/deleteProject';
+import {markProjectSaved} from '../projects/saveProject';
 import {getBatch} from './batchState';
 
 /** A paid result is saved and not deleted, so a project with a pending job has to wait for it. */
@@ -25,7 +26,8 @@ async function cleanUpProject(context: AppContext, projectId: string): Promise<v
 export async function cleanUpDiscardedProjects(context: AppContext): Promise<void> {
   const {batches} = context.stores;
   await batches.enqueueCleanup(() =>
-    Promise.allSettled(
+    settleTasks(
+      context,
       batches.getState().discardedProjectIds.map(projectId => cleanUpProject(context, projectId)),
     ),
   );
@@ -49,7 +51,7 @@ export async function removeItems(context: AppContext, projectIds: string[]): Pr
       batch: items.length > 0 ? {...batch, items} : null,
       discardedProjectIds: [...discardedProjectIds, ...unfinishedIds],
     })
-    .catch(() => {});
+    .catch(error => logError(context, error));
   await cleanUpDiscardedProjects(context);
 }
 

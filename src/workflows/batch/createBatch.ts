@@ -2,10 +2,11 @@ import {v7 as createUuid} from 'uuid';
 import {applyEditPreset, type EditPreset} from '../../project/editPreset';
 import type {SourcePhoto} from '../../services/imaging';
 import type {Batch, BatchItem} from '../../store/batchStore';
+import {getErrorMessage} from '../../text/errorMessages';
 import type {AppContext} from '../AppContext';
-import {deleteProject} from '../deleteProject';
-import {getErrorMessage} from '../errorMessages';
-import {importPhoto} from '../importPhoto';
+import {logError} from '../logError';
+import {deleteProject} from '../projects/deleteProject';
+import {importPhoto} from '../projects/importPhoto';
 import {findItem, updateItems} from './batchState';
 
 async function importItem(
@@ -51,7 +52,9 @@ export async function createBatch(
     isInGallery: false,
   }));
   // If this write fails, the first import's write includes it or reports the cause.
-  await context.stores.batches.saveState({batch: {...source, items}}).catch(() => {});
+  await context.stores.batches
+    .saveState({batch: {...source, items}})
+    .catch(error => logError(context, error));
   for (const {projectId, photo} of imports) {
     await importItem(context, projectId, photo, source.preset);
   }

@@ -4,6 +4,7 @@ import type {Unsubscribe} from '../../services/system';
 import {listItemIds} from '../../store/batchStore';
 import type {ProjectEntry} from '../../store/ProjectStore';
 import type {AppContext} from '../AppContext';
+import {logError} from '../logError';
 import {getBatch} from './batchState';
 import {cleanUpDiscardedProjects, removeItems} from './closeBatch';
 import {runBatch} from './runBatch';
@@ -30,7 +31,8 @@ export async function resumeBatch(context: AppContext): Promise<void> {
 /** Resumes the batch now, on reconnection, and whenever a job ends or a project is deleted. */
 export function startBatchSync(context: AppContext): Unsubscribe {
   // The next event repeats whatever this attempt could not do.
-  const attemptResume = (): Promise<void> => resumeBatch(context).catch(() => {});
+  const attemptResume = (): Promise<void> =>
+    resumeBatch(context).catch(error => logError(context, error));
   const subscriptions = [
     onlineManager.subscribe(attemptResume),
     context.stores.projects.index.subscribe((index, previousIndex) => {

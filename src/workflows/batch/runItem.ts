@@ -3,12 +3,12 @@ import type {AestheticId} from '../../catalog/aiEditIds';
 import type {TemporaryImage} from '../../services/imaging';
 import type {AiJobOutcome} from '../../store/aiJobStore';
 import type {BatchItem} from '../../store/batchStore';
+import {getErrorMessage} from '../../text/errorMessages';
 import {createJobInput} from '../aiJobs/createJobInput';
 import {recoverFailedJob} from '../aiJobs/resumeAiJobs';
 import {runAiJob} from '../aiJobs/runAiJob';
 import type {AppContext} from '../AppContext';
-import {getErrorMessage} from '../errorMessages';
-import {markProjectSaved} from '../saveProject';
+import {markProjectSaved} from '../projects/saveProject';
 import {findItem, getBatch, updateItems} from './batchState';
 
 /** Resolves with the outcome of a job that is already paid, or with null when there is none. */

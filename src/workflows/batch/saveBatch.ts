@@ -1,5 +1,5 @@
 import type {AppContext} from '../AppContext';
-import {saveProject} from '../saveProject';
+import {saveProject} from '../projects/saveProject';
 import {getBatch, updateItems} from './batchState';
 
 /** Writes each succeeded item to the gallery once. After a rejection, a new call does the rest. */

@@ -1,8 +1,8 @@
 import {hasApiErrorCode} from '../../api/errors';
 import type {OutstandingPurchase} from '../../store/purchaseStore';
 import type {Toast} from '../../store/toastStore';
+import {getErrorMessage} from '../../text/errorMessages';
 import type {AppContext} from '../AppContext';
-import {getErrorMessage} from '../errorMessages';
 import {showToast} from '../toasts';
 
 export function getOutstandingPurchaseMessage(purchase: OutstandingPurchase): Toast {

@@ -4,6 +4,7 @@ import type {Purchase} from '../../services/Billing';
 import type {OutstandingPurchase} from '../../store/purchaseStore';
 import type {AppContext} from '../AppContext';
 import {refreshCredits} from '../balance';
+import {logError} from '../logError';
 
 export interface RedemptionResult {
   /** The credits of the purchases that the server accepted. */
@@ -12,14 +13,15 @@ export interface RedemptionResult {
 }
 
 /** Returns the pack's credits. A product that is not in `PACKS` stays unfinished and returns 0. */
-async function redeemPurchase({api, services}: AppContext, purchase: Purchase): Promise<number> {
+async function redeemPurchase(context: AppContext, purchase: Purchase): Promise<number> {
+  const {api, services} = context;
   const pack = PACKS.find(({id}) => id === purchase.packId);
   if (!pack) {
     return 0;
   }
   await api.submitPurchase({...purchase, packId: pack.id});
   // If this fails, the store delivers the purchase again, and the server credits it only once.
-  await services.billing.finishPurchase(purchase).catch(() => {});
+  await services.billing.finishPurchase(purchase).catch(error => logError(context, error));
   return pack.credits;
 }
 

@@ -1,8 +1,8 @@
 import type {SkCanvas} from '@shopify/react-native-skia';
 import {format} from 'date-fns';
 import type {Point} from '../../../project/geometry';
-import {createCirclePath} from '../../drawing/paths';
 import {createArray} from '../../drawing/createArray';
+import {createCirclePath} from '../../drawing/paths';
 import {drawShape} from '../../drawing/shapes';
 import type {FrameDesign} from '../FrameDesign';
 import {computeOverlayLayout, getBottom, getRight, outsetRect} from '../parts/layouts';

@@ -1,8 +1,8 @@
 import type {SkCanvas} from '@shopify/react-native-skia';
 import {format} from 'date-fns';
 import type {Point} from '../../../project/geometry';
-import {createLinearGradient, createSpeckledFill} from '../../drawing/fills';
 import {createArray} from '../../drawing/createArray';
+import {createLinearGradient, createSpeckledFill} from '../../drawing/fills';
 import {createNoise, type GetRandom} from '../../drawing/random';
 import {drawOutsideRects, drawShape} from '../../drawing/shapes';
 import {drawText} from '../../drawing/text';

@@ -1,9 +1,9 @@
 import {BlendMode, type SkCanvas} from '@shopify/react-native-skia';
 import type {Point} from '../../../project/geometry';
+import {createArray} from '../../drawing/createArray';
 import {createLinearGradient, createSpeckledFill, createTextureFill} from '../../drawing/fills';
 import type {Fill} from '../../drawing/paint';
 import {computePolarPoint, createPolygonPath, createPolylinePath} from '../../drawing/paths';
-import {createArray} from '../../drawing/createArray';
 import type {GetRandom} from '../../drawing/random';
 import {drawShape, drawShapes} from '../../drawing/shapes';
 import {type FrameContext, type FrameDesign, PHOTO_SHORT_EDGE_UNITS} from '../FrameDesign';

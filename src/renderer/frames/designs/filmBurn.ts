@@ -1,9 +1,9 @@
 import type {SkCanvas} from '@shopify/react-native-skia';
 import {clamp, type Rect} from '../../../project/geometry';
+import {createArray} from '../../drawing/createArray';
 import {createSpeckledFill} from '../../drawing/fills';
 import type {Rgba} from '../../drawing/images';
 import {createPolygonPath, createPolylinePath} from '../../drawing/paths';
-import {createArray} from '../../drawing/createArray';
 import {createNoise, type GetRandom} from '../../drawing/random';
 import {drawShape, drawShapes} from '../../drawing/shapes';
 import type {FrameContext, FrameDesign} from '../FrameDesign';

@@ -1,8 +1,8 @@
 import type {SkCanvas} from '@shopify/react-native-skia';
 import {format} from 'date-fns';
 import {clamp} from '../../../project/geometry';
-import {createLinearGradient} from '../../drawing/fills';
 import {createArray} from '../../drawing/createArray';
+import {createLinearGradient} from '../../drawing/fills';
 import {drawOutsideRects, drawShape, drawShapes} from '../../drawing/shapes';
 import {drawText} from '../../drawing/text';
 import type {FrameContext, FrameDesign} from '../FrameDesign';

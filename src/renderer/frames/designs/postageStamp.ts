@@ -1,9 +1,9 @@
 import type {SkCanvas} from '@shopify/react-native-skia';
 import {format} from 'date-fns';
 import type {Point} from '../../../project/geometry';
+import {createArray} from '../../drawing/createArray';
 import {createSpeckledFill} from '../../drawing/fills';
 import {computePolarPoint, createCirclePath} from '../../drawing/paths';
-import {createArray} from '../../drawing/createArray';
 import {drawOutsideRects, drawShape, drawShapes, drawWithTransform} from '../../drawing/shapes';
 import {drawText} from '../../drawing/text';
 import type {FrameContext, FrameDesign} from '../FrameDesign';

@@ -1,6 +1,6 @@
 import type {SkCanvas} from '@shopify/react-native-skia';
-import {createLinearGradient, createRadialGradient} from '../../drawing/fills';
 import {createArray} from '../../drawing/createArray';
+import {createLinearGradient, createRadialGradient} from '../../drawing/fills';
 import {drawOutsideRects, drawShape, drawShapes} from '../../drawing/shapes';
 import type {FrameDesign} from '../FrameDesign';
 import {drawGateCorners} from '../parts/edges';

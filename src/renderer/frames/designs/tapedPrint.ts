@@ -1,8 +1,8 @@
 import type {SkCanvas} from '@shopify/react-native-skia';
 import {format} from 'date-fns';
 import type {Point} from '../../../project/geometry';
-import {createPolygonPath} from '../../drawing/paths';
 import {createArray} from '../../drawing/createArray';
+import {createPolygonPath} from '../../drawing/paths';
 import type {GetRandom} from '../../drawing/random';
 import {drawOutsideRects, drawShape, drawShapes, drawWithTransform} from '../../drawing/shapes';
 import {drawText} from '../../drawing/text';

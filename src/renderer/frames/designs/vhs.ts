@@ -1,8 +1,8 @@
 import type {SkCanvas} from '@shopify/react-native-skia';
 import {format} from 'date-fns';
 import type {Rect, Size} from '../../../project/geometry';
-import {createLinearGradient} from '../../drawing/fills';
 import {createArray} from '../../drawing/createArray';
+import {createLinearGradient} from '../../drawing/fills';
 import {createArrowPath} from '../../drawing/paths';
 import type {GetRandom} from '../../drawing/random';
 import {drawShape, drawShapes} from '../../drawing/shapes';

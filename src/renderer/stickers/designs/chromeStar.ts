@@ -1,7 +1,7 @@
 import type {Point} from '../../../project/geometry';
+import {createArray} from '../../drawing/createArray';
 import {createLinearGradient} from '../../drawing/fills';
 import {computePolarPoint, createGlintPath, createPolygonPath} from '../../drawing/paths';
-import {createArray} from '../../drawing/createArray';
 import type {StickerDesign} from '../StickerDesign';
 
 const CENTER = {x: 50, y: 53};

@@ -1,6 +1,6 @@
+import {createArray} from '../../drawing/createArray';
 import {createRadialGradient} from '../../drawing/fills';
 import {computePolarPoint, createCirclePath} from '../../drawing/paths';
-import {createArray} from '../../drawing/createArray';
 import type {StickerDesign} from '../StickerDesign';
 
 const CENTER = {x: 50, y: 50};

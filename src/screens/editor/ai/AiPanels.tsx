@@ -4,10 +4,10 @@ import {AESTHETIC_IDS, type AiEditId, RETOUCH_IDS} from '../../../catalog/aiEdit
 import {getAiEdit} from '../../../catalog/aiEdits';
 import {RETOUCHES, type RetouchGroup} from '../../../catalog/retouches';
 import {AppText} from '../../../components/AppText';
-import {formatCount} from '../../../components/formatting';
 import {Icon} from '../../../components/Icon';
 import {Tile} from '../../../components/Tile';
 import {TileStrip} from '../../../components/TileStrip';
+import {formatCount} from '../../../text/formatting';
 import {FIXED_COLORS} from '../../../theme/colors';
 import {RADIUS} from '../../../theme/layout';
 import {MAX_CONTROL_FONT_SCALE} from '../../../theme/typography';

@@ -2,14 +2,14 @@ import {differenceInSeconds} from 'date-fns';
 import {type ReactNode, useEffect, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {getAiEdit} from '../../../catalog/aiEdits';
-import {AI_JOB_PHASE_NAMES} from '../../../components/aiJobText';
 import {AppText, SINGLE_LINE} from '../../../components/AppText';
 import {Button} from '../../../components/Button';
-import {formatDuration} from '../../../components/formatting';
 import {Pulse} from '../../../components/Pulse';
 import {useAnnouncement} from '../../../hooks/useAnnouncement';
 import {useTheme} from '../../../providers/ThemeProvider';
 import {AI_JOB_PHASES, type AiJobRun} from '../../../store/aiJobStore';
+import {AI_JOB_PHASE_NAMES} from '../../../text/aiJobText';
+import {formatDuration} from '../../../text/formatting';
 import {RADIUS, SPACING} from '../../../theme/layout';
 import {DockSurface} from '../dock/DockSurface';
 

@@ -2,8 +2,8 @@ import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {STICKER_NAMES} from '../../../catalog/stickers';
 import type {Rect} from '../../../project/geometry';
-import type {StickerParams} from '../../../project/params';
 import {computeStickerRect, constrainSticker} from '../../../project/sticker';
+import type {StickerParams} from '../../../project/stickerParams';
 import type {EditSession} from '../useEditSession';
 import {convertToPosition} from './canvasLayout';
 

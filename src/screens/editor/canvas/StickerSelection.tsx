@@ -10,8 +10,8 @@ import Animated, {
 import {Icon} from '../../../components/Icon';
 import {PressableScale} from '../../../components/PressableScale';
 import {clamp, type Rect, type Size} from '../../../project/geometry';
-import type {StickerParams} from '../../../project/params';
 import {computeCornerOffset, computeStickerRect, dragStickerCorner} from '../../../project/sticker';
+import type {StickerParams} from '../../../project/stickerParams';
 import {FIXED_COLORS} from '../../../theme/colors';
 import {RADIUS, SIZE} from '../../../theme/layout';
 import type {EditSession} from '../useEditSession';

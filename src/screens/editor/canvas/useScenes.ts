@@ -1,11 +1,11 @@
-import {useEffect, useMemo, useState} from 'react';
 import type {SkImage} from '@shopify/react-native-skia';
+import {useEffect, useMemo, useState} from 'react';
 import {createCropOnlyState, getSourceCrop} from '../../../project/editState';
 import {getPreviewPath} from '../../../project/projectFiles';
 import {useAppContext} from '../../../providers/AppContextProvider';
 import {getImageSize} from '../../../renderer/drawPhoto';
 import {createScene, type Scene} from '../../../renderer/scene';
-import {loadImage} from '../../../workflows/imageFiles';
+import {loadImage} from '../../../workflows/images/imageFiles';
 import type {EditSession} from '../useEditSession';
 
 /**

@@ -8,8 +8,8 @@ import {
 } from 'react-native-gesture-handler';
 import type {DerivedValue} from 'react-native-reanimated';
 import type {Point, Rect} from '../../../project/geometry';
-import type {StickerParams} from '../../../project/params';
 import {findStickerAt} from '../../../project/sticker';
+import type {StickerParams} from '../../../project/stickerParams';
 import {SIZE} from '../../../theme/layout';
 import type {EditSession} from '../useEditSession';
 import type {StickerTransform} from './useStickerTransform';

@@ -5,8 +5,8 @@ import {
   useSharedValue,
 } from 'react-native-reanimated';
 import {scheduleOnRN} from 'react-native-worklets';
-import type {StickerParams} from '../../../project/params';
 import {constrainSticker, hasEnteredSnap} from '../../../project/sticker';
+import type {StickerParams} from '../../../project/stickerParams';
 import {useAppContext} from '../../../providers/AppContextProvider';
 import type {EditSession} from '../useEditSession';
 

@@ -8,7 +8,7 @@ import {
 } from 'react-native-gesture-handler';
 import {type SharedValue, withTiming} from 'react-native-reanimated';
 import type {Rect} from '../../../project/geometry';
-import type {StickerParams} from '../../../project/params';
+import type {StickerParams} from '../../../project/stickerParams';
 import {NO_ZOOM, panZoom, scaleZoom, type Zoom} from '../../../project/zoom';
 import {MOTION} from '../../../theme/motion';
 

@@ -2,7 +2,7 @@ import type {ReactNode} from 'react';
 import {FILTER_IDS, FILTERS} from '../../../catalog/filters';
 import {Tile} from '../../../components/Tile';
 import {TileStrip} from '../../../components/TileStrip';
-import {type FilterParams, NO_FILTER} from '../../../project/params';
+import {type FilterParams, NO_FILTER} from '../../../project/colorParams';
 import type {EditSession} from '../useEditSession';
 import {TileImage} from './TileImage';
 import {useEditTiles} from './useTiles';

@@ -4,7 +4,7 @@ import {Icon} from '../../../components/Icon';
 import {Tile} from '../../../components/Tile';
 import {TileStrip} from '../../../components/TileStrip';
 import {getVisibleFrameId} from '../../../project/editState';
-import type {FrameChoice} from '../../../project/params';
+import type {FrameChoice} from '../../../project/frameParams';
 import type {EditSession} from '../useEditSession';
 import {TileImage} from './TileImage';
 import {useEditTiles} from './useTiles';

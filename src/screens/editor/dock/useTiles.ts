@@ -7,7 +7,7 @@ import {
   renderAestheticTiles,
   renderEditTiles,
   renderStickerTiles,
-} from '../../../workflows/renderPreviews';
+} from '../../../workflows/images/renderPreviews';
 import type {EditSession} from '../useEditSession';
 
 const CACHE_DURATION_MS = 60_000;

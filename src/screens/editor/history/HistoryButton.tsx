@@ -4,7 +4,7 @@ import {Sheet} from '../../../components/Sheet';
 import {seekHistory} from '../../../project/history';
 import type {Project} from '../../../project/project';
 import {useAppContext} from '../../../providers/AppContextProvider';
-import {changeHistory} from '../../../workflows/editProject';
+import {changeHistory} from '../../../workflows/projects/editProject';
 import {HistoryList} from './HistoryList';
 import {ReportForm} from './ReportForm';
 

@@ -6,8 +6,8 @@ import {ListCard} from '../../../components/Card';
 import {ListRow} from '../../../components/ListRow';
 import type {EditHistory} from '../../../project/history';
 import {useTheme} from '../../../providers/ThemeProvider';
+import {describeHistory} from '../../../text/describeHistory';
 import {SIZE, SPACING} from '../../../theme/layout';
-import {describeHistory} from './describeHistory';
 
 interface HistoryListProps {
   history: EditHistory;

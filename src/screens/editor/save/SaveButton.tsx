@@ -6,7 +6,7 @@ import {Sheet} from '../../../components/Sheet';
 import {useStartBatch} from '../../../hooks/useStartBatch';
 import {useWorkflow} from '../../../hooks/useWorkflow';
 import type {Project} from '../../../project/project';
-import {type SavePhase, saveProject} from '../../../workflows/saveProject';
+import {type SavePhase, saveProject} from '../../../workflows/projects/saveProject';
 import {SavedSummary} from './SavedSummary';
 
 const PHASE_LABELS: Record<SavePhase, string> = {

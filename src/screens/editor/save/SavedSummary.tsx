@@ -4,7 +4,6 @@ import {useSafeAreaFrame} from 'react-native-safe-area-context';
 import {AppText} from '../../../components/AppText';
 import {Button} from '../../../components/Button';
 import {ListCard} from '../../../components/Card';
-import {formatPixelSize} from '../../../components/formatting';
 import {ListRow} from '../../../components/ListRow';
 import {Notice} from '../../../components/Notice';
 import {useAnnouncement} from '../../../hooks/useAnnouncement';
@@ -12,10 +11,11 @@ import {useWorkflow} from '../../../hooks/useWorkflow';
 import {fitRect} from '../../../project/geometry';
 import type {Project} from '../../../project/project';
 import {useAppContext} from '../../../providers/AppContextProvider';
+import {getErrorMessage} from '../../../text/errorMessages';
+import {formatPixelSize} from '../../../text/formatting';
 import {SPACING} from '../../../theme/layout';
-import {getErrorMessage} from '../../../workflows/errorMessages';
-import type {SaveResult} from '../../../workflows/saveProject';
-import {shareProjects} from '../../../workflows/shareProjects';
+import type {SaveResult} from '../../../workflows/projects/saveProject';
+import {shareProjects} from '../../../workflows/projects/shareProjects';
 
 const THUMBNAIL_MAX_WIDTH = 280;
 

@@ -1,18 +1,18 @@
-import {DeviceError} from '../../src/services/DeviceError';
-import type {ProjectIndex} from '../../src/store/projectRecords';
-import {commitEdit} from '../../src/workflows/editProject';
-import {exportProject, refreshThumbnail} from '../../src/workflows/renderProject';
-import {saveProject} from '../../src/workflows/saveProject';
-import {commitCrop, LEFT_HALF, SEPIA_EDIT} from '../support/edits';
-import {setStorageFull} from '../support/faults';
-import {BLUE, getQuadrantColors, RED} from '../support/pixels';
+import {DeviceError} from '../../../src/services/DeviceError';
+import type {ProjectIndex} from '../../../src/store/projectRecords';
+import {exportProject, refreshThumbnail} from '../../../src/workflows/images/renderProject';
+import {commitEdit} from '../../../src/workflows/projects/editProject';
+import {saveProject} from '../../../src/workflows/projects/saveProject';
+import {commitCrop, LEFT_HALF, SEPIA_EDIT} from '../../support/edits';
+import {setStorageFull} from '../../support/faults';
+import {BLUE, getQuadrantColors, RED} from '../../support/pixels';
 import {
   createTestContext,
   importTestPhoto,
   readBitmap,
   readStoredIndex,
   type TestContext,
-} from '../support/testContext';
+} from '../../support/testContext';
 
 let context: TestContext;
 let projectId: string;

@@ -1,12 +1,12 @@
-import {undoLastOp} from '../../src/project/history';
-import {closeProject} from '../../src/workflows/closeProject';
-import {changeHistory, commitEdit} from '../../src/workflows/editProject';
-import {importPhoto} from '../../src/workflows/importPhoto';
-import {saveProject} from '../../src/workflows/saveProject';
-import {SEPIA_EDIT} from '../support/edits';
-import {createDeferred, installFakeClock} from '../support/faults';
-import {createQuadrantJpeg, createSourcePhoto} from '../support/photoFiles';
-import {CHARGED_RESULT, JobFixture} from './aiJobs/JobFixture';
+import {undoLastOp} from '../../../src/project/history';
+import {closeProject} from '../../../src/workflows/projects/closeProject';
+import {changeHistory, commitEdit} from '../../../src/workflows/projects/editProject';
+import {importPhoto} from '../../../src/workflows/projects/importPhoto';
+import {saveProject} from '../../../src/workflows/projects/saveProject';
+import {SEPIA_EDIT} from '../../support/edits';
+import {createDeferred, installFakeClock} from '../../support/faults';
+import {createQuadrantJpeg, createSourcePhoto} from '../../support/photoFiles';
+import {CHARGED_RESULT, JobFixture} from '../aiJobs/JobFixture';
 
 let fixture: JobFixture;
 

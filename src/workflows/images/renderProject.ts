@@ -1,13 +1,13 @@
 import type {SkImage} from '@shopify/react-native-skia';
-import type {EditState} from '../project/editState';
-import {computeDownscaleFactor, scaleSize, type Size, type SizeLimit} from '../project/geometry';
-import {getEditState, type Project} from '../project/project';
-import {getPreviewPath, getRenderedFilePath} from '../project/projectFiles';
-import {drawScene} from '../renderer/drawScene';
-import {recordPicture} from '../renderer/recordPicture';
-import {computeSceneSize, createScene} from '../renderer/scene';
-import type {EncodeRequest, ImageEncoding} from '../services/imaging';
-import type {AppContext} from './AppContext';
+import type {EditState} from '../../project/editState';
+import {computeDownscaleFactor, scaleSize, type Size, type SizeLimit} from '../../project/geometry';
+import {getEditState, type Project} from '../../project/project';
+import {getPreviewPath, getRenderedFilePath} from '../../project/projectFiles';
+import {drawScene} from '../../renderer/drawScene';
+import {recordPicture} from '../../renderer/recordPicture';
+import {computeSceneSize, createScene} from '../../renderer/scene';
+import type {EncodeRequest, ImageEncoding} from '../../services/imaging';
+import type {AppContext} from '../AppContext';
 import {runWithImage} from './imageFiles';
 
 interface OutputFormat {

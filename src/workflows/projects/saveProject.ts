@@ -1,5 +1,5 @@
-import type {AppContext} from './AppContext';
-import {type ExportedImage, exportProject, refreshThumbnail} from './renderProject';
+import type {AppContext} from '../AppContext';
+import {type ExportedImage, exportProject, refreshThumbnail} from '../images/renderProject';
 
 export type SavePhase = 'rendering' | 'writing';
 

@@ -1,13 +1,13 @@
-import {getAiEdit} from '../../../catalog/aiEdits';
-import {FILTERS} from '../../../catalog/filters';
-import {FRAME_NAMES} from '../../../catalog/frames';
-import {STICKER_NAMES} from '../../../catalog/stickers';
-import {formatAdjustment} from '../../../components/formatting';
-import {computeEditState, type EditState} from '../../../project/editState';
-import {type EditHistory, listAllOps} from '../../../project/history';
-import {isAiOp, type Op} from '../../../project/op';
-import {ADJUST_KEYS, type AdjustParams, type FilterParams} from '../../../project/params';
-import type {IconName} from '../../../theme/icons';
+import {getAiEdit} from '../catalog/aiEdits';
+import {FILTERS} from '../catalog/filters';
+import {FRAME_NAMES} from '../catalog/frames';
+import {STICKER_NAMES} from '../catalog/stickers';
+import {ADJUST_KEYS, type AdjustParams, type FilterParams} from '../project/colorParams';
+import {computeEditState, type EditState} from '../project/editState';
+import {type EditHistory, listAllOps} from '../project/history';
+import {isAiOp, type Op} from '../project/op';
+import type {IconName} from '../theme/icons';
+import {formatAdjustment} from './formatting';
 
 interface HistoryItem {
   icon: IconName;

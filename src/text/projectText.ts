@@ -1,7 +1,7 @@
-import {formatCount, formatRelativeDate} from '../../components/formatting';
-import {createEditPreset, getPresetName} from '../../project/editPreset';
-import {getEditState, type Project} from '../../project/project';
-import type {DeviceError} from '../../services/DeviceError';
+import {createEditPreset, getPresetName} from '../project/editPreset';
+import {getEditState, type Project} from '../project/project';
+import type {DeviceError} from '../services/DeviceError';
+import {formatCount, formatRelativeDate} from './formatting';
 
 export const DRAFT_TITLE = 'Unsaved edit';
 

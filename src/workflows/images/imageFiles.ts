@@ -1,9 +1,9 @@
 import {type SkCanvas, Skia, type SkImage} from '@shopify/react-native-skia';
-import type {Size} from '../project/geometry';
-import {recordPicture} from '../renderer/recordPicture';
-import {DeviceError} from '../services/DeviceError';
-import type {ImageEncoding, TemporaryImage} from '../services/imaging';
-import type {AppContext} from './AppContext';
+import type {Size} from '../../project/geometry';
+import {recordPicture} from '../../renderer/recordPicture';
+import {DeviceError} from '../../services/DeviceError';
+import type {ImageEncoding, TemporaryImage} from '../../services/imaging';
+import type {AppContext} from '../AppContext';
 
 /** Skia decodes the pixels on the thread that first draws the image. The caller disposes it. */
 export async function loadImage({services}: AppContext, uri: string): Promise<SkImage> {

@@ -1,13 +1,13 @@
 import sharp from 'sharp';
-import {commitEdit} from '../../src/workflows/editProject';
 import {
   exportProject,
   hasCurrentThumbnail,
   refreshThumbnail,
-} from '../../src/workflows/renderProject';
-import {saveProject} from '../../src/workflows/saveProject';
-import {commitCrop, createStickerEdit, LEFT_HALF, SEPIA_EDIT} from '../support/edits';
-import {createGeotaggedJpeg, createOrientedJpeg, createSolidImage} from '../support/photoFiles';
+} from '../../../src/workflows/images/renderProject';
+import {commitEdit} from '../../../src/workflows/projects/editProject';
+import {saveProject} from '../../../src/workflows/projects/saveProject';
+import {commitCrop, createStickerEdit, LEFT_HALF, SEPIA_EDIT} from '../../support/edits';
+import {createGeotaggedJpeg, createOrientedJpeg, createSolidImage} from '../../support/photoFiles';
 import {
   type Bitmap,
   BLUE,
@@ -17,14 +17,14 @@ import {
   getPixel,
   getQuadrantColors,
   RED,
-} from '../support/pixels';
+} from '../../support/pixels';
 import {
   createTestContext,
   importTestPhoto,
   readBitmap,
   relaunchApp,
   type TestContext,
-} from '../support/testContext';
+} from '../../support/testContext';
 
 let context: TestContext;
 

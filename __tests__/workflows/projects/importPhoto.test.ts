@@ -1,21 +1,29 @@
 import sharp from 'sharp';
-import type {Project} from '../../src/project/project';
-import {importPhoto} from '../../src/workflows/importPhoto';
+import type {Project} from '../../../src/project/project';
+import {importPhoto} from '../../../src/workflows/projects/importPhoto';
 import {
   createGeotaggedJpeg,
   createOrientedJpeg,
   createQuadrantJpeg,
   createSolidImage,
   createSourcePhoto,
-} from '../support/photoFiles';
-import {type Bitmap, BLUE, getPixel, getQuadrantColors, GREEN, RED, WHITE} from '../support/pixels';
+} from '../../support/photoFiles';
+import {
+  type Bitmap,
+  BLUE,
+  getPixel,
+  getQuadrantColors,
+  GREEN,
+  RED,
+  WHITE,
+} from '../../support/pixels';
 import {
   createTestContext,
   importTestPhoto,
   readBitmap,
   readStoredIndex,
   type TestContext,
-} from '../support/testContext';
+} from '../../support/testContext';
 
 const SMALL_SIZE = {width: 32, height: 32};
 

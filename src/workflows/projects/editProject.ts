@@ -1,8 +1,8 @@
-import {appendOp, type EditHistory} from '../project/history';
-import {createOp, type LocalEdit} from '../project/op';
-import {updateHistory} from '../project/project';
-import type {AppContext} from './AppContext';
-import {showErrorToast} from './toasts';
+import {appendOp, type EditHistory} from '../../project/history';
+import {createOp, type LocalEdit} from '../../project/op';
+import {updateHistory} from '../../project/project';
+import type {AppContext} from '../AppContext';
+import {showErrorToast} from '../toasts';
 
 /** The change shows at once. If it cannot be stored, it stays in memory and the user is told. */
 export async function changeHistory(

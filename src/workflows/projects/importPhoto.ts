@@ -1,12 +1,12 @@
 import {Skia} from '@shopify/react-native-skia';
 import {v7 as createUuid} from 'uuid';
-import {computeDownscaleFactor, scaleSize, type Size} from '../project/geometry';
-import {createProject, type Project} from '../project/project';
-import {getProjectDirectory, getProjectFilePath} from '../project/projectFiles';
-import {DeviceError} from '../services/DeviceError';
-import type {ImageEncoding, SourcePhoto, TemporaryImage} from '../services/imaging';
-import type {AppContext} from './AppContext';
-import {encodeDrawing, runWithImage, storeTemporaryImage} from './imageFiles';
+import {computeDownscaleFactor, scaleSize, type Size} from '../../project/geometry';
+import {createProject, type Project} from '../../project/project';
+import {getProjectDirectory, getProjectFilePath} from '../../project/projectFiles';
+import {DeviceError} from '../../services/DeviceError';
+import type {ImageEncoding, SourcePhoto, TemporaryImage} from '../../services/imaging';
+import type {AppContext} from '../AppContext';
+import {encodeDrawing, runWithImage, storeTemporaryImage} from '../images/imageFiles';
 
 const MAX_INPUT_PIXEL_COUNT = 250_000_000;
 const MAX_INPUT_BYTE_COUNT = 100_000_000;

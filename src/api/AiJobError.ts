@@ -1,4 +1,4 @@
-import type {AiJob} from '../../api/apiClient';
+import type {AiJob} from './apiClient';
 
 export type AiJobErrorCode =
   | NonNullable<AiJob['error']>

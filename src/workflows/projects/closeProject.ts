@@ -1,5 +1,5 @@
-import {isDiscardable} from '../project/project';
-import type {AppContext} from './AppContext';
+import {isDiscardable} from '../../project/project';
+import type {AppContext} from '../AppContext';
 
 /** Discards a library import that the user leaves without editing. */
 export function closeProject(context: AppContext, projectId: string): Promise<void> {

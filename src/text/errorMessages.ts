@@ -1,6 +1,6 @@
+import {AiJobError, type AiJobErrorCode} from '../api/AiJobError';
 import {ApiError, type ApiErrorCode, NetworkError, type NetworkErrorCode} from '../api/errors';
 import {DeviceError, type DeviceErrorCode} from '../services/DeviceError';
-import {AiJobError, type AiJobErrorCode} from './aiJobs/AiJobError';
 
 /** What the user reads about an error. */
 export interface ErrorMessage {

@@ -1,5 +1,5 @@
-import {DeviceError} from '../services/DeviceError';
-import type {AppContext} from './AppContext';
+import {DeviceError} from '../../services/DeviceError';
+import type {AppContext} from '../AppContext';
 import {hasCurrentThumbnail, refreshThumbnail} from './renderProject';
 
 /**

@@ -1,12 +1,12 @@
 import {onlineManager} from '@tanstack/react-query';
-import {resumePendingJobs} from '../../src/workflows/aiJobs/resumeAiJobs';
-import {deleteProject} from '../../src/workflows/deleteProject';
-import {exportProject} from '../../src/workflows/renderProject';
-import {saveProject} from '../../src/workflows/saveProject';
-import {blockResponses, createDeferred, dropRequests, installFakeClock} from '../support/faults';
-import {CANCEL_ROUTE, DOWNLOAD_ROUTE} from '../support/routes';
-import {importTestPhoto} from '../support/testContext';
-import {JobFixture} from './aiJobs/JobFixture';
+import {resumePendingJobs} from '../../../src/workflows/aiJobs/resumeAiJobs';
+import {exportProject} from '../../../src/workflows/images/renderProject';
+import {deleteProject} from '../../../src/workflows/projects/deleteProject';
+import {saveProject} from '../../../src/workflows/projects/saveProject';
+import {blockResponses, createDeferred, dropRequests, installFakeClock} from '../../support/faults';
+import {CANCEL_ROUTE, DOWNLOAD_ROUTE} from '../../support/routes';
+import {importTestPhoto} from '../../support/testContext';
+import {JobFixture} from '../aiJobs/JobFixture';
 
 let fixture: JobFixture;
 

@@ -1,5 +1,5 @@
-import type {AppContext} from './AppContext';
-import {exportProject} from './renderProject';
+import type {AppContext} from '../AppContext';
+import {exportProject} from '../images/renderProject';
 
 /** Opens the share sheet with the current state of each project, at full resolution. */
 export async function shareProjects(context: AppContext, projectIds: string[]): Promise<void> {

@@ -1,7 +1,7 @@
 import {format, isThisYear, isToday, isYesterday} from 'date-fns';
 import {ADJUST_NAMES} from '../catalog/adjustments';
+import type {AdjustKey} from '../project/colorParams';
 import type {Size} from '../project/geometry';
-import type {AdjustKey} from '../project/params';
 
 /** "1 credit", "2 credits". */
 export function formatCount(count: number, singularNoun: string): string {

@@ -1,5 +1,5 @@
-import {discardProjectJobs} from './aiJobs/cancelAiJobs';
-import type {AppContext} from './AppContext';
+import {discardProjectJobs} from '../aiJobs/cancelAiJobs';
+import type {AppContext} from '../AppContext';
 
 /** Cancels the project's jobs, and removes its record and directory. The gallery is unchanged. */
 export async function deleteProject(context: AppContext, projectId: string): Promise<void> {
