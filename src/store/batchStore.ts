@@ -73,9 +73,8 @@ export interface BatchStore extends PersistedStore<BatchState> {
 export async function loadBatchStore(storage: KeyValueStorage): Promise<BatchStore> {
   const initialState: BatchState = {batch: null, discardedProjectIds: []};
   // The projects of an unreadable batch remain as saved projects and drafts.
-  const schema = batchStateSchema.catch(initialState);
   return {
-    ...(await loadPersistedStore(storage, 'batch', schema, initialState)),
+    ...(await loadPersistedStore(storage, 'batch', batchStateSchema, initialState)),
     enqueueItemTask: pLimit(MAX_CONCURRENT_ITEM_COUNT),
     enqueueJobTask: pLimit(MAX_CONCURRENT_JOB_COUNT),
     enqueueCleanup: pLimit(1),

@@ -9,10 +9,18 @@ export interface PersistedStore<State> extends Omit<StoreApi<State>, 'setState'>
   resetState(): Promise<void>;
 }
 
+function parseStoredState<State>(json: string, schema: ZodType<State>): State | null {
+  try {
+    return schema.parse(JSON.parse(json));
+  } catch {
+    return null;
+  }
+}
+
 /**
- * Loads the state under `key`, or `initialState` when there is none. A failed read rejects.
- * Zustand's `persist` would continue with the initial state instead, and its next write would
- * replace the device id that owns the user's credits.
+ * Loads the state under `key`, or `initialState` when the value is missing or unreadable. A failed
+ * read rejects. Zustand's `persist` would continue with the initial state instead, and its next
+ * write would replace the stored one.
  */
 export async function loadPersistedStore<State extends object>(
   storage: KeyValueStorage,
@@ -21,9 +29,17 @@ export async function loadPersistedStore<State extends object>(
   initialState: State,
 ): Promise<PersistedStore<State>> {
   const json = await storage.getItem(key);
-  const {setState, ...store} = createStore<State>(() =>
-    json === null ? initialState : schema.parse(JSON.parse(json)),
-  );
+  const state = json === null ? null : parseStoredState(json, schema);
+  return createPersistedStore(storage, key, state ?? initialState, initialState);
+}
+
+export function createPersistedStore<State extends object>(
+  storage: KeyValueStorage,
+  key: string,
+  state: State,
+  initialState: State,
+): PersistedStore<State> {
+  const {setState, ...store} = createStore<State>(() => state);
 
   function saveState(changes: Partial<State>): Promise<void> {
     setState(changes);

@@ -1,7 +1,7 @@
 import {v4 as createRandomUuid} from 'uuid';
 import {z} from 'zod';
 import type {KeyValueStorage} from '../services/KeyValueStorage';
-import {loadPersistedStore, type PersistedStore} from './persistedStore';
+import {createPersistedStore, type PersistedStore} from './persistedStore';
 
 const accountSchema = z.object({
   userId: z.string(),
@@ -19,12 +19,19 @@ const sessionSchema = z.object({
 export type Session = z.infer<typeof sessionSchema>;
 export type SessionStore = PersistedStore<Session>;
 
-/** Creates and stores the device id on the first launch. */
+/**
+ * Creates and stores the device id on the first launch. Rejects when the stored session is
+ * unreadable, because a new one would replace the device id that owns the user's credits.
+ */
 export async function loadSessionStore(storage: KeyValueStorage): Promise<SessionStore> {
-  const newSession: Session = {deviceId: createRandomUuid(), account: null};
-  const store = await loadPersistedStore(storage, 'session', sessionSchema, newSession);
-  if (store.getState().deviceId === newSession.deviceId) {
-    await store.saveState(newSession);
+  const json = await storage.getItem('session');
+  const session: Session =
+    json === null
+      ? {deviceId: createRandomUuid(), account: null}
+      : sessionSchema.parse(JSON.parse(json));
+  const store = createPersistedStore(storage, 'session', session, {...session, account: null});
+  if (json === null) {
+    await store.saveState(session);
   }
   return store;
 }
