@@ -1,5 +1,6 @@
 import {readFile} from 'node:fs/promises';
 import {expect, type Locator, type Page} from '@playwright/test';
+import {recordTaps, tapOnce} from './tapOnce';
 
 export interface PhotoFile {
   name: string;
@@ -30,19 +31,20 @@ export class AppDriver {
   }
 
   async tapButton(name: string | RegExp): Promise<void> {
-    await this.getButton(name).click();
+    await tapOnce(this.getButton(name));
   }
 
   /** Selects tabs in order: those of the tab bar, or the groups and tools of the Editor's dock. */
   async selectTabs(...names: string[]): Promise<void> {
     for (const name of names) {
-      await this.root.getByRole('tab', {name, exact: true}).click();
+      await tapOnce(this.root.getByRole('tab', {name, exact: true}));
     }
   }
 
   /** Also simulates a kill and a relaunch. */
   async launch(): Promise<void> {
     await this.page.goto('/');
+    await recordTaps(this.page);
     // The dev menu is below the app. Scrolling a control into view must not move the app.
     await this.page.addStyleTag({content: '#phone {position: fixed; inset: 0; z-index: 1}'});
     await expect(this.getButton('Free tools')).toBeVisible();

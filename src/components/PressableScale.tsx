@@ -12,6 +12,7 @@ import Animated, {
   useSharedValue,
   withTiming,
 } from 'react-native-reanimated';
+import {useGuardedPress} from '../hooks/useGuardedPress';
 import {FIXED_COLORS} from '../theme/colors';
 import {DISABLED_OPACITY, SIZE} from '../theme/layout';
 import {MOTION} from '../theme/motion';
@@ -30,10 +31,12 @@ export interface PressableScaleProps extends Omit<PressableProps, 'style' | 'chi
 export function PressableScale({
   isDimmedWhenDisabled = true,
   style,
+  onPress,
   onPressIn,
   onPressOut,
   ...pressableProps
 }: PressableScaleProps): ReactNode {
+  const guardedPress = useGuardedPress(pressableProps['aria-label'], onPress);
   const pressProgress = useSharedValue(0);
   const isDimmed = isDimmedWhenDisabled && pressableProps.disabled && !pressableProps['aria-busy'];
   const animatedStyle = useAnimatedStyle(() => ({
@@ -48,7 +51,9 @@ export function PressableScale({
       role="button"
       {...pressableProps}
       style={[styles.touchTarget, style, animatedStyle]}
+      onPress={guardedPress.onPress}
       onPressIn={event => {
+        guardedPress.onPressIn(event);
         pressProgress.set(withTiming(1, {duration: MOTION.pressDurationMs}));
         onPressIn?.(event);
       }}

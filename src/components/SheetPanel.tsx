@@ -11,6 +11,7 @@ import Animated, {
 import {useSafeAreaFrame, useSafeAreaInsets} from 'react-native-safe-area-context';
 import {scheduleOnRN} from 'react-native-worklets';
 import {useBackButton} from '../hooks/useBackButton';
+import {useGuardedPress} from '../hooks/useGuardedPress';
 import {useLayoutSize} from '../hooks/useLayoutSize';
 import {useTheme} from '../providers/ThemeProvider';
 import {RADIUS, SPACING} from '../theme/layout';
@@ -64,6 +65,7 @@ export function SheetPanel({
   const openProgress = useSharedValue(0);
   const dragOffset = useSharedValue(0);
 
+  const scrimPress = useGuardedPress(label, onClose);
   useBackButton(onClose, isVisible);
 
   const handleHidden = useEffectEvent(onHidden);
@@ -104,7 +106,7 @@ export function SheetPanel({
         <Pressable
           role="button"
           aria-label="Close"
-          onPress={onClose}
+          {...scrimPress}
           style={StyleSheet.absoluteFill}
         />
       </Animated.View>
