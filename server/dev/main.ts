@@ -16,8 +16,8 @@ import {shutDownOnSignal} from '../src/shutdown.js';
 import {createConfiguredImageModel, exitWithError} from '../src/startup.js';
 import {createFakeDependencies} from '../test/fakes/fakeDependencies.js';
 import {FakeImageModel} from '../test/fakes/fakeImageModel.js';
-import {FakeMailer} from '../test/fakes/fakeMailer.js';
 import {createDatabaseIfMissing, DEFAULT_DATABASE_URL} from './database.js';
+import {FakeMailer} from './fakeMailer.js';
 import {createDevRoutes} from './routes.js';
 
 const FAKE_MODEL_LATENCY_MS = 4000;

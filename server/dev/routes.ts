@@ -3,7 +3,7 @@ import {z} from 'zod';
 import {HttpError} from '../src/http/httpError.js';
 import {parseInput} from '../src/http/parseInput.js';
 import {MODEL_OUTCOMES, type FakeImageModel} from '../test/fakes/fakeImageModel.js';
-import type {FakeMailer} from '../test/fakes/fakeMailer.js';
+import type {FakeMailer} from './fakeMailer.js';
 
 const modelSettingsSchema = z.object({
   latencyMs: z.int().min(0).max(600_000).optional(),

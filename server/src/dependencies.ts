@@ -2,7 +2,7 @@ import type {Logger} from 'pino';
 import type {Pool} from './db/pool.js';
 import type {ImageModel} from './imageModel/imageModel.js';
 import type {Mailer} from './mail/mailer.js';
-import type {ReceiptVerifiers} from './stores/receiptVerifier.js';
+import type {ReceiptVerifiers} from './receiptVerifiers/receiptVerifier.js';
 
 /** `.env.example` describes the variable behind each setting. */
 export interface Settings {

@@ -5,8 +5,8 @@ import {createHttpImageModel} from './imageModel/httpImageModel.js';
 import type {ImageModel} from './imageModel/imageModel.js';
 import {createLogger} from './logger.js';
 import {createSmtpMailer} from './mail/smtpMailer.js';
-import {createAppStoreVerifier} from './stores/appStoreVerifier.js';
-import {createPlayStoreVerifier} from './stores/playStoreVerifier.js';
+import {createAppStoreVerifier} from './receiptVerifiers/appStoreVerifier.js';
+import {createPlayStoreVerifier} from './receiptVerifiers/playStoreVerifier.js';
 
 export function createConfiguredImageModel(variables: ImageModelVariables): ImageModel {
   return createHttpImageModel({

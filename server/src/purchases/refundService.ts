@@ -3,7 +3,7 @@ import {withTransaction, type Pool, type Transaction} from '../db/pool.js';
 import type {Dependencies} from '../dependencies.js';
 import {computeHash} from '../hashing.js';
 import {lockOwnerRow} from '../owners/repository.js';
-import type {RefundEvent} from '../stores/receiptVerifier.js';
+import type {RefundEvent} from '../receiptVerifiers/receiptVerifier.js';
 import {findPurchase, lockPurchaseKey, setRefundState, type PurchaseKey} from './repository.js';
 import type {Store} from './schemas.js';
 

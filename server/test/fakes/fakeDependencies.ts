@@ -1,9 +1,9 @@
 import type {Logger} from 'pino';
+import {FakeMailer} from '../../dev/fakeMailer.js';
+import {createFakeReceiptVerifiers} from '../../dev/fakeReceiptVerifiers.js';
 import type {Pool} from '../../src/db/pool.js';
 import type {Dependencies, Settings} from '../../src/dependencies.js';
 import {FakeImageModel} from './fakeImageModel.js';
-import {FakeMailer} from './fakeMailer.js';
-import {createFakeReceiptVerifiers} from './fakeReceiptVerifiers.js';
 
 /** The per-IP limits are effectively disabled, because all local devices share 127.0.0.1. */
 const LOCAL_SETTINGS: Settings = {

@@ -5,7 +5,7 @@ import {
   X509CertificateGenerator,
   type X509Certificate,
 } from '@peculiar/x509';
-import type {AppStoreOptions} from '../../src/stores/appStoreVerifier.js';
+import type {AppStoreOptions} from '../../src/receiptVerifiers/appStoreVerifier.js';
 
 const ALGORITHM = {name: 'ECDSA', namedCurve: 'P-256', hash: 'SHA-256'};
 const ASN1_NULL = new Uint8Array([5, 0]);

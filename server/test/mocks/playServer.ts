@@ -1,8 +1,8 @@
 import {generateKeyPairSync} from 'node:crypto';
 import express, {Router} from 'express';
 import {startHttpServer} from '../../src/http/httpServer.js';
+import type {PlayStoreOptions} from '../../src/receiptVerifiers/playStoreVerifier.js';
 import type {Stoppable} from '../../src/shutdown.js';
-import type {PlayStoreOptions} from '../../src/stores/playStoreVerifier.js';
 
 const ACCESS_TOKEN = 'test-access-token';
 const {privateKey} = generateKeyPairSync('rsa', {modulusLength: 2048});

@@ -1,5 +1,5 @@
 import {expect} from 'vitest';
-import {createAppStoreVerifier} from '../../src/stores/appStoreVerifier.js';
+import {createAppStoreVerifier} from '../../src/receiptVerifiers/appStoreVerifier.js';
 import {APP_STORE_OPTIONS, createChain, signTransaction} from '../mocks/appStoreSigner.js';
 import {advanceTime} from '../support/databaseState.js';
 import {it} from '../support/fixtures.js';

@@ -1,6 +1,6 @@
 import {expect} from 'vitest';
-import {createPlayStoreVerifier} from '../../src/stores/playStoreVerifier.js';
 import {syncPlayRefunds} from '../../src/purchases/refundService.js';
+import {createPlayStoreVerifier} from '../../src/receiptVerifiers/playStoreVerifier.js';
 import {PLAY_STORE_OPTIONS, startPlayServer} from '../mocks/playServer.js';
 import {it as baseIt} from '../support/fixtures.js';
 import type {TestServer} from '../support/testServer.js';

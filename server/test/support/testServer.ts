@@ -1,3 +1,4 @@
+import type {FakeMailer} from '../../dev/fakeMailer.js';
 import type {Session} from '../../src/accounts/schemas.js';
 import {createApp} from '../../src/app.js';
 import type {Pool} from '../../src/db/pool.js';
@@ -5,11 +6,10 @@ import type {Dependencies, Settings} from '../../src/dependencies.js';
 import {startHttpServer} from '../../src/http/httpServer.js';
 import {createLogger} from '../../src/logger.js';
 import {startQueueWorker} from '../../src/queue/queueWorker.js';
+import type {ReceiptVerifiers} from '../../src/receiptVerifiers/receiptVerifier.js';
 import type {Stoppable} from '../../src/shutdown.js';
-import type {ReceiptVerifiers} from '../../src/stores/receiptVerifier.js';
 import {createFakeDependencies} from '../fakes/fakeDependencies.js';
 import type {FakeImageModel} from '../fakes/fakeImageModel.js';
-import type {FakeMailer} from '../fakes/fakeMailer.js';
 import {ApiClient, getSuccessBody} from './apiClient.js';
 import {grantCredits, type PackSize} from './grantCredits.js';
 import {waitUntil} from './waitUntil.js';

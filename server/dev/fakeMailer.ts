@@ -1,4 +1,4 @@
-import type {Mailer, SignInMail} from '../../src/mail/mailer.js';
+import type {Mailer, SignInMail} from '../src/mail/mailer.js';
 
 /** Records mails instead of sending them. */
 export class FakeMailer implements Mailer {

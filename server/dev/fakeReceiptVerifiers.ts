@@ -1,5 +1,5 @@
-import {HttpError} from '../../src/http/httpError.js';
-import type {ReceiptVerifiers, VerifiedPurchase} from '../../src/stores/receiptVerifier.js';
+import {HttpError} from '../src/http/httpError.js';
+import type {ReceiptVerifiers, VerifiedPurchase} from '../src/receiptVerifiers/receiptVerifier.js';
 
 function rejectReceipt(message: string): Promise<never> {
   return Promise.reject(new HttpError(400, 'invalid_receipt', message));
