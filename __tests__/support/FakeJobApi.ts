@@ -8,9 +8,13 @@ import {CANCEL_ROUTE, CONFIRM_ROUTE, CREATE_ROUTE, DOWNLOAD_ROUTE, POLL_ROUTE} f
 type FinalOutcome = 'success' | 'error' | 'refused' | 'timeout';
 type JobOutcome = FinalOutcome | 'hang';
 
+const JOB_DEADLINE_MS = 90_000;
+
 interface ReceivedUpload {
   jobId: string;
   editId: AiEditId;
+  variantId: string | undefined;
+  expectedCost: number | undefined;
   image: Buffer;
   fieldNames: string[];
 }
@@ -23,6 +27,8 @@ async function readUpload(request: Request): Promise<ReceivedUpload> {
   return {
     jobId: request.headers.get('Idempotency-Key')!,
     editId: form.get('editId') as AiEditId,
+    variantId: form.has('variantId') ? String(form.get('variantId')) : undefined,
+    expectedCost: form.has('expectedCost') ? Number(form.get('expectedCost')) : undefined,
     image: Buffer.from(await new Response(form.get('image') as Blob).arrayBuffer()),
     fieldNames: [...form.keys()],
   };
@@ -37,21 +43,21 @@ export class FakeJobApi {
   readonly uploads: ReceivedUpload[] = [];
   readonly jobById = new Map<string, AiJob>();
   readonly resultByJobId = new Map<string, Buffer>();
+  /** How many results that were sent but never confirmed are refunded. */
+  sentResultRefundLimit = 6;
+  private readonly deadlineMsByJobId = new Map<string, number>();
   private readonly downloadedJobIds = new Set<string>();
+  private sentResultRefundCount = 0;
   private readonly queuedOutcomes: JobOutcome[] = [];
   private readonly server: FakeServer;
 
   constructor(server: FakeServer) {
     this.server = server;
     server.setRoute(CREATE_ROUTE, request => this.createJob(request));
-    server.setRoute(CANCEL_ROUTE, (_request, jobId) => this.cancelJob(jobId));
-    server.setRoute(POLL_ROUTE, (_request, jobId) => {
-      return this.jobById.get(jobId) ?? createErrorResponse(404, 'not_found');
-    });
+    server.setRoute(CANCEL_ROUTE, (request, jobId) => this.cancelJob(request, jobId));
+    server.setRoute(POLL_ROUTE, (_request, jobId) => this.getJob(jobId));
     server.setRoute(DOWNLOAD_ROUTE, (_request, jobId) => this.downloadResult(jobId));
-    server.setRoute(CONFIRM_ROUTE, (_request, jobId) => {
-      this.updateJob(jobId, {resultUrl: null});
-    });
+    server.setRoute(CONFIRM_ROUTE, (_request, jobId) => this.confirmResult(jobId));
   }
 
   /** Sets the outcomes of the next jobs, in order. A job with no queued outcome succeeds. */
@@ -65,35 +71,55 @@ export class FakeJobApi {
       return;
     }
     if (outcome === 'success') {
-      this.updateJob(jobId, {status: 'succeeded', resultUrl: `/ai/jobs/${jobId}/result`});
+      this.updateJob(jobId, {
+        status: 'succeeded',
+        resultUrl: `/ai/jobs/${jobId}/result`,
+        timeLeftMs: null,
+      });
     } else {
       this.refundJob(jobId, 'failed', outcome === 'error' ? 'model_error' : outcome);
     }
   }
 
-  /** Deletes the result, as happens after 24 hours, and refunds it unless it was ever sent. */
+  /** Acts as 24 hours without a confirmation: deletes the result, and refunds it up to the limit. */
   expireResult(jobId: string): void {
-    if (this.downloadedJobIds.has(jobId)) {
-      this.updateJob(jobId, {resultUrl: null});
-    } else {
-      this.refundJob(jobId, 'failed', 'result_expired');
+    if (!this.jobById.get(jobId)?.resultUrl) {
+      return;
     }
+    const isSent = this.downloadedJobIds.has(jobId);
+    if (isSent && this.sentResultRefundCount >= this.sentResultRefundLimit) {
+      this.updateJob(jobId, {resultUrl: null});
+      return;
+    }
+    this.sentResultRefundCount += isSent ? 1 : 0;
+    this.refundJob(jobId, 'failed', 'result_expired');
   }
 
   private async createJob(request: Request): Promise<AiJob | Response> {
     const upload = await readUpload(request);
     const result = await sharp(upload.image).negate().jpeg({quality: 92}).toBuffer();
-    const {jobId, editId} = upload;
+    const {jobId, editId, expectedCost} = upload;
     const {cost} = getAiEdit(editId);
     this.uploads.push(upload);
-    const existingJob = this.jobById.get(jobId);
-    if (existingJob) {
-      return existingJob;
+    if (this.jobById.has(jobId)) {
+      return this.getJob(jobId);
+    }
+    if (expectedCost !== undefined && expectedCost !== cost) {
+      return createErrorResponse(409, 'cost_changed');
     }
     if (this.server.balance < cost) {
       return createErrorResponse(402, 'insufficient_credits');
     }
-    const job: AiJob = {jobId, editId, status: 'running', cost, error: null, resultUrl: null};
+    const job: AiJob = {
+      jobId,
+      editId,
+      status: 'running',
+      cost,
+      error: null,
+      resultUrl: null,
+      timeLeftMs: JOB_DEADLINE_MS,
+    };
+    this.deadlineMsByJobId.set(jobId, Date.now() + JOB_DEADLINE_MS);
     this.server.balance -= cost;
     this.jobById.set(jobId, job);
     this.resultByJobId.set(jobId, result);
@@ -104,15 +130,37 @@ export class FakeJobApi {
     return job;
   }
 
-  private cancelJob(jobId: string): AiJob | undefined {
+  /** Fails and refunds a running job that is past its deadline. */
+  private getJob(jobId: string): AiJob | Response {
+    const deadlineMs = this.deadlineMsByJobId.get(jobId);
+    if (deadlineMs !== undefined && this.jobById.get(jobId)?.status === 'running') {
+      this.updateJob(jobId, {timeLeftMs: deadlineMs - Date.now()});
+      if (deadlineMs <= Date.now()) {
+        this.finishJob(jobId, 'timeout');
+      }
+    }
+    return this.jobById.get(jobId) ?? createErrorResponse(404, 'not_found');
+  }
+
+  private async cancelJob(request: Request, jobId: string): Promise<AiJob | undefined> {
+    const {discardResult}: {discardResult?: boolean} = JSON.parse((await request.text()) || '{}');
     const job = this.jobById.get(jobId);
+    const canDiscard = discardResult && job?.resultUrl && !this.downloadedJobIds.has(jobId);
     if (!job) {
-      const fields = {editId: null, cost: 0, error: null, resultUrl: null};
+      const fields = {editId: null, cost: 0, error: null, resultUrl: null, timeLeftMs: null};
       this.jobById.set(jobId, {...fields, jobId, status: 'cancelled'});
-    } else if (job.status === 'running') {
+    } else if (job.status === 'running' || canDiscard) {
       this.refundJob(jobId, 'cancelled', null);
     }
     return this.jobById.get(jobId);
+  }
+
+  private confirmResult(jobId: string): Response | undefined {
+    if (!this.jobById.has(jobId)) {
+      return createErrorResponse(404, 'not_found');
+    }
+    this.updateJob(jobId, {resultUrl: null});
+    return undefined;
   }
 
   private downloadResult(jobId: string): Response {
@@ -125,7 +173,7 @@ export class FakeJobApi {
 
   private refundJob(jobId: string, status: AiJob['status'], error: AiJob['error']): void {
     this.server.balance += this.jobById.get(jobId)!.cost;
-    this.updateJob(jobId, {status, error, resultUrl: null});
+    this.updateJob(jobId, {status, error, resultUrl: null, timeLeftMs: null});
   }
 
   private updateJob(jobId: string, changes: Partial<AiJob>): void {

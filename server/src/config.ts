@@ -76,6 +76,7 @@ export const configSchema = z.object({
   SANDBOX_DAILY_CREDIT_LIMIT: createIntegerSchema(0, 0),
   WRITES_PER_IP_PER_MINUTE: createIntegerSchema(1, 240),
   SIGN_INS_PER_IP_PER_HOUR: createIntegerSchema(1, 60),
+  SENT_RESULT_REFUND_LIMIT: createIntegerSchema(0, 6),
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
 });
 

@@ -11,6 +11,7 @@ export interface Settings {
   sandboxDailyCreditLimit: number;
   writesPerIpPerMinute: number;
   signInsPerIpPerHour: number;
+  sentResultRefundLimit: number;
   workerConcurrency: number;
   shutdownTimeoutMs: number;
 }

@@ -43,6 +43,7 @@ export async function createProductionDependencies(config: Config): Promise<Depe
       sandboxDailyCreditLimit: config.SANDBOX_DAILY_CREDIT_LIMIT,
       writesPerIpPerMinute: config.WRITES_PER_IP_PER_MINUTE,
       signInsPerIpPerHour: config.SIGN_INS_PER_IP_PER_HOUR,
+      sentResultRefundLimit: config.SENT_RESULT_REFUND_LIMIT,
       workerConcurrency: config.WORKER_CONCURRENCY,
       shutdownTimeoutMs: config.SHUTDOWN_TIMEOUT_SECONDS * 1000,
     },

@@ -85,9 +85,10 @@ describe('recoverFailedJob', () => {
     expect(await fixture.getBalanceAndBase()).toEqual(CHARGED_SOURCE);
   });
 
-  it('claims no refund for an expired result that the server counts as downloaded', async () => {
+  it('claims no refund for an expired result beyond the refund limit', async () => {
     dropResponses(fixture.server, DOWNLOAD_ROUTE, 1);
     await fixture.runJob();
+    fixture.jobApi.sentResultRefundLimit = 0;
     fixture.jobApi.expireResult(fixture.getLastJobId());
 
     expect(await recoverJob()).toMatchObject({status: 'failed'});

@@ -1,5 +1,6 @@
 import {AESTHETIC_INSTRUCTION, AESTHETIC_PROMPTS} from './aestheticPrompts.js';
 import {RETOUCH_INSTRUCTION, RETOUCH_PROMPTS} from './retouchPrompts.js';
+import {VARIANT_PROMPTS, type VariantId} from './variantPrompts.js';
 
 const PROMPTS = {...AESTHETIC_PROMPTS, ...RETOUCH_PROMPTS};
 
@@ -11,6 +12,8 @@ type EditKind = (typeof EDIT_KINDS)[number];
 
 export interface AiEdit {
   id: EditId;
+  /** Null for an edit without variants. */
+  variantId: VariantId | null;
   kind: EditKind;
   cost: number;
   prompt: string;
@@ -30,8 +33,30 @@ const COMMON_CONSTRAINTS = [
 /** In the order of the app's dock: aesthetics, scene retouches, portrait retouches. */
 export const EDIT_IDS = Object.keys(PROMPTS) as EditId[];
 
-export function getAiEdit(id: EditId): AiEdit {
+function getVariantPrompts(id: EditId): Partial<Record<VariantId, string>> {
+  const promptsByEditId: Partial<Record<EditId, Record<string, string>>> = VARIANT_PROMPTS;
+  return promptsByEditId[id] ?? {};
+}
+
+/** The default variant comes first. Empty for an edit without variants. */
+export function listVariantIds(id: EditId): VariantId[] {
+  return Object.keys(getVariantPrompts(id)) as VariantId[];
+}
+
+/** `requestedVariantId` must be one of `listVariantIds(id)`, and defaults to the first. */
+export function getAiEdit(id: EditId, requestedVariantId?: VariantId | null): AiEdit {
   const kind = id in AESTHETIC_PROMPTS ? 'aesthetic' : 'retouch';
   const {cost, instruction} = KIND_SETTINGS[kind];
-  return {id, kind, cost, prompt: [instruction, ...PROMPTS[id], ...COMMON_CONSTRAINTS].join(' ')};
+  const variantId = requestedVariantId ?? listVariantIds(id)[0] ?? null;
+  const variantPrompt = variantId && getVariantPrompts(id)[variantId];
+  const sentences = [instruction, variantPrompt, ...PROMPTS[id], ...COMMON_CONSTRAINTS];
+  return {id, variantId, kind, cost, prompt: sentences.filter(Boolean).join(' ')};
+}
+
+/** One entry per prompt: each variant of an edit that has variants, and each other edit once. */
+export function listEditVariants(): AiEdit[] {
+  return EDIT_IDS.flatMap(id => {
+    const variants = listVariantIds(id).map(variantId => getAiEdit(id, variantId));
+    return variants.length > 0 ? variants : [getAiEdit(id)];
+  });
 }

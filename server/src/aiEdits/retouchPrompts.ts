@@ -1,25 +1,18 @@
-/** Each prompt states the one change, then what is easily damaged by it and must stay. */
+/**
+ * Each prompt states the one change, then what is easily damaged by it and must stay. A retouch
+ * with variants takes its change from VARIANT_PROMPTS.
+ */
 export const RETOUCH_PROMPTS = {
   enhance: [
     'Improve the technical quality: correct exposure and white balance, recover highlight and shadow detail, and reduce noise and slight blur.',
     'Keep the mood and real textures, with no halos and no invented detail.',
   ],
   sky: [
-    'Replace the visible sky with a luminous one with softly lit clouds that suits the time of day and the direction of the light.',
     'Keep the horizon and fine edges such as hair, branches and wires. If no sky is visible, do not add one.',
   ],
-  background: [
-    'Throw the background out of focus as an 85 mm lens at f/1.8 would, with blur that grows with distance.',
-    'Keep the same location, and keep the main subject sharp down to single hairs.',
-  ],
-  'clean-up': [
-    'Remove distractions such as litter, cables, stains and distant passers-by, and fill each gap with what would be behind it.',
-    'Keep the main subjects, their companions and everything that they hold or wear.',
-  ],
-  hair: [
-    'Make the hair look freshly styled: tame frizz and flyaways, and add natural shine and volume.',
-    'Keep its colour, length, hairline and curl pattern. Leave any head covering in place.',
-  ],
+  background: ['Keep the main subject unchanged, and sharp down to single hairs.'],
+  'clean-up': ['Keep the main subjects, their companions and everything that they hold or wear.'],
+  hair: ['Keep its length, hairline and curl pattern. Leave any head covering in place.'],
   eyes: [
     'Make the eyes look rested: clear redness, soften under-eye shadows, and define the irises and catchlights.',
     'Keep their colour, shape, size and gaze, and keep any glasses.',
@@ -36,10 +29,7 @@ export const RETOUCH_PROMPTS = {
     'Whiten the visible teeth by about two shades, to a natural ivory that suits the light.',
     'Keep their shape and spacing, and the lips and gums. If no teeth are visible, leave the mouth closed.',
   ],
-  makeup: [
-    'Apply soft, polished makeup in shades that suit the complexion: groomed brows, mascara, a little blush and a tinted lip.',
-    'Keep the shape of every feature and the texture of the skin.',
-  ],
+  makeup: ['Keep the shape of every feature and the texture of the skin.'],
   'blemish-removal': [
     'Remove temporary marks from the skin, such as spots, scratches and razor bumps, matching the texture around each.',
     'Keep freckles, moles, scars, birthmarks and tattoos.',
@@ -53,7 +43,6 @@ export const RETOUCH_PROMPTS = {
     'Keep the bone structure, expression and clothes.',
   ],
   outfit: [
-    "Replace the main subject's clothes with a well-tailored, modest outfit in opaque fabric that suits their age, the setting and the light.",
     'Cover at least as much of the body as before. Keep the body shape, hands, hair and any religious garment.',
   ],
 };

@@ -1,7 +1,9 @@
 import {z} from 'zod';
-import {EDIT_IDS, EDIT_KINDS} from './catalog.js';
+import {EDIT_IDS, EDIT_KINDS, listVariantIds} from './catalog.js';
 
 export const editIdSchema = z.enum(EDIT_IDS).meta({id: 'EditId'});
+
+export const variantIdSchema = z.enum(EDIT_IDS.flatMap(listVariantIds)).meta({id: 'VariantId'});
 
 export const aiEditListSchema = z
   .object({

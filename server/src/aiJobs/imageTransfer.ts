@@ -2,15 +2,13 @@ import {finished} from 'node:stream/promises';
 import {promisify} from 'node:util';
 import type {Request, Response} from 'express';
 import multer from 'multer';
-import type {EditId} from '../aiEdits/catalog.js';
 import {HttpError} from '../http/httpError.js';
 import {parseInput} from '../http/parseInput.js';
-import {createJobFieldsSchema} from './schemas.js';
+import {createJobFieldsSchema, type CreateJobFields} from './schemas.js';
 
 const MAX_UPLOAD_BYTES = 10 * 1024 * 1024;
 
-interface Upload {
-  editId: EditId;
+export interface Upload extends CreateJobFields {
   image: Buffer;
 }
 
@@ -32,8 +30,7 @@ export async function receiveUpload(request: Request, response: Response): Promi
   if (!request.file) {
     throw new HttpError(400, 'invalid_request', 'image: must be a file in a multipart body');
   }
-  const {editId} = parseInput(createJobFieldsSchema, request.body);
-  return {editId, image: request.file.buffer};
+  return {...parseInput(createJobFieldsSchema, request.body), image: request.file.buffer};
 }
 
 /** Resolves to true only when the whole of `jpeg` was written to the connection. */

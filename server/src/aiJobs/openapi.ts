@@ -9,6 +9,7 @@ import {
 } from '../http/openapi.js';
 import {
   aiJobSchema,
+  cancelRequestSchema,
   createJobFieldsSchema,
   createJobHeadersSchema,
   jobParamsSchema,
@@ -17,7 +18,8 @@ import {
 
 const jpegSchema = z.string().meta({format: 'binary'});
 
-const uploadSchema = createJobFieldsSchema.extend({
+const uploadSchema = z.object({
+  ...createJobFieldsSchema.shape,
   image: jpegSchema.meta({format: 'binary', description: 'A JPEG of at most 2048 px and 10 MB.'}),
 });
 
@@ -29,7 +31,9 @@ export const aiJobOperations: RouteConfig[] = [
     path: '/ai/jobs',
     operationId: 'createAiJob',
     summary: 'Reserve the cost of an edit and queue it',
-    description: 'Idempotency-Key becomes the jobId. A repeated key returns the same job.',
+    description:
+      'Idempotency-Key becomes the jobId. A repeated key returns the same job. ' +
+      "variantId defaults to the edit's first variant. No error response charges anything.",
     security: OWNER_SECURITY,
     request: {
       headers: createJobHeadersSchema,
@@ -40,9 +44,11 @@ export const aiJobOperations: RouteConfig[] = [
       400: describeErrors('invalid_request', 'invalid_image'),
       401: describeErrors('invalid_token'),
       402: describeErrors('insufficient_credits'),
-      409: describeErrors('idempotency_key_conflict'),
+      403: describeErrors('owner_blocked'),
+      409: describeErrors('idempotency_key_conflict', 'cost_changed'),
       413: describeErrors('image_too_large'),
-      429: describeRateLimit(),
+      429: describeRateLimit('job_limit_reached'),
+      503: describeErrors('server_busy', 'ai_paused'),
     },
   },
   {
@@ -59,9 +65,13 @@ export const aiJobOperations: RouteConfig[] = [
     path: '/ai/jobs/{id}/cancel',
     operationId: 'cancelAiJob',
     summary: 'Cancel a job and refund its cost',
-    description: 'A finished job keeps its status. An unknown id is recorded as cancelled.',
+    description:
+      'A finished job keeps its status, unless discardResult applies. An unknown id is recorded as cancelled.',
     security: OWNER_SECURITY,
-    request: {params: jobParamsSchema},
+    request: {
+      params: jobParamsSchema,
+      body: {...describeJsonBody(cancelRequestSchema), required: false},
+    },
     responses: {
       200: describeJsonResponse('The job with its final status.', aiJobSchema),
       ...jobLookupErrors,
@@ -84,7 +94,8 @@ export const aiJobOperations: RouteConfig[] = [
     method: 'delete',
     path: '/ai/jobs/{id}/result',
     operationId: 'deleteAiJobResult',
-    summary: 'Confirm that the result was received, and delete it',
+    summary: 'Confirm that the result is stored, and delete it',
+    description: 'Makes the charge final. A job that was already refunded stays refunded.',
     security: OWNER_SECURITY,
     request: {params: jobParamsSchema},
     responses: {204: {description: 'No result is stored.'}, ...jobLookupErrors},

@@ -1,4 +1,5 @@
 import type {AiEdit, EditId} from '../aiEdits/catalog.js';
+import type {VariantId} from '../aiEdits/variantPrompts.js';
 import type {Queryable, Transaction} from '../db/pool.js';
 import type {JobError, JobStatus, ReportReason} from './schemas.js';
 
@@ -9,7 +10,10 @@ export interface JobRow {
   status: JobStatus;
   cost: number;
   error: JobError | null;
+  timeLeftMs: number;
   hasResult: boolean;
+  isResultRequested: boolean;
+  isDownloaded: boolean;
   /** Set when the job is still charged but can no longer deliver a result. */
   expiryError: JobError | null;
 }
@@ -24,6 +28,7 @@ interface NewJob {
 export interface ClaimedJob {
   jobId: string;
   editId: EditId;
+  variantId: VariantId | null;
   deadline: Date;
 }
 
@@ -31,6 +36,9 @@ export async function findJob(db: Queryable, jobId: string): Promise<JobRow | un
   const {rows} = await db.query<JobRow>({
     name: 'find_job',
     text: `SELECT id AS "jobId", owner_id AS "ownerId", edit_id AS "editId", status, cost, error,
+             GREATEST(0, 1000 * extract(epoch FROM deadline_at - now()))::int AS "timeLeftMs",
+             result_requested_at IS NOT NULL AS "isResultRequested",
+             downloaded_at IS NOT NULL AS "isDownloaded",
              EXISTS (SELECT FROM ai_job_images WHERE job_id = $1 AND kind = 'result') AS "hasResult",
              (SELECT error FROM expired_ai_jobs WHERE id = $1) AS "expiryError"
            FROM ai_jobs WHERE id = $1`,
@@ -51,10 +59,10 @@ export async function lockJob(
 /** Returns false when `jobId` already exists. */
 export async function insertQueuedJob(db: Queryable, job: NewJob): Promise<boolean> {
   const {rowCount} = await db.query(
-    `INSERT INTO ai_jobs (id, owner_id, edit_id, cost, status, deadline_at)
-     VALUES ($1, $2, $3, $4, 'queued', now() + make_interval(secs => $5))
+    `INSERT INTO ai_jobs (id, owner_id, edit_id, variant_id, cost, status, deadline_at)
+     VALUES ($1, $2, $3, $4, $5, 'queued', now() + make_interval(secs => $6))
      ON CONFLICT DO NOTHING`,
-    [job.jobId, job.ownerId, job.edit.id, job.edit.cost, job.timeoutSeconds],
+    [job.jobId, job.ownerId, job.edit.id, job.edit.variantId, job.edit.cost, job.timeoutSeconds],
   );
   return rowCount === 1;
 }
@@ -78,7 +86,7 @@ export async function claimJob(db: Queryable, jobId: string): Promise<ClaimedJob
   const {rows} = await db.query<ClaimedJob>(
     `UPDATE ai_jobs SET status = 'running'
      WHERE id = $1 AND status = 'queued' AND deadline_at > now()
-     RETURNING id AS "jobId", edit_id AS "editId", deadline_at AS deadline`,
+     RETURNING id AS "jobId", edit_id AS "editId", variant_id AS "variantId", deadline_at AS deadline`,
     [jobId],
   );
   return rows[0];
@@ -97,19 +105,13 @@ export async function setJobStatus(
   ]);
 }
 
-export async function setDownloadedAt(db: Queryable, jobId: string): Promise<void> {
-  await db.query(
-    'UPDATE ai_jobs SET downloaded_at = now() WHERE id = $1 AND downloaded_at IS NULL',
-    [jobId],
-  );
-}
-
 /** Omits a lost result until the job's deadline, because its confirmation may still arrive. */
-export async function listExpiredJobIds(db: Queryable): Promise<string[]> {
-  const {rows} = await db.query<{id: string}>(
-    'SELECT id FROM expired_ai_jobs JOIN ai_jobs USING (id) WHERE deadline_at <= now()',
+export async function listExpiredJobs(db: Queryable): Promise<Pick<JobRow, 'jobId' | 'ownerId'>[]> {
+  const {rows} = await db.query<Pick<JobRow, 'jobId' | 'ownerId'>>(
+    `SELECT id AS "jobId", owner_id AS "ownerId" FROM expired_ai_jobs JOIN ai_jobs USING (id)
+     WHERE deadline_at <= now()`,
   );
-  return rows.map(row => row.id);
+  return rows;
 }
 
 export async function upsertReport(

@@ -4,11 +4,16 @@ import type {Dependencies} from '../dependencies.js';
 import {parseInput} from '../http/parseInput.js';
 import {limitWritesByIp} from '../http/rateLimit.js';
 import {receiveUpload, sendJpeg} from './imageTransfer.js';
-import {createJobHeadersSchema, jobParamsSchema, reportRequestSchema} from './schemas.js';
+import {
+  cancelRequestSchema,
+  createJobHeadersSchema,
+  jobParamsSchema,
+  reportRequestSchema,
+} from './schemas.js';
 import {
   cancelJob,
+  confirmResult,
   createJob,
-  deleteResult,
   downloadResult,
   getJob,
   reportJob,
@@ -29,24 +34,28 @@ export function createAiJobRoutes(dependencies: Dependencies): Router {
     const owner = await authenticateOwner(pool, request);
     const headers = {'Idempotency-Key': request.get('Idempotency-Key')};
     const jobId = parseInput(createJobHeadersSchema, headers)['Idempotency-Key'];
-    const {editId, image} = await receiveUpload(request, response);
-    response.status(202).json(await createJob(pool, {owner, jobId}, editId, image));
+    const upload = await receiveUpload(request, response);
+    response.status(202).json(await createJob(dependencies, {owner, jobId}, upload));
   });
 
   router.get('/ai/jobs/:id', async (request, response) => {
-    response.json(await getJob(pool, await parseJobReference(request)));
+    response.json(await getJob(dependencies, await parseJobReference(request)));
   });
 
   router.post('/ai/jobs/:id/cancel', limitWrites, async (request, response) => {
-    response.json(await cancelJob(pool, await parseJobReference(request)));
+    const reference = await parseJobReference(request);
+    const options = parseInput(cancelRequestSchema, request.body ?? {});
+    response.json(await cancelJob(dependencies, reference, options));
   });
 
   router.get('/ai/jobs/:id/result', async (request, response) => {
-    await downloadResult(pool, await parseJobReference(request), jpeg => sendJpeg(response, jpeg));
+    await downloadResult(dependencies, await parseJobReference(request), jpeg =>
+      sendJpeg(response, jpeg),
+    );
   });
 
   router.delete('/ai/jobs/:id/result', async (request, response) => {
-    await deleteResult(pool, await parseJobReference(request));
+    await confirmResult(dependencies, await parseJobReference(request));
     response.sendStatus(204);
   });
 

@@ -12,14 +12,15 @@ const STATUS_POLL_INTERVAL_MS = 500;
 
 async function createResult(
   {pool, imageModel}: Dependencies,
-  {jobId, editId, deadline}: ClaimedJob,
+  {jobId, editId, variantId, deadline}: ClaimedJob,
   signal: AbortSignal,
 ): Promise<Buffer> {
   const image = await findImage(pool, jobId, 'upload');
   if (!image) {
     throw new Error(`job ${jobId} has no stored upload`);
   }
-  const output = await imageModel.editImage({image, edit: getAiEdit(editId), deadline, signal});
+  const edit = getAiEdit(editId, variantId);
+  const output = await imageModel.editImage({image, edit, deadline, signal});
   return normalizeResult(output, image);
 }
 

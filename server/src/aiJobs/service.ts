@@ -1,22 +1,23 @@
-import {getAiEdit, type EditId} from '../aiEdits/catalog.js';
+import {getAiEdit} from '../aiEdits/catalog.js';
 import {getBalance, insertEntry} from '../credits/repository.js';
 import {withTransaction, type Pool} from '../db/pool.js';
 import type {Dependencies} from '../dependencies.js';
 import {HttpError} from '../http/httpError.js';
 import {lockOwner, type Owner} from '../owners/service.js';
 import {enqueueTask} from '../queue/repository.js';
+import {setDownloadedAt, setResultRequestedAt} from './deliveryRepository.js';
 import {normalizeUpload} from './imageProcessing.js';
-import {deleteJobImages, findImage, insertImage} from './imageRepository.js';
+import {findImage, insertImage} from './imageRepository.js';
+import type {Upload} from './imageTransfer.js';
 import {
   findJob,
   insertCancelledJob,
   insertQueuedJob,
-  setDownloadedAt,
   upsertReport,
   type JobRow,
 } from './repository.js';
-import type {AiJob, ReportReason} from './schemas.js';
-import {expireJob, markJobCancelled} from './transitions.js';
+import type {AiJob, CancelRequest, ReportReason} from './schemas.js';
+import {expireJob, isActive, markJobCancelled, markJobConfirmed} from './transitions.js';
 
 const JOB_TIMEOUT_SECONDS = 90;
 
@@ -26,9 +27,11 @@ export interface JobReference {
   jobId: string;
 }
 
-function formatJob({jobId, editId, status, cost, error, hasResult}: JobRow): AiJob {
+function formatJob(job: JobRow): AiJob {
+  const {jobId, editId, status, cost, error, hasResult} = job;
   const resultUrl = hasResult ? `/ai/jobs/${jobId}/result` : null;
-  return {jobId, editId, status, cost, error, resultUrl};
+  const timeLeftMs = isActive(job) ? job.timeLeftMs : null;
+  return {jobId, editId, status, cost, error, resultUrl, timeLeftMs};
 }
 
 async function getOwnedJob(pool: Pool, {owner, jobId}: JobReference): Promise<JobRow> {
@@ -40,10 +43,11 @@ async function getOwnedJob(pool: Pool, {owner, jobId}: JobReference): Promise<Jo
 }
 
 /** Fails and refunds an expired job without waiting for the next sweep. */
-export async function getJob(pool: Pool, reference: JobReference): Promise<AiJob> {
+export async function getJob(dependencies: Dependencies, reference: JobReference): Promise<AiJob> {
+  const {pool} = dependencies;
   const job = await getOwnedJob(pool, reference);
   if (job.expiryError) {
-    await expireJob(pool, job.jobId);
+    await expireJob(dependencies, job);
     return formatJob(await getOwnedJob(pool, reference));
   }
   return formatJob(job);
@@ -51,12 +55,12 @@ export async function getJob(pool: Pool, reference: JobReference): Promise<AiJob
 
 /** The job, its spend entry, its upload and its queue task commit together or not at all. */
 export async function createJob(
-  pool: Pool,
+  dependencies: Dependencies,
   {owner, jobId}: JobReference,
-  editId: EditId,
-  image: Buffer,
+  {editId, variantId, expectedCost, image}: Upload,
 ): Promise<AiJob> {
-  const edit = getAiEdit(editId);
+  const {pool} = dependencies;
+  const edit = getAiEdit(editId, variantId);
   const {cost} = edit;
   const ownerId = owner.id;
   const upload = await normalizeUpload(image);
@@ -75,6 +79,9 @@ export async function createJob(
       }
       return;
     }
+    if (expectedCost !== undefined && expectedCost !== cost) {
+      throw new HttpError(409, 'cost_changed', `expectedCost ${expectedCost} is not cost ${cost}`);
+    }
     const balance = await getBalance(transaction, ownerId);
     if (balance < cost) {
       throw new HttpError(
@@ -87,27 +94,34 @@ export async function createJob(
     await insertImage(transaction, jobId, 'upload', upload);
     await enqueueTask(transaction, 'run_ai_job', {jobId});
   });
-  return getJob(pool, {owner, jobId});
+  return getJob(dependencies, {owner, jobId});
 }
 
 /** Records an unknown `jobId` as cancelled, so that an upload still in transit charges nothing. */
-export async function cancelJob(pool: Pool, reference: JobReference): Promise<AiJob> {
+export async function cancelJob(
+  dependencies: Dependencies,
+  reference: JobReference,
+  options: CancelRequest,
+): Promise<AiJob> {
+  const {pool} = dependencies;
   await withTransaction(pool, async transaction => {
     await lockOwner(transaction, reference.owner);
     await insertCancelledJob(transaction, reference.jobId, reference.owner.id);
   });
-  const {jobId} = await getJob(pool, reference);
-  await markJobCancelled(pool, jobId);
-  return getJob(pool, reference);
+  const {jobId} = await getJob(dependencies, reference);
+  await markJobCancelled(pool, jobId, options);
+  return getJob(dependencies, reference);
 }
 
-/** `sendResult` resolves to whether it sent the whole response, which rules out a refund. */
+/** `sendResult` resolves to whether it sent the whole response. */
 export async function downloadResult(
-  pool: Pool,
+  dependencies: Dependencies,
   reference: JobReference,
   sendResult: (jpeg: Buffer) => Promise<boolean>,
 ): Promise<void> {
-  const {jobId} = await getJob(pool, reference);
+  const {pool} = dependencies;
+  const {jobId} = await getJob(dependencies, reference);
+  await setResultRequestedAt(pool, jobId);
   const result = await findImage(pool, jobId, 'result');
   if (!result) {
     throw new HttpError(404, 'not_found', `job ${jobId} has no stored result`);
@@ -117,23 +131,18 @@ export async function downloadResult(
   }
 }
 
-/** The owner confirms receipt, so the job counts as downloaded and is never refunded. */
-export async function deleteResult(pool: Pool, reference: JobReference): Promise<void> {
-  const {jobId, status} = await getOwnedJob(pool, reference);
-  if (status === 'succeeded') {
-    await withTransaction(pool, async transaction => {
-      await setDownloadedAt(transaction, jobId);
-      await deleteJobImages(transaction, jobId);
-    });
-  }
+export async function confirmResult({pool}: Dependencies, reference: JobReference): Promise<void> {
+  const {jobId} = await getOwnedJob(pool, reference);
+  await markJobConfirmed(pool, jobId);
 }
 
 export async function reportJob(
-  {pool, logger}: Dependencies,
+  dependencies: Dependencies,
   reference: JobReference,
   reason: ReportReason,
 ): Promise<void> {
-  const {jobId, editId} = await getJob(pool, reference);
+  const {pool, logger} = dependencies;
+  const {jobId, editId} = await getJob(dependencies, reference);
   await upsertReport(pool, jobId, reason);
   logger.warn({jobId, editId, reason}, 'AI result reported');
 }

@@ -1,17 +1,21 @@
 /**
  * The transitions of an existing job to a terminal status. Each holds the job's row lock, and
  * changes the status, the ledger and the images in one transaction. The first terminal status is
- * final, except that `expireJob` fails a succeeded job whose result is gone and was not downloaded.
+ * final, except that a succeeded job can be discarded or can expire until it is confirmed.
  */
 import {insertEntry} from '../credits/repository.js';
 import {withTransaction, type Pool, type Transaction} from '../db/pool.js';
+import type {Dependencies} from '../dependencies.js';
+import {lockOwnerRow} from '../owners/repository.js';
+import {countSentResultRefunds, setConfirmedAt, setRefundDeniedAt} from './deliveryRepository.js';
 import {deleteImagesOlderThan, deleteJobImages, insertImage} from './imageRepository.js';
-import {listExpiredJobIds, lockJob, setJobStatus, type JobRow} from './repository.js';
-import type {JobError} from './schemas.js';
+import {listExpiredJobs, lockJob, setJobStatus, type JobRow} from './repository.js';
+import type {CancelRequest, JobError} from './schemas.js';
 
 const RESULT_RETENTION_HOURS = 24;
+const SENT_RESULT_REFUND_WINDOW_DAYS = 30;
 
-function isActive({status}: JobRow): boolean {
+export function isActive({status}: JobRow): boolean {
   return status === 'queued' || status === 'running';
 }
 
@@ -54,25 +58,60 @@ export function markJobFailed(pool: Pool, jobId: string, error: JobError): Promi
   );
 }
 
-export function markJobCancelled(pool: Pool, jobId: string): Promise<void> {
-  return endActiveJob(pool, jobId, (transaction, job) =>
-    refundJob(transaction, job, 'cancelled', null),
-  );
-}
-
-/** Fails the job if it is past its deadline, or if its result is gone and was never downloaded. */
-export function expireJob(pool: Pool, jobId: string): Promise<void> {
+export function markJobCancelled(
+  pool: Pool,
+  jobId: string,
+  {discardResult}: CancelRequest,
+): Promise<void> {
   return withTransaction(pool, async transaction => {
     const job = await lockJob(transaction, jobId);
-    if (job?.expiryError) {
+    const canDiscard = discardResult && job?.hasResult && !job.isResultRequested;
+    if (job && (isActive(job) || canDiscard)) {
+      await refundJob(transaction, job, 'cancelled', null);
+    }
+  });
+}
+
+/** Makes the charge of a succeeded job final. Does nothing to any other job. */
+export function markJobConfirmed(pool: Pool, jobId: string): Promise<void> {
+  return withTransaction(pool, async transaction => {
+    if (await setConfirmedAt(transaction, jobId)) {
+      await deleteJobImages(transaction, jobId);
+    }
+  });
+}
+
+/**
+ * Fails the job if it is past its deadline, or if its result is gone and was never confirmed.
+ * A modified client could download and never confirm, so refunds of sent results are limited.
+ */
+export function expireJob(
+  {pool, logger, settings}: Dependencies,
+  {jobId, ownerId}: Pick<JobRow, 'jobId' | 'ownerId'>,
+): Promise<void> {
+  return withTransaction(pool, async transaction => {
+    await lockOwnerRow(transaction, ownerId);
+    const job = await lockJob(transaction, jobId);
+    if (!job?.expiryError) {
+      return;
+    }
+    const isRefundLimitReached =
+      job.isDownloaded &&
+      (await countSentResultRefunds(transaction, job.ownerId, SENT_RESULT_REFUND_WINDOW_DAYS)) >=
+        settings.sentResultRefundLimit;
+    if (isRefundLimitReached) {
+      await setRefundDeniedAt(transaction, jobId);
+      logger.warn({jobId}, 'unconfirmed result was not refunded');
+    } else {
       await refundJob(transaction, job, 'failed', job.expiryError);
     }
   });
 }
 
-export async function expireJobs(pool: Pool): Promise<void> {
+export async function expireJobs(dependencies: Dependencies): Promise<void> {
+  const {pool} = dependencies;
   await deleteImagesOlderThan(pool, RESULT_RETENTION_HOURS);
-  for (const jobId of await listExpiredJobIds(pool)) {
-    await expireJob(pool, jobId);
+  for (const job of await listExpiredJobs(pool)) {
+    await expireJob(dependencies, job);
   }
 }

@@ -20,7 +20,7 @@ export function handleUnknownRoute(request: Request): never {
 
 export function createErrorHandler(logger: Logger): ErrorRequestHandler {
   return (error: Error, {method, path}, response, _next) => {
-    const {status, code, message, headers} = convertToHttpError(error);
+    const {status, code, message, retryAfterSeconds} = convertToHttpError(error);
     if (status >= 500) {
       logger.error({method, path, err: error}, 'request failed');
     }
@@ -28,7 +28,10 @@ export function createErrorHandler(logger: Logger): ErrorRequestHandler {
     if (response.headersSent) {
       return;
     }
-    const body: ErrorResponse = {error: {code, message}};
-    response.status(status).set(headers).json(body);
+    if (retryAfterSeconds !== undefined) {
+      response.set('Retry-After', `${retryAfterSeconds}`);
+    }
+    const body: ErrorResponse = {error: {code, message, retryAfterSeconds}};
+    response.status(status).json(body);
   };
 }

@@ -6,7 +6,7 @@ export class HttpError extends Error {
     readonly status: number,
     readonly code: ErrorCode,
     message: string,
-    readonly headers: Record<string, string> = {},
+    readonly retryAfterSeconds?: number,
   ) {
     super(message);
   }

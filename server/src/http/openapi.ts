@@ -21,7 +21,7 @@ export function describeRateLimit(...otherCodes: ErrorCode[]): ResponseConfig {
   return {
     ...describeErrors('rate_limited', ...otherCodes),
     headers: {
-      'Retry-After': {description: 'Seconds until rate_limited ends.', schema: {type: 'integer'}},
+      'Retry-After': {description: 'Seconds until the limit ends.', schema: {type: 'integer'}},
     },
   };
 }

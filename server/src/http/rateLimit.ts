@@ -45,7 +45,7 @@ export function createRateLimiter(
         }
         const message = `limit ${name} of ${requestCount} per ${windowSeconds} s is exceeded`;
         const retryAfterSeconds = Math.ceil(rejection.msBeforeNext / 1000);
-        throw new HttpError(429, 'rate_limited', message, {'Retry-After': `${retryAfterSeconds}`});
+        throw new HttpError(429, 'rate_limited', message, retryAfterSeconds);
       }
     },
     async decrementCount(key) {

@@ -3,6 +3,8 @@ import {z} from 'zod';
 const errorCodeSchema = z
   .enum([
     'account_not_found',
+    'ai_paused',
+    'cost_changed',
     'database_unavailable',
     'idempotency_key_conflict',
     'image_too_large',
@@ -14,10 +16,13 @@ const errorCodeSchema = z
     'invalid_receipt',
     'invalid_request',
     'invalid_token',
+    'job_limit_reached',
     'mail_unavailable',
     'not_found',
+    'owner_blocked',
     'purchase_pending',
     'rate_limited',
+    'server_busy',
     'store_unavailable',
     'too_many_attempts',
   ])
@@ -30,6 +35,10 @@ export const errorResponseSchema = z
     error: z.object({
       code: errorCodeSchema,
       message: z.string().meta({description: 'The cause, for developers. Not shown to users.'}),
+      retryAfterSeconds: z
+        .int()
+        .optional()
+        .meta({description: 'The wait before a retry can succeed, also sent as Retry-After.'}),
     }),
   })
   .meta({id: 'ErrorResponse'});

@@ -19,6 +19,7 @@ it('queues the job under its Idempotency-Key', async ({startServer}) => {
     cost: 1,
     error: null,
     resultUrl: null,
+    timeLeftMs: expect.any(Number),
   });
 });
 
@@ -83,6 +84,8 @@ it("rejects the key of another owner's job", async ({server}) => {
 it.for([
   {field: 'Idempotency-Key', request: {jobId: 'job-1'}},
   {field: 'editId', request: {editId: 'constructor'}},
+  {field: 'variantId', request: {editId: 'hair', variantId: 'sunset'}},
+  {field: 'expectedCost', request: {expectedCost: 'two'}},
 ])('names an invalid $field', async ({field, request}, {server}) => {
   const client = await server.createClient({balance: 20});
 

@@ -34,7 +34,11 @@ const outcomesArbitrary = fc.array(fc.constantFrom('success', 'error', 'refused'
   maxLength: 8,
 });
 
-async function runRounds({pool}: TestServer, client: ApiClient, rounds: Action[][]): Promise<void> {
+async function runRounds(
+  {pool, dependencies}: TestServer,
+  client: ApiClient,
+  rounds: Action[][],
+): Promise<void> {
   const idPrefix = randomUUID().slice(0, -2);
 
   async function runAction({type, targetIndex}: Action): Promise<void> {
@@ -52,7 +56,7 @@ async function runRounds({pool}: TestServer, client: ApiClient, rounds: Action[]
       case 'expireJob':
         await pool.query('UPDATE ai_jobs SET deadline_at = now() WHERE id = $1', [id]);
         await pool.query(`UPDATE ai_job_images SET created_at = 'epoch' WHERE job_id = $1`, [id]);
-        await expireJobs(pool);
+        await expireJobs(dependencies);
     }
   }
 

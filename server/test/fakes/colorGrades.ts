@@ -1,8 +1,9 @@
-import type {EditId} from '../../src/aiEdits/catalog.js';
+import type {AiEdit, EditId} from '../../src/aiEdits/catalog.js';
+import type {VariantId} from '../../src/aiEdits/variantPrompts.js';
 import type {ColorGrade} from './applyColorGrade.js';
 
 /** An aesthetic's grade approximates its prompt. A retouch's grade only makes a change visible. */
-export const COLOR_GRADES: Record<EditId, ColorGrade> = {
+const EDIT_GRADES: Record<EditId, ColorGrade> = {
   'y2k-digicam-flash': {
     gain: [1.14, 1.15, 1.19],
     offset: [-20, -16, -6],
@@ -88,3 +89,33 @@ export const COLOR_GRADES: Record<EditId, ColorGrade> = {
   age: {gain: [0.96, 0.92, 0.84], offset: [18, 16, 16], saturation: 0.4, sharpenSigma: 2.5},
   outfit: {gain: [1.06, 1.02, 0.9], offset: [-12, -2, 28], saturation: 1.15},
 };
+
+/** A default variant has the grade of its edit. */
+const VARIANT_GRADES: Partial<Record<VariantId, ColorGrade>> = {
+  sunset: {gain: [1.12, 0.9, 0.78], offset: [22, 4, 8], saturation: 1.2},
+  stormy: {gain: [0.76, 0.8, 0.86], offset: [-6, -4, 2], saturation: 0.45},
+  starry: {gain: [0.5, 0.58, 0.86], offset: [0, 4, 26], saturation: 0.7, grainSigma: 14},
+  studio: {gain: [1, 1, 1], offset: [26, 24, 22], saturation: 0.55},
+  'city-night': {
+    gain: [0.86, 0.8, 1.04],
+    offset: [4, -8, 14],
+    vignette: ['#fff', '#fff', '#7a6cae', '#2a2454'],
+  },
+  beach: {gain: [1.04, 1.06, 0.98], offset: [14, 22, 18], tint: ['#b8f0f4', '#fff', '#ffe8b8']},
+  people: {gain: [1.02, 0.96, 0.9], offset: [26, 22, 18], blurSigma: 0.8},
+  wires: {gain: [0.9, 0.98, 1.04], offset: [16, 22, 28], blurSigma: 0.8},
+  'signs-and-litter': {gain: [0.92, 1.04, 0.9], offset: [12, 18, 12], blurSigma: 0.8},
+  volume: {gain: [1.24, 1.18, 1.14], offset: [-18, -20, -20], sharpenSigma: 2.5},
+  blonde: {gain: [0.9, 0.88, 0.8], offset: [52, 44, 14]},
+  copper: {gain: [0.98, 0.86, 0.76], offset: [44, 10, -6], saturation: 1.15},
+  'jet-black': {gain: [1.14, 1.14, 1.16], offset: [-48, -46, -38], saturation: 0.85},
+  glam: {gain: [1.26, 1, 1.12], offset: [-14, -22, -8], saturation: 1.45},
+  nineties: {gain: [0.92, 0.82, 0.76], offset: [20, 14, 12], saturation: 0.75},
+  evening: {gain: [0.88, 0.76, 0.9], offset: [6, -12, 6], saturation: 1.1},
+  denim: {gain: [0.82, 0.92, 1], offset: [0, 14, 44], saturation: 0.8},
+  leather: {gain: [1.14, 1.08, 1.02], offset: [-44, -44, -44], saturation: 0.55},
+};
+
+export function getColorGrade({id, variantId}: AiEdit): ColorGrade {
+  return (variantId && VARIANT_GRADES[variantId]) ?? EDIT_GRADES[id];
+}

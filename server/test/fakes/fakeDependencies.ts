@@ -12,6 +12,7 @@ const LOCAL_SETTINGS: Settings = {
   sandboxDailyCreditLimit: 0,
   writesPerIpPerMinute: 1_000_000,
   signInsPerIpPerHour: 1_000_000,
+  sentResultRefundLimit: 6,
   workerConcurrency: 10,
   shutdownTimeoutMs: 0,
 };

@@ -6,7 +6,7 @@ import {
   type ImageModel,
 } from '../../src/imageModel/imageModel.js';
 import {applyColorGrade} from './applyColorGrade.js';
-import {COLOR_GRADES} from './colorGrades.js';
+import {getColorGrade} from './colorGrades.js';
 
 export const MODEL_OUTCOMES = ['success', 'error', 'refused', 'hang', 'invalid_image'] as const;
 
@@ -52,7 +52,7 @@ export class FakeImageModel implements ImageModel {
       case 'invalid_image':
         return Buffer.from('not an image');
       default:
-        return applyColorGrade(image, COLOR_GRADES[edit.id]);
+        return applyColorGrade(image, getColorGrade(edit));
     }
   }
 }

@@ -14,11 +14,14 @@ export interface ApiResponse<Body = unknown> {
   /** The fields of an error response. */
   code?: ErrorCode;
   message?: string;
+  retryAfterSeconds?: number;
 }
 
 interface JobRequest {
   jobId?: string;
   editId?: string;
+  variantId?: string;
+  expectedCost?: number | string;
   image?: Buffer;
 }
 
@@ -68,9 +71,13 @@ export class ApiClient {
     jobId = randomUUID(),
     editId = 'movie-still',
     image = SMALL_JPEG,
+    ...optionalFields
   }: JobRequest = {}): Promise<ApiResponse<AiJob>> {
     const body = new FormData();
     body.set('editId', editId);
+    for (const [name, value] of Object.entries(optionalFields)) {
+      body.set(name, `${value}`);
+    }
     body.set('image', new Blob([image], {type: 'image/jpeg'}), 'upload.jpg');
     return this.sendRequest('POST', '/ai/jobs', {headers: {'Idempotency-Key': jobId}, body});
   }
@@ -103,6 +110,11 @@ export class ApiClient {
 
   async cancelJob(jobId: string): Promise<AiJob> {
     return getSuccessBody(await this.sendRequest('POST', `/ai/jobs/${jobId}/cancel`));
+  }
+
+  async discardJob(jobId: string): Promise<AiJob> {
+    const body = {discardResult: true};
+    return getSuccessBody(await this.sendJson('POST', `/ai/jobs/${jobId}/cancel`, body));
   }
 
   async downloadResult(jobId: string): Promise<Buffer> {

@@ -32,6 +32,8 @@ export async function dumpRows(pool: Pool): Promise<string | undefined> {
 export async function advanceTime(pool: Pool, interval: string): Promise<void> {
   for (const statement of [
     'UPDATE ai_jobs SET deadline_at = deadline_at - $1::interval',
+    'UPDATE ai_jobs SET created_at = created_at - $1::interval',
+    'UPDATE credit_ledger SET created_at = created_at - $1::interval',
     'UPDATE ai_job_images SET created_at = created_at - $1::interval',
     'UPDATE sign_in_codes SET expires_at = expires_at - $1::interval',
     'UPDATE purchases SET credited_at = credited_at - $1::interval',
