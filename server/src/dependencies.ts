@@ -9,7 +9,9 @@ export interface Settings {
   hashSecret: string;
   trustedProxyCount: number;
   sandboxDailyCreditLimit: number;
+  writesPerOwnerPerMinute: number;
   writesPerIpPerMinute: number;
+  signInsPerDevicePerHour: number;
   signInsPerIpPerHour: number;
   sentResultRefundLimit: number;
   workerConcurrency: number;

@@ -20,6 +20,11 @@ export function authenticateDevice(request: Request): Owner {
   return getDeviceOwner(parseInput(deviceHeadersSchema, request.headers)['x-device-id']);
 }
 
+/** For the routes that also accept a request without a device id. */
+export function findDevice(request: Request): Owner | undefined {
+  return request.get('X-Device-Id') ? authenticateDevice(request) : undefined;
+}
+
 export async function authenticateAccount(pool: Pool, request: Request): Promise<Owner> {
   const account = await findAccountByTokenHash(pool, getTokenHash(request));
   if (!account) {

@@ -5,8 +5,16 @@ import {
   describeJsonBody,
   describeJsonResponse,
   describeRateLimit,
+  OWNER_SECURITY,
 } from '../http/openapi.js';
-import {accountSchema, codeRequestSchema, sessionSchema, verifyRequestSchema} from './schemas.js';
+import {
+  accountSchema,
+  codeRequestSchema,
+  mergeRequestSchema,
+  sessionSchema,
+  supportIdSchema,
+  verifyRequestSchema,
+} from './schemas.js';
 
 export const accountOperations: RouteConfig[] = [
   {
@@ -40,9 +48,11 @@ export const accountOperations: RouteConfig[] = [
     operationId: 'mergeDevice',
     summary: "Move the device's ledger, purchases and jobs into the account",
     security: [{sessionToken: [], deviceId: []}],
+    request: {body: {...describeJsonBody(mergeRequestSchema), required: false}},
     responses: {
       200: describeJsonResponse("The account's balance.", balanceSchema),
       401: describeErrors('invalid_token'),
+      429: describeRateLimit(),
     },
   },
   {
@@ -72,6 +82,17 @@ export const accountOperations: RouteConfig[] = [
     security: [{sessionToken: []}],
     responses: {
       204: {description: 'The account is deleted.'},
+      401: describeErrors('invalid_token'),
+    },
+  },
+  {
+    method: 'get',
+    path: '/support-id',
+    operationId: 'getSupportId',
+    summary: 'Read the id by which the operator looks up this owner',
+    security: OWNER_SECURITY,
+    responses: {
+      200: describeJsonResponse('The id. It grants no access.', supportIdSchema),
       401: describeErrors('invalid_token'),
     },
   },

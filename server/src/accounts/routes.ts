@@ -1,20 +1,22 @@
 import {Router} from 'express';
 import type {Dependencies} from '../dependencies.js';
 import {parseInput} from '../http/parseInput.js';
-import {limitRequestsByIp} from '../http/rateLimit.js';
-import {authenticateAccount, authenticateDevice, getTokenHash} from './authentication.js';
-import {codeRequestSchema, verifyRequestSchema} from './schemas.js';
+import {createSignInLimit, createWriteLimit} from '../http/requestLimits.js';
+import {formatSupportId} from '../owners/supportId.js';
+import {
+  authenticateAccount,
+  authenticateDevice,
+  authenticateOwner,
+  getTokenHash,
+} from './authentication.js';
+import {codeRequestSchema, mergeRequestSchema, verifyRequestSchema} from './schemas.js';
 import {deleteAccount, getAccount, mergeDevice, signOut} from './service.js';
 import {createSignInService} from './signInService.js';
 
 export function createAccountRoutes(dependencies: Dependencies): Router {
-  const {pool, settings} = dependencies;
+  const {pool} = dependencies;
   const signInService = createSignInService(dependencies);
-  const limitSignIns = limitRequestsByIp(dependencies, {
-    name: 'sign_ins_per_ip',
-    requestCount: settings.signInsPerIpPerHour,
-    windowSeconds: 3600,
-  });
+  const limitSignIns = createSignInLimit(dependencies);
   const router = Router();
 
   router.post('/auth/code', limitSignIns, async (request, response) => {
@@ -28,9 +30,10 @@ export function createAccountRoutes(dependencies: Dependencies): Router {
     response.json(await signInService.verifyCode(email, code));
   });
 
-  router.post('/auth/merge', async (request, response) => {
+  router.post('/auth/merge', createWriteLimit(dependencies), async (request, response) => {
     const account = await authenticateAccount(pool, request);
-    response.json(await mergeDevice(pool, authenticateDevice(request), account));
+    const {buyerId} = parseInput(mergeRequestSchema, request.body ?? {});
+    response.json(await mergeDevice(pool, authenticateDevice(request), account, buyerId));
   });
 
   router.delete('/auth/session', async (request, response) => {
@@ -46,6 +49,11 @@ export function createAccountRoutes(dependencies: Dependencies): Router {
   router.delete('/account', async (request, response) => {
     await deleteAccount(pool, await authenticateAccount(pool, request));
     response.sendStatus(204);
+  });
+
+  router.get('/support-id', async (request, response) => {
+    const owner = await authenticateOwner(pool, request);
+    response.json({supportId: formatSupportId(owner.id)});
   });
 
   return router;

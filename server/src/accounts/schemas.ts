@@ -21,6 +21,14 @@ export const codeRequestSchema = z.object({email: emailSchema});
 
 export const verifyRequestSchema = z.object({email: emailSchema, code: codeSchema});
 
+export const mergeRequestSchema = z.object({
+  buyerId: uuidSchema
+    .optional()
+    .meta({description: "The device's buyer id, in case its registration did not arrive."}),
+});
+
+export const supportIdSchema = z.object({supportId: z.string()}).meta({id: 'SupportId'});
+
 export const sessionSchema = z
   .object({token: z.string(), userId: uuidSchema})
   .meta({id: 'Session'});

@@ -5,6 +5,7 @@ import {withTransaction, type Pool} from '../db/pool.js';
 import {HttpError} from '../http/httpError.js';
 import {deleteOwner} from '../owners/repository.js';
 import {lockOwner, type Owner} from '../owners/service.js';
+import {moveBuyers, upsertBuyer} from '../purchases/buyerRepository.js';
 import {movePurchases} from '../purchases/repository.js';
 import {deleteSession, findAccountByTokenHash} from './repository.js';
 import type {Account} from './schemas.js';
@@ -22,11 +23,20 @@ export async function signOut(pool: Pool, tokenHash: string): Promise<void> {
 }
 
 /** Moves rows instead of copying a balance, so a repeated merge finds nothing left to move. */
-export function mergeDevice(pool: Pool, device: Owner, account: Owner): Promise<Balance> {
+export function mergeDevice(
+  pool: Pool,
+  device: Owner,
+  account: Owner,
+  buyerId: string | undefined,
+): Promise<Balance> {
   return withTransaction(pool, async transaction => {
     await lockOwner(transaction, device);
     await lockOwner(transaction, account);
-    // Jobs go first: that waits for a refund in progress, whose entry moveEntries then sees.
+    if (buyerId) {
+      await upsertBuyer(transaction, buyerId, device.id);
+    }
+    await moveBuyers(transaction, device.id, account.id);
+    // Jobs go before entries: that waits for a refund in progress, whose entry then moves too.
     await moveJobs(transaction, device.id, account.id);
     await movePurchases(transaction, device.id, account.id);
     await moveEntries(transaction, device.id, account.id);

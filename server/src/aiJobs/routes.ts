@@ -2,7 +2,7 @@ import {Router, type Request} from 'express';
 import {authenticateOwner} from '../accounts/authentication.js';
 import type {Dependencies} from '../dependencies.js';
 import {parseInput} from '../http/parseInput.js';
-import {limitWritesByIp} from '../http/rateLimit.js';
+import {createWriteLimit} from '../http/requestLimits.js';
 import {receiveUpload, sendJpeg} from './imageTransfer.js';
 import {
   cancelRequestSchema,
@@ -22,7 +22,7 @@ import {
 
 export function createAiJobRoutes(dependencies: Dependencies): Router {
   const {pool} = dependencies;
-  const limitWrites = limitWritesByIp(dependencies);
+  const limitWrites = createWriteLimit(dependencies);
   const router = Router();
 
   async function parseJobReference(request: Request): Promise<JobReference> {

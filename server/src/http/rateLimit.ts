@@ -1,11 +1,9 @@
-import type {RequestHandler} from 'express';
-import ipaddr from 'ipaddr.js';
 import {RateLimiterPostgres, RateLimiterRes} from 'rate-limiter-flexible';
 import type {Dependencies} from '../dependencies.js';
 import {computeKeyedHash} from '../hashing.js';
 import {HttpError} from './httpError.js';
 
-interface RateLimit {
+export interface RateLimit {
   name: string;
   requestCount: number;
   windowSeconds: number;
@@ -55,30 +53,4 @@ export function createRateLimiter(
       await limiter.delete(hashKey(key));
     },
   };
-}
-
-/** One IPv6 client controls a whole /64 network, so that network counts as one address. */
-function getClientNetwork(ip: string): string {
-  if (!ipaddr.isValid(ip)) {
-    return ip;
-  }
-  const address = ipaddr.process(ip);
-  if (address.kind() === 'ipv4') {
-    return address.toString();
-  }
-  return ipaddr.IPv6.networkAddressFromCIDR(`${ip}/64`).toString();
-}
-
-export function limitRequestsByIp(dependencies: Dependencies, limit: RateLimit): RequestHandler {
-  const limiter = createRateLimiter(dependencies, limit);
-  return async (request, _response, next) => {
-    await limiter.consumeRequest(getClientNetwork(request.ip ?? ''));
-    next();
-  };
-}
-
-/** One counter for the routes that decode an image, call a store or insert a row for any caller. */
-export function limitWritesByIp(dependencies: Dependencies): RequestHandler {
-  const requestCount = dependencies.settings.writesPerIpPerMinute;
-  return limitRequestsByIp(dependencies, {name: 'writes_per_ip', requestCount, windowSeconds: 60});
 }

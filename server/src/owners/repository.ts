@@ -4,6 +4,14 @@ export async function insertOwner(db: Queryable, ownerId: string): Promise<void>
   await db.query('INSERT INTO owners (id) VALUES ($1) ON CONFLICT DO NOTHING', [ownerId]);
 }
 
+/** One statement, so that `deleteUnusedOwners` cannot delete the row before it is locked. */
+export async function upsertAndLockOwner(transaction: Transaction, ownerId: string): Promise<void> {
+  await transaction.query(
+    'INSERT INTO owners (id) VALUES ($1) ON CONFLICT (id) DO UPDATE SET used_at = now()',
+    [ownerId],
+  );
+}
+
 /** Returns false when the owner does not exist. The lock mode lets job refunds proceed. */
 export async function lockOwnerRow(transaction: Transaction, ownerId: string): Promise<boolean> {
   const {rowCount} = await transaction.query('SELECT FROM owners WHERE id = $1 FOR NO KEY UPDATE', [

@@ -1,7 +1,7 @@
 import type {Transaction} from '../db/pool.js';
 import {computeHash} from '../hashing.js';
 import {HttpError} from '../http/httpError.js';
-import {insertOwner, lockOwnerRow} from './repository.js';
+import {lockOwnerRow, upsertAndLockOwner} from './repository.js';
 
 /** Holds credits, purchases and jobs. An account's owner id is its user id. */
 export interface Owner {
@@ -21,9 +21,8 @@ export function getDeviceOwner(deviceId: string): Owner {
  */
 export async function lockOwner(transaction: Transaction, owner: Owner): Promise<void> {
   if (owner.kind === 'device') {
-    await insertOwner(transaction, owner.id);
-  }
-  if (!(await lockOwnerRow(transaction, owner.id))) {
+    await upsertAndLockOwner(transaction, owner.id);
+  } else if (!(await lockOwnerRow(transaction, owner.id))) {
     throw new HttpError(401, 'invalid_token', 'the account was deleted during the request');
   }
 }

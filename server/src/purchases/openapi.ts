@@ -1,5 +1,4 @@
 import type {RouteConfig} from '@asteasolutions/zod-to-openapi';
-import {balanceSchema} from '../credits/schemas.js';
 import {
   describeErrors,
   describeJsonBody,
@@ -7,19 +6,35 @@ import {
   describeRateLimit,
   OWNER_SECURITY,
 } from '../http/openapi.js';
-import {appStoreNotificationSchema, purchaseRequestSchema} from './schemas.js';
+import {
+  appStoreNotificationSchema,
+  buyerRequestSchema,
+  purchaseRequestSchema,
+  purchaseResponseSchema,
+} from './schemas.js';
 
 export const purchaseOperations: RouteConfig[] = [
+  {
+    method: 'post',
+    path: '/credits/buyers',
+    operationId: 'registerBuyer',
+    summary: 'Assign a buyer id to the device before a purchase',
+    description: 'An account needs no such call, because its buyer id is its user id.',
+    security: [{deviceId: []}],
+    request: {body: describeJsonBody(buyerRequestSchema)},
+    responses: {204: {description: 'The id has an owner.'}, 429: describeRateLimit()},
+  },
   {
     method: 'post',
     path: '/credits/purchase',
     operationId: 'creditPurchase',
     summary: 'Verify a store receipt and credit the pack that it names',
-    description: 'A receipt that was already credited, to any owner, leaves the balance unchanged.',
+    description:
+      'The credits go to the buyer that the receipt names, or to the caller when it names no known buyer. A receipt is credited once.',
     security: OWNER_SECURITY,
     request: {body: describeJsonBody(purchaseRequestSchema)},
     responses: {
-      200: describeJsonResponse('The store transaction can be finished.', balanceSchema),
+      200: describeJsonResponse('The store transaction can be finished.', purchaseResponseSchema),
       400: describeErrors('invalid_request', 'invalid_receipt'),
       401: describeErrors('invalid_token'),
       409: describeErrors('purchase_pending'),

@@ -1,61 +1,77 @@
 import {deletePurchaseRefundEntry, getBalance, insertEntry} from '../credits/repository.js';
-import {withTransaction, type Pool, type Transaction} from '../db/pool.js';
+import {withTransaction, type Transaction} from '../db/pool.js';
 import type {Dependencies} from '../dependencies.js';
 import {computeHash} from '../hashing.js';
 import {lockOwnerRow} from '../owners/repository.js';
 import type {RefundEvent} from '../receiptVerifiers/receiptVerifier.js';
-import {findPurchase, lockPurchaseKey, setRefundState, type PurchaseKey} from './repository.js';
+import {findPurchase, lockPurchaseKey, setRefundedShare, type PurchaseKey} from './repository.js';
 import type {Store} from './schemas.js';
 
-/** Removes the purchase's credits from its current owner, down to a balance of 0. */
-async function removeCredits(transaction: Transaction, key: PurchaseKey): Promise<void> {
+/**
+ * Replaces the purchase's refund entry with one for its refunded share, down to a balance of 0.
+ * Returns the credits that the entry removes. Call it after `lockPurchaseKey`.
+ */
+export async function writeRefundEntry(
+  transaction: Transaction,
+  key: PurchaseKey,
+): Promise<number> {
   const ownerId = (await findPurchase(transaction, key))?.ownerId;
   if (!ownerId) {
-    return;
+    return 0;
   }
   await lockOwnerRow(transaction, ownerId);
   const purchase = await findPurchase(transaction, key);
   if (purchase?.ownerId !== ownerId) {
     // A merge or an account deletion committed while this transaction waited for the lock.
-    return removeCredits(transaction, key);
+    return writeRefundEntry(transaction, key);
   }
-  const delta = -Math.min(purchase.creditCount, await getBalance(transaction, ownerId));
-  if (delta < 0) {
-    await insertEntry(transaction, {ownerId, delta, reason: 'refund', purchaseId: purchase.id});
+  const {id: purchaseId, creditCount, refundedShare} = purchase;
+  await deletePurchaseRefundEntry(transaction, purchaseId);
+  const balance = await getBalance(transaction, ownerId);
+  const removedCount = Math.min(Math.round(creditCount * refundedShare), balance);
+  if (removedCount > 0) {
+    await insertEntry(transaction, {ownerId, delta: -removedCount, reason: 'refund', purchaseId});
   }
+  return removedCount;
 }
 
 /** Idempotent, because stores repeat events and can deliver them out of order. */
-function applyRefundEvent(pool: Pool, store: Store, event: RefundEvent): Promise<void> {
-  const key = {store, transactionHash: computeHash(event.transactionId)};
-  return withTransaction(pool, async transaction => {
+async function applyRefundEvent(
+  {pool, logger}: Dependencies,
+  store: Store,
+  {transactionId, refundedShare, occurredAt}: RefundEvent,
+): Promise<void> {
+  const key = {store, transactionHash: computeHash(transactionId)};
+  const change = await withTransaction(pool, async transaction => {
     await lockPurchaseKey(transaction, key);
     const purchase = await findPurchase(transaction, key);
-    if (purchase?.refundChangedAt && purchase.refundChangedAt >= event.occurredAt) {
-      return;
+    if (purchase?.refundChangedAt && purchase.refundChangedAt >= occurredAt) {
+      return undefined;
     }
-    if (event.isRefunded && !purchase?.isRefunded) {
-      await removeCredits(transaction, key);
+    await setRefundedShare(transaction, key, refundedShare, occurredAt);
+    if (purchase?.refundedShare === refundedShare) {
+      return undefined;
     }
-    await setRefundState(transaction, key, event.isRefunded, event.occurredAt);
-    if (!event.isRefunded && purchase) {
-      await deletePurchaseRefundEntry(transaction, purchase.id);
-    }
+    return {purchaseId: purchase?.id, removedCreditCount: await writeRefundEntry(transaction, key)};
   });
-}
-
-export async function handleAppStoreNotification(
-  {pool, receiptVerifiers}: Dependencies,
-  signedPayload: string,
-): Promise<void> {
-  const event = await receiptVerifiers.app_store.verifyNotification(signedPayload);
-  if (event) {
-    await applyRefundEvent(pool, 'app_store', event);
+  if (change) {
+    const message = refundedShare > 0 ? 'store refund applied' : 'store refund reversed';
+    logger.info({store, refundedShare, ...change}, message);
   }
 }
 
-export async function syncPlayRefunds({pool, receiptVerifiers}: Dependencies): Promise<void> {
-  for (const event of await receiptVerifiers.play_store.listRefunds()) {
-    await applyRefundEvent(pool, 'play_store', event);
+export async function handleAppStoreNotification(
+  dependencies: Dependencies,
+  signedPayload: string,
+): Promise<void> {
+  const event = await dependencies.receiptVerifiers.app_store.verifyNotification(signedPayload);
+  if (event) {
+    await applyRefundEvent(dependencies, 'app_store', event);
+  }
+}
+
+export async function syncPlayRefunds(dependencies: Dependencies): Promise<void> {
+  for (const event of await dependencies.receiptVerifiers.play_store.listRefunds()) {
+    await applyRefundEvent(dependencies, 'play_store', event);
   }
 }

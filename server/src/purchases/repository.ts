@@ -1,4 +1,5 @@
 import type {Queryable, Transaction} from '../db/pool.js';
+import {computeHash} from '../hashing.js';
 import type {PackId, Store} from './schemas.js';
 
 export interface PurchaseKey {
@@ -11,14 +12,16 @@ interface NewPurchase extends PurchaseKey {
   packId: PackId;
   creditCount: number;
   isSandbox: boolean;
+  orderId: string | undefined;
 }
 
-interface PurchaseRow {
+export interface PurchaseRow {
   id: string;
   ownerId: string | null;
   creditCount: number;
   isCredited: boolean;
-  isRefunded: boolean;
+  /** From 0 to 1. */
+  refundedShare: number;
   refundChangedAt: Date | null;
 }
 
@@ -36,7 +39,7 @@ export async function findPurchase(
 ): Promise<PurchaseRow | undefined> {
   const {rows} = await db.query<PurchaseRow>(
     `SELECT id, owner_id AS "ownerId", credit_count AS "creditCount",
-            credited_at IS NOT NULL AS "isCredited", is_refunded AS "isRefunded",
+            credited_at IS NOT NULL AS "isCredited", refunded_share AS "refundedShare",
             refund_changed_at AS "refundChangedAt"
      FROM purchases WHERE store = $1 AND transaction_hash = $2`,
     [key.store, key.transactionHash],
@@ -44,35 +47,57 @@ export async function findPurchase(
   return rows[0];
 }
 
+/** Ignores case and surrounding spaces, because the operator copies the id from an email. */
+function hashOrderId(orderId: string): string {
+  return computeHash(orderId.trim().toUpperCase());
+}
+
+/** `orderId` is Play's order id or Apple's transaction id. */
+export async function findOwnerIdByOrderId(
+  db: Queryable,
+  orderId: string,
+): Promise<string | undefined> {
+  const {rows} = await db.query<{ownerId: string}>(
+    `SELECT owner_id AS "ownerId" FROM purchases
+     WHERE order_hash = $1 AND owner_id IS NOT NULL
+     ORDER BY is_sandbox`,
+    [hashOrderId(orderId)],
+  );
+  return rows[0]?.ownerId;
+}
+
 /** Returns the purchase id. */
 export async function markPurchaseCredited(
   db: Queryable,
   purchase: NewPurchase,
 ): Promise<string | undefined> {
-  const {store, transactionHash, ownerId, packId, creditCount, isSandbox} = purchase;
+  const {store, transactionHash, ownerId, packId, creditCount, isSandbox, orderId} = purchase;
+  const orderHash = orderId && hashOrderId(orderId);
   const {rows} = await db.query<{id: string}>(
     `INSERT INTO purchases
-       (store, transaction_hash, owner_id, pack_id, credit_count, is_sandbox, credited_at)
-     VALUES ($1, $2, $3, $4, $5, $6, now())
+       (store, transaction_hash, owner_id, pack_id, credit_count, is_sandbox, order_hash, credited_at)
+     VALUES ($1, $2, $3, $4, $5, $6, $7, now())
      ON CONFLICT (store, transaction_hash) DO UPDATE
-     SET owner_id = $3, pack_id = $4, credit_count = $5, is_sandbox = $6, credited_at = now()
+     SET owner_id = $3, pack_id = $4, credit_count = $5, is_sandbox = $6, order_hash = $7,
+         credited_at = now()
      RETURNING id`,
-    [store, transactionHash, ownerId, packId, creditCount, isSandbox],
+    [store, transactionHash, ownerId, packId, creditCount, isSandbox, orderHash],
   );
   return rows[0]?.id;
 }
 
-export async function setRefundState(
+export async function setRefundedShare(
   db: Queryable,
   key: PurchaseKey,
-  isRefunded: boolean,
+  refundedShare: number,
   changedAt: Date,
 ): Promise<void> {
   await db.query(
-    `INSERT INTO purchases (store, transaction_hash, is_refunded, refund_changed_at)
+    `INSERT INTO purchases (store, transaction_hash, refunded_share, refund_changed_at)
      VALUES ($1, $2, $3, $4)
-     ON CONFLICT (store, transaction_hash) DO UPDATE SET is_refunded = $3, refund_changed_at = $4`,
-    [key.store, key.transactionHash, isRefunded, changedAt],
+     ON CONFLICT (store, transaction_hash) DO UPDATE
+     SET refunded_share = $3, refund_changed_at = $4`,
+    [key.store, key.transactionHash, refundedShare, changedAt],
   );
 }
 

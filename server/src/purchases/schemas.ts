@@ -1,4 +1,5 @@
 import {z} from 'zod';
+import {uuidSchema} from '../http/schemas.js';
 
 export const packIdSchema = z
   .enum(['credits_20', 'credits_60', 'credits_150'])
@@ -22,5 +23,23 @@ export const purchaseRequestSchema = z.object({
 });
 
 export type PurchaseRequest = z.infer<typeof purchaseRequestSchema>;
+
+export const purchaseResponseSchema = z
+  .object({
+    balance: z.int().meta({description: "The caller's balance."}),
+    isForOtherOwner: z
+      .literal(true)
+      .optional()
+      .meta({description: 'Present when the credits went to an owner other than the caller.'}),
+  })
+  .meta({id: 'PurchaseResponse'});
+
+export type PurchaseResponse = z.infer<typeof purchaseResponseSchema>;
+
+export const buyerRequestSchema = z.object({
+  buyerId: uuidSchema.meta({
+    description: 'A random UUID that the device passes to the store with each purchase.',
+  }),
+});
 
 export const appStoreNotificationSchema = z.object({signedPayload: z.string().min(1)});

@@ -1,11 +1,14 @@
 import {getBalance, insertEntry} from '../credits/repository.js';
-import type {Balance} from '../credits/schemas.js';
-import {withTransaction, type Transaction} from '../db/pool.js';
+import {withTransaction, type Pool, type Transaction} from '../db/pool.js';
 import type {Dependencies} from '../dependencies.js';
 import {computeHash} from '../hashing.js';
 import {HttpError} from '../http/httpError.js';
+import {lockOwnerRow} from '../owners/repository.js';
 import {lockOwner, type Owner} from '../owners/service.js';
+import {formatSupportId} from '../owners/supportId.js';
 import {enqueueTask} from '../queue/repository.js';
+import {findOwnerIdByBuyerId, upsertBuyer} from './buyerRepository.js';
+import {writeRefundEntry} from './refundService.js';
 import {
   findPurchase,
   getSandboxTotal,
@@ -13,7 +16,7 @@ import {
   lockSandboxTotal,
   markPurchaseCredited,
 } from './repository.js';
-import {packIdSchema, type PackId, type PurchaseRequest} from './schemas.js';
+import {packIdSchema, type PackId, type PurchaseRequest, type PurchaseResponse} from './schemas.js';
 
 const PACK_CREDIT_COUNTS: Record<PackId, number> = {
   credits_20: 20,
@@ -41,13 +44,35 @@ async function checkSandboxLimit(
   }
 }
 
-/** Credits the product that the store verified, whichever `packId` the request names. */
+export function registerBuyer(pool: Pool, device: Owner, buyerId: string): Promise<void> {
+  return withTransaction(pool, async transaction => {
+    await lockOwner(transaction, device);
+    await upsertBuyer(transaction, buyerId, device.id);
+  });
+}
+
+/** Locks the owner of `buyerId`, or `caller` when that id has none, and returns its owner id. */
+async function lockRecipient(
+  transaction: Transaction,
+  buyerId: string | undefined,
+  caller: Owner,
+): Promise<string> {
+  const ownerId = await findOwnerIdByBuyerId(transaction, buyerId);
+  await (ownerId ? lockOwnerRow(transaction, ownerId) : lockOwner(transaction, caller));
+  if ((await findOwnerIdByBuyerId(transaction, buyerId)) !== ownerId) {
+    // A merge or an account deletion committed while this transaction waited for the lock.
+    return lockRecipient(transaction, buyerId, caller);
+  }
+  return ownerId ?? caller.id;
+}
+
+/** Credits the product and the buyer that the store verified, whatever the request names. */
 export async function creditPurchase(
-  {pool, receiptVerifiers, settings}: Dependencies,
-  owner: Owner,
+  {pool, logger, receiptVerifiers, settings}: Dependencies,
+  caller: Owner,
   {store, receipt}: PurchaseRequest,
-): Promise<Balance> {
-  const {transactionId, productId, quantity, state, isSandbox} =
+): Promise<PurchaseResponse> {
+  const {transactionId, orderId, buyerId, productId, quantity, state, isSandbox} =
     await receiptVerifiers[store].verifyReceipt(receipt);
   if (state === 'pending') {
     throw new HttpError(409, 'purchase_pending', 'the store has not received the payment yet');
@@ -55,29 +80,42 @@ export async function creditPurchase(
   const packId = parseProductId(productId);
   const creditCount = PACK_CREDIT_COUNTS[packId] * quantity;
   const key = {store, transactionHash: computeHash(transactionId)};
-  const ownerId = owner.id;
+  const details = {packId, creditCount, isSandbox};
 
-  await withTransaction(pool, async transaction => {
+  const credit = await withTransaction(pool, async transaction => {
     await lockPurchaseKey(transaction, key);
     const knownPurchase = await findPurchase(transaction, key);
     if (knownPurchase?.isCredited) {
-      return;
+      return undefined;
     }
-    if (state === 'revoked' || knownPurchase?.isRefunded) {
+    if (state === 'revoked' || knownPurchase?.refundedShare === 1) {
       throw new HttpError(400, 'invalid_receipt', 'the store refunded or cancelled the purchase');
     }
     if (isSandbox) {
       await checkSandboxLimit(transaction, creditCount, settings.sandboxDailyCreditLimit);
     }
-    await lockOwner(transaction, owner);
-    const purchase = {...key, ownerId, packId, creditCount, isSandbox};
-    const purchaseId = await markPurchaseCredited(transaction, purchase);
+    const ownerId = await lockRecipient(transaction, buyerId, caller);
+    const purchaseId = await markPurchaseCredited(transaction, {
+      ...key,
+      ...details,
+      ownerId,
+      orderId,
+    });
     await insertEntry(transaction, {ownerId, delta: creditCount, reason: 'purchase', purchaseId});
+    if (knownPurchase?.refundedShare) {
+      await writeRefundEntry(transaction, key);
+    }
     if (store === 'play_store') {
       await enqueueTask(transaction, 'acknowledge_play_purchase', {purchaseToken: receipt});
     }
+    return {purchaseId, supportId: formatSupportId(ownerId)};
   });
-  return {balance: await getBalance(pool, ownerId)};
+  if (credit) {
+    logger.info({store, ...details, ...credit}, 'purchase credited');
+  }
+  const balance = await getBalance(pool, caller.id);
+  const isOwnPurchase = (await findPurchase(pool, key))?.ownerId === caller.id;
+  return isOwnPurchase ? {balance} : {balance, isForOtherOwner: true};
 }
 
 /**

@@ -1,3 +1,4 @@
+import type {X509Certificate} from 'node:crypto';
 import {
   Environment,
   NotificationTypeV2,
@@ -9,7 +10,9 @@ import {
 import {z} from 'zod';
 import {HttpError} from '../http/httpError.js';
 import {parseInput} from '../http/parseInput.js';
-import type {AppStoreVerifier, VerifiedPurchase} from './receiptVerifier.js';
+import {uuidSchema} from '../http/schemas.js';
+import type {AppStoreVerifier, RefundEvent, VerifiedPurchase} from './receiptVerifier.js';
+import {STORE_TIMEOUT_MS, withStoreTimeout} from './storeTimeout.js';
 
 export interface AppStoreOptions {
   bundleId: string;
@@ -17,6 +20,7 @@ export interface AppStoreOptions {
   rootCertificate: Buffer;
   /** Whether to ask Apple's OCSP responder if a signing certificate was revoked. */
   checksRevocation: boolean;
+  timeoutMs?: number;
 }
 
 /** Sandbox data fails the production verifier with either; a notification lacks `appAppleId`. */
@@ -25,20 +29,49 @@ const SANDBOX_STATUSES = [
   VerificationStatus.INVALID_APP_IDENTIFIER,
 ];
 
+/** 100% in the milliunits of `revocationPercentage`. */
+const FULL_REVOCATION = 100_000;
+
 const transactionSchema = z.object({
   transactionId: z.string(),
   productId: z.string(),
   type: z.literal(Type.CONSUMABLE),
   quantity: z.int().positive().default(1),
   environment: z.enum(Environment),
+  appAccountToken: uuidSchema.optional().catch(undefined),
   revocationDate: z.number().optional(),
+  revocationPercentage: z.number().min(0).max(FULL_REVOCATION).default(FULL_REVOCATION),
 });
+
+type AppStoreTransaction = z.infer<typeof transactionSchema>;
 
 const refundNotificationSchema = z.object({
   notificationType: z.literal([NotificationTypeV2.REFUND, NotificationTypeV2.REFUND_REVERSED]),
   signedDate: z.number(),
   data: z.object({signedTransactionInfo: z.string()}),
 });
+
+/**
+ * An OCSP error response, such as `tryLater`, has no body. The library fails to parse it and reports
+ * a bad signature, although the receipt may be valid.
+ */
+class OcspRetryingVerifier extends SignedDataVerifier {
+  protected override async checkOCSPStatus(
+    certificate: X509Certificate,
+    issuer: X509Certificate,
+  ): Promise<void> {
+    await super.checkOCSPStatus(certificate, issuer).catch((error: Error) => {
+      throw error instanceof VerificationException
+        ? error
+        : new VerificationException(VerificationStatus.RETRYABLE_VERIFICATION_FAILURE, error);
+    });
+  }
+}
+
+/** Apple numbers the transactions of each environment separately. */
+function getTransactionKey({environment, transactionId}: AppStoreTransaction): string {
+  return `${environment}:${transactionId}`;
+}
 
 function rejectSignedData(error: unknown): never {
   if (!(error instanceof VerificationException)) {
@@ -52,9 +85,21 @@ function rejectSignedData(error: unknown): never {
 }
 
 export function createAppStoreVerifier(options: AppStoreOptions): AppStoreVerifier {
-  const {bundleId, appAppleId, rootCertificate, checksRevocation} = options;
+  const {
+    bundleId,
+    appAppleId,
+    rootCertificate,
+    checksRevocation,
+    timeoutMs = STORE_TIMEOUT_MS,
+  } = options;
   const createVerifier = (environment: Environment): SignedDataVerifier =>
-    new SignedDataVerifier([rootCertificate], checksRevocation, environment, bundleId, appAppleId);
+    new OcspRetryingVerifier(
+      [rootCertificate],
+      checksRevocation,
+      environment,
+      bundleId,
+      appAppleId,
+    );
   // The library's other environments, XCODE and LOCAL_TESTING, skip the signature check.
   const productionVerifier = createVerifier(Environment.PRODUCTION);
   const sandboxVerifier = createVerifier(Environment.SANDBOX);
@@ -73,38 +118,50 @@ export function createAppStoreVerifier(options: AppStoreOptions): AppStoreVerifi
       .catch(rejectSignedData);
   }
 
-  async function verifyReceipt(receipt: string): Promise<VerifiedPurchase> {
+  async function verifyTransaction(signedTransaction: string): Promise<AppStoreTransaction> {
     const payload = await verifyInEitherEnvironment(verifier =>
-      verifier.verifyAndDecodeTransaction(receipt),
+      verifier.verifyAndDecodeTransaction(signedTransaction),
     );
-    const transaction = parseInput(transactionSchema, payload, 'invalid_receipt');
+    return parseInput(transactionSchema, payload, 'invalid_receipt');
+  }
+
+  async function verifyReceipt(receipt: string): Promise<VerifiedPurchase> {
+    const transaction = await verifyTransaction(receipt);
+    // A partial refund arrives as a notification, and leaves the rest of the pack.
+    const isRevoked =
+      transaction.revocationDate !== undefined &&
+      transaction.revocationPercentage === FULL_REVOCATION;
     return {
-      // Apple numbers the transactions of each environment separately.
-      transactionId: `${transaction.environment}:${transaction.transactionId}`,
+      transactionId: getTransactionKey(transaction),
+      orderId: transaction.transactionId,
+      buyerId: transaction.appAccountToken,
       productId: transaction.productId,
       quantity: transaction.quantity,
-      state: transaction.revocationDate === undefined ? 'purchased' : 'revoked',
+      state: isRevoked ? 'revoked' : 'purchased',
       isSandbox: transaction.environment !== Environment.PRODUCTION,
     };
   }
 
+  async function verifyNotification(signedPayload: string): Promise<RefundEvent | undefined> {
+    const payload = await verifyInEitherEnvironment(verifier =>
+      verifier.verifyAndDecodeNotification(signedPayload),
+    );
+    const notification = refundNotificationSchema.safeParse(payload).data;
+    if (!notification) {
+      return undefined;
+    }
+    // The library does not verify the nested transaction.
+    const transaction = await verifyTransaction(notification.data.signedTransactionInfo);
+    const isRefund = notification.notificationType === NotificationTypeV2.REFUND;
+    return {
+      transactionId: getTransactionKey(transaction),
+      refundedShare: isRefund ? transaction.revocationPercentage / FULL_REVOCATION : 0,
+      occurredAt: new Date(notification.signedDate),
+    };
+  }
+
   return {
-    verifyReceipt,
-    async verifyNotification(signedPayload) {
-      const payload = await verifyInEitherEnvironment(verifier =>
-        verifier.verifyAndDecodeNotification(signedPayload),
-      );
-      const notification = refundNotificationSchema.safeParse(payload).data;
-      if (!notification) {
-        return undefined;
-      }
-      // The library does not verify the nested transaction.
-      const {transactionId} = await verifyReceipt(notification.data.signedTransactionInfo);
-      return {
-        transactionId,
-        isRefunded: notification.notificationType === NotificationTypeV2.REFUND,
-        occurredAt: new Date(notification.signedDate),
-      };
-    },
+    verifyReceipt: receipt => withStoreTimeout(verifyReceipt(receipt), timeoutMs),
+    verifyNotification: payload => withStoreTimeout(verifyNotification(payload), timeoutMs),
   };
 }

@@ -1,12 +1,12 @@
 import {gaxios, JWT} from 'google-auth-library';
 import {z} from 'zod';
 import {HttpError} from '../http/httpError.js';
+import {uuidSchema} from '../http/schemas.js';
 import type {PlayStoreVerifier, RefundEvent} from './receiptVerifier.js';
+import {STORE_TIMEOUT_MS, withStoreTimeout} from './storeTimeout.js';
 
 const APPLICATIONS_URL = 'https://androidpublisher.googleapis.com/androidpublisher/v3/applications';
 const OAUTH_SCOPE = 'https://www.googleapis.com/auth/androidpublisher';
-/** Below the app's 15 s request timeout. */
-const REQUEST_TIMEOUT_MS = 10_000;
 /** Also makes a token safe to use as a URL path segment. */
 const PURCHASE_TOKEN_PATTERN = /^[\w-][\w.-]*$/;
 const SUCCESS_STATUSES = [200, 204];
@@ -22,6 +22,8 @@ const productPurchaseSchema = z.object({
   productLineItem: z.tuple([lineItemSchema]),
   purchaseStateContext: z.object({purchaseState: z.enum(['PURCHASED', 'PENDING', 'CANCELLED'])}),
   testPurchaseContext: z.object({}).optional(),
+  orderId: z.string().optional(),
+  obfuscatedExternalAccountId: uuidSchema.optional().catch(undefined),
   acknowledgementState: z.string().optional(),
 });
 
@@ -35,6 +37,7 @@ const voidedPurchasePageSchema = z.object({
 export interface PlayStoreOptions {
   packageName: string;
   serviceAccount: {email: string; key: string};
+  timeoutMs?: number;
 }
 
 /** Omits the library's message, which can quote a URL that holds a purchase token. */
@@ -45,13 +48,13 @@ function rejectRequest(error: unknown): never {
 }
 
 export function createPlayStoreVerifier(
-  {packageName, serviceAccount}: PlayStoreOptions,
+  {packageName, serviceAccount, timeoutMs = STORE_TIMEOUT_MS}: PlayStoreOptions,
   fetchImplementation?: typeof fetch,
 ): PlayStoreVerifier {
   const client = new JWT({
     ...serviceAccount,
     scopes: [OAUTH_SCOPE],
-    transporterOptions: {fetchImplementation, timeout: REQUEST_TIMEOUT_MS},
+    transporterOptions: {fetchImplementation, timeout: timeoutMs},
   });
 
   function sendRequest(
@@ -85,10 +88,12 @@ export function createPlayStoreVerifier(
 
   return {
     async verifyReceipt(token) {
-      const purchase = await getPurchase(token);
+      const purchase = await withStoreTimeout(getPurchase(token), timeoutMs);
       const [{productId, productOfferDetails}] = purchase.productLineItem;
       return {
         transactionId: token,
+        orderId: purchase.orderId,
+        buyerId: purchase.obfuscatedExternalAccountId,
         productId,
         quantity: productOfferDetails?.quantity ?? 1,
         state: PURCHASE_STATES[purchase.purchaseStateContext.purchaseState],
@@ -116,7 +121,7 @@ export function createPlayStoreVerifier(
         const page = voidedPurchasePageSchema.parse(data);
         for (const {purchaseToken, voidedTimeMillis} of page.voidedPurchases) {
           const occurredAt = new Date(voidedTimeMillis);
-          refunds.push({transactionId: purchaseToken, isRefunded: true, occurredAt});
+          refunds.push({transactionId: purchaseToken, refundedShare: 1, occurredAt});
         }
         pageToken = page.tokenPagination?.nextPageToken;
       } while (pageToken);

@@ -1,6 +1,10 @@
 export interface VerifiedPurchase {
   /** Unique within the store: StoreKit's transaction id or Play's purchase token. */
   transactionId: string;
+  /** The id that the store shows to the operator. Play omits it for some unpaid purchases. */
+  orderId: string | undefined;
+  /** The UUID that the app passed to the store. Absent for a purchase of the first release. */
+  buyerId: string | undefined;
   productId: string;
   quantity: number;
   state: 'purchased' | 'pending' | 'revoked';
@@ -10,8 +14,8 @@ export interface VerifiedPurchase {
 
 export interface RefundEvent {
   transactionId: string;
-  /** False when the store reversed an earlier refund. */
-  isRefunded: boolean;
+  /** From 0 to 1. It is 0 when the store reversed an earlier refund. */
+  refundedShare: number;
   occurredAt: Date;
 }
 

@@ -41,6 +41,7 @@ it.for(['dist/main.js', 'dist/worker.js'])(
       'APP_STORE_ROOT_CERTIFICATE_FILE',
       'PLAY_PACKAGE_NAME',
       'PLAY_SERVICE_ACCOUNT_FILE',
+      'TRUSTED_PROXY_COUNT',
     ]);
   },
 );

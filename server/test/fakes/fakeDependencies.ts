@@ -5,12 +5,14 @@ import type {Pool} from '../../src/db/pool.js';
 import type {Dependencies, Settings} from '../../src/dependencies.js';
 import {FakeImageModel} from './fakeImageModel.js';
 
-/** The per-IP limits are effectively disabled, because all local devices share 127.0.0.1. */
+/** The request limits are effectively disabled, because all local devices share 127.0.0.1. */
 const LOCAL_SETTINGS: Settings = {
   hashSecret: 'local-hash-secret',
   trustedProxyCount: 0,
   sandboxDailyCreditLimit: 0,
+  writesPerOwnerPerMinute: 1_000_000,
   writesPerIpPerMinute: 1_000_000,
+  signInsPerDevicePerHour: 1_000_000,
   signInsPerIpPerHour: 1_000_000,
   sentResultRefundLimit: 6,
   workerConcurrency: 10,

@@ -40,6 +40,8 @@ export async function createDeployment(databaseUrl: string): Promise<Deployment>
     APP_STORE_ROOT_CERTIFICATE_FILE: join(keyDirectory, 'root.cer'),
     PLAY_PACKAGE_NAME: PLAY_STORE_OPTIONS.packageName,
     PLAY_SERVICE_ACCOUNT_FILE: join(keyDirectory, 'service-account.json'),
+    TRUSTED_PROXY_COUNT: '0',
+    WRITES_PER_OWNER_PER_MINUTE: '1000000',
     WRITES_PER_IP_PER_MINUTE: '1000000',
     // Keeps the daily Play refund poll on loopback, should it come due during a run.
     HTTPS_PROXY: new URL(modelServer.url).origin,

@@ -1,0 +1,22 @@
+import type {Queryable} from '../db/pool.js';
+
+/** The first 48 bits of the owner id, such as `3F2A-91BC-77D0`. It is not a credential. */
+export function formatSupportId(ownerId: string): string {
+  return ownerId.replace(/^(.{4})(.{4})-(.{4}).*/, '$1-$2-$3').toUpperCase();
+}
+
+/** Ignores case, spaces and dashes. Returns undefined for text that is not a known support id. */
+export async function findOwnerIdBySupportId(
+  db: Queryable,
+  supportId: string,
+): Promise<string | undefined> {
+  const prefix = supportId.replace(/[\s\p{Dash}]/gu, '');
+  if (!/^[\da-f]{12}$/i.test(prefix)) {
+    return undefined;
+  }
+  const {rows} = await db.query<{id: string}>('SELECT id FROM owners WHERE id BETWEEN $1 AND $2', [
+    prefix.padEnd(32, '0'),
+    prefix.padEnd(32, 'f'),
+  ]);
+  return rows[0]?.id;
+}
