@@ -43,7 +43,7 @@ try {
   const dependencies = {...createFakeDependencies(pool, logger), imageModel, mailer};
 
   const app = express()
-    .use('/dev', createDevRoutes(fakeImageModel, mailer), createErrorHandler(logger))
+    .use('/dev', createDevRoutes(fakeImageModel, mailer), createErrorHandler(dependencies))
     .use(createApp(dependencies));
   const server = await startHttpServer(app, {host: variables.HOST, port: variables.PORT});
   const components = [server, startExpirySweep(dependencies), await startQueueWorker(dependencies)];

@@ -32,6 +32,6 @@ export function createApp(dependencies: Dependencies): Express {
   app.use(createHealthRoutes(dependencies));
 
   app.use(handleUnknownRoute);
-  app.use(createErrorHandler(dependencies.logger));
+  app.use(createErrorHandler(dependencies));
   return app;
 }

@@ -5,8 +5,10 @@ import {z} from 'zod';
 /** A cause that the operator can fix. Entry points print its message without a stack trace. */
 export class ConfigError extends Error {}
 
+const integerSchema = z.coerce.number('must be a number').int();
+
 function createIntegerSchema(minimum: number, defaultValue: number): z.ZodType<number> {
-  return z.coerce.number('must be a number').int().min(minimum).default(defaultValue);
+  return integerSchema.min(minimum).default(defaultValue);
 }
 
 /** The variable holds a path, and its parsed value is the file's parsed content. */
@@ -37,9 +39,11 @@ export const databaseUrlSchema = z
   .string()
   .regex(/^postgres(ql)?:\/\//, 'must be a postgres:// URL');
 
+const portSchema = integerSchema.min(0).max(65_535);
+
 export const listenerVariablesSchema = z.object({
   HOST: z.string().default('127.0.0.1'),
-  PORT: z.coerce.number('must be a number').int().min(0).max(65_535).default(3000),
+  PORT: portSchema.default(3000),
 });
 
 export const imageModelVariablesSchema = z.object({
@@ -47,6 +51,8 @@ export const imageModelVariablesSchema = z.object({
   IMAGE_MODEL_API_KEY: z.string(),
   IMAGE_MODEL_NAME: z.string(),
   IMAGE_MODEL_PROCESSOR_NAME: z.string(),
+  IMAGE_MODEL_QUALITY: z.string().default('medium'),
+  IMAGE_MODEL_MAX_PIXELS: createIntegerSchema(1_000_000, 8_294_400),
 });
 
 export type ImageModelVariables = z.infer<typeof imageModelVariablesSchema>;
@@ -70,15 +76,21 @@ export const configSchema = z.object({
 
   ...listenerVariablesSchema.shape,
   RUN_WORKER: z.stringbool().default(true),
-  WORKER_CONCURRENCY: createIntegerSchema(1, 20),
+  WORKER_CONCURRENCY: createIntegerSchema(1, 100),
   DATABASE_POOL_SIZE: createIntegerSchema(2, 20),
-  SHUTDOWN_TIMEOUT_SECONDS: createIntegerSchema(0, 25),
+  // Node's fetch gives up on a response after 300 s.
+  JOB_DEADLINE_SECONDS: integerSchema.min(1).max(300).default(90),
+  SHUTDOWN_TIMEOUT_SECONDS: integerSchema.min(0).optional(),
   SANDBOX_DAILY_CREDIT_LIMIT: createIntegerSchema(0, 0),
   WRITES_PER_OWNER_PER_MINUTE: createIntegerSchema(1, 240),
   WRITES_PER_IP_PER_MINUTE: createIntegerSchema(1, 3000),
   SIGN_INS_PER_DEVICE_PER_HOUR: createIntegerSchema(1, 60),
   SIGN_INS_PER_IP_PER_HOUR: createIntegerSchema(1, 1200),
   SENT_RESULT_REFUND_LIMIT: createIntegerSchema(0, 6),
+  REFUNDED_JOBS_PER_OWNER_PER_DAY: createIntegerSchema(1, 60),
+  JOBS_PER_DAY: integerSchema.min(1).optional(),
+  METRICS_HOST: z.string().default('127.0.0.1'),
+  METRICS_PORT: portSchema.optional(),
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
 });
 

@@ -2,6 +2,7 @@ import type {Logger} from 'pino';
 import type {Pool} from './db/pool.js';
 import type {ImageModel} from './imageModel/imageModel.js';
 import type {Mailer} from './mail/mailer.js';
+import type {Metrics} from './metrics.js';
 import type {ReceiptVerifiers} from './receiptVerifiers/receiptVerifier.js';
 
 /** `.env.example` describes the variable behind each setting. */
@@ -14,6 +15,9 @@ export interface Settings {
   signInsPerDevicePerHour: number;
   signInsPerIpPerHour: number;
   sentResultRefundLimit: number;
+  refundedJobsPerOwnerPerDay: number;
+  jobsPerDay: number | null;
+  jobDeadlineSeconds: number;
   workerConcurrency: number;
   shutdownTimeoutMs: number;
 }
@@ -22,6 +26,7 @@ export interface Settings {
 export interface Dependencies {
   pool: Pool;
   logger: Logger;
+  metrics: Metrics;
   imageModel: ImageModel;
   mailer: Mailer;
   receiptVerifiers: ReceiptVerifiers;

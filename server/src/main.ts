@@ -2,6 +2,7 @@ import {createApp} from './app.js';
 import {configSchema, parseEnvironment} from './config.js';
 import {startExpirySweep} from './expirySweep.js';
 import {startHttpServer} from './http/httpServer.js';
+import {startMetricsServer} from './metrics.js';
 import {startQueueWorker} from './queue/queueWorker.js';
 import {shutDownOnSignal} from './shutdown.js';
 import {createProductionDependencies, exitWithError} from './startup.js';
@@ -15,6 +16,11 @@ try {
     shutdownTimeoutMs: dependencies.settings.shutdownTimeoutMs,
   });
   const components = [server, startExpirySweep(dependencies)];
+  if (config.METRICS_PORT !== undefined) {
+    components.push(
+      await startMetricsServer(dependencies, config.METRICS_HOST, config.METRICS_PORT),
+    );
+  }
   if (config.RUN_WORKER) {
     components.push(await startQueueWorker(dependencies));
   }

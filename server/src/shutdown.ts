@@ -1,4 +1,9 @@
+import {setTimeout as delay} from 'node:timers/promises';
+import {QUERY_TIMEOUT_MS} from './db/pool.js';
 import type {Dependencies} from './dependencies.js';
+
+/** A connection that went silent never confirms that it has closed. */
+const POOL_CLOSE_TIMEOUT_MS = 1000;
 
 export interface Stoppable {
   /** Accepts no new work, and resolves when the work in progress has ended. */
@@ -7,14 +12,19 @@ export interface Stoppable {
 
 /** On SIGTERM or SIGINT, stops `components`, closes the database pool and exits. */
 export async function shutDownOnSignal(
-  {pool, logger}: Dependencies,
+  {pool, logger, settings}: Dependencies,
   components: Stoppable[],
 ): Promise<never> {
   const signal = await new Promise<NodeJS.Signals>(resolve => {
     process.on('SIGTERM', resolve).on('SIGINT', resolve);
   });
   logger.info({signal}, 'shutting down');
+  // The extra time lets the jobs that were cut off record their refunds.
+  setTimeout(() => {
+    logger.error('shutdown timed out');
+    process.exit(1);
+  }, settings.shutdownTimeoutMs + QUERY_TIMEOUT_MS);
   await Promise.all(components.map(component => component.stop()));
-  await pool.end();
+  await Promise.race([pool.end(), delay(POOL_CLOSE_TIMEOUT_MS)]);
   process.exit(0);
 }

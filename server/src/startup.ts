@@ -5,6 +5,7 @@ import {createHttpImageModel} from './imageModel/httpImageModel.js';
 import type {ImageModel} from './imageModel/imageModel.js';
 import {createLogger} from './logger.js';
 import {createSmtpMailer} from './mail/smtpMailer.js';
+import {Metrics} from './metrics.js';
 import {createAppStoreVerifier} from './receiptVerifiers/appStoreVerifier.js';
 import {createPlayStoreVerifier} from './receiptVerifiers/playStoreVerifier.js';
 
@@ -14,15 +15,19 @@ export function createConfiguredImageModel(variables: ImageModelVariables): Imag
     apiKey: variables.IMAGE_MODEL_API_KEY,
     modelName: variables.IMAGE_MODEL_NAME,
     processorName: variables.IMAGE_MODEL_PROCESSOR_NAME,
+    quality: variables.IMAGE_MODEL_QUALITY,
+    maxPixelCount: variables.IMAGE_MODEL_MAX_PIXELS,
   });
 }
 
 /** Connects to the database, migrates it, and creates the real service clients. */
 export async function createProductionDependencies(config: Config): Promise<Dependencies> {
   const logger = createLogger(config.LOG_LEVEL);
+  const pool = await openDatabase(config.DATABASE_URL, logger, config.DATABASE_POOL_SIZE);
   return {
-    pool: await openDatabase(config.DATABASE_URL, logger, config.DATABASE_POOL_SIZE),
+    pool,
     logger,
+    metrics: new Metrics(pool),
     imageModel: createConfiguredImageModel(config),
     mailer: createSmtpMailer({smtpUrl: config.SMTP_URL, sender: config.MAIL_FROM}),
     receiptVerifiers: {
@@ -46,8 +51,11 @@ export async function createProductionDependencies(config: Config): Promise<Depe
       signInsPerDevicePerHour: config.SIGN_INS_PER_DEVICE_PER_HOUR,
       signInsPerIpPerHour: config.SIGN_INS_PER_IP_PER_HOUR,
       sentResultRefundLimit: config.SENT_RESULT_REFUND_LIMIT,
+      refundedJobsPerOwnerPerDay: config.REFUNDED_JOBS_PER_OWNER_PER_DAY,
+      jobsPerDay: config.JOBS_PER_DAY ?? null,
+      jobDeadlineSeconds: config.JOB_DEADLINE_SECONDS,
       workerConcurrency: config.WORKER_CONCURRENCY,
-      shutdownTimeoutMs: config.SHUTDOWN_TIMEOUT_SECONDS * 1000,
+      shutdownTimeoutMs: (config.SHUTDOWN_TIMEOUT_SECONDS ?? config.JOB_DEADLINE_SECONDS) * 1000,
     },
   };
 }

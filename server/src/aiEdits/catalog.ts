@@ -24,6 +24,8 @@ const KIND_SETTINGS: Record<EditKind, {cost: number; instruction: string}> = {
   retouch: {cost: 1, instruction: RETOUCH_INSTRUCTION},
 };
 
+export const MIN_EDIT_COST = Math.min(...EDIT_KINDS.map(kind => KIND_SETTINGS[kind].cost));
+
 const COMMON_CONSTRAINTS = [
   "Keep every person's identity and natural skin tone, and keep the pose, framing and composition.",
   'Keep the subject fully clothed, never reveal more of a body, and never make an adult look like a child.',

@@ -6,6 +6,10 @@ import {hasSameAspectRatio} from '../imageModel/modelInput.js';
 const MAX_UPLOAD_EDGE_PX = 2048;
 const MAX_MODEL_OUTPUT_PIXEL_COUNT = 8192 * 8192;
 const JPEG_SIGNATURE = Buffer.from([0xff, 0xd8, 0xff]);
+/** The marker, and the high byte of its length, which is 0 in every valid scan header. */
+const SCAN_HEADER_PREFIX = Buffer.from([0xff, 0xda, 0x00]);
+/** A progressive JPEG has about 10 scans, or 18 in CMYK. Each is one pass over all pixels. */
+const MAX_SCAN_COUNT = 32;
 const MAX_RESULT_SCALE = 1.1;
 const VALIDATION_WIDTH_PX = 32;
 
@@ -14,11 +18,25 @@ function rejectUndecodableImage(error: Error): never {
   throw new HttpError(400, 'invalid_image', `image is a truncated or corrupt JPEG (${cause})`);
 }
 
+/** Searches the raw bytes, so no arrangement of segments can hide a scan from the count. */
+function hasTooManyScans(jpeg: Buffer): boolean {
+  let scanCount = 0;
+  let offset = jpeg.indexOf(SCAN_HEADER_PREFIX);
+  while (offset !== -1 && scanCount <= MAX_SCAN_COUNT) {
+    scanCount += 1;
+    offset = jpeg.indexOf(SCAN_HEADER_PREFIX, offset + 1);
+  }
+  return scanCount > MAX_SCAN_COUNT;
+}
+
 /** Decodes every pixel, and returns an upright sRGB JPEG without metadata. */
 export async function normalizeUpload(image: Buffer): Promise<Buffer> {
   // Checked first, so that untrusted bytes never reach the decoder of another format.
   if (!image.subarray(0, JPEG_SIGNATURE.length).equals(JPEG_SIGNATURE)) {
     throw new HttpError(400, 'invalid_image', 'image is not a JPEG');
+  }
+  if (hasTooManyScans(image)) {
+    throw new HttpError(400, 'invalid_image', `image has more than ${MAX_SCAN_COUNT} scans`);
   }
   const decoder = sharp(image, {autoOrient: true, limitInputPixels: false});
   const {width, height} = await decoder.metadata().catch(rejectUndecodableImage);

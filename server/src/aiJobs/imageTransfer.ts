@@ -25,6 +25,11 @@ function rejectMultipartBody(error: Error): never {
   throw new HttpError(400, 'invalid_request', `multipart body is invalid: ${error.message}`);
 }
 
+/** A chunked body declares no length, so it counts as the largest allowed. */
+export function getUploadByteCount(request: Request): number {
+  return Math.min(MAX_UPLOAD_BYTES, Number(request.get('Content-Length') ?? MAX_UPLOAD_BYTES));
+}
+
 export async function receiveUpload(request: Request, response: Response): Promise<Upload> {
   await parseMultipartBody(request, response).catch(rejectMultipartBody);
   if (!request.file) {

@@ -88,6 +88,7 @@ export const aiJobOperations: RouteConfig[] = [
     responses: {
       200: {description: 'The result.', content: {'image/jpeg': {schema: jpegSchema}}},
       ...jobLookupErrors,
+      503: describeErrors('server_busy'),
     },
   },
   {

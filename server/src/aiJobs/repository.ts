@@ -11,7 +11,8 @@ export interface JobRow {
   cost: number;
   error: JobError | null;
   timeLeftMs: number;
-  hasResult: boolean;
+  /** Null when no result is stored. */
+  resultByteCount: number | null;
   isResultRequested: boolean;
   isDownloaded: boolean;
   /** Set when the job is still charged but can no longer deliver a result. */
@@ -22,7 +23,7 @@ interface NewJob {
   jobId: string;
   ownerId: string;
   edit: AiEdit;
-  timeoutSeconds: number;
+  deadlineSeconds: number;
 }
 
 export interface ClaimedJob {
@@ -30,6 +31,7 @@ export interface ClaimedJob {
   editId: EditId;
   variantId: VariantId | null;
   deadline: Date;
+  queueWaitSeconds: number;
 }
 
 export async function findJob(db: Queryable, jobId: string): Promise<JobRow | undefined> {
@@ -39,7 +41,8 @@ export async function findJob(db: Queryable, jobId: string): Promise<JobRow | un
              GREATEST(0, 1000 * extract(epoch FROM deadline_at - now()))::int AS "timeLeftMs",
              result_requested_at IS NOT NULL AS "isResultRequested",
              downloaded_at IS NOT NULL AS "isDownloaded",
-             EXISTS (SELECT FROM ai_job_images WHERE job_id = $1 AND kind = 'result') AS "hasResult",
+             (SELECT octet_length(jpeg) FROM ai_job_images
+              WHERE job_id = $1 AND kind = 'result') AS "resultByteCount",
              (SELECT error FROM expired_ai_jobs WHERE id = $1) AS "expiryError"
            FROM ai_jobs WHERE id = $1`,
     values: [jobId],
@@ -62,7 +65,7 @@ export async function insertQueuedJob(db: Queryable, job: NewJob): Promise<boole
     `INSERT INTO ai_jobs (id, owner_id, edit_id, variant_id, cost, status, deadline_at)
      VALUES ($1, $2, $3, $4, $5, 'queued', now() + make_interval(secs => $6))
      ON CONFLICT DO NOTHING`,
-    [job.jobId, job.ownerId, job.edit.id, job.edit.variantId, job.edit.cost, job.timeoutSeconds],
+    [job.jobId, job.ownerId, job.edit.id, job.edit.variantId, job.edit.cost, job.deadlineSeconds],
   );
   return rowCount === 1;
 }
@@ -81,13 +84,35 @@ export async function insertCancelledJob(
   );
 }
 
-/** Moves a queued job to `running`. Succeeds once per job, and only before its deadline. */
-export async function claimJob(db: Queryable, jobId: string): Promise<ClaimedJob | undefined> {
+export async function deleteOldCancelsWithoutUpload(
+  db: Queryable,
+  ageHours: number,
+): Promise<void> {
+  await db.query(
+    `DELETE FROM ai_jobs WHERE id IN (
+       SELECT id FROM ai_jobs
+       WHERE edit_id IS NULL AND created_at <= now() - make_interval(hours => $1)
+       FOR UPDATE SKIP LOCKED
+     )`,
+    [ageHours],
+  );
+}
+
+/**
+ * Moves a queued job to `running`. Succeeds once per job, and only while at least
+ * `minTimeLeftShare` of the time from its creation to its deadline is left.
+ */
+export async function claimJob(
+  db: Queryable,
+  jobId: string,
+  minTimeLeftShare: number,
+): Promise<ClaimedJob | undefined> {
   const {rows} = await db.query<ClaimedJob>(
     `UPDATE ai_jobs SET status = 'running'
-     WHERE id = $1 AND status = 'queued' AND deadline_at > now()
-     RETURNING id AS "jobId", edit_id AS "editId", variant_id AS "variantId", deadline_at AS deadline`,
-    [jobId],
+     WHERE id = $1 AND status = 'queued' AND deadline_at - now() > (deadline_at - created_at) * $2
+     RETURNING id AS "jobId", edit_id AS "editId", variant_id AS "variantId",
+       deadline_at AS deadline, extract(epoch FROM now() - created_at)::float AS "queueWaitSeconds"`,
+    [jobId, minTimeLeftShare],
   );
   return rows[0];
 }

@@ -3,7 +3,8 @@ import {authenticateOwner} from '../accounts/authentication.js';
 import type {Dependencies} from '../dependencies.js';
 import {parseInput} from '../http/parseInput.js';
 import {createWriteLimit} from '../http/requestLimits.js';
-import {receiveUpload, sendJpeg} from './imageTransfer.js';
+import {checkJobRequest, createJob} from './createJob.js';
+import {getUploadByteCount, receiveUpload, sendJpeg} from './imageTransfer.js';
 import {
   cancelRequestSchema,
   createJobHeadersSchema,
@@ -13,16 +14,18 @@ import {
 import {
   cancelJob,
   confirmResult,
-  createJob,
   downloadResult,
   getJob,
+  getResultByteCount,
   reportJob,
   type JobReference,
 } from './service.js';
+import {TransferLimiter} from './transferLimiter.js';
 
 export function createAiJobRoutes(dependencies: Dependencies): Router {
   const {pool} = dependencies;
   const limitWrites = createWriteLimit(dependencies);
+  const transferLimiter = new TransferLimiter();
   const router = Router();
 
   async function parseJobReference(request: Request): Promise<JobReference> {
@@ -34,8 +37,16 @@ export function createAiJobRoutes(dependencies: Dependencies): Router {
     const owner = await authenticateOwner(pool, request);
     const headers = {'Idempotency-Key': request.get('Idempotency-Key')};
     const jobId = parseInput(createJobHeadersSchema, headers)['Idempotency-Key'];
-    const upload = await receiveUpload(request, response);
-    response.status(202).json(await createJob(dependencies, {owner, jobId}, upload));
+    const existingJob = await checkJobRequest(dependencies, {owner, jobId});
+    if (existingJob) {
+      response.status(202).json(existingJob);
+      return;
+    }
+    const byteCount = getUploadByteCount(request);
+    await transferLimiter.run({ownerId: owner.id, byteCount, response}, async () => {
+      const upload = await receiveUpload(request, response);
+      response.status(202).json(await createJob(dependencies, {owner, jobId}, upload));
+    });
   });
 
   router.get('/ai/jobs/:id', async (request, response) => {
@@ -49,8 +60,10 @@ export function createAiJobRoutes(dependencies: Dependencies): Router {
   });
 
   router.get('/ai/jobs/:id/result', async (request, response) => {
-    await downloadResult(dependencies, await parseJobReference(request), jpeg =>
-      sendJpeg(response, jpeg),
+    const {owner, jobId} = await parseJobReference(request);
+    const byteCount = await getResultByteCount(dependencies, {owner, jobId});
+    await transferLimiter.run({ownerId: owner.id, byteCount, response}, () =>
+      downloadResult(dependencies, jobId, jpeg => sendJpeg(response, jpeg)),
     );
   });
 

@@ -1,6 +1,6 @@
 import {getAiEdit} from '../aiEdits/catalog.js';
 import type {Dependencies} from '../dependencies.js';
-import {EditRefusedError} from '../imageModel/imageModel.js';
+import {EditRefusedError, ModelKeyRejectedError} from '../imageModel/imageModel.js';
 import {startPolling} from '../polling.js';
 import {normalizeResult} from './imageProcessing.js';
 import {findImage} from './imageRepository.js';
@@ -9,9 +9,11 @@ import type {JobError} from './schemas.js';
 import {markJobFailed, markJobSucceeded} from './transitions.js';
 
 const STATUS_POLL_INTERVAL_MS = 500;
+/** With less of its deadline left, a job would probably pay for a call that ends too late. */
+const MIN_TIME_LEFT_SHARE = 2 / 3;
 
 async function createResult(
-  {pool, imageModel}: Dependencies,
+  {pool, imageModel, metrics}: Dependencies,
   {jobId, editId, variantId, deadline}: ClaimedJob,
   signal: AbortSignal,
 ): Promise<Buffer> {
@@ -20,8 +22,16 @@ async function createResult(
     throw new Error(`job ${jobId} has no stored upload`);
   }
   const edit = getAiEdit(editId, variantId);
-  const output = await imageModel.editImage({image, edit, deadline, signal});
-  return normalizeResult(output, image);
+  const stopTimer = metrics.modelCallSeconds.startTimer();
+  try {
+    const output = await imageModel.editImage({image, edit, deadline, signal});
+    const result = await normalizeResult(output, image);
+    stopTimer({outcome: 'success'});
+    return result;
+  } catch (error) {
+    stopTimer({outcome: signal.aborted ? 'aborted' : getJobError(error, signal)});
+    throw error;
+  }
 }
 
 function getJobError(error: unknown, signal: AbortSignal): JobError {
@@ -31,19 +41,28 @@ function getJobError(error: unknown, signal: AbortSignal): JobError {
   return signal.aborted ? 'timeout' : 'model_error';
 }
 
+function getLogLevel(error: unknown, signal: AbortSignal): 'info' | 'warn' | 'error' {
+  if (error instanceof ModelKeyRejectedError) {
+    return 'error';
+  }
+  return signal.aborted ? 'info' : 'warn';
+}
+
 /** Calls the model at most once per job, however often the queue delivers `jobId`. */
 export async function runJob(
   dependencies: Dependencies,
   jobId: string,
   shutdownSignal: AbortSignal,
 ): Promise<void> {
-  const {pool, logger} = dependencies;
-  const job = await claimJob(pool, jobId);
+  const {pool, logger, metrics} = dependencies;
+  const job = await claimJob(pool, jobId, MIN_TIME_LEFT_SHARE);
   if (!job) {
-    // If it is still active, it is past its deadline or a database error ended an earlier delivery.
+    // If it is still active, it was queued too long or a database error ended an earlier delivery.
     await markJobFailed(pool, jobId, 'timeout');
     return;
   }
+
+  metrics.queueWaitSeconds.observe(job.queueWaitSeconds);
 
   // Polling the row sees a cancel or a deletion from any process, also after a lost connection.
   const controller = new AbortController();
@@ -59,7 +78,7 @@ export async function runJob(
     await markJobSucceeded(pool, jobId, await createResult(dependencies, job, controller.signal));
     logger.info({jobId, editId: job.editId}, 'AI job produced a result');
   } catch (error) {
-    const level = controller.signal.aborted ? 'info' : 'warn';
+    const level = getLogLevel(error, controller.signal);
     logger[level]({jobId, editId: job.editId, err: error}, 'AI job produced no result');
     await markJobFailed(pool, jobId, getJobError(error, controller.signal));
   } finally {

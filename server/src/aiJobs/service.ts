@@ -1,25 +1,12 @@
-import {getAiEdit} from '../aiEdits/catalog.js';
-import {getBalance, insertEntry} from '../credits/repository.js';
-import {withTransaction, type Pool} from '../db/pool.js';
+import {withTransaction, type Queryable} from '../db/pool.js';
 import type {Dependencies} from '../dependencies.js';
 import {HttpError} from '../http/httpError.js';
 import {lockOwner, type Owner} from '../owners/service.js';
-import {enqueueTask} from '../queue/repository.js';
 import {setDownloadedAt, setResultRequestedAt} from './deliveryRepository.js';
-import {normalizeUpload} from './imageProcessing.js';
-import {findImage, insertImage} from './imageRepository.js';
-import type {Upload} from './imageTransfer.js';
-import {
-  findJob,
-  insertCancelledJob,
-  insertQueuedJob,
-  upsertReport,
-  type JobRow,
-} from './repository.js';
+import {findImage} from './imageRepository.js';
+import {findJob, insertCancelledJob, upsertReport, type JobRow} from './repository.js';
 import type {AiJob, CancelRequest, ReportReason} from './schemas.js';
 import {expireJob, isActive, markJobCancelled, markJobConfirmed} from './transitions.js';
-
-const JOB_TIMEOUT_SECONDS = 90;
 
 /** A job id, and the owner who asks for it. */
 export interface JobReference {
@@ -27,15 +14,15 @@ export interface JobReference {
   jobId: string;
 }
 
-function formatJob(job: JobRow): AiJob {
-  const {jobId, editId, status, cost, error, hasResult} = job;
-  const resultUrl = hasResult ? `/ai/jobs/${jobId}/result` : null;
+export function formatJob(job: JobRow): AiJob {
+  const {jobId, editId, status, cost, error, resultByteCount} = job;
+  const resultUrl = resultByteCount ? `/ai/jobs/${jobId}/result` : null;
   const timeLeftMs = isActive(job) ? job.timeLeftMs : null;
   return {jobId, editId, status, cost, error, resultUrl, timeLeftMs};
 }
 
-async function getOwnedJob(pool: Pool, {owner, jobId}: JobReference): Promise<JobRow> {
-  const job = await findJob(pool, jobId);
+export async function getOwnedJob(db: Queryable, {owner, jobId}: JobReference): Promise<JobRow> {
+  const job = await findJob(db, jobId);
   if (job?.ownerId !== owner.id) {
     throw new HttpError(404, 'not_found', `job ${jobId} does not exist`);
   }
@@ -43,58 +30,17 @@ async function getOwnedJob(pool: Pool, {owner, jobId}: JobReference): Promise<Jo
 }
 
 /** Fails and refunds an expired job without waiting for the next sweep. */
-export async function getJob(dependencies: Dependencies, reference: JobReference): Promise<AiJob> {
-  const {pool} = dependencies;
-  const job = await getOwnedJob(pool, reference);
-  if (job.expiryError) {
-    await expireJob(dependencies, job);
-    return formatJob(await getOwnedJob(pool, reference));
+async function getCurrentJob(dependencies: Dependencies, reference: JobReference): Promise<JobRow> {
+  const job = await getOwnedJob(dependencies.pool, reference);
+  if (!job.expiryError) {
+    return job;
   }
-  return formatJob(job);
+  await expireJob(dependencies, job);
+  return getOwnedJob(dependencies.pool, reference);
 }
 
-/** The job, its spend entry, its upload and its queue task commit together or not at all. */
-export async function createJob(
-  dependencies: Dependencies,
-  {owner, jobId}: JobReference,
-  {editId, variantId, expectedCost, image}: Upload,
-): Promise<AiJob> {
-  const {pool} = dependencies;
-  const edit = getAiEdit(editId, variantId);
-  const {cost} = edit;
-  const ownerId = owner.id;
-  const upload = await normalizeUpload(image);
-
-  await withTransaction(pool, async transaction => {
-    await lockOwner(transaction, owner);
-    const isNew = await insertQueuedJob(transaction, {
-      jobId,
-      ownerId,
-      edit,
-      timeoutSeconds: JOB_TIMEOUT_SECONDS,
-    });
-    if (!isNew) {
-      if ((await findJob(transaction, jobId))?.ownerId !== ownerId) {
-        throw new HttpError(409, 'idempotency_key_conflict', `job ${jobId} has another owner`);
-      }
-      return;
-    }
-    if (expectedCost !== undefined && expectedCost !== cost) {
-      throw new HttpError(409, 'cost_changed', `expectedCost ${expectedCost} is not cost ${cost}`);
-    }
-    const balance = await getBalance(transaction, ownerId);
-    if (balance < cost) {
-      throw new HttpError(
-        402,
-        'insufficient_credits',
-        `balance ${balance} is less than cost ${cost}`,
-      );
-    }
-    await insertEntry(transaction, {ownerId, delta: -cost, reason: 'spend', jobId});
-    await insertImage(transaction, jobId, 'upload', upload);
-    await enqueueTask(transaction, 'run_ai_job', {jobId});
-  });
-  return getJob(dependencies, {owner, jobId});
+export async function getJob(dependencies: Dependencies, reference: JobReference): Promise<AiJob> {
+  return formatJob(await getCurrentJob(dependencies, reference));
 }
 
 /** Records an unknown `jobId` as cancelled, so that an upload still in transit charges nothing. */
@@ -113,18 +59,34 @@ export async function cancelJob(
   return getJob(dependencies, reference);
 }
 
-/** `sendResult` resolves to whether it sent the whole response. */
-export async function downloadResult(
+function createMissingResultError(jobId: string): HttpError {
+  return new HttpError(404, 'not_found', `job ${jobId} has no stored result`);
+}
+
+export async function getResultByteCount(
   dependencies: Dependencies,
   reference: JobReference,
+): Promise<number> {
+  const {jobId, resultByteCount} = await getCurrentJob(dependencies, reference);
+  if (!resultByteCount) {
+    throw createMissingResultError(jobId);
+  }
+  return resultByteCount;
+}
+
+/**
+ * Call `getResultByteCount` first, which checks the owner. `sendResult` resolves to whether it
+ * sent the whole response.
+ */
+export async function downloadResult(
+  {pool}: Dependencies,
+  jobId: string,
   sendResult: (jpeg: Buffer) => Promise<boolean>,
 ): Promise<void> {
-  const {pool} = dependencies;
-  const {jobId} = await getJob(dependencies, reference);
   await setResultRequestedAt(pool, jobId);
   const result = await findImage(pool, jobId, 'result');
   if (!result) {
-    throw new HttpError(404, 'not_found', `job ${jobId} has no stored result`);
+    throw createMissingResultError(jobId);
   }
   if (await sendResult(result)) {
     await setDownloadedAt(pool, jobId);
@@ -137,12 +99,16 @@ export async function confirmResult({pool}: Dependencies, reference: JobReferenc
 }
 
 export async function reportJob(
-  dependencies: Dependencies,
+  {pool, logger}: Dependencies,
   reference: JobReference,
   reason: ReportReason,
 ): Promise<void> {
-  const {pool, logger} = dependencies;
-  const {jobId, editId} = await getJob(dependencies, reference);
-  await upsertReport(pool, jobId, reason);
+  const {jobId, editId} = await withTransaction(pool, async transaction => {
+    // An account deletion waits for this lock, so the job still exists at the insert.
+    await lockOwner(transaction, reference.owner);
+    const job = await getOwnedJob(transaction, reference);
+    await upsertReport(transaction, job.jobId, reason);
+    return job;
+  });
   logger.warn({jobId, editId, reason}, 'AI result reported');
 }

@@ -9,10 +9,18 @@ import type {Dependencies} from '../dependencies.js';
 import {lockOwnerRow} from '../owners/repository.js';
 import {countSentResultRefunds, setConfirmedAt, setRefundDeniedAt} from './deliveryRepository.js';
 import {deleteImagesOlderThan, deleteJobImages, insertImage} from './imageRepository.js';
-import {listExpiredJobs, lockJob, setJobStatus, type JobRow} from './repository.js';
+import {
+  deleteOldCancelsWithoutUpload,
+  listExpiredJobs,
+  lockJob,
+  setJobStatus,
+  type JobRow,
+} from './repository.js';
 import type {CancelRequest, JobError} from './schemas.js';
 
 const RESULT_RETENTION_HOURS = 24;
+/** Far longer than an upload can take. */
+const CANCEL_RETENTION_HOURS = 1;
 const SENT_RESULT_REFUND_WINDOW_DAYS = 30;
 
 export function isActive({status}: JobRow): boolean {
@@ -65,7 +73,7 @@ export function markJobCancelled(
 ): Promise<void> {
   return withTransaction(pool, async transaction => {
     const job = await lockJob(transaction, jobId);
-    const canDiscard = discardResult && job?.hasResult && !job.isResultRequested;
+    const canDiscard = discardResult && job?.resultByteCount && !job.isResultRequested;
     if (job && (isActive(job) || canDiscard)) {
       await refundJob(transaction, job, 'cancelled', null);
     }
@@ -111,6 +119,7 @@ export function expireJob(
 export async function expireJobs(dependencies: Dependencies): Promise<void> {
   const {pool} = dependencies;
   await deleteImagesOlderThan(pool, RESULT_RETENTION_HOURS);
+  await deleteOldCancelsWithoutUpload(pool, CANCEL_RETENTION_HOURS);
   for (const job of await listExpiredJobs(pool)) {
     await expireJob(dependencies, job);
   }

@@ -8,12 +8,30 @@ export type Transaction = pg.PoolClient;
 export type Queryable = Pool | Transaction;
 
 const CONNECTION_TIMEOUT_MS = 10_000;
+/** Below the 15 s after which the app gives up on a request. */
+export const QUERY_TIMEOUT_MS = 10_000;
+/** graphile-worker returns a connection to the pool even when its query has timed out. */
+const CONNECTION_LIFETIME_SECONDS = 60;
+/** PostgreSQL then releases the locks of a transaction whose connection went silent. */
+const BEGIN_STATEMENT = `BEGIN; SET LOCAL idle_in_transaction_session_timeout = '30s'`;
 
-export function createPool(databaseUrl: string, logger: Logger, poolSize: number): Pool {
+interface PoolOptions {
+  poolSize: number;
+  /** Without it, a query waits for ever. */
+  queryTimeoutMs?: number;
+}
+
+export function createPool(
+  databaseUrl: string,
+  logger: Logger,
+  {poolSize, queryTimeoutMs}: PoolOptions,
+): Pool {
   const pool = new pg.Pool({
     connectionString: databaseUrl,
     max: poolSize,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    query_timeout: queryTimeoutMs,
+    maxLifetimeSeconds: CONNECTION_LIFETIME_SECONDS,
     keepAlive: true,
   });
   // Without both listeners, a database restart ends the process with an unhandled 'error' event.
@@ -37,18 +55,18 @@ export async function withTransaction<Result>(
   runQueries: (transaction: Transaction) => Promise<Result>,
 ): Promise<Result> {
   const client = await pool.connect();
-  let isConnectionBroken = false;
   try {
-    await client.query('BEGIN');
+    await client.query(BEGIN_STATEMENT);
     const result = await runQueries(client);
     await client.query('COMMIT');
+    client.release();
     return result;
   } catch (error) {
-    await client.query('ROLLBACK').catch(() => {
-      isConnectionBroken = true;
-    });
+    // Not awaited: on a silent connection, the caller would wait for a second query timeout.
+    client.query('ROLLBACK').then(
+      () => client.release(),
+      (rollbackError: Error) => client.release(rollbackError),
+    );
     throw error;
-  } finally {
-    client.release(isConnectionBroken);
   }
 }

@@ -1,10 +1,5 @@
 import type {Queryable} from '../db/pool.js';
 
-export async function isDatabaseReachable(db: Queryable): Promise<boolean> {
-  try {
-    await db.query('SELECT 1');
-    return true;
-  } catch {
-    return false;
-  }
+export async function pingDatabase(db: Queryable): Promise<void> {
+  await db.query('SELECT 1');
 }

@@ -1,13 +1,14 @@
 import {Router} from 'express';
 import type {Dependencies} from '../dependencies.js';
 import {HttpError} from '../http/httpError.js';
-import {isDatabaseReachable} from './repository.js';
+import {pingDatabase} from './repository.js';
 
-export function createHealthRoutes({pool}: Dependencies): Router {
+export function createHealthRoutes({pool, logger}: Dependencies): Router {
   return Router().get('/health', async (_request, response) => {
-    if (!(await isDatabaseReachable(pool))) {
+    await pingDatabase(pool).catch((error: unknown) => {
+      logger.warn({err: error}, 'health check failed');
       throw new HttpError(503, 'database_unavailable', 'the database does not answer');
-    }
+    });
     response.json({status: 'ok'});
   });
 }

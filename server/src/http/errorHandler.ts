@@ -1,7 +1,10 @@
 import type {ErrorRequestHandler, Request} from 'express';
-import type {Logger} from 'pino';
+import type {Dependencies} from '../dependencies.js';
 import {HttpError} from './httpError.js';
-import type {ErrorResponse} from './schemas.js';
+import type {ErrorCode, ErrorResponse} from './schemas.js';
+
+/** Intended refusals, which are not failures of the server. */
+const LOAD_SHEDDING_CODES = new Set<ErrorCode>(['server_busy', 'ai_paused']);
 
 function convertToHttpError(error: Error & {status?: number}): HttpError {
   if (error instanceof HttpError) {
@@ -18,10 +21,11 @@ export function handleUnknownRoute(request: Request): never {
   throw new HttpError(404, 'not_found', `no route matches ${request.method} ${request.path}`);
 }
 
-export function createErrorHandler(logger: Logger): ErrorRequestHandler {
+export function createErrorHandler({logger, metrics}: Dependencies): ErrorRequestHandler {
   return (error: Error, {method, path}, response, _next) => {
     const {status, code, message, retryAfterSeconds} = convertToHttpError(error);
-    if (status >= 500) {
+    metrics.errorResponses.inc({code});
+    if (status >= 500 && !LOAD_SHEDDING_CODES.has(code)) {
       logger.error({method, path, err: error}, 'request failed');
     }
     // Not passed to `next`, which would destroy a connection that may carry another request by now.

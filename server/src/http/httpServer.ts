@@ -6,6 +6,9 @@ import type {Stoppable} from '../shutdown.js';
 
 /** Above the usual 60 s of proxies, so that none reuses a connection as this server closes it. */
 const KEEP_ALIVE_TIMEOUT_MS = 65_000;
+/** The longest upload or download. Above the 60 s after which the app gives up. */
+export const TRANSFER_TIMEOUT_MS = 70_000;
+const SOCKET_TIMEOUT_MS = 30_000;
 const DRAIN_INTERVAL_MS = 100;
 
 interface HttpServerOptions {
@@ -14,6 +17,10 @@ interface HttpServerOptions {
   port?: number;
   /** How long `stop` waits for requests in progress before it closes their connections. */
   shutdownTimeoutMs?: number;
+  /** Closes a connection that transfers nothing for this long during a request. 0 never does. */
+  socketTimeoutMs?: number;
+  /** The prefix of the HOST and PORT variables, for the error when the address is in use. */
+  variablePrefix?: string;
 }
 
 interface HttpServer extends Stoppable {
@@ -23,12 +30,24 @@ interface HttpServer extends Stoppable {
 
 export async function startHttpServer(
   listener: RequestListener,
-  {host = '127.0.0.1', port = 0, shutdownTimeoutMs = 0}: HttpServerOptions = {},
+  {
+    host = '127.0.0.1',
+    port = 0,
+    shutdownTimeoutMs = 0,
+    socketTimeoutMs = SOCKET_TIMEOUT_MS,
+    variablePrefix = '',
+  }: HttpServerOptions = {},
 ): Promise<HttpServer> {
-  const server = createServer({keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS}, listener);
+  const server = createServer(
+    {keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS, requestTimeout: TRANSFER_TIMEOUT_MS},
+    listener,
+  );
+  server.setTimeout(socketTimeoutMs);
   server.listen(port, host);
   await once(server, 'listening').catch((error: Error) => {
-    throw new ConfigError(`Cannot start the API (${error.message}). Set another HOST or PORT.`);
+    throw new ConfigError(
+      `Cannot listen (${error.message}). Set another ${variablePrefix}HOST or ${variablePrefix}PORT.`,
+    );
   });
   const address = server.address() as AddressInfo;
 

@@ -1,20 +1,32 @@
 import {setTimeout as delay} from 'node:timers/promises';
+import sharp from 'sharp';
 import {z} from 'zod';
 import {
   EditRefusedError,
+  ModelKeyRejectedError,
   RESULT_JPEG_QUALITY,
-  type ImageEditRequest,
   type ImageModel,
 } from './imageModel.js';
-import {createModelInput} from './modelInput.js';
+import {createModelInput, type ModelInput, type Size} from './modelInput.js';
 
 const MAX_ATTEMPT_COUNT = 4;
 const DEFAULT_RETRY_DELAY_MS = 1000;
 const RETRYABLE_STATUSES = new Set([429, 503]);
-const REFUSAL_CODES = new Set(['moderation_blocked', 'content_policy_violation']);
+const KEY_REJECTION_STATUSES = new Set([401, 403]);
+const MAX_ASPECT_RATIO_ERROR = 0.05;
+
+// A gateway such as LiteLLM sends the HTTP status as the code, and names the cause in the message.
+const REFUSAL_PATTERN =
+  /moderation_blocked|content_policy_violation|ContentPolicyViolationError|safety system/;
+const QUOTA_PATTERN = /insufficient_quota|exceeded your current quota/;
 
 const successSchema = z.object({data: z.tuple([z.object({b64_json: z.string()})], z.unknown())});
-const failureSchema = z.object({error: z.object({code: z.string()})});
+const failureSchema = z.object({
+  error: z.object({
+    code: z.union([z.string(), z.number()]).nullish(),
+    message: z.string().nullish(),
+  }),
+});
 
 export interface HttpImageModelOptions {
   /** The URL before `/images/edits`. */
@@ -22,35 +34,56 @@ export interface HttpImageModelOptions {
   apiKey: string;
   modelName: string;
   processorName: string;
+  quality: string;
+  maxPixelCount: number;
 }
 
-async function createRequestBody(
-  modelName: string,
-  {image, edit}: ImageEditRequest,
-): Promise<FormData> {
-  const {jpeg, width, height} = await createModelInput(image);
+function createRequestBody(
+  {modelName, quality}: HttpImageModelOptions,
+  prompt: string,
+  {jpeg, width, height}: ModelInput,
+): FormData {
   const body = new FormData();
   body.set('model', modelName);
-  body.set('prompt', edit.prompt);
+  body.set('prompt', prompt);
   body.set('size', `${width}x${height}`);
+  body.set('quality', quality);
   body.set('output_format', 'jpeg');
   body.set('output_compression', `${RESULT_JPEG_QUALITY}`);
   body.set('image', new Blob([jpeg], {type: 'image/jpeg'}), 'image.jpg');
   return body;
 }
 
-async function readImage(response: Response): Promise<Buffer> {
+async function readImage(response: Response, requestedSize: Size): Promise<Buffer> {
   const body = successSchema.safeParse(await response.json()).data;
   if (!body) {
     throw new Error('image model response has no data[0].b64_json');
   }
-  return Buffer.from(body.data[0].b64_json, 'base64');
+  const image = Buffer.from(body.data[0].b64_json, 'base64');
+  const {width, height} = (await sharp(image).metadata()).autoOrient;
+  const ratioError = width / height / (requestedSize.width / requestedSize.height) - 1;
+  if (Math.abs(ratioError) > MAX_ASPECT_RATIO_ERROR) {
+    throw new Error(
+      `image model returned ${width}x${height} for size ${requestedSize.width}x${requestedSize.height}`,
+    );
+  }
+  return image;
 }
 
-/** Ignores the provider's message, which can quote the API key and would reach the log. */
-async function readErrorCode(response: Response): Promise<string> {
-  const body = await response.json().catch(() => undefined);
-  return failureSchema.safeParse(body).data?.error.code ?? 'unknown';
+/** The error omits the provider's message, which can quote the API key and would reach the log. */
+async function readFailure(response: Response): Promise<{error: Error; isRetryable: boolean}> {
+  const {status} = response;
+  const failure = failureSchema.safeParse(await response.json().catch(() => undefined)).data?.error;
+  const cause = `${failure?.code} ${failure?.message}`;
+  const message = `image model returned status ${status} with code ${failure?.code ?? 'unknown'}`;
+  if (REFUSAL_PATTERN.test(cause)) {
+    return {error: new EditRefusedError(message), isRetryable: false};
+  }
+  if (KEY_REJECTION_STATUSES.has(status)) {
+    return {error: new ModelKeyRejectedError(message), isRetryable: false};
+  }
+  const isRetryable = RETRYABLE_STATUSES.has(status) && !QUOTA_PATTERN.test(cause);
+  return {error: new Error(message), isRetryable};
 }
 
 /** Retry-After holds either seconds or an HTTP date. */
@@ -63,20 +96,16 @@ function getRetryDelayMs(response: Response, attemptCount: number): number {
 }
 
 /** A client for the OpenAI-compatible `POST /images/edits` protocol. */
-export function createHttpImageModel({
-  baseUrl,
-  apiKey,
-  modelName,
-  processorName,
-}: HttpImageModelOptions): ImageModel {
+export function createHttpImageModel(options: HttpImageModelOptions): ImageModel {
+  const {baseUrl, apiKey, processorName, maxPixelCount} = options;
   const url = `${baseUrl.replace(/\/+$/, '')}/images/edits`;
   const headers = {Authorization: `Bearer ${apiKey}`};
 
   return {
     processorName,
-    async editImage(request) {
-      const {deadline, signal} = request;
-      const body = await createRequestBody(modelName, request);
+    async editImage({image, edit, deadline, signal}) {
+      const input = await createModelInput(image, maxPixelCount);
+      const body = createRequestBody(options, edit.prompt, input);
       for (let attemptCount = 1; ; attemptCount += 1) {
         // A redirect would send the photo to a host that the consent screen does not name.
         const response = await fetch(url, {
@@ -87,21 +116,16 @@ export function createHttpImageModel({
           redirect: 'error',
         });
         if (response.ok) {
-          return readImage(response);
+          return readImage(response, input);
         }
-        const code = await readErrorCode(response);
-        const message = `image model returned status ${response.status} with code ${code}`;
-        if (REFUSAL_CODES.has(code)) {
-          throw new EditRefusedError(message);
-        }
+        const {error, isRetryable} = await readFailure(response);
         const delayMs = getRetryDelayMs(response, attemptCount);
         const canRetry =
-          RETRYABLE_STATUSES.has(response.status) &&
-          code !== 'insufficient_quota' &&
+          isRetryable &&
           attemptCount < MAX_ATTEMPT_COUNT &&
           Date.now() + delayMs < deadline.getTime();
         if (!canRetry) {
-          throw new Error(message);
+          throw error;
         }
         await delay(delayMs, undefined, {signal});
       }

@@ -25,3 +25,6 @@ export interface ImageModel {
 }
 
 export class EditRefusedError extends Error {}
+
+/** Every job fails until the operator fixes IMAGE_MODEL_API_KEY. */
+export class ModelKeyRejectedError extends Error {}

@@ -6,15 +6,15 @@ const EDGE_MULTIPLE_PX = 16;
 const MAX_ASPECT_RATIO = 3;
 const MIN_PIXEL_COUNT = 655_360;
 
-const CANDIDATE_SIZE_COUNT = 7;
+const CANDIDATE_SIZE_COUNT = 8;
 
-interface Size {
+export interface Size {
   width: number;
   height: number;
 }
 
 /** The image to send, and the size to request. */
-interface ModelInput extends Size {
+export interface ModelInput extends Size {
   jpeg: Buffer;
 }
 
@@ -43,35 +43,45 @@ export function hasSameAspectRatio(image: Size, canvas: Size): boolean {
   return canvas.width - width <= 1 && canvas.height - height <= 1;
 }
 
-/**
- * Returns an allowed size that holds the image without downscaling. A size slightly above the
- * smallest one is preferred when it has the image's aspect ratio, because it needs no padding.
- */
-export function getModelSize(image: Size): Size {
-  const {width, height} = image;
-  const longEdge = Math.max(width, height);
-  const paddedPixelCount = Math.max(width * height, longEdge ** 2 / MAX_ASPECT_RATIO);
-  const minScale = Math.max(1, Math.sqrt(MIN_PIXEL_COUNT / paddedPixelCount));
-  const smallestSize = roundUpToAllowedSize({width: width * minScale, height: height * minScale});
-  const candidateSizes = Array.from({length: CANDIDATE_SIZE_COUNT}, (_, index) => {
-    const scale = minScale + ((index + 1) * EDGE_MULTIPLE_PX) / longEdge;
-    return roundUpToAllowedSize({
-      width: Math.floor(width * scale),
-      height: Math.floor(height * scale),
-    });
+/** Lists allowed sizes from `startScale` on. The long edge changes by `stepPx` between them. */
+function listCandidateSizes({width, height}: Size, startScale: number, stepPx: number): Size[] {
+  return Array.from({length: CANDIDATE_SIZE_COUNT}, (_, index) => {
+    const scale = startScale + (index * stepPx) / Math.max(width, height);
+    // The first is not rounded down, which could take it below MIN_PIXEL_COUNT.
+    const round = index === 0 ? Math.ceil : Math.floor;
+    return roundUpToAllowedSize({width: round(width * scale), height: round(height * scale)});
   });
-  return (
-    [smallestSize, ...candidateSizes].find(size => hasSameAspectRatio(image, size)) ?? smallestSize
-  );
+}
+
+/**
+ * Returns an allowed size of at most `maxPixelCount`, which holds the image without downscaling if
+ * it can. A nearby size is preferred when it has the image's aspect ratio and so needs no padding.
+ */
+export function getModelSize(image: Size, maxPixelCount: number): Size {
+  const {width, height} = image;
+  const pixelCount = Math.max(width * height, Math.max(width, height) ** 2 / MAX_ASPECT_RATIO);
+  const minScale = Math.max(1, Math.sqrt(MIN_PIXEL_COUNT / pixelCount));
+  const maxScale = Math.sqrt(maxPixelCount / pixelCount);
+  const isWithinLimit = (size: Size): boolean => size.width * size.height <= maxPixelCount;
+  const fullSizes = listCandidateSizes(image, minScale, EDGE_MULTIPLE_PX).filter(isWithinLimit);
+  const sizes =
+    fullSizes.length > 0
+      ? fullSizes
+      : listCandidateSizes(image, maxScale, -EDGE_MULTIPLE_PX).filter(isWithinLimit);
+  const size = sizes.find(candidate => hasSameAspectRatio(image, candidate)) ?? sizes[0];
+  if (!size) {
+    throw new Error(`no size for ${width}x${height} is within maxPixelCount ${maxPixelCount}`);
+  }
+  return size;
 }
 
 /**
  * Centres `jpeg` on a canvas of an allowed size and repeats its edge pixels over the margins.
  * The model therefore has no reason to stretch it, and a centre crop of the output removes them.
  */
-export async function createModelInput(jpeg: Buffer): Promise<ModelInput> {
+export async function createModelInput(jpeg: Buffer, maxPixelCount: number): Promise<ModelInput> {
   const image = await sharp(jpeg).metadata();
-  const canvas = getModelSize(image);
+  const canvas = getModelSize(image, maxPixelCount);
   if (hasSameAspectRatio(image, canvas)) {
     return {...canvas, jpeg};
   }

@@ -11,7 +11,20 @@ async function getModelInput(server: TestServer, image: Buffer): Promise<Buffer 
   return server.imageModel.lastRequest?.image;
 }
 
+const PROGRESSIVE_JPEG = await createImage(64, 48).jpeg({progressive: true}).toBuffer();
+
+function repeatLastScan(jpeg: Buffer, repeatCount: number): Buffer {
+  const lastScan = jpeg.subarray(jpeg.lastIndexOf(Buffer.from([0xff, 0xda])), -2);
+  const scans = Buffer.alloc(lastScan.length * repeatCount, lastScan);
+  return Buffer.concat([jpeg.subarray(0, -2), scans, jpeg.subarray(-2)]);
+}
+
 it.for([
+  {
+    upload: 'a JPEG with 2,000 scans',
+    image: repeatLastScan(PROGRESSIVE_JPEG, 1990),
+    cause: 'more than 32 scans',
+  },
   {upload: 'an empty file', image: Buffer.alloc(0), cause: 'not a JPEG'},
   {upload: 'a PNG', image: await createImage(64, 48).png().toBuffer(), cause: 'not a JPEG'},
   {
@@ -72,6 +85,12 @@ it('accepts an edge of exactly 2048 px', async ({server}) => {
   const modelInput = await getModelInput(server, await createJpeg(2048, 16));
 
   expect(await getImageSize(modelInput)).toBe('2048x16');
+});
+
+it.for(['srgb', 'cmyk'])('accepts a progressive %s JPEG', async (space, {server}) => {
+  const image = await createImage(64, 48).toColourspace(space).jpeg({progressive: true}).toBuffer();
+
+  expect(await getImageSize(await getModelInput(server, image))).toBe('64x48');
 });
 
 it('turns the upload upright', async ({server}) => {

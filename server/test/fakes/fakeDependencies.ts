@@ -3,6 +3,7 @@ import {FakeMailer} from '../../dev/fakeMailer.js';
 import {createFakeReceiptVerifiers} from '../../dev/fakeReceiptVerifiers.js';
 import type {Pool} from '../../src/db/pool.js';
 import type {Dependencies, Settings} from '../../src/dependencies.js';
+import {Metrics} from '../../src/metrics.js';
 import {FakeImageModel} from './fakeImageModel.js';
 
 /** The request limits are effectively disabled, because all local devices share 127.0.0.1. */
@@ -15,6 +16,9 @@ const LOCAL_SETTINGS: Settings = {
   signInsPerDevicePerHour: 1_000_000,
   signInsPerIpPerHour: 1_000_000,
   sentResultRefundLimit: 6,
+  refundedJobsPerOwnerPerDay: 60,
+  jobsPerDay: null,
+  jobDeadlineSeconds: 90,
   workerConcurrency: 10,
   shutdownTimeoutMs: 0,
 };
@@ -29,6 +33,7 @@ export function createFakeDependencies(pool: Pool, logger: Logger): FakeDependen
   return {
     pool,
     logger,
+    metrics: new Metrics(pool),
     imageModel: new FakeImageModel(),
     mailer: new FakeMailer(),
     receiptVerifiers: createFakeReceiptVerifiers(),

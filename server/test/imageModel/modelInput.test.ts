@@ -5,15 +5,20 @@ import {createModelInput, getModelSize} from '../../src/imageModel/modelInput.js
 import {isAllowedSize} from '../mocks/modelServer.js';
 import {drawMarker, findMarker} from '../support/images.js';
 
-it('chooses an allowed size for every upload size', () => {
+const PROTOCOL_MAX_PIXEL_COUNT = 8_294_400;
+
+it('chooses an allowed size within the pixel limit for every upload size', () => {
   const edgeArbitrary = fc.integer({min: 1, max: 2048});
+  const sizeArbitrary = fc.record({width: edgeArbitrary, height: edgeArbitrary});
+  const limitArbitrary = fc.integer({min: 1_000_000, max: 5_000_000});
 
   fc.assert(
-    fc.property(fc.record({width: edgeArbitrary, height: edgeArbitrary}), uploadSize => {
-      const {width, height} = getModelSize(uploadSize);
+    fc.property(sizeArbitrary, limitArbitrary, (uploadSize, maxPixelCount) => {
+      const {width, height} = getModelSize(uploadSize, maxPixelCount);
       expect(`${width}x${height}`).toSatisfy(isAllowedSize);
+      expect(width * height).toBeLessThanOrEqual(maxPixelCount);
     }),
-    {seed: 1, numRuns: 5000},
+    {seed: 1, numRuns: 20_000},
   );
 });
 
@@ -23,7 +28,7 @@ it.for([
   {ratio: '4:5', upload: {width: 1638, height: 2048}, expected: {width: 1664, height: 2080}},
   {ratio: '1:1', upload: {width: 128, height: 128}, expected: {width: 816, height: 816}},
 ])('chooses a size with the exact ratio $ratio', ({upload, expected}) => {
-  expect(getModelSize(upload)).toEqual(expected);
+  expect(getModelSize(upload, PROTOCOL_MAX_PIXEL_COUNT)).toEqual(expected);
 });
 
 it.for([
@@ -33,7 +38,10 @@ it.for([
 ])('restores the geometry of $shape after padding it', async ({width, height}) => {
   const upload = await drawMarker(width, height, 16, 24);
 
-  const result = await normalizeResult((await createModelInput(upload)).jpeg, upload);
+  const result = await normalizeResult(
+    (await createModelInput(upload, PROTOCOL_MAX_PIXEL_COUNT)).jpeg,
+    upload,
+  );
 
   expect(await findMarker(result)).toEqual({left: 16, top: 24, width: 40, height: 40});
 });

@@ -23,6 +23,7 @@ const editRequestSchema = z.strictObject({
   model: z.string().min(1),
   prompt: z.string().min(1).max(32_000),
   size: z.string().refine(isAllowedSize),
+  quality: z.enum(['auto', 'low', 'medium', 'high']).optional(),
   output_format: z.enum(['png', 'jpeg', 'webp']).optional(),
   output_compression: z.coerce.number().int().min(0).max(100).optional(),
   image: z.object({
@@ -66,6 +67,6 @@ export async function startModelServer(): Promise<ModelServer> {
     respond(response, sendImage);
   });
 
-  const server = await startHttpServer(app);
+  const server = await startHttpServer(app, {socketTimeoutMs: 0});
   return {url: `${server.loopbackUrl}/v1`, requests, responders, stop: () => server.stop()};
 }

@@ -7,7 +7,7 @@ export async function countRows(pool: Pool, tableName: string): Promise<number |
 export async function deleteAllRows(pool: Pool): Promise<void> {
   await pool.query(`
     DELETE FROM ai_jobs; DELETE FROM owners; DELETE FROM purchases;
-    DELETE FROM sign_in_codes; DELETE FROM rate_limits;
+    DELETE FROM sign_in_codes; DELETE FROM rate_limits; DELETE FROM ai_pause;
     SELECT graphile_worker.complete_jobs(ARRAY(SELECT id FROM graphile_worker.jobs));
   `);
 }

@@ -1,0 +1,73 @@
+import express from 'express';
+import {collectDefaultMetrics, Counter, Gauge, Histogram, Registry} from 'prom-client';
+import {getQueueState} from './aiJobs/admissionRepository.js';
+import type {Pool} from './db/pool.js';
+import type {Dependencies} from './dependencies.js';
+import {createErrorHandler} from './http/errorHandler.js';
+import {startHttpServer} from './http/httpServer.js';
+import type {Stoppable} from './shutdown.js';
+
+const DURATION_BUCKETS_SECONDS = [0.1, 1, 5, 10, 20, 30, 45, 60, 90, 120, 180];
+
+/** The counters and histograms cover this process. The job gauge covers the whole database. */
+export class Metrics {
+  readonly registry = new Registry();
+
+  readonly queueWaitSeconds = new Histogram({
+    name: 'safelight_queue_wait_seconds',
+    help: 'Time from the creation of a job until a worker claimed it.',
+    buckets: DURATION_BUCKETS_SECONDS,
+    registers: [this.registry],
+  });
+
+  readonly modelCallSeconds = new Histogram({
+    name: 'safelight_model_call_seconds',
+    help: 'Duration of the model call of a job, with its retries, by outcome.',
+    labelNames: ['outcome'],
+    buckets: DURATION_BUCKETS_SECONDS,
+    registers: [this.registry],
+  });
+
+  readonly errorResponses = new Counter({
+    name: 'safelight_error_responses_total',
+    help: 'Error responses of the API, by error code.',
+    labelNames: ['code'],
+    registers: [this.registry],
+  });
+
+  constructor(pool: Pool) {
+    new Gauge({
+      name: 'safelight_active_jobs',
+      help: 'Queued and running jobs, over all processes.',
+      labelNames: ['status'],
+      registers: [this.registry],
+      async collect() {
+        const {queuedCount, runningCount} = await getQueueState(pool);
+        this.set({status: 'queued'}, queuedCount);
+        this.set({status: 'running'}, runningCount);
+      },
+    });
+  }
+}
+
+/** Serves `GET /metrics` without authentication, so `host` must not be public. */
+export async function startMetricsServer(
+  dependencies: Dependencies,
+  host: string,
+  port: number,
+): Promise<Stoppable> {
+  const {registry} = dependencies.metrics;
+  collectDefaultMetrics({register: registry});
+  const app = express()
+    .get('/metrics', async (_request, response) => {
+      const text = await registry.metrics();
+      response.type(registry.contentType).send(text);
+    })
+    .use(createErrorHandler(dependencies));
+  const server = await startHttpServer(app, {host, port, variablePrefix: 'METRICS_'});
+  dependencies.logger.info(
+    {metricsUrl: `http://${host}:${server.port}/metrics`},
+    'metrics started',
+  );
+  return server;
+}
