@@ -33,13 +33,13 @@ describe('the shown balance', () => {
   });
 
   it("is never another owner's cached value", async () => {
-    await fixture.context.stores.balanceCache.saveState({ownerId: 'other', balance: 150});
+    await fixture.context.stores.balanceCache.saveState({balanceByOwnerId: {other: 150}});
     onlineManager.setOnline(false);
 
     expect((await observeBalance()).getCurrentResult().data).toBeUndefined();
   });
 
-  it("is the server's value on a full device", async () => {
+  it("is the server's value when the cache write fails with storage_full", async () => {
     fixture.context.services.keyValueStorage.isFull = true;
 
     expect((await observeBalance()).getCurrentResult()).toMatchObject({data: 20, isError: false});

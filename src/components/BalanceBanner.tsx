@@ -1,27 +1,27 @@
 import type {PropsWithChildren, ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {useBalance} from '../hooks/queries/useBalance';
-import {formatCount} from '../text/formatting';
+import {type Balance, useBalance} from '../hooks/queries/useBalance';
+import {describeBalance, formatBalance} from '../text/balanceText';
 import {SPACING} from '../theme/layout';
 import {MAX_CONTROL_FONT_SCALE} from '../theme/typography';
 import {AppText} from './AppText';
 import {FilmBanner} from './FilmBanner';
 import {Icon} from './Icon';
 
-export function getBalanceLabel(isStale: boolean): string {
-  return isStale ? 'Last known balance' : 'Your balance';
+export function getBalanceLabel({balance, isStale}: Balance): string {
+  return isStale && balance !== null ? 'Last known balance' : 'Your balance';
 }
 
 /** The balance on a strip of film. Its children go at the end of the row. */
 export function BalanceBanner({children}: PropsWithChildren): ReactNode {
   const {balance, isStale} = useBalance();
-  const label = getBalanceLabel(isStale);
+  const label = getBalanceLabel({balance, isStale});
   return (
     <FilmBanner>
       <View
         accessible
         role="group"
-        aria-label={`${label}: ${formatCount(balance, 'credit')}`}
+        aria-label={`${label}: ${describeBalance(balance)}`}
         style={styles.fill}
       >
         <View style={styles.labelRow}>
@@ -36,7 +36,7 @@ export function BalanceBanner({children}: PropsWithChildren): ReactNode {
             color="overlayText"
             maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
           >
-            {balance.toLocaleString('en-US')}
+            {formatBalance(balance)}
           </AppText>
           <AppText variant="subheading" color="overlayTextSecondary">
             {balance === 1 ? 'credit' : 'credits'}

@@ -2,7 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import type {ReactNode} from 'react';
 import {StyleSheet} from 'react-native';
 import {useBalance} from '../hooks/queries/useBalance';
-import {formatCount} from '../text/formatting';
+import {describeBalance, formatBalance} from '../text/balanceText';
 import {CreditPill} from './CreditPill';
 import {PressableScale} from './PressableScale';
 
@@ -12,12 +12,12 @@ export function BalanceChip(): ReactNode {
   const {balance, isStale} = useBalance();
   return (
     <PressableScale
-      aria-label={`${isStale ? 'Last known balance' : 'Balance'}: ${formatCount(balance, 'credit')}`}
+      aria-label={`${isStale && balance !== null ? 'Last known balance' : 'Balance'}: ${describeBalance(balance)}`}
       accessibilityHint="Opens the credit store"
       onPress={() => navigation.navigate('CreditStore')}
       style={styles.chip}
     >
-      <CreditPill label={String(balance)} isStale={isStale} />
+      <CreditPill label={formatBalance(balance)} isStale={isStale} />
     </PressableScale>
   );
 }

@@ -3,6 +3,7 @@ import {type PropsWithChildren, type ReactNode, useState} from 'react';
 import {KeyboardAvoidingView, ScrollView, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useLayoutSize} from '../hooks/useLayoutSize';
+import {useToastOffset} from '../hooks/useToastOffset';
 import {SPACING} from '../theme/layout';
 import {IconButton} from './IconButton';
 import {Screen} from './Screen';
@@ -36,6 +37,8 @@ export function StackPage({
   const [contentHeight, setContentHeight] = useState(0);
   const isOverflowing = viewportSize !== null && contentHeight > viewportSize.height + SPACING.md;
   const contentPaddingBottom = SPACING.md + (footer ? 0 : bottomInset);
+  const [footerSize, handleFooterLayout] = useLayoutSize();
+  useToastOffset(SPACING.sm + (footer && footerSize ? footerSize.height : bottomInset));
   return (
     <Screen>
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
@@ -63,7 +66,12 @@ export function StackPage({
         {footer && (
           <>
             <ScrollDivider isVisible={isOverflowing} />
-            <View style={[styles.footer, {paddingBottom: bottomInset}]}>{footer}</View>
+            <View
+              onLayout={handleFooterLayout}
+              style={[styles.footer, {paddingBottom: bottomInset}]}
+            >
+              {footer}
+            </View>
           </>
         )}
       </KeyboardAvoidingView>

@@ -1,5 +1,5 @@
 import {type ReactNode, useEffect} from 'react';
-import {StyleSheet} from 'react-native';
+import {KeyboardAvoidingView, StyleSheet} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useStore} from 'zustand';
 import {useAppContext} from '../providers/AppContextProvider';
@@ -13,10 +13,10 @@ import {Notice} from './Notice';
 const DISPLAY_DURATION_MS = 6_000;
 const ACTION_DISPLAY_DURATION_MS = 12_000;
 
-/** Shows the current toast below the header. An error with an action stays until it is dismissed. */
+/** Shows the current toast. An error with an action stays until it is dismissed. */
 export function ToastHost(): ReactNode {
   const context = useAppContext();
-  const toast = useStore(context.stores.toasts, state => state.toast);
+  const {toast, bottomOffset} = useStore(context.stores.toasts);
   const insets = useSafeAreaInsets();
 
   useEffect(() => {
@@ -32,29 +32,34 @@ export function ToastHost(): ReactNode {
     return null;
   }
   const {action, ...message} = toast;
+  const position =
+    bottomOffset === null
+      ? {marginTop: insets.top + SIZE.button + SPACING.xs}
+      : {marginTop: 'auto' as const, marginBottom: bottomOffset};
   return (
-    <FadeIn key={toast.title} style={[styles.toast, {top: insets.top + SIZE.button + SPACING.xs}]}>
-      <Notice {...message} onDismiss={() => dismissToast(context)}>
-        {action && (
-          <Button
-            label={action.label}
-            isCompact
-            onPress={() => {
-              dismissToast(context);
-              action.onPress();
-            }}
-          />
-        )}
-      </Notice>
-    </FadeIn>
+    <KeyboardAvoidingView behavior="padding" style={[StyleSheet.absoluteFill, styles.host]}>
+      <FadeIn key={toast.title} style={[styles.toast, position]}>
+        <Notice {...message} onDismiss={() => dismissToast(context)}>
+          {action && (
+            <Button
+              label={action.label}
+              isCompact
+              onPress={() => {
+                dismissToast(context);
+                action.onPress();
+              }}
+            />
+          )}
+        </Notice>
+      </FadeIn>
+    </KeyboardAvoidingView>
   );
 }
 
 const styles = StyleSheet.create({
+  host: {pointerEvents: 'box-none'},
   toast: {
-    position: 'absolute',
-    left: PAGE_MARGIN,
-    right: PAGE_MARGIN,
+    marginHorizontal: PAGE_MARGIN,
     borderRadius: RADIUS.card,
     boxShadow: `0 10px 30px ${FIXED_COLORS.shadow}`,
   },

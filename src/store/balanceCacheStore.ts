@@ -2,11 +2,17 @@ import {z} from 'zod';
 import type {KeyValueStorage} from '../services/KeyValueStorage';
 import {loadPersistedStore, type PersistedStore} from './persistedStore';
 
-const balanceCacheSchema = z.object({ownerId: z.string().nullable(), balance: z.int()});
+const balanceCacheSchema = z.object({balanceByOwnerId: z.record(z.string(), z.int())});
 
-/** The latest balance that the server reported, and whose it is. */
+/** The first release stored the balance of one owner. */
+const singleBalanceSchema = z
+  .object({ownerId: z.string(), balance: z.int()})
+  .transform(({ownerId, balance}) => ({balanceByOwnerId: {[ownerId]: balance}}));
+
+/** The latest balances that the server reported for the device and for the signed-in account. */
 export type BalanceCacheStore = PersistedStore<z.infer<typeof balanceCacheSchema>>;
 
 export function loadBalanceCacheStore(storage: KeyValueStorage): Promise<BalanceCacheStore> {
-  return loadPersistedStore(storage, 'balance', balanceCacheSchema, {ownerId: null, balance: 0});
+  const schema = z.union([balanceCacheSchema, singleBalanceSchema]);
+  return loadPersistedStore(storage, 'balance', schema, {balanceByOwnerId: {}});
 }

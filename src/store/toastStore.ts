@@ -7,8 +7,14 @@ export interface Toast {
   action?: {label: string; onPress: () => void};
 }
 
-export type ToastStore = StoreApi<{toast: Toast | null}>;
+interface ToastState {
+  toast: Toast | null;
+  /** The height that the focused screen keeps clear below a toast. Null puts it below the header. */
+  bottomOffset: number | null;
+}
+
+export type ToastStore = StoreApi<ToastState>;
 
 export function createToastStore(): ToastStore {
-  return createStore<{toast: Toast | null}>(() => ({toast: null}));
+  return createStore<ToastState>(() => ({toast: null, bottomOffset: null}));
 }

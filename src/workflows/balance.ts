@@ -1,16 +1,37 @@
 import type {UseQueryOptions} from '@tanstack/react-query';
 import {getOwnerId} from '../store/sessionStore';
 import type {AppContext} from './AppContext';
-import {logError} from './logError';
+import {settleTasks} from './logError';
 
 /** The first element of the key of every query that a ledger change makes stale. */
 export const CREDITS_QUERY_KEY = 'credits';
 
 const STALE_TIME_MS = 30_000;
+const RETRY_INTERVAL_MS = 15_000;
 
 function getCachedBalance({stores}: AppContext, ownerId: string): number | undefined {
-  const cache = stores.balanceCache.getState();
-  return cache.ownerId === ownerId ? cache.balance : undefined;
+  return stores.balanceCache.getState().balanceByOwnerId[ownerId];
+}
+
+async function writeCache(
+  context: AppContext,
+  balanceByOwnerId: Record<string, number>,
+): Promise<void> {
+  // The balance is still shown when the write fails with `storage_full`.
+  await settleTasks(context, [context.stores.balanceCache.saveState({balanceByOwnerId})]);
+}
+
+/** Never rejects. */
+export function cacheBalance(context: AppContext, ownerId: string, balance: number): Promise<void> {
+  const {balanceByOwnerId} = context.stores.balanceCache.getState();
+  return writeCache(context, {...balanceByOwnerId, [ownerId]: balance});
+}
+
+/** Deletes every cached credit value except the device's stored balance. Never rejects. */
+export function clearAccountCredits(context: AppContext): Promise<void> {
+  const {deviceId} = context.stores.session.getState();
+  context.queryClient.removeQueries({queryKey: [CREDITS_QUERY_KEY]});
+  return writeCache(context, {[deviceId]: getCachedBalance(context, deviceId) ?? 0});
 }
 
 export function createBalanceQuery(context: AppContext, ownerId: string): UseQueryOptions<number> {
@@ -19,16 +40,17 @@ export function createBalanceQuery(context: AppContext, ownerId: string): UseQue
     queryFn: async ({signal}) => {
       const {balance} = await context.api.getBalance();
       if (!signal.aborted) {
-        // A full device must not hide a balance that the server has just reported.
-        await context.stores.balanceCache
-          .saveState({ownerId, balance})
-          .catch(error => logError(context, error));
+        await cacheBalance(context, ownerId, balance);
       }
       return balance;
     },
     initialData: () => getCachedBalance(context, ownerId),
     initialDataUpdatedAt: 0,
     staleTime: STALE_TIME_MS,
+    refetchOnWindowFocus: 'always',
+    // No event reports the end of a server outage.
+    refetchInterval: ({state}) =>
+      state.errorUpdatedAt > state.dataUpdatedAt ? RETRY_INTERVAL_MS : false,
   };
 }
 

@@ -20,6 +20,9 @@ interface BatchFooterProps {
 /** A component of its own, so that a free batch never requests the balance. */
 function BalanceText(): ReactNode {
   const {balance, isStale} = useBalance();
+  if (balance === null) {
+    return 'A failed photo costs nothing.';
+  }
   const credits = formatCount(balance, 'credit');
   return `${isStale ? 'You last had' : 'You have'} ${credits}. A failed photo costs nothing.`;
 }

@@ -3,10 +3,12 @@ import {StyleSheet, View} from 'react-native';
 import {AppText} from '../../components/AppText';
 import {BalanceChip} from '../../components/BalanceChip';
 import {StackPage} from '../../components/StackPage';
+import {useBalanceRefetchOnFocus} from '../../hooks/queries/useBalance';
 import {SPACING} from '../../theme/layout';
 import {LedgerList} from './LedgerList';
 
 export function CreditHistoryScreen(): ReactNode {
+  useBalanceRefetchOnFocus();
   return (
     <StackPage exitButton="back" isScrollable={false}>
       <View style={styles.header}>

@@ -10,6 +10,7 @@ import {Button} from '../../components/Button';
 import {ErrorState} from '../../components/ErrorState';
 import {Notice} from '../../components/Notice';
 import {StackPage} from '../../components/StackPage';
+import {useBalanceRefetchOnFocus} from '../../hooks/queries/useBalance';
 import {usePricedPacks} from '../../hooks/queries/usePricedPacks';
 import {useIsOnline} from '../../hooks/useIsOnline';
 import {useAppContext} from '../../providers/AppContextProvider';
@@ -40,6 +41,7 @@ export function CreditStoreScreen({route}: StaticScreenProps<CreditStoreParams>)
   const isOnline = useIsOnline();
   const {data: packs, error, refetch, isFetching} = usePricedPacks();
   const checkout = useCheckout();
+  useBalanceRefetchOnFocus();
   const [selectedPackId, setSelectedPackId] = useState<Pack['id']>(DEFAULT_PACK_ID);
   const selectedPack = packs?.find(({id}) => id === selectedPackId) ?? packs?.[0];
   const loadError = isOnline ? error : OFFLINE_ERROR;

@@ -5,7 +5,7 @@ import {CreditPill} from '../../components/CreditPill';
 import {PageHeading} from '../../components/PageHeading';
 import {useBalance} from '../../hooks/queries/useBalance';
 import {useIsShortScreen} from '../../hooks/useIsShortScreen';
-import {formatCount} from '../../text/formatting';
+import {describeBalance, formatBalance} from '../../text/balanceText';
 import {SPACING} from '../../theme/layout';
 
 interface StoreHeaderProps {
@@ -26,9 +26,9 @@ export function StoreHeader({subtitle}: StoreHeaderProps): ReactNode {
           <View
             accessible
             role="group"
-            aria-label={`${getBalanceLabel(isStale)}: ${formatCount(balance, 'credit')}`}
+            aria-label={`${getBalanceLabel({balance, isStale})}: ${describeBalance(balance)}`}
           >
-            <CreditPill label={String(balance)} isStale={isStale} />
+            <CreditPill label={formatBalance(balance)} isStale={isStale} />
           </View>
         )}
       </View>

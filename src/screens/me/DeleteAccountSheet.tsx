@@ -36,9 +36,7 @@ export function DeleteAccountSheet({isVisible, onClose}: DeleteAccountSheetProps
   }
 
   const lostCredits =
-    balance > 0 && !isStale
-      ? `Your ${formatCount(balance, 'unused credit')}`
-      : 'Any unused credits';
+    balance && !isStale ? `Your ${formatCount(balance, 'unused credit')}` : 'Any unused credits';
   const hasProjects = savedIds.length + draftIds.length > 0;
   const draftText =
     draftIds.length > 0 ? ` and ${formatCount(draftIds.length, 'unsaved edit')}` : '';

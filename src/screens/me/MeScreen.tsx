@@ -9,6 +9,7 @@ import {Button} from '../../components/Button';
 import {ListRow} from '../../components/ListRow';
 import {ListSection} from '../../components/ListSection';
 import {Screen} from '../../components/Screen';
+import {useBalanceRefetchOnFocus} from '../../hooks/queries/useBalance';
 import {useWorkflow} from '../../hooks/useWorkflow';
 import {useAppContext} from '../../providers/AppContextProvider';
 import {PAGE_MARGIN, SPACING} from '../../theme/layout';
@@ -22,6 +23,7 @@ export function MeScreen(): ReactNode {
   const restore = useWorkflow(restorePurchases);
   const scrollViewRef = useRef<ScrollView>(null);
   useScrollToTop(scrollViewRef);
+  useBalanceRefetchOnFocus();
 
   return (
     <Screen>

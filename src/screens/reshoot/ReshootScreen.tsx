@@ -12,6 +12,7 @@ import {FilmBanner} from '../../components/FilmBanner';
 import {Screen} from '../../components/Screen';
 import {useLibraryImport} from '../../hooks/useLibraryImport';
 import {useTabBarLayout} from '../../hooks/useTabBarLayout';
+import {useToastOffset} from '../../hooks/useToastOffset';
 import {useAppContext} from '../../providers/AppContextProvider';
 import {useTheme} from '../../providers/ThemeProvider';
 import {GRID_GAP, PAGE_MARGIN, SPACING} from '../../theme/layout';
@@ -23,6 +24,7 @@ export function ReshootScreen(): ReactNode {
   const {LinearGradient} = useAppContext().services;
   const {palette} = useTheme();
   const {reservedHeight} = useTabBarLayout();
+  useToastOffset(reservedHeight);
   const {pickPhoto, isImporting} = useLibraryImport();
   const [selection, setSelection] = useState<{aestheticId?: AestheticId} | null>(null);
   const aestheticId = selection?.aestheticId;

@@ -1,4 +1,5 @@
 import type {AppContext} from '../AppContext';
+import {cacheBalance} from '../balance';
 import {logError} from '../logError';
 
 /** The routes whose rows the merge moves from the device to the account. */
@@ -10,12 +11,13 @@ const OWNER_PATH_PREFIXES = ['/credits', '/ai/jobs'];
  */
 export async function completePendingMerge(context: AppContext): Promise<void> {
   const {api, stores} = context;
-  const {account} = stores.session.getState();
+  const {account, deviceId} = stores.session.getState();
   if (!account?.isMergePending) {
     return;
   }
   await api.mergeDeviceLedger();
   if (stores.session.getState().account === account) {
+    await cacheBalance(context, deviceId, 0);
     // If the write fails, the next launch repeats the merge.
     await stores.session
       .saveState({account: {...account, isMergePending: false}})
