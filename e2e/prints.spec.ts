@@ -17,7 +17,7 @@ async function createBase64Jpeg({width, height}: Size): Promise<string> {
 async function seedManyProjects(app: AppDriver, projectCount: number): Promise<void> {
   const startMs = Date.now() - projectCount;
   const projects = Array.from({length: projectCount}, (_value, index) => {
-    const edits = {baseUri: SOURCE_PATH, frameId: index === 0 ? 'vhs' : null} as const;
+    const edits = {sourceUri: SOURCE_PATH, frameId: index === 0 ? 'vhs' : null} as const;
     const project = createSavedProject(SOURCE_SIZE, edits, new Date(startMs + index));
     return {...project, thumbnailUri: getRenderedFilePath(project, 'thumbnail')};
   });

@@ -1,4 +1,5 @@
 import {onlineManager} from '@tanstack/react-query';
+import {createDefaultChoice} from '../../src/catalog/aiEdits';
 import {createErrorResponse, type FakeServer} from '../support/FakeServer';
 import {blockResponses, dropRequests, installFakeClock} from '../support/faults';
 import {BALANCE_ROUTE, CREATE_ROUTE, DOWNLOAD_ROUTE} from '../support/routes';
@@ -23,7 +24,12 @@ beforeEach(async () => {
 
 async function createJob(): Promise<unknown> {
   await context.services.fileStorage.writeFile('input.jpg', '');
-  const request = {jobId: JOB_ID, editId: 'hair', inputUri: 'input.jpg'} as const;
+  const request = {
+    jobId: JOB_ID,
+    edit: createDefaultChoice('hair'),
+    expectedCost: 1,
+    inputPath: 'input.jpg',
+  };
   return context.api.createJob(request, new AbortController().signal);
 }
 

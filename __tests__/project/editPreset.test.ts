@@ -1,3 +1,4 @@
+import type {AestheticId} from '../../src/catalog/aiEditIds';
 import {NO_ADJUST} from '../../src/project/colorParams';
 import {NO_CROP} from '../../src/project/cropParams';
 import {
@@ -7,19 +8,24 @@ import {
   getPresetName,
   isEmptyPreset,
 } from '../../src/project/editPreset';
-import {createEditState, type EditState, getCrop} from '../../src/project/editState';
-import {createProject, getEditState, type Project} from '../../src/project/project';
+import {type EditState, getEditState} from '../../src/project/editState';
+import {createProject, type Project} from '../../src/project/project';
+import {getVisibleEdits} from '../../src/project/visibleEdits';
 import {createStickerParams, LEFT_HALF} from '../support/edits';
+import {createAiResult, createHistory} from './ops';
 
 const SEPIA = {filterId: 'sepia', strength: 60} as const;
 const WARM = {...NO_ADJUST, warmth: 40};
 
-function createPreset(edits: Partial<EditState>): EditPreset {
-  return createEditPreset({...createEditState('source.jpg', {width: 90, height: 90}), ...edits});
+type TestEdits = Partial<EditState> & {aestheticId?: AestheticId};
+
+function createPreset({aestheticId, ...edits}: TestEdits): EditPreset {
+  const history = aestheticId ? createHistory(createAiResult(aestheticId)) : createHistory();
+  return createEditPreset(getVisibleEdits(history, {...getEditState(history), ...edits}));
 }
 
 /** Copies `edits` to a 200 × 100 photo. */
-function duplicateEdits(edits: Partial<EditState>): Project {
+function duplicateEdits(edits: TestEdits): Project {
   const project = createProject(
     {id: 'target', sourceType: 'library', sourceUri: 'target.jpg', previewUri: 'target.jpg'},
     {width: 200, height: 100},
@@ -42,9 +48,9 @@ it('adds no op for a tool that the source does not use', () => {
 it('copies the ratio of a crop, centred and without its rotation', () => {
   const crop = {...NO_CROP, ratio: '1:1', rect: LEFT_HALF, quarterTurnCount: 1} as const;
 
-  const project = duplicateEdits({cropByBaseUri: {'source.jpg': crop}});
+  const project = duplicateEdits({crop});
 
-  expect(getCrop(getEditState(project))).toEqual({
+  expect(getEditState(project).crop).toEqual({
     ratio: '1:1',
     rect: {x: 0.25, y: 0, w: 0.5, h: 1},
     quarterTurnCount: 0,
@@ -53,9 +59,9 @@ it('copies the ratio of a crop, centred and without its rotation', () => {
 });
 
 it('keeps the ratio of a crop that came before an AI edit', () => {
-  const cropByBaseUri = {'source.jpg': {...NO_CROP, ratio: '4:5'}} as const;
+  const crop = {...NO_CROP, ratio: '4:5'} as const;
 
-  expect(createPreset({baseUri: 'result.jpg', cropByBaseUri}).cropRatio).toBe('4:5');
+  expect(createPreset({aestheticId: 'movie-still', crop}).cropRatio).toBe('4:5');
 });
 
 it("copies the removal of Summer Instant's border", () => {
@@ -64,7 +70,7 @@ it("copies the removal of Summer Instant's border", () => {
   expect(getEditState(project).frameId).toBe('none');
 });
 
-it.each<[Partial<EditState>, string | null]>([
+it.each<[TestEdits, string | null]>([
   [{aestheticId: 'movie-still', filter: SEPIA, frameId: 'vhs'}, 'Movie Still'],
   [{filter: SEPIA, frameId: 'vhs'}, 'Sepia'],
   [{frameId: 'vhs'}, 'VHS'],
@@ -73,10 +79,10 @@ it.each<[Partial<EditState>, string | null]>([
   expect(getPresetName(createPreset(edits))).toBe(expectedName);
 });
 
-it.each<[string, boolean, Partial<EditState>]>([
+it.each<[string, boolean, TestEdits]>([
   ['a sticker', true, {stickers: [createStickerParams()]}],
-  ['a manual crop', true, {cropByBaseUri: {'source.jpg': {...NO_CROP, rect: LEFT_HALF}}}],
-  ['a crop ratio', false, {cropByBaseUri: {'source.jpg': {...NO_CROP, ratio: '1:1'}}}],
+  ['a manual crop', true, {crop: {...NO_CROP, rect: LEFT_HALF}}],
+  ['a crop ratio', false, {crop: {...NO_CROP, ratio: '1:1'}}],
   ['a slider', false, {adjust: WARM}],
 ])('with only %s, isEmptyPreset is %s', (_description, isEmpty, edits) => {
   expect(isEmptyPreset(createPreset(edits))).toBe(isEmpty);

@@ -1,5 +1,5 @@
 import {NO_CROP, type NormalizedRect} from '../../src/project/cropParams';
-import {getCrop, getVisibleFrameId} from '../../src/project/editState';
+import {getEditState} from '../../src/project/editState';
 import type {FrameChoice} from '../../src/project/frameParams';
 import {undoLastOp} from '../../src/project/history';
 import type {LocalEdit} from '../../src/project/op';
@@ -10,14 +10,14 @@ import {
   SEPIA_EDIT,
   TOP_HALF,
 } from '../support/edits';
-import {createAiOp, createHistory, getState} from './ops';
+import {createAiResult, createHistory, getEdits} from './ops';
 
 function createFrameEdit(frameId: FrameChoice): LocalEdit {
   return {kind: 'frame', params: {frameId}};
 }
 
 function createCropEdit(rect: NormalizedRect): LocalEdit {
-  return {kind: 'crop', params: {...NO_CROP, rect, baseUri: 'source.jpg'}};
+  return {kind: 'crop', params: {...NO_CROP, rect}};
 }
 
 it('takes the latest filter, adjust, frame and crop', () => {
@@ -32,11 +32,11 @@ it('takes the latest filter, adjust, frame and crop', () => {
     createCropEdit(TOP_HALF),
   );
 
-  expect(getState(history)).toMatchObject({
+  expect(getEditState(history)).toMatchObject({
     filter: {filterId: 'arctic', strength: 60},
     adjust: {warmth: -10},
     frameId: 'film-strip',
-    cropByBaseUri: {'source.jpg': {rect: TOP_HALF}},
+    crop: {rect: TOP_HALF},
   });
 });
 
@@ -46,23 +46,33 @@ describe('an AI op', () => {
       SEPIA_EDIT,
       createFrameEdit('vhs'),
       createStickerEdit('add'),
-      createAiOp('movie-still'),
+      createAiResult('movie-still'),
     );
 
-    expect(getState(history)).toMatchObject({
-      baseUri: 'result-movie-still.jpg',
-      baseSize: {width: 2048, height: 1536},
-      aestheticId: 'movie-still',
+    expect(getEdits(history)).toMatchObject({
+      base: {
+        path: 'result-movie-still.jpg',
+        size: {width: 2048, height: 1536},
+        aestheticId: 'movie-still',
+      },
       filter: {filterId: 'sepia'},
       frameId: 'vhs',
       stickers: [{stickerId: 'heart'}],
     });
   });
 
-  it('has no crop of its own', () => {
-    expect(getCrop(getState(createHistory(createCropEdit(LEFT_HALF), createAiOp('sky'))))).toEqual(
-      NO_CROP,
-    );
+  it('keeps a crop that its result covers', () => {
+    const result = {...createAiResult('sky'), sourceRegion: {...NO_CROP, rect: TOP_HALF}};
+
+    const history = createHistory(createCropEdit({x: 0, y: 0, w: 0.5, h: 0.25}), result);
+
+    expect(getEdits(history).crop.rect).toEqual({x: 0, y: 0, w: 0.5, h: 0.5});
+  });
+
+  it('shows the whole of a result that does not cover the crop', () => {
+    const result = {...createAiResult('sky'), sourceRegion: {...NO_CROP, rect: TOP_HALF}};
+
+    expect(getEdits(createHistory(createCropEdit(LEFT_HALF), result)).crop).toEqual(NO_CROP);
   });
 });
 
@@ -72,7 +82,7 @@ describe('sticker ops', () => {
   it('transform one instance and keep the stacking order', () => {
     const history = createHistory(...additions, createStickerEdit('transform', {x: 0.2}));
 
-    expect(getState(history).stickers).toMatchObject([
+    expect(getEditState(history).stickers).toMatchObject([
       {instanceId: 'first', x: 0.2},
       {instanceId: 'second', x: 0.5},
     ]);
@@ -81,7 +91,7 @@ describe('sticker ops', () => {
   it('remove one instance', () => {
     const history = createHistory(...additions, createStickerEdit('remove'));
 
-    expect(getState(history).stickers).toMatchObject([{instanceId: 'second'}]);
+    expect(getEditState(history).stickers).toMatchObject([{instanceId: 'second'}]);
   });
 
   it('return a dragged sticker to its first position on undo', () => {
@@ -90,25 +100,30 @@ describe('sticker ops', () => {
       createStickerEdit('transform', {x: 0.2, y: 0.9}),
     );
 
-    expect(getState(undoLastOp(history)).stickers).toMatchObject([{x: 0.5, y: 0.5}]);
+    expect(getEditState(undoLastOp(history)).stickers).toMatchObject([{x: 0.5, y: 0.5}]);
   });
 });
 
 describe("Summer Instant's frame", () => {
-  const summerInstant = createAiOp('summer-instant');
+  const summerInstant = createAiResult('summer-instant');
 
   it.each([
     ['instant-film', 'by default', [summerInstant]],
-    ['instant-film', 'after a retouch', [summerInstant, createAiOp('hair')]],
+    [
+      'instant-film',
+      'after its retouch',
+      [summerInstant, {...createAiResult('hair'), aestheticId: 'summer-instant' as const}],
+    ],
+    ['none', 'after a retouch of the source', [summerInstant, createAiResult('hair')]],
     ['vhs', 'when the user chose it before', [createFrameEdit('vhs'), summerInstant]],
     ['vhs', 'when the user chooses it after', [summerInstant, createFrameEdit('vhs')]],
     ['none', 'when the user chooses None', [summerInstant, createFrameEdit('none')]],
-    ['none', 'after another aesthetic', [summerInstant, createAiOp('movie-still')]],
+    ['none', 'after another aesthetic', [summerInstant, createAiResult('movie-still')]],
   ])('is %s %s', (expectedFrameId, _condition, edits) => {
-    expect(getVisibleFrameId(getState(createHistory(...edits)))).toBe(expectedFrameId);
+    expect(getEdits(createHistory(...edits)).frameId).toBe(expectedFrameId);
   });
 
   it('is undone with the aesthetic', () => {
-    expect(getVisibleFrameId(getState(undoLastOp(createHistory(summerInstant))))).toBe('none');
+    expect(getEdits(undoLastOp(createHistory(summerInstant))).frameId).toBe('none');
   });
 });

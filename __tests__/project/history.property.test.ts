@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import {AI_EDIT_IDS} from '../../src/catalog/aiEditIds';
 import {FILTER_IDS} from '../../src/catalog/filters';
 import {FRAME_IDS} from '../../src/catalog/frames';
-import {computeEditState, type EditState} from '../../src/project/editState';
+import {applyOp, type EditState, getEditState, UNEDITED_STATE} from '../../src/project/editState';
 import {
   appendOp,
   type EditHistory,
@@ -10,19 +10,21 @@ import {
   seekHistory,
   undoLastOp,
 } from '../../src/project/history';
-import {createOp, type Op} from '../../src/project/op';
+import {createAiOp, createOp, type Op} from '../../src/project/op';
 import {createStickerEdit, createWarmthEdit} from '../support/edits';
 import {cropArbitrary, PROPERTY_OPTIONS} from './arbitraries';
-import {createAiOp, createHistory, getState, SOURCE_STATE} from './ops';
+import {createAiResult, createHistory} from './ops';
 
 /** Creates an op that is valid in `state`. `name` is unique within a sequence. */
 type OpFactory = (state: EditState, name: string) => Op;
 
 const SEQUENCE_OPTIONS = {...PROPERTY_OPTIONS, numRuns: 500};
 
+const AI_RESULTS = AI_EDIT_IDS.map(editId => createAiResult(editId));
+
 const aiOpArbitrary = fc
-  .constantFrom(...AI_EDIT_IDS)
-  .map<OpFactory>(editId => (_state, name) => createAiOp(editId, name));
+  .constantFrom(undefined, ...AI_RESULTS)
+  .map<OpFactory>(result => () => createAiOp(result));
 
 const stickerOpArbitrary = fc
   .tuple(fc.constantFrom('add', 'transform', 'remove'), fc.nat(2), fc.nat(100))
@@ -48,9 +50,7 @@ const localOpArbitrary = fc.oneof(
   fc
     .constantFrom(...FRAME_IDS, 'none')
     .map<OpFactory>(frameId => () => createOp({kind: 'frame', params: {frameId}})),
-  cropArbitrary.map<OpFactory>(
-    crop => state => createOp({kind: 'crop', params: {...crop, baseUri: state.baseUri}}),
-  ),
+  cropArbitrary.map<OpFactory>(crop => () => createOp({kind: 'crop', params: crop})),
 );
 
 /** Half of the sequences are nearly all AI ops, so that the cap also has to merge those. */
@@ -64,10 +64,10 @@ const sequenceArbitrary = fc.constantFrom(1, 50).chain(aiWeight => {
 
 /** Returns the capped history, and every op that it accepted. */
 function appendSequence(factories: OpFactory[]): {history: EditHistory; acceptedOps: Op[]} {
-  let history = createHistory();
+  let history = {...createHistory(), aiResults: AI_RESULTS};
   const acceptedOps: Op[] = [];
   for (const [index, createNextOp] of factories.entries()) {
-    const op = createNextOp(getState(history), String(index));
+    const op = createNextOp(getEditState(history), String(index));
     history = appendOp(history, op);
     if (history.ops.includes(op)) {
       acceptedOps.push(op);
@@ -89,7 +89,7 @@ it('redo reverses undo', () => {
       fc.pre(history.ops.length > 0);
       const undone = undoLastOp(history);
 
-      expect(getState(undone)).not.toEqual(getState(history));
+      expect(getEditState(undone)).not.toEqual(getEditState(history));
       expect(redoNextOp(undone)).toEqual(history);
     }),
     SEQUENCE_OPTIONS,
@@ -113,7 +113,7 @@ it('a new op clears redo', () => {
       historyArbitrary,
       fc.oneof(aiOpArbitrary, localOpArbitrary),
       (history, createNextOp) => {
-        const op = createNextOp(getState(history), 'new');
+        const op = createNextOp(getEditState(history), 'new');
         const appended = appendOp(history, op);
         fc.pre(appended.ops.includes(op));
 
@@ -132,14 +132,14 @@ it('the cap keeps at most 50 ops', () => {
 
 it('the cap never changes the edit state', () => {
   for (const {history, acceptedOps} of SEQUENCES) {
-    expect(getState(history)).toEqual(computeEditState(SOURCE_STATE, acceptedOps));
+    expect(getEditState(history)).toEqual(acceptedOps.reduce(applyOp, UNEDITED_STATE));
   }
 });
 
 it('undo restores the state before the newest op, also at the cap', () => {
   for (const {history, acceptedOps} of SEQUENCES) {
-    const previousState = computeEditState(SOURCE_STATE, acceptedOps.slice(0, -1));
+    const previousState = acceptedOps.slice(0, -1).reduce(applyOp, UNEDITED_STATE);
 
-    expect(getState(undoLastOp(history))).toEqual(previousState);
+    expect(getEditState(undoLastOp(history))).toEqual(previousState);
   }
 });

@@ -1,4 +1,6 @@
+import type {AiResult} from '../../src/project/aiResult';
 import {NO_CROP} from '../../src/project/cropParams';
+import {getEditState, UNEDITED_STATE} from '../../src/project/editState';
 import {
   appendOp,
   getHistoryRevision,
@@ -7,27 +9,29 @@ import {
   seekHistory,
   undoLastOp,
 } from '../../src/project/history';
-import {type AiOp, createOp, type LocalEdit} from '../../src/project/op';
+import {createOp, type LocalEdit} from '../../src/project/op';
 import {createStickerEdit, createWarmthEdit, SEPIA_EDIT} from '../support/edits';
-import {createAiOp, createHistory, getState, SOURCE_STATE} from './ops';
+import {createAiResult, createHistory} from './ops';
 
 function createWarmthEdits(editCount: number): LocalEdit[] {
   return Array.from({length: editCount}, (_value, index) => createWarmthEdit(index + 1));
 }
 
-function createRetouchOps(opCount: number): AiOp[] {
-  return Array.from({length: opCount}, (_value, index) => createAiOp('hair', String(index + 1)));
+function createRetouchResults(opCount: number): AiResult[] {
+  return Array.from({length: opCount}, (_value, index) =>
+    createAiResult('hair', String(index + 1)),
+  );
 }
 
 describe('undo and redo', () => {
   const history = createHistory(SEPIA_EDIT, createWarmthEdit(40));
 
   it('two undos return to the original', () => {
-    expect(getState(undoLastOp(undoLastOp(history)))).toEqual(SOURCE_STATE);
+    expect(getEditState(undoLastOp(undoLastOp(history)))).toEqual(UNEDITED_STATE);
   });
 
   it('redo restores the oldest undone op first', () => {
-    expect(getState(redoNextOp(seekHistory(history, 0)))).toMatchObject({
+    expect(getEditState(redoNextOp(seekHistory(history, 0)))).toMatchObject({
       filter: {filterId: 'sepia'},
       adjust: {warmth: 0},
     });
@@ -52,7 +56,7 @@ describe('an edit that changes nothing', () => {
     createWarmthEdit(0),
     createStickerEdit('transform'),
     {kind: 'frame', params: {frameId: 'none'}},
-    {kind: 'crop', params: {...NO_CROP, baseUri: 'source.jpg'}},
+    {kind: 'crop', params: {...NO_CROP}},
   ])('adds no $kind op and keeps redo', edit => {
     expect(appendOp(history, createOp(edit))).toBe(history);
   });
@@ -60,21 +64,21 @@ describe('an edit that changes nothing', () => {
 
 describe('the cap', () => {
   it('merges nothing at 50 ops', () => {
-    expect(createHistory(...createWarmthEdits(50)).baseState).toBe(SOURCE_STATE);
+    expect(createHistory(...createWarmthEdits(50)).baseState).toBe(UNEDITED_STATE);
   });
 
   it('merges the oldest local op before an older AI op', () => {
-    const history = createHistory(createAiOp('hair'), ...createWarmthEdits(50));
+    const history = createHistory(createAiResult('hair'), ...createWarmthEdits(50));
 
-    expect(history.baseState).toMatchObject({baseUri: 'source.jpg', adjust: {warmth: 1}});
+    expect(history.baseState).toMatchObject({resultPath: null, adjust: {warmth: 1}});
   });
 
   it('merges the oldest AI op when no local op remains', () => {
-    expect(createHistory(...createRetouchOps(51)).baseState.baseUri).toBe('result-1.jpg');
+    expect(createHistory(...createRetouchResults(51)).baseState.resultPath).toBe('result-1.jpg');
   });
 
   it('never merges the op that was just added', () => {
-    expect(createHistory(...createRetouchOps(50), SEPIA_EDIT).ops.at(-1)?.kind).toBe('filter');
+    expect(createHistory(...createRetouchResults(50), SEPIA_EDIT).ops.at(-1)?.kind).toBe('filter');
   });
 });
 

@@ -1,5 +1,6 @@
 import {onlineManager} from '@tanstack/react-query';
 import {screen, waitFor} from '@testing-library/react-native';
+import {createDefaultChoice} from '../../src/catalog/aiEdits';
 import {DeviceError} from '../../src/services/DeviceError';
 import {runAiJob} from '../../src/workflows/aiJobs/runAiJob';
 import {grantAiConsent} from '../../src/workflows/consent';
@@ -94,7 +95,7 @@ describe('with an aesthetic and 4 credits', () => {
     context.services.server.balance = 6;
     await grantAiConsent(context);
     const projectId = await createSavedProject(context);
-    await runAiJob(context, projectId, 'movie-still');
+    await runAiJob(context, projectId, createDefaultChoice('movie-still'));
     await markProjectSaved(context, projectId);
   });
 

@@ -1,18 +1,16 @@
 import {focusManager} from '@tanstack/react-query';
-import {appendOp, undoLastOp} from '../../src/project/history';
-import type {AiOp} from '../../src/project/op';
-import {addPendingJob, createPendingJob, removePendingJob} from '../../src/project/pendingJobs';
+import {createDefaultChoice} from '../../src/catalog/aiEdits';
+import {undoLastOp} from '../../src/project/history';
 import type {Project} from '../../src/project/project';
+import {applyJobEvent, createPendingJob} from '../../src/project/projectJobs';
 import {changeHistory, commitEdit} from '../../src/workflows/projects/editProject';
 import {startBackgroundSync} from '../../src/workflows/startBackgroundSync';
-import {createAiOp} from '../project/ops';
 import {createStickerEdit, createWarmthEdit, SEPIA_EDIT} from '../support/edits';
 import {installFakeClock} from '../support/faults';
 import {
   createTestContext,
   getToastTitle,
   importTestPhoto,
-  readBitmap,
   readStoredIndex,
   relaunchApp,
   type TestContext,
@@ -93,11 +91,14 @@ describe('the index', () => {
   });
 
   it('lists a project as pending only while it has a pending job', async () => {
-    const identity = {jobId: 'job', editId: 'hair', startedAt: SAVED_AT} as const;
+    const identity = {jobId: 'job', edit: createDefaultChoice('hair'), startedAt: SAVED_AT};
 
-    await updateProject(project => addPendingJob(project, createPendingJob(project, identity)));
+    await updateProject(project => ({
+      ...project,
+      pendingJobs: [createPendingJob(project, identity)],
+    }));
     expect((await readStoredIndex(context)).idsWithPendingJobs).toEqual([projectId]);
-    await updateProject(project => removePendingJob(project, 'job'));
+    await updateProject(project => applyJobEvent(project, 'job', {type: 'ended'}));
     expect((await readStoredIndex(context)).idsWithPendingJobs).toEqual([]);
   });
 });
@@ -154,70 +155,4 @@ describe('an op on a full device', () => {
 
     expect((await readStoredProject()).ops).toMatchObject([{kind: 'filter'}]);
   });
-});
-
-describe('the files of an AI op', () => {
-  async function appendAiOp(op: AiOp): Promise<void> {
-    await context.services.fileStorage.writeFile(op.inputUri, '');
-    await context.services.fileStorage.writeFile(op.resultUri, '');
-    await changeHistory(context, projectId, history => appendOp(history, op));
-  }
-
-  function listAestheticFiles(): string[] {
-    return [...context.services.fileStorage.fileByPath.keys()].filter(path =>
-      path.includes('movie-still'),
-    );
-  }
-
-  beforeEach(() => appendAiOp(createAiOp('movie-still')));
-
-  it('stay while it can be redone', async () => {
-    await changeHistory(context, projectId, undoLastOp);
-
-    expect(listAestheticFiles()).toEqual(['input-movie-still.jpg', 'result-movie-still.jpg']);
-  });
-
-  it('stay when the cap merges it into the base state', async () => {
-    for (let index = 0; index < 50; index++) {
-      await appendAiOp(createAiOp('hair', String(index)));
-    }
-
-    expect(listAestheticFiles()).toEqual(['input-movie-still.jpg', 'result-movie-still.jpg']);
-  });
-
-  it('are deleted when a new op clears it from the redo stack', async () => {
-    await changeHistory(context, projectId, undoLastOp);
-
-    await commitEdit(context, projectId, SEPIA_EDIT);
-
-    expect(listAestheticFiles()).toEqual([]);
-  });
-
-  it('stay while the stored record still names them', async () => {
-    await changeHistory(context, projectId, undoLastOp);
-    context.services.keyValueStorage.isFull = true;
-
-    await commitEdit(context, projectId, SEPIA_EDIT);
-
-    expect(listAestheticFiles()).toHaveLength(2);
-  });
-
-  it('do not fail a stored edit when they cannot be deleted', async () => {
-    await changeHistory(context, projectId, undoLastOp);
-    jest.spyOn(context.services.fileStorage, 'deletePath').mockRejectedValue(new Error('EBUSY'));
-
-    await commitEdit(context, projectId, SEPIA_EDIT);
-
-    expect(context.stores.toasts.getState().toast).toBeNull();
-  });
-});
-
-it('opens a project after the documents directory has moved', async () => {
-  const relaunched = await relaunchApp(context);
-
-  const {baseUri} = await relaunched.stores.projects.getProject(projectId);
-
-  const uri = relaunched.services.fileStorage.getUri(baseUri);
-  expect(uri).not.toBe(context.services.fileStorage.getUri(baseUri));
-  expect(await readBitmap(relaunched, uri)).toMatchObject({width: 120, height: 80});
 });

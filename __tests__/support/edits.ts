@@ -1,6 +1,8 @@
 import {NO_ADJUST} from '../../src/project/colorParams';
+import {composeCrops} from '../../src/project/crop';
 import {type Crop, NO_CROP} from '../../src/project/cropParams';
 import type {LocalEdit} from '../../src/project/op';
+import {getWorkingEdits} from '../../src/project/project';
 import type {StickerParams} from '../../src/project/stickerParams';
 import {commitEdit} from '../../src/workflows/projects/editProject';
 import type {TestContext} from './testContext';
@@ -39,6 +41,9 @@ export async function commitCrop(
   projectId: string,
   crop: Partial<Crop>,
 ): Promise<void> {
-  const {baseUri} = await context.stores.projects.getProject(projectId);
-  await commitEdit(context, projectId, {kind: 'crop', params: {...NO_CROP, ...crop, baseUri}});
+  const {base} = getWorkingEdits(await context.stores.projects.getProject(projectId));
+  await commitEdit(context, projectId, {
+    kind: 'crop',
+    params: composeCrops(base.sourceRegion, {...NO_CROP, ...crop}),
+  });
 }

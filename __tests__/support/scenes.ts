@@ -1,12 +1,12 @@
 import {type Crop, NO_CROP} from '../../src/project/cropParams';
-import {createEditState, type EditState} from '../../src/project/editState';
 import {scaleSize} from '../../src/project/geometry';
+import {createCropOnlyEdits, type VisibleEdits} from '../../src/project/visibleEdits';
 import {drawScene} from '../../src/renderer/drawScene';
 import {loadRenderResources} from '../../src/renderer/renderResources';
 import {createScene, type Scene} from '../../src/renderer/scene';
 import {type Bitmap, convertToImage, renderBitmap} from './pixels';
 
-export interface SceneOptions extends Partial<EditState> {
+export interface SceneOptions extends Partial<Omit<VisibleEdits, 'crop'>> {
   crop?: Partial<Crop>;
   createdAt?: string;
   randomSeed?: number;
@@ -16,13 +16,10 @@ const resourcesPromise = loadRenderResources();
 
 /** The caller passes the scene to `disposeScene`. */
 export async function createTestScene(photo: Bitmap, options: SceneOptions): Promise<Scene> {
-  const {crop, createdAt = '2027-01-09T12:00:00Z', randomSeed = 1, ...edits} = options;
-  const state: EditState = {
-    ...createEditState('source.jpg', {width: photo.width, height: photo.height}),
-    cropByBaseUri: {'source.jpg': {...NO_CROP, ...crop}},
-    ...edits,
-  };
-  return createScene(state, convertToImage(photo), {createdAt, randomSeed}, await resourcesPromise);
+  const {crop, createdAt = '2027-01-09T12:00:00Z', randomSeed = 1, ...overrides} = options;
+  const size = {width: photo.width, height: photo.height};
+  const edits = {...createCropOnlyEdits(size, {...NO_CROP, ...crop}), ...overrides};
+  return createScene(edits, convertToImage(photo), {createdAt, randomSeed}, await resourcesPromise);
 }
 
 export function disposeScene(scene: Scene): void {

@@ -1,9 +1,8 @@
 import {expect} from '@playwright/test';
 import {subDays} from 'date-fns';
 import sharp from 'sharp';
-import type {EditState} from '../../src/project/editState';
 import type {AppDriver, PhotoChoice, PhotoFile} from './AppDriver';
-import {createSavedProject, seedStorage, serializeProjects} from './seedProjects';
+import {createSavedProject, type SeedEdits, seedStorage, serializeProjects} from './seedProjects';
 
 const SAMPLE_MAX_EDGE_PX = 800;
 
@@ -16,7 +15,7 @@ export const UNREADABLE_PHOTO = {
 export interface SampleProject {
   /** A file name in dev/photos, without its extension. */
   photoName: string;
-  edits?: Partial<EditState>;
+  edits?: SeedEdits;
   ageDays?: number;
   isDraft?: boolean;
 }

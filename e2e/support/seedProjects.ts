@@ -1,4 +1,6 @@
 import {v7 as createUuid} from 'uuid';
+import type {AestheticId} from '../../src/catalog/aiEditIds';
+import {NO_CROP} from '../../src/project/cropParams';
 import type {EditState} from '../../src/project/editState';
 import type {Size} from '../../src/project/geometry';
 import {createProject, type Project} from '../../src/project/project';
@@ -10,22 +12,41 @@ interface StorageSeed {
   base64ByPath: Record<string, string>;
 }
 
+/** With an `aestheticId`, the source photo also serves as that aesthetic's result. */
+export type SeedEdits = Partial<EditState> & {aestheticId?: AestheticId; sourceUri?: string};
+
 /** Returns the record of a project that was saved at `date` with `edits`. */
 export function createSavedProject(
   sourceSize: Size,
-  edits: Partial<EditState> = {},
+  {aestheticId, sourceUri: sharedSourceUri, ...edits}: SeedEdits = {},
   date = new Date(),
 ): Project {
   const id = createUuid({msecs: date.getTime()});
-  const sourceUri = edits.baseUri ?? getProjectFilePath(id, 'source');
+  const sourceUri = sharedSourceUri ?? getProjectFilePath(id, 'source');
   const source = {id, sourceType: 'library', sourceUri, previewUri: sourceUri} as const;
   const project = createProject(source, sourceSize);
   return {
     ...project,
     createdAt: date.toISOString(),
     savedAt: date.toISOString(),
-    aestheticId: edits.aestheticId ?? null,
-    baseState: {...project.baseState, ...edits},
+    aestheticId: aestheticId ?? null,
+    aiResults: aestheticId
+      ? [
+          {
+            jobId: id,
+            edit: {editId: aestheticId, variantId: null},
+            inputPath: sourceUri,
+            inputBasePath: sourceUri,
+            sourceRegion: NO_CROP,
+            aestheticId,
+            path: sourceUri,
+            size: sourceSize,
+            createdAt: date.toISOString(),
+            isNew: false,
+          },
+        ]
+      : [],
+    baseState: {...project.baseState, resultPath: aestheticId ? sourceUri : null, ...edits},
   };
 }
 

@@ -1,13 +1,17 @@
-import type {AiJob} from './apiClient';
-
 export type AiJobErrorCode =
-  | NonNullable<AiJob['error']>
+  | 'refused'
+  | 'model_error'
+  | 'job_timeout'
+  | 'result_expired'
   | 'unknown_job'
+  | 'connection_lost'
   | 'download_failed'
+  | 'result_storage_full'
+  | 'cancellation_unsent'
   | 'consent_required'
   // The job belongs to an earlier owner. The server refunds it when its result expires.
   | 'owner_changed'
-  // The result expired after the server had sent it, so the server does not refund it.
+  // The result expired unconfirmed, and the owner has reached the limit of such refunds.
   | 'sent_result_expired';
 
 export class AiJobError extends Error {
@@ -18,8 +22,4 @@ export class AiJobError extends Error {
     this.name = 'AiJobError';
     this.code = code;
   }
-}
-
-export function hasAiJobErrorCode(error: unknown, codes: AiJobErrorCode[]): boolean {
-  return error instanceof AiJobError && codes.includes(error.code);
 }

@@ -1,6 +1,9 @@
 import createClient from 'openapi-fetch';
+import type {AiEditChoice} from '../catalog/aiEdits';
 import type {Purchase} from '../services/Billing';
+import {DeviceError} from '../services/DeviceError';
 import type {Services} from '../services/Services';
+import {NetworkError} from './errors';
 import {executeRequest} from './executeRequest';
 import type {components, paths} from './schema';
 
@@ -13,20 +16,24 @@ const TRANSFER_TIMEOUT_MS = 60_000;
 
 interface JobRequest {
   jobId: string;
-  editId: Schemas['EditId'];
-  /** The path of the JPEG to upload. */
-  inputUri: string;
+  edit: AiEditChoice;
+  /** The cost that the user saw. The server refuses any other. */
+  expectedCost: number;
+  /** The JPEG to upload. */
+  inputPath: string;
 }
 
 /** Every method rejects with an ApiError or a NetworkError, except where it says otherwise. */
 export interface ApiClient {
   listAiEdits(): Promise<Schemas['AiEditList']>;
   createJob(request: JobRequest, signal: AbortSignal): Promise<AiJob>;
-  getJob(jobId: string): Promise<AiJob>;
+  getJob(jobId: string, signal?: AbortSignal): Promise<AiJob>;
+  /** Also discards and refunds a result that was never requested. */
   cancelJob(jobId: string): Promise<AiJob>;
-  /** Resolves with the HTTP status code, and rejects as `FileStorage.downloadFile` does. */
+  /** Resolves with the HTTP status code. Also rejects with the DeviceError `storage_full`. */
   downloadJobResult(resultUrl: string, path: string): Promise<number>;
-  deleteJobResult(jobId: string): Promise<void>;
+  /** Makes the charge final, and deletes the server's copy. */
+  confirmJobResult(jobId: string): Promise<void>;
   reportJob(jobId: string, reason: ReportReason): Promise<void>;
   getBalance(): Promise<Schemas['Balance']>;
   listLedgerEntries(cursor: string | undefined): Promise<Schemas['LedgerPage']>;
@@ -69,14 +76,18 @@ export function createApiClient(services: Services, credentials: Credentials): A
   return {
     listAiEdits: () => executeRequest(signal => http.GET('/ai/edits', {signal})),
 
-    async createJob({jobId, editId, inputUri}, cancelSignal) {
+    async createJob({jobId, edit: {editId, variantId}, expectedCost, inputPath}, cancelSignal) {
       const form = new FormData();
       form.append('editId', editId);
-      form.append('image', (await fileStorage.createUploadPart(inputUri)) as Blob);
+      if (variantId) {
+        form.append('variantId', variantId);
+      }
+      form.append('expectedCost', String(expectedCost));
+      form.append('image', (await fileStorage.createUploadPart(inputPath)) as Blob);
       const request = {
         params: {header: {'Idempotency-Key': jobId}},
         // The generated type of a file field is `string`. The serializer sends the file itself.
-        body: {editId, image: inputUri},
+        body: {editId, image: inputPath},
         bodySerializer: () => form,
       };
       return executeRequest(signal => http.POST('/ai/jobs', {...request, signal}), {
@@ -84,18 +95,32 @@ export function createApiClient(services: Services, credentials: Credentials): A
         signal: cancelSignal,
       });
     },
-    getJob: id =>
-      executeRequest(signal => http.GET('/ai/jobs/{id}', {params: {path: {id}}, signal})),
-    cancelJob: id =>
-      executeRequest(signal => http.POST('/ai/jobs/{id}/cancel', {params: {path: {id}}, signal})),
-    downloadJobResult: (resultUrl, path) =>
-      fileStorage.downloadFile({
-        url: `${apiBaseUrl}${resultUrl}`,
-        headers: credentials.getHeaders(),
-        path,
-        timeoutMs: TRANSFER_TIMEOUT_MS,
+    getJob: (id, cancelSignal) =>
+      executeRequest(signal => http.GET('/ai/jobs/{id}', {params: {path: {id}}, signal}), {
+        signal: cancelSignal,
       }),
-    deleteJobResult: id =>
+    cancelJob: id =>
+      executeRequest(signal =>
+        http.POST('/ai/jobs/{id}/cancel', {
+          params: {path: {id}},
+          body: {discardResult: true},
+          signal,
+        }),
+      ),
+    downloadJobResult: (resultUrl, path) =>
+      fileStorage
+        .downloadFile({
+          url: `${apiBaseUrl}${resultUrl}`,
+          headers: credentials.getHeaders(),
+          path,
+          timeoutMs: TRANSFER_TIMEOUT_MS,
+        })
+        .catch(error => {
+          throw error instanceof DeviceError
+            ? error
+            : new NetworkError('unreachable', String(error));
+        }),
+    confirmJobResult: id =>
       executeRequest(signal => http.DELETE('/ai/jobs/{id}/result', {params: {path: {id}}, signal})),
     reportJob: (id, reason) =>
       executeRequest(signal =>

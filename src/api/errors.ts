@@ -6,11 +6,13 @@ export type ApiErrorCode = components['schemas']['ErrorCode'];
 export class ApiError extends Error {
   readonly status: number;
   readonly code: ApiErrorCode;
+  readonly retryAfterSeconds: number | undefined;
 
-  constructor(status: number, code: ApiErrorCode, message: string) {
+  constructor(status: number, code: ApiErrorCode, message: string, retryAfterSeconds?: number) {
     super(message);
     this.name = 'ApiError';
     this.status = status;
+    this.retryAfterSeconds = retryAfterSeconds;
     this.code = code;
   }
 }

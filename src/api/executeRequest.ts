@@ -58,5 +58,6 @@ export async function executeRequest<Data>(
   if (!error?.error?.code) {
     throw new NetworkError('unreachable', `status ${response.status} has no API error body`);
   }
-  throw new ApiError(response.status, error.error.code, error.error.message);
+  const {code, message, retryAfterSeconds} = error.error;
+  throw new ApiError(response.status, code, message, retryAfterSeconds);
 }

@@ -1,12 +1,57 @@
-import {type PropsWithChildren, type ReactNode, useEffect, useRef} from 'react';
-import {ScrollView, StyleSheet} from 'react-native';
+import {
+  Children,
+  isValidElement,
+  type PropsWithChildren,
+  type ReactNode,
+  useEffect,
+  useRef,
+} from 'react';
+import {ScrollView, StyleSheet, View} from 'react-native';
 import {useReducedMotion} from 'react-native-reanimated';
 import {useLayoutSize} from '../hooks/useLayoutSize';
+import {SIZE} from '../theme/layout';
+import {AppText} from './AppText';
 import {TILE_PITCH} from './Tile';
 
 const EDGE_PADDING = 10;
 /** An exactly centred tile leaves only whole tiles in view, and the strip then looks complete. */
 const CENTER_OFFSET = 24;
+
+const HEADING_WIDTH = 22;
+const HEADING_LENGTH = SIZE.tileHeight + 8;
+
+/** Names the tiles that follow it. It must be a direct child of the `TileStrip`. */
+export function TileStripHeading({title}: {title: string}): ReactNode {
+  return (
+    <View style={styles.heading}>
+      <AppText
+        variant="overline"
+        role="heading"
+        color="textSecondary"
+        align="center"
+        numberOfLines={1}
+        allowFontScaling={false}
+        style={styles.headingText}
+      >
+        {title}
+      </AppText>
+    </View>
+  );
+}
+
+/** `tileIndex` does not count headings. Returns undefined when there is no such tile. */
+function computeTileCenter(children: ReactNode, tileIndex: number): number | undefined {
+  const tileCenters: number[] = [];
+  let x = EDGE_PADDING;
+  for (const child of Children.toArray(children)) {
+    const isHeading = isValidElement(child) && child.type === TileStripHeading;
+    if (!isHeading) {
+      tileCenters.push(x + TILE_PITCH / 2);
+    }
+    x += isHeading ? HEADING_WIDTH : TILE_PITCH;
+  }
+  return tileCenters[tileIndex];
+}
 
 interface TileStripProps extends PropsWithChildren {
   /** The index of the tile to keep near the centre, or -1 for none. */
@@ -18,16 +63,16 @@ export function TileStrip({selectedIndex = -1, children}: TileStripProps): React
   const [size, handleLayout] = useLayoutSize();
   const isMotionReduced = useReducedMotion();
   const width = size?.width;
+  const tileCenterX = computeTileCenter(children, selectedIndex);
 
   useEffect(() => {
-    if (width && selectedIndex >= 0) {
-      const tileCenterX = EDGE_PADDING + (selectedIndex + 0.5) * TILE_PITCH;
+    if (width && tileCenterX !== undefined) {
       scrollViewRef.current?.scrollTo({
         x: Math.max(tileCenterX - width / 2 - CENTER_OFFSET, 0),
         animated: !isMotionReduced,
       });
     }
-  }, [selectedIndex, width, isMotionReduced]);
+  }, [tileCenterX, width, isMotionReduced]);
 
   return (
     <ScrollView
@@ -44,6 +89,19 @@ export function TileStrip({selectedIndex = -1, children}: TileStripProps): React
 }
 
 const styles = StyleSheet.create({
+  heading: {
+    width: HEADING_WIDTH,
+    height: HEADING_LENGTH,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  headingText: {
+    position: 'absolute',
+    width: HEADING_LENGTH,
+    maxWidth: HEADING_LENGTH,
+    fontSize: 10,
+    transform: [{rotate: '-90deg'}],
+  },
   strip: {flexGrow: 0},
   content: {flexGrow: 1, justifyContent: 'center', paddingHorizontal: EDGE_PADDING},
 });

@@ -1,7 +1,7 @@
 import {useIsFocused} from '@react-navigation/native';
 import {useQuery} from '@tanstack/react-query';
 import type {Size} from '../project/geometry';
-import {getEditState} from '../project/project';
+import {getWorkingEdits} from '../project/project';
 import {useAppContext} from '../providers/AppContextProvider';
 import {computeSceneSize} from '../renderer/scene';
 import {DeviceError} from '../services/DeviceError';
@@ -39,6 +39,6 @@ export function useThumbnail(projectId: string, {status, project}: ProjectEntry)
   return {
     status: 'ready',
     uri: context.services.fileStorage.getUri(project.thumbnailUri),
-    size: computeSceneSize(getEditState(project)),
+    size: computeSceneSize(getWorkingEdits(project)),
   };
 }

@@ -2,6 +2,9 @@ import {ASPECT_RATIOS} from '../catalog/cropRatios';
 import type {Crop, NormalizedRect} from './cropParams';
 import {clamp, type Rect, type Size} from './geometry';
 
+/** Far below one pixel of the largest photo, and far above floating-point error. */
+const ROUNDING_TOLERANCE = 1e-6;
+
 type Orientation = Pick<Crop, 'quarterTurnCount' | 'isFlipped'>;
 
 function mirrorRect(rect: NormalizedRect): NormalizedRect {
@@ -60,6 +63,45 @@ export function composeCrops(first: Crop, second: Crop): Crop {
     quarterTurnCount: (firstTurnCount + second.quarterTurnCount) % 4,
     isFlipped: first.isFlipped !== second.isFlipped,
   };
+}
+
+/** The inverse of `composeCrops`: returns the crop that yields `crop` when it follows `region`. */
+export function computeRelativeCrop(region: Crop, crop: Crop): Crop {
+  const isFlipped = region.isFlipped !== crop.isFlipped;
+  const regionTurnCount = isFlipped ? 4 - region.quarterTurnCount : region.quarterTurnCount;
+  const inner = {
+    x: (crop.rect.x - region.rect.x) / region.rect.w,
+    y: (crop.rect.y - region.rect.y) / region.rect.h,
+    w: crop.rect.w / region.rect.w,
+    h: crop.rect.h / region.rect.h,
+  };
+  return {
+    ratio: crop.ratio,
+    rect: convertToOrientedRect(inner, region),
+    quarterTurnCount: (crop.quarterTurnCount + 4 - regionTurnCount) % 4,
+    isFlipped,
+  };
+}
+
+/** True when `region` shows everything that `crop` shows. Both are crops of one image. */
+export function containsCrop({rect: outer}: Crop, {rect: inner}: Crop): boolean {
+  const overhang = Math.max(
+    outer.x - inner.x,
+    outer.y - inner.y,
+    inner.x + inner.w - outer.x - outer.w,
+    inner.y + inner.h - outer.y - outer.h,
+  );
+  return overhang < ROUNDING_TOLERANCE;
+}
+
+/** True when two crops of one image give the same picture. */
+export function isSameRegion(first: Crop, second: Crop): boolean {
+  return (
+    first.quarterTurnCount === second.quarterTurnCount &&
+    first.isFlipped === second.isFlipped &&
+    containsCrop(first, second) &&
+    containsCrop(second, first)
+  );
 }
 
 /** Derives the short edge from the rounded long edge, which keeps the ratio within a pixel. */

@@ -1,29 +1,27 @@
 import isEqual from 'fast-deep-equal';
 import {z} from 'zod';
 import {AESTHETICS} from '../catalog/aesthetics';
+import {AESTHETIC_IDS} from '../catalog/aiEditIds';
 import {CROP_RATIOS} from '../catalog/cropRatios';
 import {FILTERS} from '../catalog/filters';
 import {FRAME_NAMES} from '../catalog/frames';
 import {NO_ADJUST} from './colorParams';
 import {applyCropRatio} from './cropEditing';
 import {NO_CROP} from './cropParams';
-import {type EditState, editStateSchema, getVisibleFrameId} from './editState';
-import {frameChoiceSchema} from './frameParams';
+import type {Size} from './geometry';
 import {createOp, type LocalEdit} from './op';
 import {type Project, updateHistory} from './project';
+import {getImpliedFrameId, type VisibleEdits, visibleEditsSchema} from './visibleEdits';
 
-export const editPresetSchema = editStateSchema
-  .pick({aestheticId: true, filter: true, adjust: true})
-  .extend({frameId: frameChoiceSchema, cropRatio: z.enum(CROP_RATIOS)});
+export const editPresetSchema = visibleEditsSchema
+  .pick({filter: true, adjust: true, frameId: true})
+  .extend({aestheticId: z.enum(AESTHETIC_IDS).nullable(), cropRatio: z.enum(CROP_RATIOS)});
 
 /** The part of an edit that suits any photo: no retouch, sticker or crop position. */
 export type EditPreset = z.infer<typeof editPresetSchema>;
 
-export function createEditPreset(state: EditState): EditPreset {
-  const {aestheticId, filter, adjust} = state;
-  // An AI result has no crop of its own, and keeps the ratio of the latest crop before it.
-  const cropRatio = Object.values(state.cropByBaseUri).at(-1)?.ratio ?? 'free';
-  return {aestheticId, filter, adjust, frameId: getVisibleFrameId(state), cropRatio};
+export function createEditPreset({base, filter, adjust, frameId, crop}: VisibleEdits): EditPreset {
+  return {aestheticId: base.aestheticId, filter, adjust, frameId, cropRatio: crop.ratio};
 }
 
 /** Returns the name of the aesthetic, else of the filter, else of the frame, else null. */
@@ -41,11 +39,11 @@ export function isEmptyPreset(preset: EditPreset): boolean {
   return !getPresetName(preset) && isEqual(preset.adjust, NO_ADJUST) && preset.cropRatio === 'free';
 }
 
-function listLocalEdits(preset: EditPreset, {baseUri, baseSize}: EditState): LocalEdit[] {
+function listLocalEdits(preset: EditPreset, sourceSize: Size): LocalEdit[] {
   const {aestheticId, cropRatio, filter, adjust, frameId} = preset;
   const edits: LocalEdit[] = [];
   if (cropRatio !== 'free') {
-    edits.push({kind: 'crop', params: {...applyCropRatio(NO_CROP, cropRatio, baseSize), baseUri}});
+    edits.push({kind: 'crop', params: applyCropRatio(NO_CROP, cropRatio, sourceSize)});
   }
   if (filter.filterId !== 'none') {
     edits.push({kind: 'filter', params: filter});
@@ -54,7 +52,7 @@ function listLocalEdits(preset: EditPreset, {baseUri, baseSize}: EditState): Loc
     edits.push({kind: 'adjust', params: adjust});
   }
   // "None" needs an op too when the aesthetic would bring a frame of its own.
-  if (frameId !== getVisibleFrameId({aestheticId, frameId: null})) {
+  if (frameId !== getImpliedFrameId(aestheticId)) {
     edits.push({kind: 'frame', params: {frameId}});
   }
   return edits;
@@ -64,6 +62,6 @@ function listLocalEdits(preset: EditPreset, {baseUri, baseSize}: EditState): Loc
 export function applyEditPreset(project: Project, preset: EditPreset): Project {
   return updateHistory(project, history => ({
     ...history,
-    ops: listLocalEdits(preset, history.baseState).map(createOp),
+    ops: listLocalEdits(preset, project.sourceSize).map(createOp),
   }));
 }

@@ -1,19 +1,17 @@
 import isEqual from 'fast-deep-equal';
-import {applyOp, computeEditState, type EditState, getCrop, getVisibleFrameId} from './editState';
+import type {AiResult} from './aiResult';
+import {applyOp, type EditState, getEditState} from './editState';
 import {isAiOp, type Op} from './op';
+import {type BaseImages, getVisibleEdits} from './visibleEdits';
 
 const MAX_OP_COUNT = 50;
 
 /** `redo` is a stack: its last op is the next one to redo. */
-export interface EditHistory {
+export interface EditHistory extends BaseImages {
+  aiResults: AiResult[];
   baseState: EditState;
   ops: Op[];
   redo: Op[];
-}
-
-function listVisibleFields(state: EditState): unknown[] {
-  const {baseUri, filter, adjust, stickers} = state;
-  return [baseUri, getCrop(state), filter, adjust, getVisibleFrameId(state), stickers];
 }
 
 /**
@@ -24,13 +22,13 @@ function mergeOldestOp(history: EditHistory): EditHistory {
   const oldestLocalIndex = history.ops.slice(0, -1).findIndex(op => !isAiOp(op));
   const ops = [...history.ops];
   const mergedOps = ops.splice(Math.max(oldestLocalIndex, 0), 1);
-  return {...history, baseState: computeEditState(history.baseState, mergedOps), ops};
+  return {...history, baseState: mergedOps.reduce(applyOp, history.baseState), ops};
 }
 
 /** Appends `op` and clears `redo`. Returns `history` unchanged when `op` changes nothing. */
 export function appendOp(history: EditHistory, op: Op): EditHistory {
-  const state = computeEditState(history.baseState, history.ops);
-  if (isEqual(listVisibleFields(state), listVisibleFields(applyOp(state, op)))) {
+  const state = getEditState(history);
+  if (isEqual(getVisibleEdits(history, state), getVisibleEdits(history, applyOp(state, op)))) {
     return history;
   }
   const appended = {...history, ops: [...history.ops, op], redo: []};

@@ -1,32 +1,21 @@
 import {v7 as createUuid} from 'uuid';
 import {z} from 'zod';
-import {AESTHETIC_IDS, RETOUCH_IDS} from '../catalog/aiEditIds';
+import {isAestheticId} from '../catalog/aiEditIds';
+import type {AiResult} from './aiResult';
 import {adjustSchema, filterSchema} from './colorParams';
-import {cropSchema, sizeSchema} from './cropParams';
+import {cropSchema} from './cropParams';
 import {frameChoiceSchema} from './frameParams';
 import {stickerSchema} from './stickerParams';
 
 const opBaseSchema = z.object({id: z.string(), createdAt: z.iso.datetime()});
 
-/** An AI op's `id` is the id of its job. `inputUri` is the image that was uploaded. */
-const aiOpBaseSchema = opBaseSchema.extend({
-  inputUri: z.string(),
-  resultUri: z.string(),
-  resultSize: sizeSchema,
-  /** The part of the source photo that the input and the result show. */
-  sourceRegion: cropSchema,
+/** Makes the result at `resultUri` the base, or the source photo when that is null. */
+const aiOpSchema = opBaseSchema.extend({
+  kind: z.enum(['ai_aesthetic', 'ai_retouch']),
+  params: z.object({}),
+  resultUri: z.string().nullable(),
 });
 
-export const aiOpSchema = z.discriminatedUnion('kind', [
-  aiOpBaseSchema.extend({
-    kind: z.literal('ai_aesthetic'),
-    params: z.object({editId: z.enum(AESTHETIC_IDS)}),
-  }),
-  aiOpBaseSchema.extend({
-    kind: z.literal('ai_retouch'),
-    params: z.object({editId: z.enum(RETOUCH_IDS)}),
-  }),
-]);
 export type AiOp = z.infer<typeof aiOpSchema>;
 
 const localOpSchema = z.discriminatedUnion('kind', [
@@ -37,7 +26,7 @@ const localOpSchema = z.discriminatedUnion('kind', [
     kind: z.literal('sticker'),
     params: stickerSchema.extend({action: z.enum(['add', 'transform', 'remove'])}),
   }),
-  opBaseSchema.extend({kind: z.literal('crop'), params: cropSchema.extend({baseUri: z.string()})}),
+  opBaseSchema.extend({kind: z.literal('crop'), params: cropSchema}),
 ]);
 type LocalOp = z.infer<typeof localOpSchema>;
 
@@ -52,6 +41,17 @@ export type LocalEdit = WithoutMetadata<LocalOp>;
 /** Throws for parameters that would make the whole stored record unreadable, such as NaN. */
 export function createOp(edit: LocalEdit): Op {
   return localOpSchema.parse({...edit, id: createUuid(), createdAt: new Date().toISOString()});
+}
+
+/** Without a `result`, the op restores the source photo. */
+export function createAiOp(result: AiResult | undefined): AiOp {
+  return {
+    id: createUuid(),
+    createdAt: new Date().toISOString(),
+    kind: result && isAestheticId(result.edit.editId) ? 'ai_aesthetic' : 'ai_retouch',
+    params: {},
+    resultUri: result?.path ?? null,
+  };
 }
 
 export function isAiOp(op: Op): op is AiOp {

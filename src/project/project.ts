@@ -1,27 +1,17 @@
 import {z} from 'zod';
-import {AESTHETIC_IDS, AI_EDIT_IDS} from '../catalog/aiEditIds';
-import {cropSchema} from './cropParams';
-import {computeEditState, createEditState, type EditState, editStateSchema} from './editState';
+import {AESTHETIC_IDS} from '../catalog/aiEditIds';
+import {aiEditChoiceSchema, aiResultSchema} from './aiResult';
+import {sizeSchema} from './cropParams';
+import {editStateSchema, getEditState, UNEDITED_STATE} from './editState';
 import type {Size} from './geometry';
 import type {EditHistory} from './history';
-import {aiOpSchema, opSchema} from './op';
-
-/** An AI job whose outcome has not reached the project. It is persisted before the upload. */
-const pendingJobSchema = z.object({
-  jobId: z.string(),
-  editId: z.enum(AI_EDIT_IDS),
-  inputUri: z.string(),
-  sourceRegion: cropSchema,
-  /** The history's revision when the job began. */
-  revision: z.string(),
-  startedAt: z.iso.datetime(),
-  isCancelRequested: z.boolean(),
-});
-export type PendingJob = z.infer<typeof pendingJobSchema>;
+import {opSchema} from './op';
+import {jobFailureSchema, pendingJobSchema} from './pendingJob';
+import {getVisibleEdits, type VisibleEdits} from './visibleEdits';
 
 /** The stored record. Every URI in it is a path relative to the documents directory. */
 export const projectSchema = z.object({
-  schemaVersion: z.literal(1),
+  schemaVersion: z.literal(2),
   id: z.string(),
   createdAt: z.iso.datetime(),
   updatedAt: z.iso.datetime(),
@@ -31,6 +21,7 @@ export const projectSchema = z.object({
   /** Seeds the random marks of frames. */
   randomSeed: z.int(),
   sourceUri: z.string(),
+  sourceSize: sizeSchema,
   /** The source at 2048 px or less. Equals `sourceUri` when the source is that small. */
   previewUri: z.string(),
   baseUri: z.string(),
@@ -41,10 +32,13 @@ export const projectSchema = z.object({
   baseState: editStateSchema,
   ops: z.array(opSchema),
   redo: z.array(opSchema),
-  /** At most one running job, and any whose cancellation the server has not confirmed. */
+  /** Every paid result, oldest first. Only the user removes one. */
+  aiResults: z.array(aiResultSchema),
   pendingJobs: z.array(pendingJobSchema),
-  /** Paid results that arrived after the history had changed. Applying one costs nothing. */
-  unappliedOps: z.array(aiOpSchema),
+  /** The edit that waits for Apply. */
+  queuedEdit: aiEditChoiceSchema.nullable(),
+  /** The latest failure, until the user dismisses it or starts another job. */
+  jobFailure: jobFailureSchema.nullable(),
 });
 export type Project = z.infer<typeof projectSchema>;
 
@@ -54,7 +48,8 @@ export function createProject(source: ProjectSource, sourceSize: Size): Project 
   const createdAt = new Date().toISOString();
   return {
     ...source,
-    schemaVersion: 1,
+    sourceSize,
+    schemaVersion: 2,
     createdAt,
     updatedAt: createdAt,
     savedAt: null,
@@ -63,16 +58,19 @@ export function createProject(source: ProjectSource, sourceSize: Size): Project 
     aestheticId: null,
     thumbnailUri: source.previewUri,
     savedUri: null,
-    baseState: createEditState(source.sourceUri, sourceSize),
+    baseState: UNEDITED_STATE,
     ops: [],
     redo: [],
     pendingJobs: [],
-    unappliedOps: [],
+    aiResults: [],
+    queuedEdit: null,
+    jobFailure: null,
   };
 }
 
-export function getEditState(project: Project): EditState {
-  return computeEditState(project.baseState, project.ops);
+/** Returns the picture that the Editor shows. */
+export function getWorkingEdits(project: Project): VisibleEdits {
+  return getVisibleEdits(project, getEditState(project));
 }
 
 /** Applies `update` to the history, and keeps `baseUri` and `aestheticId` consistent with it. */
@@ -85,14 +83,14 @@ export function updateHistory(
     return project;
   }
   const {baseState, ops, redo} = history;
-  const {baseUri, aestheticId} = computeEditState(baseState, ops);
+  const {path: baseUri, aestheticId} = getVisibleEdits(project, getEditState(history)).base;
   const updatedAt = new Date().toISOString();
   return {...project, baseState, ops, redo, baseUri, aestheticId, updatedAt};
 }
 
-/** True for an unsaved library import that has no ops, pending jobs or unapplied results. */
+/** True for an unsaved library import that has no op, job, result or failure. */
 export function isDiscardable(project: Project): boolean {
-  const {ops, redo, pendingJobs, unappliedOps} = project;
-  const isUnedited = [ops, redo, pendingJobs, unappliedOps].every(list => list.length === 0);
-  return isUnedited && project.sourceType === 'library' && project.savedAt === null;
+  const {ops, redo, pendingJobs, aiResults, jobFailure} = project;
+  const isUnedited = [ops, redo, pendingJobs, aiResults].every(list => list.length === 0);
+  return isUnedited && !jobFailure && project.sourceType === 'library' && project.savedAt === null;
 }

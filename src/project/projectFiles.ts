@@ -1,7 +1,6 @@
 import {v5 as createNameBasedUuid} from 'uuid';
-import {editStateSchema} from './editState';
-import {isAiOp} from './op';
-import {getEditState, type Project} from './project';
+import {getWorkingEdits, type Project} from './project';
+import {visibleEditsSchema} from './visibleEdits';
 
 export function getProjectDirectory(projectId: string): string {
   return `projects/${projectId}`;
@@ -11,9 +10,13 @@ export function getProjectFilePath(projectId: string, baseName: string): string 
   return `${getProjectDirectory(projectId)}/${baseName}.jpg`;
 }
 
+export function getResultPath(projectId: string, jobId: string): string {
+  return getProjectFilePath(projectId, `result-${jobId}`);
+}
+
 /** Parsing puts the state's keys in one order, so that equal states have equal hashes. */
 function computeEditStateHash(project: Project): string {
-  const serializedState = JSON.stringify(editStateSchema.parse(getEditState(project)));
+  const serializedState = JSON.stringify(visibleEditsSchema.parse(getWorkingEdits(project)));
   return createNameBasedUuid(serializedState, createNameBasedUuid.URL);
 }
 
@@ -24,16 +27,13 @@ export function getRenderedFilePath(project: Project, kind: 'thumbnail' | 'expor
 
 /** Returns every file that the record refers to. */
 export function listProjectFiles(project: Project): Set<string> {
-  const aiOps = [...project.ops, ...project.redo, ...project.unappliedOps].filter(isAiOp);
   const paths = [
     project.sourceUri,
     project.previewUri,
     project.thumbnailUri,
     project.savedUri,
-    project.baseState.baseUri,
-    project.baseState.aestheticInputUri,
-    ...aiOps.flatMap(op => [op.inputUri, op.resultUri]),
-    ...project.pendingJobs.map(job => job.inputUri),
+    ...project.aiResults.flatMap(result => [result.inputPath, result.path]),
+    ...project.pendingJobs.flatMap(job => [job.inputPath, getResultPath(project.id, job.jobId)]),
   ];
   return new Set(paths.filter(path => path !== null));
 }

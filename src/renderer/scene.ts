@@ -1,15 +1,16 @@
 import type {SkImage} from '@shopify/react-native-skia';
 import {computeCroppedSize} from '../project/crop';
-import {type EditState, getCrop, getVisibleFrameId} from '../project/editState';
 import type {Size} from '../project/geometry';
 import type {Project} from '../project/project';
-import type {CroppedImage} from './drawPhoto';
+import type {VisibleEdits} from '../project/visibleEdits';
 import {computeFramedSize, type RecordedFrame, recordFrame} from './frames/recordFrame';
 import type {RenderResources} from './renderResources';
 import type {StickerPictures} from './stickers/stickerPictures';
 
-/** An edit state with its Skia objects: everything that `drawScene` needs on any thread. */
-export interface Scene extends CroppedImage, Pick<EditState, 'filter' | 'adjust' | 'stickers'> {
+/** The visible edits with their Skia objects: everything that `drawScene` needs on any thread. */
+export interface Scene extends VisibleEdits {
+  /** The base at any resolution. */
+  image: SkImage;
   /** The framed output at full resolution, in pixels. */
   size: Size;
   /** The cropped photo at full resolution, in pixels. */
@@ -19,24 +20,24 @@ export interface Scene extends CroppedImage, Pick<EditState, 'filter' | 'adjust'
 }
 
 /** Returns the pixel size of the framed output at full resolution. */
-export function computeSceneSize(state: EditState): Size {
-  const photoSize = computeCroppedSize(getCrop(state), state.baseSize);
-  return computeFramedSize(getVisibleFrameId(state), photoSize);
+export function computeSceneSize({base, crop, frameId}: VisibleEdits): Size {
+  return computeFramedSize(frameId, computeCroppedSize(crop, base.size));
 }
 
-/** `image` is the base at any resolution. The caller disposes it and `frame.picture`. */
+/** The caller disposes `image` and `frame.picture`. */
 export function createScene(
-  state: EditState,
+  edits: VisibleEdits,
   image: SkImage,
   {createdAt, randomSeed}: Pick<Project, 'createdAt' | 'randomSeed'>,
   resources: RenderResources,
 ): Scene {
-  const {filter, adjust, stickers} = state;
-  const {stickerPictures} = resources;
-  const crop = getCrop(state);
-  const photoSize = computeCroppedSize(crop, state.baseSize);
-  const frameId = getVisibleFrameId(state);
-  const frame = recordFrame({frameId, photoSize, createdAt, randomSeed}, resources);
-  const size = computeSceneSize(state);
-  return {image, crop, filter, adjust, stickers, size, photoSize, frame, stickerPictures};
+  const photoSize = computeCroppedSize(edits.crop, edits.base.size);
+  return {
+    ...edits,
+    image,
+    size: computeSceneSize(edits),
+    photoSize,
+    frame: recordFrame({frameId: edits.frameId, photoSize, createdAt, randomSeed}, resources),
+    stickerPictures: resources.stickerPictures,
+  };
 }

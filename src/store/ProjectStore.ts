@@ -117,7 +117,8 @@ export class ProjectStore {
     return project;
   }
 
-  private writeChanges(id: string): Promise<void> {
+  /** Resolves once the record holds every change that is in memory. */
+  writeChanges(id: string): Promise<void> {
     return this.enqueueWrite(async () => {
       const {project} = this.getEntry(id).getState();
       if (project && project !== this.storedRecordById.get(id)) {

@@ -1,36 +1,35 @@
 import {createStore, type StoreApi} from 'zustand';
-import type {AiEditId} from '../catalog/aiEditIds';
+import type {AiEditChoice} from '../catalog/aiEdits';
+import type {FailureCause} from '../project/pendingJob';
 
 export const AI_JOB_PHASES = ['uploading', 'processing', 'downloading'] as const;
 export type AiJobPhase = (typeof AI_JOB_PHASES)[number];
 
-export type AiJobOutcome = {status: 'succeeded' | 'cancelled'} | {status: 'failed'; error: unknown};
+export type AiJobOutcome =
+  {status: 'succeeded' | 'cancelled'} | ({status: 'failed'} & FailureCause);
 
-/** One attempt of this process to obtain a job's final status and result. It is not persisted. */
+/** One attempt of this process to take a job to its end. It is not persisted. */
 export interface AiJobRun {
   projectId: string;
   jobId: string;
-  editId: AiEditId;
+  edit: AiEditChoice;
   startedAt: string;
   phase: AiJobPhase;
   /** False once the user no longer waits for the job. */
   isForeground: boolean;
+  /** True while the latest poll has had no answer. */
+  isWaitingForConnection?: boolean;
   abortController: AbortController;
   outcome: Promise<AiJobOutcome>;
 }
 
-export interface AiJobFailure {
-  editId: AiEditId;
-  error: unknown;
-}
-
 interface AiJobState {
   runs: AiJobRun[];
-  failureByProjectId: Record<string, AiJobFailure | undefined>;
+  /** The jobs that a run has left pending, and when the background sync may run each again. */
+  backoffByJobId: Map<string, {delayMs: number; retryAtMs: number}>;
   addRun(run: AiJobRun): void;
   updateRun(jobId: string, changes: Partial<AiJobRun>): void;
   removeRun(jobId: string): void;
-  setFailure(projectId: string, failure: AiJobFailure | undefined): void;
 }
 
 export type AiJobStore = StoreApi<AiJobState>;
@@ -38,15 +37,13 @@ export type AiJobStore = StoreApi<AiJobState>;
 export function createAiJobStore(): AiJobStore {
   return createStore<AiJobState>(set => ({
     runs: [],
-    failureByProjectId: {},
+    backoffByJobId: new Map(),
     addRun: run => set(({runs}) => ({runs: [...runs, run]})),
     updateRun: (jobId, changes) =>
       set(({runs}) => ({
         runs: runs.map(run => (run.jobId === jobId ? {...run, ...changes} : run)),
       })),
     removeRun: jobId => set(({runs}) => ({runs: runs.filter(run => run.jobId !== jobId)})),
-    setFailure: (projectId, failure) =>
-      set(state => ({failureByProjectId: {...state.failureByProjectId, [projectId]: failure}})),
   }));
 }
 

@@ -1,5 +1,7 @@
 import {type Project, projectSchema} from '../project/project';
 import type {KeyValueStorage} from '../services/KeyValueStorage';
+import {migrateProjectV1} from './migrateProjectV1';
+import {projectSchemaV1} from './projectSchemaV1';
 
 /** Project ids, newest first. The storage keys alone yield them, so no record is read. */
 export interface ProjectIndex {
@@ -34,7 +36,10 @@ export async function readProjectIndex(storage: KeyValueStorage): Promise<Projec
 
 function parseRecord(json: string): Project | null {
   try {
-    return projectSchema.parse(JSON.parse(json));
+    const record = JSON.parse(json);
+    return projectSchema.parse(
+      record.schemaVersion === 1 ? migrateProjectV1(projectSchemaV1.parse(record)) : record,
+    );
   } catch {
     return null;
   }

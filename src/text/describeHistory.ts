@@ -1,19 +1,18 @@
-import {getAiEdit} from '../catalog/aiEdits';
 import {FILTERS} from '../catalog/filters';
 import {FRAME_NAMES} from '../catalog/frames';
 import {STICKER_NAMES} from '../catalog/stickers';
+import {type AiResult, findResult} from '../project/aiResult';
 import {ADJUST_KEYS, type AdjustParams, type FilterParams} from '../project/colorParams';
-import {computeEditState, type EditState} from '../project/editState';
+import {type EditState, getEditState} from '../project/editState';
 import {type EditHistory, listAllOps} from '../project/history';
 import {isAiOp, type Op} from '../project/op';
 import type {IconName} from '../theme/icons';
+import {getResultName} from './aiJobText';
 import {formatAdjustment} from './formatting';
 
 interface HistoryItem {
   icon: IconName;
   title: string;
-  /** Set for an AI result, which the user can report. */
-  jobId?: string;
 }
 
 const ICON_BY_KIND: Record<Op['kind'], IconName> = {
@@ -41,11 +40,11 @@ function describeAdjustChange(previous: AdjustParams, next: AdjustParams): strin
     .join(', ');
 }
 
-function describeOp(op: Op, previousState: EditState): string {
+function describeOp(op: Op, previousState: EditState, result: AiResult | undefined): string {
   switch (op.kind) {
     case 'ai_aesthetic':
     case 'ai_retouch':
-      return getAiEdit(op.params.editId).name;
+      return getResultName(result);
     case 'filter':
       return describeFilter(op.params);
     case 'adjust':
@@ -66,8 +65,11 @@ export function describeHistory(history: EditHistory): HistoryItem[] {
     {icon: 'image', title: 'Starting point'},
     ...ops.map((op, index) => ({
       icon: ICON_BY_KIND[op.kind],
-      title: describeOp(op, computeEditState(history.baseState, ops.slice(0, index))),
-      jobId: isAiOp(op) ? op.id : undefined,
+      title: describeOp(
+        op,
+        getEditState({...history, ops: ops.slice(0, index)}),
+        findResult(history.aiResults, isAiOp(op) ? op.resultUri : null),
+      ),
     })),
   ];
 }

@@ -1,6 +1,6 @@
-import {AiJobError, type AiJobErrorCode} from '../api/AiJobError';
-import {ApiError, type ApiErrorCode, NetworkError, type NetworkErrorCode} from '../api/errors';
-import {DeviceError, type DeviceErrorCode} from '../services/DeviceError';
+import {type ApiErrorCode, NetworkError, type NetworkErrorCode} from '../api/errors';
+import {getErrorCode} from '../api/getErrorCode';
+import type {DeviceErrorCode} from '../services/DeviceError';
 
 /** What the user reads about an error. */
 export interface ErrorMessage {
@@ -10,7 +10,7 @@ export interface ErrorMessage {
   needsSettings?: boolean;
 }
 
-const UNEXPECTED: ErrorMessage = {
+const FALLBACK_MESSAGE: ErrorMessage = {
   title: 'Something went wrong',
   detail: 'Nothing was lost. Please try again.',
 };
@@ -95,35 +95,6 @@ const API_MESSAGES: Partial<Record<ApiErrorCode, ErrorMessage>> = {
   },
 };
 
-const REFUNDED = 'Your photo is unchanged and your credits are back.';
-
-const AI_JOB_MESSAGES: Record<AiJobErrorCode, ErrorMessage> = {
-  refused: {title: "This edit couldn't be made for this photo", detail: REFUNDED},
-  model_error: {title: "That edit didn't work", detail: REFUNDED},
-  timeout: {title: 'That edit took too long', detail: REFUNDED},
-  result_expired: {title: 'That result has expired', detail: REFUNDED},
-  sent_result_expired: {
-    title: 'That result has expired',
-    detail: 'We keep a result for 24 hours. Running the edit again costs credits.',
-  },
-  owner_changed: {
-    title: 'Your sign-in changed during that edit',
-    detail: 'Your photo is unchanged. The credits come back in about a day.',
-  },
-  unknown_job: {
-    title: "That edit didn't reach us",
-    detail: 'Your photo is unchanged and no credits were spent.',
-  },
-  download_failed: {
-    title: "Your result is ready, but didn't download",
-    detail: 'We keep it for 24 hours. Retrying costs nothing.',
-  },
-  consent_required: {
-    title: 'AI sharing is off',
-    detail: 'Nothing was sent and no credits were spent.',
-  },
-};
-
 export const BATCH_MESSAGES = {
   already_running: {
     title: 'A set is still in progress',
@@ -148,15 +119,17 @@ export function getAccountDeletionMessage(error: unknown): ErrorMessage {
     : message;
 }
 
+const MESSAGE_BY_CODE: Partial<Record<string, ErrorMessage>> = {
+  ...DEVICE_MESSAGES,
+  ...NETWORK_MESSAGES,
+  ...API_MESSAGES,
+};
+
+/** `errorCode` is a result of `getErrorCode`, which may have been stored. */
+export function getMessageForCode(errorCode: string): ErrorMessage {
+  return MESSAGE_BY_CODE[errorCode] ?? FALLBACK_MESSAGE;
+}
+
 export function getErrorMessage(error: unknown): ErrorMessage {
-  if (error instanceof DeviceError) {
-    return DEVICE_MESSAGES[error.code];
-  }
-  if (error instanceof NetworkError) {
-    return NETWORK_MESSAGES[error.code];
-  }
-  if (error instanceof AiJobError) {
-    return AI_JOB_MESSAGES[error.code];
-  }
-  return (error instanceof ApiError && API_MESSAGES[error.code]) || UNEXPECTED;
+  return getMessageForCode(getErrorCode(error));
 }

@@ -25,6 +25,16 @@ export function formatDuration(totalSeconds: number): string {
   return `${Math.floor(totalSeconds / 60)}:${String(totalSeconds % 60).padStart(2, '0')}`;
 }
 
+/** "20 seconds", "58 minutes", "3 hours", rounded up. */
+export function formatWait(seconds: number): string {
+  if (seconds < 60) {
+    return formatCount(Math.ceil(seconds), 'second');
+  }
+  return seconds <= 3600
+    ? formatCount(Math.ceil(seconds / 60), 'minute')
+    : formatCount(Math.ceil(seconds / 3600), 'hour');
+}
+
 /** "+40", "0", "−8". */
 export function formatSignedNumber(value: number): string {
   'worklet';

@@ -10,7 +10,6 @@ export const FIXED_COLORS = {
   paper: '#FBF8F1',
   packTile: '#F1E4DA',
   paperText: '#2A2420',
-  dateStamp: '#FF9440',
   scrim: '#0C0807A6',
   shadow: '#2A171238',
   overlayFill: '#151211CC',

@@ -1,3 +1,4 @@
+import {showCancellationToast} from './aiJobs/cancelAiJobs';
 import type {AppContext} from './AppContext';
 import {cancelAllJobs} from './cancelAllJobs';
 
@@ -11,7 +12,14 @@ export async function grantAiConsent({stores}: AppContext): Promise<void> {
   }
 }
 
-/** Blocks new AI jobs and cancels the pending ones, also on a full device. Past results are kept. */
+/** Blocks new AI jobs and cancels the pending ones, also on `storage_full`. Past results are kept. */
 export async function withdrawAiConsent(context: AppContext): Promise<void> {
+  if (
+    context.stores.aiJobs
+      .getState()
+      .runs.some(run => run.isForeground && run.phase !== 'downloading')
+  ) {
+    showCancellationToast(context);
+  }
   await Promise.all([context.stores.settings.resetState(), cancelAllJobs(context)]);
 }

@@ -5,10 +5,10 @@ import {resumeSession} from './account/resumeSession';
 import {resumePendingJobs} from './aiJobs/resumeAiJobs';
 import type {AppContext} from './AppContext';
 import {startBatchSync} from './batch/resumeBatch';
-import {settleTasks} from './logError';
+import {logError, settleTasks} from './logError';
 import {resumeUnfinishedPurchases} from './purchases/restorePurchases';
 
-const JOB_RETRY_INTERVAL_MS = 20_000;
+const JOB_RETRY_INTERVAL_MS = 5_000;
 
 /** Each task keeps what it could not finish, and does nothing when nothing is unfinished. */
 async function resumeUnfinishedWork(context: AppContext): Promise<void> {
@@ -26,7 +26,11 @@ export function startBackgroundSync(context: AppContext): Unsubscribe {
   const appStateSubscription = AppState.addEventListener('change', state =>
     focusManager.setFocused(state === 'active'),
   );
-  const jobRetryTimer = setInterval(() => resumePendingJobs(context), JOB_RETRY_INTERVAL_MS);
+  const jobRetryTimer = setInterval(() => {
+    if (onlineManager.isOnline()) {
+      resumePendingJobs(context, Date.now()).catch(error => logError(context, error));
+    }
+  }, JOB_RETRY_INTERVAL_MS);
   const subscriptions: Unsubscribe[] = [
     () => appStateSubscription.remove(),
     () => clearInterval(jobRetryTimer),

@@ -1,5 +1,6 @@
 import {onlineManager} from '@tanstack/react-query';
 import {waitFor} from '@testing-library/react-native';
+import {createDefaultChoice} from '../../../src/catalog/aiEdits';
 import {deleteAccount} from '../../../src/workflows/account/deleteAccount';
 import {resumeSession} from '../../../src/workflows/account/resumeSession';
 import {signOut} from '../../../src/workflows/account/signOut';
@@ -43,7 +44,7 @@ it.each([
   server.balance = 1;
   new FakeJobApi(server).queueOutcomes('hang');
   await grantAiConsent(context);
-  runAiJob(context, await importTestPhoto(context), 'hair');
+  runAiJob(context, await importTestPhoto(context), createDefaultChoice('hair'));
   await waitFor(() => expect(server.requestLog).toContain(POLL_ROUTE));
 
   await endSession();

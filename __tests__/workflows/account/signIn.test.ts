@@ -1,4 +1,5 @@
 import {waitFor} from '@testing-library/react-native';
+import {createDefaultChoice} from '../../../src/catalog/aiEdits';
 import {resumeSession} from '../../../src/workflows/account/resumeSession';
 import {runAiJob} from '../../../src/workflows/aiJobs/runAiJob';
 import {grantAiConsent} from '../../../src/workflows/consent';
@@ -99,7 +100,9 @@ describe('a job that is running at sign-in', () => {
       return getJob(request, jobId);
     });
 
-    expect(await runAiJob(context, projectId, 'hair')).toEqual({status: 'succeeded'});
+    expect(await runAiJob(context, projectId, createDefaultChoice('hair'))).toEqual({
+      status: 'succeeded',
+    });
   });
 
   it('succeeds when a poll falls between storing the token and the merge', async () => {
@@ -111,6 +114,8 @@ describe('a job that is running at sign-in', () => {
       return {status: 'running'};
     });
 
-    expect(await runAiJob(context, projectId, 'hair')).toEqual({status: 'succeeded'});
+    expect(await runAiJob(context, projectId, createDefaultChoice('hair'))).toEqual({
+      status: 'succeeded',
+    });
   });
 });

@@ -1,9 +1,13 @@
 import type {AiEditId} from '../../../src/catalog/aiEditIds';
+import {createDefaultChoice} from '../../../src/catalog/aiEdits';
 import type {Project} from '../../../src/project/project';
 import {type AiJobOutcome, findForegroundRun} from '../../../src/store/aiJobStore';
-import {type ErrorMessage, getErrorMessage} from '../../../src/text/errorMessages';
+import {describeJobFailure} from '../../../src/text/aiJobText';
+import type {ErrorMessage} from '../../../src/text/errorMessages';
+import {getLoadedProject} from '../../../src/workflows/aiJobs/jobRecords';
 import {runAiJob} from '../../../src/workflows/aiJobs/runAiJob';
 import {grantAiConsent} from '../../../src/workflows/consent';
+import {selectProjectResult} from '../../../src/workflows/projects/selectProjectResult';
 import {FakeJobApi} from '../../support/FakeJobApi';
 import type {FakeServer} from '../../support/FakeServer';
 import {blockResponses, dropRequests} from '../../support/faults';
@@ -57,7 +61,7 @@ export class JobFixture {
   }
 
   runJob(editId: AiEditId = 'movie-still'): Promise<AiJobOutcome> {
-    return runAiJob(this.context, this.projectId, editId);
+    return runAiJob(this.context, this.projectId, createDefaultChoice(editId));
   }
 
   /** Starts a job that does not end by itself, and resolves after its first poll. */
@@ -78,6 +82,12 @@ export class JobFixture {
     restoreRoute();
   }
 
+  /** An index of -1 selects the source photo. */
+  async selectResult(resultIndex: number): Promise<void> {
+    const project = await this.getProject();
+    await selectProjectResult(this.context, project, project.aiResults[resultIndex]);
+  }
+
   getLastJobId(): string {
     return this.jobApi.uploads.at(-1)!.jobId;
   }
@@ -92,8 +102,8 @@ export class JobFixture {
   }
 
   getFailureMessage(): ErrorMessage | undefined {
-    const failure = this.context.stores.aiJobs.getState().failureByProjectId[this.projectId];
-    return failure && getErrorMessage(failure.error);
+    const failure = getLoadedProject(this.context, this.projectId)?.jobFailure;
+    return failure ? describeJobFailure(failure) : undefined;
   }
 
   isProgressVisible(): boolean {

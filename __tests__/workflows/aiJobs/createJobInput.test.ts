@@ -1,8 +1,7 @@
 import sharp from 'sharp';
 import {type Crop, NO_CROP} from '../../../src/project/cropParams';
-import {getCrop, getSourceCrop} from '../../../src/project/editState';
 import {undoLastOp} from '../../../src/project/history';
-import {getEditState} from '../../../src/project/project';
+import {getWorkingEdits} from '../../../src/project/project';
 import {changeHistory, commitEdit} from '../../../src/workflows/projects/editProject';
 import {
   commitCrop,
@@ -47,11 +46,16 @@ function decodeLastUpload(): Promise<Bitmap> {
 }
 
 describe('an upload', () => {
-  it('holds only the edit id and the image', async () => {
+  it('holds only the edit, its variant, its cost and the image', async () => {
     await fixture.runJob('hair');
 
     expect(fixture.jobApi.uploads).toMatchObject([
-      {editId: 'hair', fieldNames: ['editId', 'image']},
+      {
+        editId: 'hair',
+        variantId: 'polish',
+        expectedCost: 1,
+        fieldNames: ['editId', 'variantId', 'expectedCost', 'image'],
+      },
     ]);
   });
 
@@ -115,6 +119,7 @@ describe('an edit after an AI edit', () => {
   it.each([
     ['aesthetic', 'aesthetic', 'input', 'movie-still', 'quiet-luxury', RED],
     ['aesthetic', 'retouch', 'result', 'movie-still', 'hair', CYAN],
+    ['retouch', 'its new take', 'input', 'hair', 'hair', RED],
     ['retouch', 'aesthetic', 'result', 'hair', 'movie-still', CYAN],
   ] as const)(
     '%s then %s: starts from the %s of the first',
@@ -179,7 +184,7 @@ describe('cropped-out content', () => {
     await fixture.runJob('indie-sleaze');
 
     expect(await listUploadLevels()).toEqual([100]);
-    const sourceCrop = getSourceCrop(getEditState(await fixture.getProject()));
+    const sourceCrop = getWorkingEdits(await fixture.getProject()).base.sourceRegion;
     expect(sourceCrop.rect).toEqual({x: 0.5, y: 0, w: 0.5, h: 0.5});
   });
 });
@@ -192,17 +197,20 @@ describe('the result of a cropped upload', () => {
   });
 
   it('becomes an uncropped base under the same filter', async () => {
-    const state = getEditState(await fixture.getProject());
+    const edits = getWorkingEdits(await fixture.getProject());
 
-    expect(state).toMatchObject({baseSize: {width: 60, height: 80}, filter: {filterId: 'sepia'}});
-    expect(getCrop(state)).toEqual(NO_CROP);
+    expect(edits).toMatchObject({
+      base: {size: {width: 60, height: 80}},
+      filter: {filterId: 'sepia'},
+    });
+    expect(edits.crop).toEqual(NO_CROP);
   });
 
   it('is undone to the earlier base with its crop', async () => {
     await changeHistory(fixture.context, fixture.projectId, undoLastOp);
 
-    const state = getEditState(await fixture.getProject());
-    expect(state.baseSize).toEqual({width: 120, height: 80});
-    expect(getCrop(state).rect).toEqual(LEFT_HALF);
+    const edits = getWorkingEdits(await fixture.getProject());
+    expect(edits.base.size).toEqual({width: 120, height: 80});
+    expect(edits.crop.rect).toEqual(LEFT_HALF);
   });
 });

@@ -1,9 +1,10 @@
 import {onlineManager} from '@tanstack/react-query';
+import {dismissJobFailure} from '../../../src/workflows/aiJobs/jobRecords';
 import {resumePendingJobs} from '../../../src/workflows/aiJobs/resumeAiJobs';
+import {closeProject} from '../../../src/workflows/projects/closeProject';
 import {startBackgroundSync} from '../../../src/workflows/startBackgroundSync';
-import {createErrorResponse} from '../../support/FakeServer';
-import {blockResponses, createDeferred, dropRequests, installFakeClock} from '../../support/faults';
-import {CANCEL_ROUTE, CONFIRM_ROUTE, CREATE_ROUTE, POLL_ROUTE} from '../../support/routes';
+import {blockResponses, dropRequests, dropResponses, installFakeClock} from '../../support/faults';
+import {CANCEL_ROUTE, CONFIRM_ROUTE, DOWNLOAD_ROUTE} from '../../support/routes';
 import {CHARGED_RESULT, JobFixture, UNCHARGED_SOURCE} from './JobFixture';
 
 let fixture: JobFixture;
@@ -13,68 +14,93 @@ beforeEach(async () => {
   fixture = await JobFixture.create();
 });
 
-describe('resumePendingJobs', () => {
-  it('stores a result that the server finished while the app was killed', async () => {
-    const {jobId} = await fixture.startHangingJob();
-    const relaunched = await fixture.relaunchApp();
-    fixture.jobApi.finishJob(jobId, 'success');
+/** Returns the next launch after a kill during a job that has ended with `outcome` since. */
+async function relaunchDuringJob(outcome?: 'success' | 'error'): Promise<JobFixture> {
+  const {jobId} = await fixture.startHangingJob();
+  const relaunched = await fixture.relaunchApp();
+  if (outcome) {
+    fixture.jobApi.finishJob(jobId, outcome);
+  }
+  return relaunched;
+}
 
-    await resumePendingJobs(relaunched.context);
+it('stores a result that the server finished while the app was killed', async () => {
+  const relaunched = await relaunchDuringJob('success');
 
-    expect(await relaunched.getBalanceAndBase()).toEqual(CHARGED_RESULT);
+  await resumePendingJobs(relaunched.context);
+
+  expect(await relaunched.getBalanceAndBase()).toEqual(CHARGED_RESULT);
+});
+
+it('shows the progress of a job that is still running', async () => {
+  const relaunched = await relaunchDuringJob();
+
+  resumePendingJobs(relaunched.context);
+  await jest.advanceTimersByTimeAsync(0);
+
+  expect(relaunched.isProgressVisible()).toBe(true);
+});
+
+it('settles a job once when two calls overlap', async () => {
+  const {context} = await relaunchDuringJob('success');
+
+  await Promise.all([resumePendingJobs(context), resumePendingJobs(context)]);
+
+  expect(fixture.countRequests(DOWNLOAD_ROUTE)).toBe(1);
+});
+
+it('keeps a failure, and its draft, through a close and a relaunch', async () => {
+  const relaunched = await relaunchDuringJob('error');
+  await resumePendingJobs(relaunched.context);
+
+  await closeProject(relaunched.context, relaunched.projectId);
+
+  const project = await (await relaunched.relaunchApp()).getProject();
+  expect(project.jobFailure?.errorCode).toBe('model_error');
+});
+
+it('repeats a confirmation after a relaunch', async () => {
+  const restoreRoute = dropRequests(fixture.server, CONFIRM_ROUTE);
+  await fixture.runJob();
+  restoreRoute();
+
+  await resumePendingJobs((await fixture.relaunchApp()).context);
+
+  expect(fixture.jobApi.jobById.get(fixture.getLastJobId())?.resultUrl).toBeNull();
+});
+
+it('backs off to 8 downloads and no cancellation in an hour of failures', async () => {
+  dropRequests(fixture.server, DOWNLOAD_ROUTE);
+  await fixture.runJob();
+
+  for (let elapsedMs = 0; elapsedMs < 3_600_000; elapsedMs += 5_000) {
+    await jest.advanceTimersByTimeAsync(5_000);
+    await resumePendingJobs(fixture.context, Date.now());
+  }
+
+  expect([DOWNLOAD_ROUTE, CANCEL_ROUTE].map(route => fixture.countRequests(route))).toEqual([8, 0]);
+});
+
+describe('after a failed download', () => {
+  beforeEach(() => fixture.runJobWithFailedDownload());
+
+  it('clears the failure once the result is stored', async () => {
+    await resumePendingJobs(fixture.context);
+
+    expect(fixture.getFailureMessage()).toBeUndefined();
   });
 
-  it('shows the progress of a job that is still running', async () => {
-    await fixture.startHangingJob();
-    const relaunched = await fixture.relaunchApp();
+  it('does not restore a dismissed failure', async () => {
+    dropRequests(fixture.server, DOWNLOAD_ROUTE);
+    await dismissJobFailure(fixture.context, fixture.projectId);
 
-    resumePendingJobs(relaunched.context);
-    await jest.advanceTimersByTimeAsync(10_000);
+    await resumePendingJobs(fixture.context);
 
-    expect(relaunched.isProgressVisible()).toBe(true);
+    expect(fixture.getFailureMessage()).toBeUndefined();
   });
 
-  it('settles a job once when two calls overlap', async () => {
-    await fixture.runJobWithFailedDownload();
-
-    await Promise.all([resumePendingJobs(fixture.context), resumePendingJobs(fixture.context)]);
-
-    expect(await fixture.getProject()).toMatchObject({
-      ops: [{kind: 'ai_aesthetic'}],
-      unappliedOps: [],
-    });
-  });
-
-  it('shows a job whose upload a kill interrupted as failed', async () => {
-    const upload = createDeferred();
-    fixture.server.setRoute(CREATE_ROUTE, () => new Promise(upload.resolve));
-    fixture.runJob();
-    await upload.promise;
-    const relaunched = await fixture.relaunchApp();
-
-    await resumePendingJobs(relaunched.context);
-
-    expect(relaunched.getFailureMessage()?.title).toBe("That edit didn't reach us");
-    expect(await relaunched.getBalanceAndBase()).toEqual(UNCHARGED_SOURCE);
-  });
-
-  it("reports another owner's job as charged until its refund", async () => {
-    await fixture.startHangingJob();
-    const relaunched = await fixture.relaunchApp();
-    fixture.server.setRoute(POLL_ROUTE, () => createErrorResponse(404, 'not_found'));
-    fixture.server.setRoute(CANCEL_ROUTE, () => createErrorResponse(404, 'not_found'));
-
-    await resumePendingJobs(relaunched.context);
-
-    expect(relaunched.getFailureMessage()).toEqual({
-      title: 'Your sign-in changed during that edit',
-      detail: 'Your photo is unchanged. The credits come back in about a day.',
-    });
-  });
-
-  it('withdraws the free retry of a result that now belongs to another owner', async () => {
-    await fixture.runJobWithFailedDownload();
-    fixture.server.setRoute(CANCEL_ROUTE, () => createErrorResponse(404, 'not_found'));
+  it('reports the job of another owner', async () => {
+    fixture.jobApi.jobById.clear();
 
     await resumePendingJobs(fixture.context);
 
@@ -82,42 +108,27 @@ describe('resumePendingJobs', () => {
   });
 
   it('runs on reconnection', async () => {
-    await fixture.runJobWithFailedDownload();
     onlineManager.setOnline(false);
-    const confirmation = blockResponses(fixture.server, CONFIRM_ROUTE);
     const stopSync = startBackgroundSync(fixture.context);
+    const download = blockResponses(fixture.server, DOWNLOAD_ROUTE);
 
     onlineManager.setOnline(true);
-    await confirmation.requestHandled;
+
+    await expect(download.requestHandled).resolves.toBeUndefined();
     stopSync();
-
-    expect(await fixture.getBalanceAndBase()).toEqual(CHARGED_RESULT);
   });
+});
 
-  it('clears the failure of a job that it completes', async () => {
-    await fixture.runJobWithFailedDownload();
+it('reports the refund of a result whose download was cut for 24 hours', async () => {
+  dropResponses(fixture.server, DOWNLOAD_ROUTE, 1);
+  await fixture.runJob();
+  fixture.jobApi.expireResult(fixture.getLastJobId());
 
-    await resumePendingJobs(fixture.context);
+  await resumePendingJobs(fixture.context);
 
-    expect(fixture.getFailureMessage()).toBeUndefined();
+  expect(fixture.getFailureMessage()).toEqual({
+    title: 'That result has expired',
+    detail: 'Your photo is unchanged and your credits are back.',
   });
-
-  it('keeps the offer of a free retry while the server is unreachable', async () => {
-    await fixture.runJobWithFailedDownload();
-    dropRequests(fixture.server, CANCEL_ROUTE);
-
-    await resumePendingJobs(fixture.context);
-
-    expect(fixture.getFailureMessage()?.title).toBe("Your result is ready, but didn't download");
-  });
-
-  it('withdraws the offer of a free retry once the result has expired', async () => {
-    await fixture.runJobWithFailedDownload();
-    fixture.jobApi.expireResult(fixture.getLastJobId());
-
-    await resumePendingJobs(fixture.context);
-
-    expect(fixture.getFailureMessage()?.title).toBe('That result has expired');
-    expect(await fixture.getBalanceAndBase()).toEqual(UNCHARGED_SOURCE);
-  });
+  expect(await fixture.getBalanceAndBase()).toEqual(UNCHARGED_SOURCE);
 });

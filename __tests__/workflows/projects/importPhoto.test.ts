@@ -59,7 +59,7 @@ describe('an imported photo', () => {
     async orientation => {
       const project = await importFile(await createOrientedJpeg(orientation));
 
-      expect(project.baseState.baseSize).toEqual({width: 120, height: 80});
+      expect(project.sourceSize).toEqual({width: 120, height: 80});
       expect(getQuadrantColors(await readBitmap(context, project.sourceUri))).toEqual([
         RED,
         GREEN,
@@ -92,7 +92,7 @@ describe('an imported photo', () => {
 
     const project = await importFile(Buffer.from('\0\0\0\x18ftypheic'));
 
-    expect(project.baseState.baseSize).toEqual({width: 120, height: 80});
+    expect(project.sourceSize).toEqual({width: 120, height: 80});
   });
 
   it.each(['png', 'webp', 'gif'] as const)(
@@ -131,7 +131,7 @@ describe('the size', () => {
   ])('%i × %i opens at %i × %i', async (width, height, expectedWidth, expectedHeight) => {
     const project = await importFile(await createSolidImage({width, height}).jpeg().toBuffer());
 
-    expect(project.baseState.baseSize).toEqual({width: expectedWidth, height: expectedHeight});
+    expect(project.sourceSize).toEqual({width: expectedWidth, height: expectedHeight});
   });
 
   it('of the preview is at most 2048 px', async () => {

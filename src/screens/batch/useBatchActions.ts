@@ -1,4 +1,5 @@
-import {useAiChecks} from '../../hooks/useAiChecks';
+import {createDefaultChoice} from '../../catalog/aiEdits';
+import {useAiPreconditions} from '../../hooks/useAiPreconditions';
 import {useWorkflow} from '../../hooks/useWorkflow';
 import type {EditPreset} from '../../project/editPreset';
 import {retryPaidItems, runBatch} from '../../workflows/batch/runBatch';
@@ -10,19 +11,17 @@ export interface BatchActions {
   isChecking: boolean;
 }
 
-/** Items that need a new AI job pass `useAiChecks` first. The others start at once. */
+/** Items that need a new AI job pass `useAiPreconditions` first. The others start at once. */
 export function useBatchActions({aestheticId}: EditPreset): BatchActions {
-  const runAiChecks = useAiChecks();
+  const checkPreconditions = useAiPreconditions();
 
   const start = useWorkflow(async (context, projectIds: string[]) => {
-    const onPassed = (): void => {
+    const result = aestheticId
+      ? await checkPreconditions({edit: createDefaultChoice(aestheticId), projectIds})
+      : 'met';
+    if (result === 'met' || result === 'consented') {
       context.services.haptics.playEffect('impact');
       runBatch(context, projectIds);
-    };
-    if (aestheticId) {
-      await runAiChecks({editId: aestheticId, projectIds, onPassed});
-    } else {
-      onPassed();
     }
   });
 

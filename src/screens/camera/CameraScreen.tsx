@@ -2,11 +2,14 @@ import {StackActions, type StaticScreenProps, useNavigation} from '@react-naviga
 import {type ReactNode, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import type {AestheticId} from '../../catalog/aiEditIds';
+import {createDefaultChoice} from '../../catalog/aiEdits';
 import {AppText} from '../../components/AppText';
 import {IconButton} from '../../components/IconButton';
 import {Screen} from '../../components/Screen';
+import {useAppContext} from '../../providers/AppContextProvider';
 import {SIZE, SPACING} from '../../theme/layout';
 import {MAX_CONTROL_FONT_SCALE} from '../../theme/typography';
+import {queueAiEdit} from '../../workflows/projects/editProject';
 import {getAestheticLabel} from './AestheticStrip';
 import {CameraControls} from './CameraControls';
 import {CameraUnavailable} from './CameraUnavailable';
@@ -15,12 +18,14 @@ import {useCameraAccess} from './useCameraAccess';
 type CameraScreenProps = StaticScreenProps<{aestheticId?: AestheticId}>;
 
 export function CameraScreen({route}: CameraScreenProps): ReactNode {
+  const context = useAppContext();
   const navigation = useNavigation();
   const [aestheticId, setAestheticId] = useState(route.params.aestheticId);
   const {status, devices, reportFailure, retryStart} = useCameraAccess();
 
   function openEditor(projectId: string): void {
-    const params: ReactNavigation.RootParamList['Editor'] = {projectId, queuedEditId: aestheticId};
+    queueAiEdit(context, projectId, aestheticId ? createDefaultChoice(aestheticId) : null);
+    const params: ReactNavigation.RootParamList['Editor'] = {projectId};
     navigation.dispatch(StackActions.replace('Editor', params));
   }
 

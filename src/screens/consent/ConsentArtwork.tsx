@@ -2,8 +2,9 @@ import {useQuery} from '@tanstack/react-query';
 import type {ReactNode} from 'react';
 import {Image, ScrollView, StyleSheet, View} from 'react-native';
 import glowArtwork from '../../assets/artwork/glow.jpg';
-import type {AiEditId} from '../../catalog/aiEditIds';
+import type {AiEditChoice} from '../../catalog/aiEdits';
 import {Icon} from '../../components/Icon';
+import type {AiEditSubject} from '../../hooks/useAiPreconditions';
 import {useIsShortScreen} from '../../hooks/useIsShortScreen';
 import {fitRect, scaleSize} from '../../project/geometry';
 import {useAppContext} from '../../providers/AppContextProvider';
@@ -15,8 +16,6 @@ import {type PreviewImage, renderAiInputPreview} from '../../workflows/images/re
 const PHOTO_BOUNDS = {width: 136, height: 120};
 const PLACEHOLDER_SHAPE = {width: 1, height: 1};
 const DOT_COUNT = 6;
-
-export type ConsentSubject = {editId: AiEditId; projectIds: string[]};
 
 function PhotoCard({image}: {image?: PreviewImage}): ReactNode {
   const bounds = scaleSize(PHOTO_BOUNDS, useIsShortScreen() ? 0.55 : 1);
@@ -37,13 +36,13 @@ function PhotoCard({image}: {image?: PreviewImage}): ReactNode {
   );
 }
 
-function AiInputCard({projectId, editId}: {projectId: string; editId: AiEditId}): ReactNode {
+function AiInputCard({projectId, edit}: {projectId: string; edit: AiEditChoice}): ReactNode {
   const context = useAppContext();
   const {data: image} = useQuery({
-    queryKey: ['aiInput', projectId, editId],
+    queryKey: ['aiInput', projectId, edit],
     queryFn: () =>
       context.enqueueImageTask(async () =>
-        renderAiInputPreview(context, await context.stores.projects.getProject(projectId), editId),
+        renderAiInputPreview(context, await context.stores.projects.getProject(projectId), edit),
       ),
     staleTime: 'static',
     gcTime: 0,
@@ -52,7 +51,7 @@ function AiInputCard({projectId, editId}: {projectId: string; editId: AiEditId})
 }
 
 interface ConsentArtworkProps {
-  subject: ConsentSubject | undefined;
+  subject: AiEditSubject | undefined;
 }
 
 /** Shows each image that would be sent, whole, on its way to the AI. */
@@ -67,7 +66,7 @@ export function ConsentArtwork({subject}: ConsentArtworkProps): ReactNode {
         contentContainerStyle={styles.photosContent}
       >
         {subject?.projectIds.map(projectId => (
-          <AiInputCard key={projectId} projectId={projectId} editId={subject.editId} />
+          <AiInputCard key={projectId} projectId={projectId} edit={subject.edit} />
         )) ?? <PhotoCard />}
       </ScrollView>
       {Array.from({length: DOT_COUNT}, (_value, index) => (

@@ -1,7 +1,7 @@
 import {type StaticScreenProps, useNavigation} from '@react-navigation/native';
 import type {ReactNode} from 'react';
 import {StyleSheet} from 'react-native';
-import {getAiEdit} from '../../catalog/aiEdits';
+import {getChosenEdit} from '../../catalog/aiEdits';
 import {AppText} from '../../components/AppText';
 import {Button} from '../../components/Button';
 import {ListCard} from '../../components/Card';
@@ -10,13 +10,15 @@ import {Notice} from '../../components/Notice';
 import {PageHeading} from '../../components/PageHeading';
 import {StackPage} from '../../components/StackPage';
 import {useProcessorName} from '../../hooks/queries/useProcessorName';
+import type {AiEditSubject} from '../../hooks/useAiPreconditions';
 import {useWorkflow} from '../../hooks/useWorkflow';
+import {describeEditCost} from '../../text/aiJobText';
 import {getErrorMessage} from '../../text/errorMessages';
 import {SPACING} from '../../theme/layout';
 import {grantAiConsent} from '../../workflows/consent';
-import {ConsentArtwork, type ConsentSubject} from './ConsentArtwork';
+import {ConsentArtwork} from './ConsentArtwork';
 
-function getSubjectTexts(subject: ConsentSubject | undefined): {
+function getSubjectTexts(subject: AiEditSubject | undefined): {
   title: string;
   edit: string;
   photos: string;
@@ -24,7 +26,7 @@ function getSubjectTexts(subject: ConsentSubject | undefined): {
   if (!subject) {
     return {title: 'Send photos to AI?', edit: 'Each AI edit', photos: 'the photo you edit'};
   }
-  const edit = `The ${getAiEdit(subject.editId).name} edit`;
+  const edit = `The ${getChosenEdit(subject.edit).name} edit`;
   const photoCount = subject.projectIds.length;
   return photoCount === 1
     ? {title: 'Send this photo to AI?', edit, photos: 'the photo above'}
@@ -32,7 +34,7 @@ function getSubjectTexts(subject: ConsentSubject | undefined): {
 }
 
 /** The route has no params when the user switches AI sharing on in Me. */
-type ConsentScreenProps = StaticScreenProps<ConsentSubject | undefined>;
+type ConsentScreenProps = StaticScreenProps<AiEditSubject | undefined>;
 
 export function ConsentScreen({route}: ConsentScreenProps): ReactNode {
   const navigation = useNavigation();
@@ -56,6 +58,11 @@ export function ConsentScreen({route}: ConsentScreenProps): ReactNode {
           <AppText variant="caption" color="textSecondary" align="center" style={styles.footnote}>
             {'This covers later AI edits too.\nSwitch AI sharing off at any time in Me.'}
           </AppText>
+          {route.params && (
+            <AppText variant="bodyStrong" align="center" style={styles.footnote}>
+              {describeEditCost(route.params.edit, route.params.projectIds.length, 'costs')}
+            </AppText>
+          )}
           <Button
             label="Allow"
             isBusy={processorName.isPending || consent.isPending}

@@ -2,8 +2,6 @@ import type {StaticScreenProps} from '@react-navigation/native';
 import {type ReactNode, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {NetworkError} from '../../api/errors';
-import type {AiEditId} from '../../catalog/aiEditIds';
-import {getAiEdit} from '../../catalog/aiEdits';
 import type {Pack} from '../../catalog/packs';
 import {AppText} from '../../components/AppText';
 import {Button} from '../../components/Button';
@@ -12,9 +10,9 @@ import {Notice} from '../../components/Notice';
 import {StackPage} from '../../components/StackPage';
 import {useBalanceRefetchOnFocus} from '../../hooks/queries/useBalance';
 import {usePricedPacks} from '../../hooks/queries/usePricedPacks';
+import type {AiEditSubject} from '../../hooks/useAiPreconditions';
 import {useIsOnline} from '../../hooks/useIsOnline';
 import {useAppContext} from '../../providers/AppContextProvider';
-import {formatCount} from '../../text/formatting';
 import {SPACING} from '../../theme/layout';
 import {CheckoutButtons} from './CheckoutButtons';
 import {PackList} from './PackList';
@@ -25,16 +23,7 @@ const DEFAULT_PACK_ID = 'credits_60';
 const OFFLINE_ERROR = new NetworkError('offline', 'a purchase needs a connection');
 
 /** The edit for which the balance was too low. */
-type CreditStoreParams = {editId: AiEditId; photoCount: number} | undefined;
-
-function getSubtitle(params: CreditStoreParams): string {
-  if (!params) {
-    return 'Credits pay for AI looks and retouches.';
-  }
-  const {name, cost} = getAiEdit(params.editId);
-  const subject = params.photoCount > 1 ? `${name} on ${params.photoCount} photos` : name;
-  return `${subject} needs ${formatCount(cost * params.photoCount, 'credit')}.`;
-}
+type CreditStoreParams = AiEditSubject | undefined;
 
 export function CreditStoreScreen({route}: StaticScreenProps<CreditStoreParams>): ReactNode {
   const {haptics} = useAppContext().services;
@@ -66,7 +55,7 @@ export function CreditStoreScreen({route}: StaticScreenProps<CreditStoreParams>)
 
   return (
     <StackPage exitButton="close" footer={footer}>
-      <StoreHeader subtitle={getSubtitle(route.params)} />
+      <StoreHeader subject={route.params} />
       {loadError ? (
         <ErrorState error={loadError}>
           {isOnline && <Button label="Retry" isBusy={isFetching} onPress={refetch} />}

@@ -4,21 +4,30 @@ import {BalanceBanner, getBalanceLabel} from '../../components/BalanceBanner';
 import {CreditPill} from '../../components/CreditPill';
 import {PageHeading} from '../../components/PageHeading';
 import {useBalance} from '../../hooks/queries/useBalance';
+import type {AiEditSubject} from '../../hooks/useAiPreconditions';
 import {useIsShortScreen} from '../../hooks/useIsShortScreen';
+import {describeEditCost} from '../../text/aiJobText';
 import {describeBalance, formatBalance} from '../../text/balanceText';
 import {SPACING} from '../../theme/layout';
+import {ApproximationCard} from './ApproximationCard';
 
 interface StoreHeaderProps {
-  subtitle: string;
+  subject: AiEditSubject | undefined;
 }
 
 /** On a short screen the balance is a pill instead of the banner, so that all packs fit. */
-export function StoreHeader({subtitle}: StoreHeaderProps): ReactNode {
+export function StoreHeader({subject}: StoreHeaderProps): ReactNode {
   const {balance, isStale} = useBalance();
   const isShortScreen = useIsShortScreen();
+  const subtitle = subject
+    ? describeEditCost(subject.edit, subject.projectIds.length, 'needs')
+    : 'Credits pay for AI looks and retouches.';
   return (
     <>
       <View style={styles.row}>
+        {subject?.projectIds[0] && (
+          <ApproximationCard projectId={subject.projectIds[0]} edit={subject.edit} />
+        )}
         <View style={styles.heading}>
           <PageHeading title="Load more film">{subtitle}</PageHeading>
         </View>

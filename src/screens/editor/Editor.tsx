@@ -1,33 +1,61 @@
-import {type ReactNode, useState} from 'react';
-import type {AiEditId} from '../../catalog/aiEditIds';
+import {useIsFocused} from '@react-navigation/native';
+import {type ReactNode, useEffect, useState} from 'react';
+import {isAestheticId} from '../../catalog/aiEditIds';
+import type {AiEditChoice} from '../../catalog/aiEdits';
+import {useApproximation} from '../../hooks/queries/useApproximation';
 import type {Project} from '../../project/project';
-import {AiBar} from './ai/AiBar';
+import {findMatchingResult, getBaseResult, markBaseResultSeen} from '../../project/projectResults';
+import {useAppContext} from '../../providers/AppContextProvider';
+import {changeProject} from '../../workflows/projects/editProject';
+import {AiFailure} from './ai/AiFailure';
 import {AiProgress} from './ai/AiProgress';
 import {useAiEdits} from './ai/useAiEdits';
 import {EditorCanvas} from './canvas/EditorCanvas';
 import {useScenes} from './canvas/useScenes';
 import {CropEditor} from './crop/CropEditor';
 import {Dock} from './dock/Dock';
-import {ToolPanel} from './dock/ToolPanel';
-import type {PanelTool, Tool} from './dock/tools';
+import {ToolOptions, ToolPanel} from './dock/ToolPanel';
+import {getInitialTool, isAiTool, type Tool} from './dock/tools';
 import {EditorHeader} from './EditorHeader';
 import {ProjectErrorState} from './ProjectErrorState';
 import {useEditSession} from './useEditSession';
 
-interface EditorProps {
-  project: Project;
-  initialQueuedEditId: AiEditId | undefined;
+/** Returns the queued edit that the canvas previews: an aesthetic that the user does not own. */
+function getPreviewedEdit(project: Project, tool: Tool): AiEditChoice | null {
+  const edit = project.queuedEdit;
+  const isPreviewed =
+    edit && isAiTool(tool) && isAestheticId(edit.editId) && !findMatchingResult(project, edit);
+  return isPreviewed ? edit : null;
 }
 
-export function Editor({project, initialQueuedEditId}: EditorProps): ReactNode {
+/** The result that the canvas shows is no longer new. */
+function useSeenResult(project: Project): void {
+  const context = useAppContext();
+  const isUnseen = useIsFocused() && getBaseResult(project)?.isNew;
+  useEffect(() => {
+    if (isUnseen) {
+      changeProject(context, project.id, markBaseResultSeen);
+    }
+  }, [context, project.id, project.baseUri, isUnseen]);
+}
+
+interface EditorProps {
+  project: Project;
+}
+
+export function Editor({project}: EditorProps): ReactNode {
   const session = useEditSession(project);
-  const aiEdits = useAiEdits(project.id, initialQueuedEditId);
-  const {scenes, error} = useScenes(session);
-  const [panelTool, setPanelTool] = useState<PanelTool>(
-    initialQueuedEditId ? 'aesthetics' : 'filters',
-  );
+  const aiEdits = useAiEdits(project);
+  const [panelTool, setPanelTool] = useState(() => getInitialTool(project));
   const [isCropping, setIsCropping] = useState(false);
   const isProcessing = aiEdits.run !== undefined;
+  const previewedEdit = project.jobFailure ? null : getPreviewedEdit(project, panelTool);
+  const approximation = useApproximation(project, previewedEdit);
+  const {scenes, error} = useScenes(session, {
+    approximation,
+    comparesResults: panelTool === 'results',
+  });
+  useSeenResult(project);
 
   function selectTool(tool: Tool): void {
     setIsCropping(tool === 'crop');
@@ -35,6 +63,28 @@ export function Editor({project, initialQueuedEditId}: EditorProps): ReactNode {
       setPanelTool(tool);
     }
     session.selectedStickerId.set(null);
+  }
+
+  function renderControls(): ReactNode {
+    if (aiEdits.run) {
+      return <AiProgress run={aiEdits.run} onCancel={aiEdits.cancelEdit} />;
+    }
+    if (project.jobFailure) {
+      return (
+        <AiFailure project={project} failure={project.jobFailure} onRetry={aiEdits.applyEdit} />
+      );
+    }
+    const hasNewResult = project.aiResults.some(
+      ({isNew, path}) => isNew && path !== project.baseUri,
+    );
+    return (
+      <>
+        <ToolOptions tool={panelTool} session={session} aiEdits={aiEdits} />
+        <Dock tool={panelTool} hasNewResult={hasNewResult} onSelectTool={selectTool}>
+          <ToolPanel tool={panelTool} session={session} aiEdits={aiEdits} />
+        </Dock>
+      </>
+    );
   }
 
   if (error) {
@@ -45,35 +95,36 @@ export function Editor({project, initialQueuedEditId}: EditorProps): ReactNode {
       </>
     );
   }
+
   if (isCropping && scenes && !isProcessing) {
     return (
       <CropEditor
-        key={session.state.baseUri}
+        key={project.baseUri}
         session={session}
         image={scenes.edited.image}
         onExit={(nextTool = panelTool) => selectTool(nextTool)}
       />
     );
   }
+
   return (
     <>
-      <EditorHeader project={project} isDisabled={isProcessing} />
+      <EditorHeader
+        project={project}
+        isDisabled={isProcessing}
+        previewedEdit={
+          previewedEdit
+            ? {edit: previewedEdit, onApply: () => aiEdits.applyEdit(previewedEdit)}
+            : undefined
+        }
+      />
       <EditorCanvas
         session={session}
         scenes={scenes}
         isProcessing={isProcessing}
-        tool={panelTool}
+        isApproximate={approximation !== undefined}
       />
-      {aiEdits.run ? (
-        <AiProgress run={aiEdits.run} onCancel={aiEdits.cancelEdit} />
-      ) : (
-        <>
-          <AiBar session={session} aiEdits={aiEdits} />
-          <Dock tool={panelTool} onSelectTool={selectTool}>
-            <ToolPanel tool={panelTool} session={session} aiEdits={aiEdits} />
-          </Dock>
-        </>
-      )}
+      {renderControls()}
     </>
   );
 }

@@ -8,6 +8,7 @@ import type {Project} from '../../project/project';
 import {useAppContext} from '../../providers/AppContextProvider';
 import {SIZE, SPACING} from '../../theme/layout';
 import {changeHistory} from '../../workflows/projects/editProject';
+import type {PreviewedEdit} from './ai/UnappliedEditSheet';
 import {HistoryButton} from './history/HistoryButton';
 import {SaveButton} from './save/SaveButton';
 
@@ -15,9 +16,10 @@ interface EditorHeaderProps {
   project: Project;
   /** Disables everything that changes or saves the project. */
   isDisabled: boolean;
+  previewedEdit?: PreviewedEdit;
 }
 
-export function EditorHeader({project, isDisabled}: EditorHeaderProps): ReactNode {
+export function EditorHeader({project, isDisabled, previewedEdit}: EditorHeaderProps): ReactNode {
   const context = useAppContext();
   const navigation = useNavigation();
 
@@ -44,7 +46,7 @@ export function EditorHeader({project, isDisabled}: EditorHeaderProps): ReactNod
       <HistoryButton project={project} isDisabled={isDisabled} />
       <View style={styles.trailing}>
         <BalanceChip />
-        <SaveButton project={project} isDisabled={isDisabled} />
+        <SaveButton previewedEdit={previewedEdit} project={project} isDisabled={isDisabled} />
       </View>
     </View>
   );

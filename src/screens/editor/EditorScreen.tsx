@@ -2,7 +2,6 @@ import {type StaticScreenProps, useNavigation} from '@react-navigation/native';
 import {useQuery} from '@tanstack/react-query';
 import {type ReactNode, useEffect} from 'react';
 import {useStore} from 'zustand';
-import type {AiEditId} from '../../catalog/aiEditIds';
 import {Screen} from '../../components/Screen';
 import {useAppContext} from '../../providers/AppContextProvider';
 import {closeProject} from '../../workflows/projects/closeProject';
@@ -10,10 +9,10 @@ import {showErrorToast} from '../../workflows/toasts';
 import {Editor} from './Editor';
 import {ProjectDeletedState, ProjectErrorState} from './ProjectErrorState';
 
-type EditorScreenProps = StaticScreenProps<{projectId: string; queuedEditId?: AiEditId}>;
+type EditorScreenProps = StaticScreenProps<{projectId: string}>;
 
 export function EditorScreen({route}: EditorScreenProps): ReactNode {
-  const {projectId, queuedEditId} = route.params;
+  const {projectId} = route.params;
   const context = useAppContext();
   const navigation = useNavigation();
   const {projects} = context.stores;
@@ -40,7 +39,7 @@ export function EditorScreen({route}: EditorScreenProps): ReactNode {
   if (project) {
     return (
       <Screen>
-        <Editor project={project} initialQueuedEditId={queuedEditId} />
+        <Editor project={project} />
       </Screen>
     );
   }

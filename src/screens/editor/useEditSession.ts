@@ -1,38 +1,45 @@
 import {useCallback, useEffect, useMemo} from 'react';
 import {type SharedValue, useSharedValue} from 'react-native-reanimated';
-import {computeEditState, type EditState} from '../../project/editState';
+import {getEditState} from '../../project/editState';
 import type {LocalEdit} from '../../project/op';
 import type {Project} from '../../project/project';
+import {getVisibleEdits, type VisibleEdits} from '../../project/visibleEdits';
 import {useAppContext} from '../../providers/AppContextProvider';
 import {commitEdit} from '../../workflows/projects/editProject';
 
-/** The part of the edit state that a gesture changes. */
-export type LiveEdits = Pick<EditState, 'filter' | 'adjust' | 'stickers'>;
+/** The part of the visible edits that a gesture changes. */
+export type LiveEdits = Pick<VisibleEdits, 'filter' | 'adjust' | 'stickers'>;
 
 /** What the Editor's canvas and tools share. */
 export interface EditSession {
   project: Project;
   /** The result of the committed ops. */
-  state: EditState;
-  /** `state` plus the gesture in progress. Gestures write it and the canvas draws it, without React. */
+  edits: VisibleEdits;
+  /** `edits` plus the gesture in progress. Gestures write it and the canvas draws it, without React. */
   liveEdits: SharedValue<LiveEdits>;
   selectedStickerId: SharedValue<string | null>;
+  /** True while the user holds the photo or the compare button. */
+  isComparing: SharedValue<boolean>;
   commitEdit: (edit: LocalEdit) => void;
 }
 
 export function useEditSession(project: Project): EditSession {
   const context = useAppContext();
-  const {id, baseState, ops} = project;
-  const state = useMemo(() => computeEditState(baseState, ops), [baseState, ops]);
-  const {filter, adjust, stickers} = state;
+  const {id, sourceUri, sourceSize, aiResults, baseState, ops} = project;
+  const edits = useMemo(
+    () => getVisibleEdits({sourceUri, sourceSize, aiResults}, getEditState({baseState, ops})),
+    [sourceUri, sourceSize, aiResults, baseState, ops],
+  );
+  const {filter, adjust, stickers} = edits;
   const liveEdits = useSharedValue<LiveEdits>({filter, adjust, stickers});
   useEffect(() => liveEdits.set({filter, adjust, stickers}), [liveEdits, filter, adjust, stickers]);
 
   return {
     project,
-    state,
+    edits,
     liveEdits,
     selectedStickerId: useSharedValue<string | null>(null),
+    isComparing: useSharedValue(false),
     commitEdit: useCallback(edit => commitEdit(context, id, edit), [context, id]),
   };
 }

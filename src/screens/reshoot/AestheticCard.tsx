@@ -1,5 +1,5 @@
 import type {ReactNode} from 'react';
-import {Image, StyleSheet, Text, View} from 'react-native';
+import {Image, StyleSheet, View} from 'react-native';
 import {AESTHETICS} from '../../catalog/aesthetics';
 import type {AestheticId} from '../../catalog/aiEditIds';
 import {AppText} from '../../components/AppText';
@@ -7,7 +7,7 @@ import {PressableScale} from '../../components/PressableScale';
 import {useAppContext} from '../../providers/AppContextProvider';
 import {FIXED_COLORS} from '../../theme/colors';
 import {RADIUS, SPACING} from '../../theme/layout';
-import {FONT_FAMILIES, MAX_CONTROL_FONT_SCALE} from '../../theme/typography';
+import {MAX_CONTROL_FONT_SCALE} from '../../theme/typography';
 
 interface AestheticCardProps {
   aestheticId: AestheticId;
@@ -19,15 +19,14 @@ export function AestheticCard({aestheticId, onPress}: AestheticCardProps): React
   const {LinearGradient} = useAppContext().services;
   const {name, mood, previewAsset} = AESTHETICS[aestheticId];
   const hasWhiteBorder = aestheticId === 'summer-instant';
-  const hasLetterbox = aestheticId === 'movie-still';
-  const isFullBleed = !hasWhiteBorder && !hasLetterbox;
+
   return (
     <PressableScale
       aria-label={`${name}. ${mood}`}
       onPress={onPress}
       style={[styles.card, hasWhiteBorder && styles.whiteCard]}
     >
-      {isFullBleed && (
+      {!hasWhiteBorder && (
         <View style={styles.fullBleedPhoto}>
           <Image source={previewAsset} style={styles.photo} />
           <LinearGradient
@@ -42,15 +41,10 @@ export function AestheticCard({aestheticId, onPress}: AestheticCardProps): React
         </View>
       )}
       <View style={styles.pictureArea}>
-        {!isFullBleed && (
-          <View style={hasWhiteBorder ? styles.borderedPhoto : styles.letterboxedPhoto}>
+        {hasWhiteBorder && (
+          <View style={styles.borderedPhoto}>
             <Image source={previewAsset} style={styles.photo} />
           </View>
-        )}
-        {aestheticId === 'y2k-digicam-flash' && (
-          <Text allowFontScaling={false} style={styles.dateStamp}>
-            {'03  8  14'}
-          </Text>
         )}
       </View>
       <View style={styles.caption}>
@@ -80,19 +74,11 @@ const styles = StyleSheet.create({
     backgroundColor: FIXED_COLORS.overlayOpaque,
     overflow: 'hidden',
   },
-  pictureArea: {aspectRatio: 1.08, justifyContent: 'flex-end'},
+  pictureArea: {aspectRatio: 1.08},
   fullBleedPhoto: {position: 'absolute', width: '100%', aspectRatio: 4 / 5},
   whiteCard: {backgroundColor: FIXED_COLORS.paper},
   borderedPhoto: {flex: 1, marginTop: SPACING.md, marginHorizontal: SPACING.md},
-  letterboxedPhoto: {flex: 1, marginTop: 26},
   photo: {position: 'absolute', width: '100%', height: '100%'},
-  dateStamp: {
-    alignSelf: 'flex-end',
-    marginRight: SPACING.md,
-    fontFamily: FONT_FAMILIES.sevenSegment,
-    fontSize: 11,
-    color: FIXED_COLORS.dateStamp,
-  },
   caption: {
     gap: 1,
     paddingLeft: SPACING.md,

@@ -3,6 +3,7 @@ import {type ReactNode, useRef, useState} from 'react';
 import {Image, ScrollView, StyleSheet, View} from 'react-native';
 import logoArtwork from '../../assets/artwork/logo.png';
 import {AESTHETIC_IDS, type AestheticId} from '../../catalog/aiEditIds';
+import {createDefaultChoice} from '../../catalog/aiEdits';
 import {AppText} from '../../components/AppText';
 import {BalanceChip} from '../../components/BalanceChip';
 import {BusyOverlay} from '../../components/BusyOverlay';
@@ -16,12 +17,14 @@ import {useToastOffset} from '../../hooks/useToastOffset';
 import {useAppContext} from '../../providers/AppContextProvider';
 import {useTheme} from '../../providers/ThemeProvider';
 import {GRID_GAP, PAGE_MARGIN, SPACING} from '../../theme/layout';
+import {queueAiEdit} from '../../workflows/projects/editProject';
 import {AestheticCard} from './AestheticCard';
 import {SourceSheet} from './SourceSheet';
 
 export function ReshootScreen(): ReactNode {
   const navigation = useNavigation();
-  const {LinearGradient} = useAppContext().services;
+  const context = useAppContext();
+  const {LinearGradient} = context.services;
   const {palette} = useTheme();
   const {reservedHeight} = useTabBarLayout();
   useToastOffset(reservedHeight);
@@ -33,7 +36,10 @@ export function ReshootScreen(): ReactNode {
 
   function openLibrary(): void {
     setSelection(null);
-    pickPhoto(projectId => navigation.navigate('Editor', {projectId, queuedEditId: aestheticId}));
+    pickPhoto(projectId => {
+      queueAiEdit(context, projectId, aestheticId ? createDefaultChoice(aestheticId) : null);
+      navigation.navigate('Editor', {projectId});
+    });
   }
 
   function openCamera(): void {

@@ -1,16 +1,15 @@
-import isEqual from 'fast-deep-equal';
-import type {AiEditId} from '../../catalog/aiEditIds';
+import type {AiEditChoice} from '../../catalog/aiEdits';
 import {selectAiInput} from '../../project/aiInput';
-import {computeCroppedSize} from '../../project/crop';
+import {computeCroppedSize, isSameRegion} from '../../project/crop';
 import {NO_CROP} from '../../project/cropParams';
-import {getEditState, type Project} from '../../project/project';
+import type {Project} from '../../project/project';
 import {getProjectFilePath} from '../../project/projectFiles';
 import {drawPhoto, getImageSize} from '../../renderer/drawPhoto';
 import type {ImageEncoding, TemporaryImage} from '../../services/imaging';
 import type {AppContext} from '../AppContext';
 import {encodeDrawing, runWithImage} from '../images/imageFiles';
 
-const UPLOAD_MAX_EDGE_PX = 2048;
+export const UPLOAD_MAX_EDGE_PX = 2048;
 const UPLOAD_ENCODING: ImageEncoding = {format: 'jpeg', quality: 85};
 const INTERMEDIATE_ENCODING: ImageEncoding = {format: 'jpeg', quality: 97};
 
@@ -21,15 +20,15 @@ const INTERMEDIATE_ENCODING: ImageEncoding = {format: 'jpeg', quality: 97};
 export function createJobInput(
   context: AppContext,
   project: Project,
-  editId: AiEditId,
+  edit: AiEditChoice,
 ): Promise<TemporaryImage> {
   const {fileStorage, imageResizer} = context.services;
-  const {path, crop} = selectAiInput(getEditState(project), editId);
+  const {path, crop} = selectAiInput(project, edit);
   const intermediatePath = getProjectFilePath(project.id, 'cropped');
   return context.enqueueImageTask(async () => {
     const cropped = await runWithImage(context, fileStorage.getUri(path), async image => {
       const size = computeCroppedSize(crop, getImageSize(image));
-      if (isEqual(crop, NO_CROP)) {
+      if (isSameRegion(crop, NO_CROP)) {
         return {...size, uri: fileStorage.getUri(path)};
       }
       const base64 = await encodeDrawing(context, size, INTERMEDIATE_ENCODING, canvas =>

@@ -1,70 +1,71 @@
-import {onlineManager} from '@tanstack/react-query';
-import {type AiJobErrorCode, hasAiJobErrorCode} from '../../api/AiJobError';
-import type {PendingJob} from '../../project/project';
+import type {AiEditChoice} from '../../catalog/aiEdits';
+import {isAwaitingResult, type PendingJob} from '../../project/pendingJob';
+import type {Project} from '../../project/project';
+import {findRecoverableJob} from '../../project/projectJobs';
 import {type AiJobOutcome, findRun} from '../../store/aiJobStore';
 import type {AppContext} from '../AppContext';
-import {loadPendingJobs} from './pendingJobRecords';
+import {dismissJobFailure, getLoadedProject, loadPendingJobs} from './jobRecords';
 import {settleJob} from './settleJob';
 import {trackRun} from './trackRun';
 
-const UNCHARGED_ERROR_CODES: AiJobErrorCode[] = [
-  'refused',
-  'model_error',
-  'timeout',
-  'result_expired',
-  'unknown_job',
-];
-
-/** Settles a stored job, or joins the run that is already settling it. */
+/** Settles a stored job in the background, or joins the run that is already settling it. */
 export function resumeJob(
   context: AppContext,
   projectId: string,
-  job: PendingJob,
-  {isForeground}: {isForeground: boolean},
+  {jobId, edit, startedAt}: PendingJob,
 ): Promise<AiJobOutcome> {
-  const {jobId, editId, startedAt} = job;
-  const currentRun = findRun(context.stores.aiJobs.getState(), jobId);
-  const run = {projectId, jobId, editId, startedAt, phase: 'processing', isForeground} as const;
+  const run = {
+    projectId,
+    jobId,
+    edit,
+    startedAt,
+    phase: 'processing',
+    isForeground: false,
+  } as const;
   return (
-    currentRun?.outcome ??
-    trackRun(context, run, signal => settleJob(context, projectId, job, signal))
+    findRun(context.stores.aiJobs.getState(), jobId)?.outcome ??
+    trackRun(context, run, signal => settleJob(context, run, signal))
   );
 }
 
-/** Resumes the jobs that a kill interrupted, and retries cancellations and downloads. */
-export async function resumePendingJobs(context: AppContext): Promise<void> {
-  if (!onlineManager.isOnline()) {
-    return;
-  }
-  const outcomes: Promise<AiJobOutcome>[] = [];
-  for (const projectId of context.stores.projects.index.getState().idsWithPendingJobs) {
-    for (const job of await loadPendingJobs(context, projectId)) {
-      outcomes.push(resumeJob(context, projectId, job, {isForeground: !job.isCancelRequested}));
-    }
-  }
-  await Promise.all(outcomes);
-}
-
 /**
- * Call this before repeating a failed edit: its job may have a paid result on the server.
- * Resolves with that job's outcome, or with null when the edit needs a new job.
+ * Continues the unfinished job of `edit` with its progress showing, at no cost. Returns null when
+ * there is none, and a retry therefore needs a new job.
  */
-export async function recoverFailedJob(
+export function recoverJob(
   context: AppContext,
-  projectId: string,
-  editId: PendingJob['editId'],
-): Promise<AiJobOutcome | null> {
-  const jobs = await loadPendingJobs(context, projectId);
-  const job = jobs.filter(candidate => candidate.editId === editId).at(-1);
+  project: Project,
+  edit: AiEditChoice,
+): Promise<AiJobOutcome> | null {
+  const job = findRecoverableJob(project, edit);
   if (!job) {
     return null;
   }
-  // A background run may be settling the job already. The user now waits for it.
-  const {setFailure, updateRun} = context.stores.aiJobs.getState();
-  setFailure(projectId, undefined);
-  updateRun(job.jobId, {isForeground: true});
-  const outcome = await resumeJob(context, projectId, job, {isForeground: true});
-  const isUncharged =
-    outcome.status === 'failed' && hasAiJobErrorCode(outcome.error, UNCHARGED_ERROR_CODES);
-  return isUncharged ? null : outcome;
+  dismissJobFailure(context, project.id);
+  const outcome = resumeJob(context, project.id, job);
+  context.stores.aiJobs.getState().updateRun(job.jobId, {isForeground: true});
+  return outcome;
+}
+
+/** Resumes each pending job whose backoff has elapsed by `nowMs`. By default that is every job. */
+export async function resumePendingJobs(
+  context: AppContext,
+  nowMs: number = Infinity,
+): Promise<void> {
+  const {aiJobs, projects} = context.stores;
+  const outcomes: Promise<AiJobOutcome>[] = [];
+  for (const projectId of projects.index.getState().idsWithPendingJobs) {
+    for (const job of await loadPendingJobs(context, projectId)) {
+      const backoff = aiJobs.getState().backoffByJobId.get(job.jobId);
+      if (findRun(aiJobs.getState(), job.jobId) || (backoff && backoff.retryAtMs > nowMs)) {
+        continue;
+      }
+      outcomes.push(resumeJob(context, projectId, job));
+      // A job that a kill interrupted shows its progress again. A retry shows none.
+      const hasFailed =
+        backoff || getLoadedProject(context, projectId)?.jobFailure?.jobId === job.jobId;
+      aiJobs.getState().updateRun(job.jobId, {isForeground: !hasFailed && isAwaitingResult(job)});
+    }
+  }
+  await Promise.all(outcomes);
 }

@@ -1,60 +1,119 @@
+import {onlineManager} from '@tanstack/react-query';
+import isEqual from 'fast-deep-equal';
 import {v4 as createRandomUuid} from 'uuid';
-import type {AiEditId} from '../../catalog/aiEditIds';
-import {createPendingJob, findEquivalentJob} from '../../project/pendingJobs';
+import {AiJobError} from '../../api/AiJobError';
+import {ApiError, type ApiErrorCode, NetworkError} from '../../api/errors';
+import {type AiEditChoice, getChosenEdit} from '../../catalog/aiEdits';
+import type {PendingJob} from '../../project/pendingJob';
+import type {Project} from '../../project/project';
+import {createPendingJob, findPendingJob} from '../../project/projectJobs';
 import type {TemporaryImage} from '../../services/imaging';
 import {type AiJobOutcome, findForegroundRun} from '../../store/aiJobStore';
 import type {AppContext} from '../AppContext';
 import {refreshCredits} from '../balance';
-import {isJobPending} from './pendingJobRecords';
-import {resumeJob} from './resumeAiJobs';
+import {storeTemporaryImage} from '../images/imageFiles';
+import {logError} from '../logError';
+import {createJobInput} from './createJobInput';
+import {dismissJobFailure, dispatchJobEvent, getLoadedProject} from './jobRecords';
+import {recoverJob, resumeJob} from './resumeAiJobs';
 import {settleJob} from './settleJob';
-import {submitJob} from './submitJob';
 import {trackRun} from './trackRun';
 
-/**
- * Settles a pending job of the same edit and history, so that one result is never paid for twice.
- * Resolves with whether that job delivered its result, and rejects while its end is unknown.
- */
-async function settleEquivalentJob(
+/** The server may have created the job before it failed with one of these. */
+const INCONCLUSIVE_CODES: ApiErrorCode[] = ['internal_error', 'database_unavailable'];
+
+/** A cancelled job holds its credits until the server hears of the cancellation. */
+async function sendEarlierCancellations(
+  context: AppContext,
+  project: Project,
+  job: PendingJob,
+): Promise<void> {
+  for (const earlierJob of project.pendingJobs) {
+    if (earlierJob.status === 'cancelling' && isEqual(earlierJob.edit, job.edit)) {
+      await resumeJob(context, project.id, earlierJob);
+      if (findPendingJob(getLoadedProject(context, project.id), earlierJob.jobId)) {
+        throw new AiJobError('cancellation_unsent', earlierJob.jobId);
+      }
+    }
+  }
+}
+
+function assertCanUpload({stores}: AppContext, jobId: string, signal: AbortSignal): void {
+  if (signal.aborted) {
+    throw new AiJobError('unknown_job', jobId);
+  }
+  if (!stores.settings.getState().aiConsent) {
+    throw new AiJobError('consent_required', jobId);
+  }
+  if (!onlineManager.isOnline()) {
+    throw new NetworkError('offline', `job ${jobId} was not sent because the device is offline`);
+  }
+}
+
+/** Rejects only when the server has no job. After a lost response, the first poll finds out. */
+async function uploadJob(context: AppContext, job: PendingJob, signal: AbortSignal): Promise<void> {
+  try {
+    await context.api.createJob({...job, expectedCost: getChosenEdit(job.edit).cost}, signal);
+    context.stores.aiJobs.getState().updateRun(job.jobId, {phase: 'processing'});
+  } catch (error) {
+    if (error instanceof ApiError && !INCONCLUSIVE_CODES.includes(error.code)) {
+      throw error;
+    }
+    logError(context, error);
+  }
+}
+
+/** Persists the job and then uploads its image. No other function sends an image. */
+async function submitJob(
   context: AppContext,
   projectId: string,
-  editId: AiEditId,
-): Promise<boolean> {
-  const job = findEquivalentJob(await context.stores.projects.getProject(projectId), editId);
-  if (!job) {
-    return false;
+  job: PendingJob,
+  input: TemporaryImage,
+  signal: AbortSignal,
+): Promise<void> {
+  try {
+    await storeTemporaryImage(context, input, job.inputPath);
+    await context.stores.projects.updateProject(projectId, project => ({
+      ...project,
+      pendingJobs: [...project.pendingJobs, job],
+    }));
+    assertCanUpload(context, job.jobId, signal);
+    await uploadJob(context, job, signal);
+  } catch (error) {
+    await dispatchJobEvent(context, {projectId, jobId: job.jobId}, {type: 'ended'});
+    // The store deletes only the files of a record that it has written.
+    await context.services.fileStorage.deletePath(job.inputPath);
+    throw error;
   }
-  const outcome = await resumeJob(context, projectId, job, {isForeground: false});
-  if (outcome.status === 'failed' && isJobPending(context, projectId, job.jobId)) {
-    throw outcome.error;
-  }
-  return outcome.status === 'succeeded';
 }
 
 /**
- * Runs an AI edit on the project. A call while the project has a running job joins that job.
- * `preparedInput` is the result of `createJobInput` for this edit, if the caller already has it.
+ * Runs `edit` on the project. It joins the project's running job or continues an unfinished job of
+ * `edit` instead, if there is one. `preparedInput` is the result of `createJobInput` for `edit`.
  */
-export function runAiJob(
+export async function runAiJob(
   context: AppContext,
   projectId: string,
-  editId: AiEditId,
+  edit: AiEditChoice,
   preparedInput?: TemporaryImage,
 ): Promise<AiJobOutcome> {
-  const currentRun = findForegroundRun(context.stores.aiJobs.getState(), projectId);
-  if (currentRun) {
-    return currentRun.outcome;
+  const project = await context.stores.projects.getProject(projectId);
+  const earlierOutcome =
+    findForegroundRun(context.stores.aiJobs.getState(), projectId)?.outcome ??
+    recoverJob(context, project, edit);
+  if (earlierOutcome) {
+    return earlierOutcome;
   }
-  const identity = {jobId: createRandomUuid(), editId, startedAt: new Date().toISOString()};
+
+  const identity = {jobId: createRandomUuid(), edit, startedAt: new Date().toISOString()};
+  const job = createPendingJob(project, identity);
   const run = {...identity, projectId, phase: 'uploading', isForeground: true} as const;
   return trackRun(context, run, async signal => {
-    if (await settleEquivalentJob(context, projectId, editId)) {
-      return;
-    }
-    const project = await context.stores.projects.getProject(projectId);
-    const job = createPendingJob(project, identity);
-    await submitJob(context, project, job, signal, preparedInput);
+    await dismissJobFailure(context, projectId);
+    await sendEarlierCancellations(context, project, job);
+    const input = preparedInput ?? (await createJobInput(context, project, edit));
+    await submitJob(context, projectId, job, input, signal);
     refreshCredits(context);
-    await settleJob(context, projectId, job, signal);
+    await settleJob(context, run, signal);
   });
 }

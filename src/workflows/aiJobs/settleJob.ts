@@ -1,62 +1,102 @@
-import {AiJobError, type AiJobErrorCode} from '../../api/AiJobError';
-import type {AiJob} from '../../api/apiClient';
+import {AiJobError} from '../../api/AiJobError';
 import {hasApiErrorCode} from '../../api/errors';
-import type {PendingJob} from '../../project/project';
+import {getErrorCode} from '../../api/getErrorCode';
+import type {JobEvent, PendingJob} from '../../project/pendingJob';
+import {getResultPath} from '../../project/projectFiles';
+import {findPendingJob} from '../../project/projectJobs';
+import {getImageSize} from '../../renderer/drawPhoto';
 import type {AppContext} from '../AppContext';
-import {discardPendingJob, isJobPending, recordCancelRequest} from './pendingJobRecords';
-import {storeJobResult} from './storeJobResult';
-import {waitForJob} from './waitForJob';
+import {runWithImage} from '../images/imageFiles';
+import {logError} from '../logError';
+import {dispatchJobEvent, getLoadedProject, type JobReference} from './jobRecords';
+import {getFinalEvent, pollJob} from './pollJob';
 
-/** Returns the job with its final status, or null when it belongs to another owner. */
-async function requestCancellation(
+async function downloadResult(
   context: AppContext,
-  projectId: string,
-  jobId: string,
-): Promise<AiJob | null> {
-  await recordCancelRequest(context, projectId, jobId);
+  {projectId, jobId}: JobReference,
+  resultUrl: string,
+): Promise<JobEvent> {
+  const path = getResultPath(projectId, jobId);
   try {
-    return await context.api.cancelJob(jobId);
-  } catch (error) {
-    if (hasApiErrorCode(error, 'not_found')) {
-      return null;
+    if ((await context.api.downloadJobResult(resultUrl, path)) === 200) {
+      const size = await runWithImage(
+        context,
+        context.services.fileStorage.getUri(path),
+        getImageSize,
+      );
+      return {type: 'resultStored', path, size};
     }
-    throw error;
+    const job = await context.api.getJob(jobId);
+    if (!job.resultUrl) {
+      return getFinalEvent(job);
+    }
+  } catch (error) {
+    logError(context, error);
+    if (hasApiErrorCode(error, 'not_found')) {
+      return {type: 'ended', cause: {errorCode: 'owner_changed'}};
+    }
+    if (getErrorCode(error) === 'storage_full') {
+      throw new AiJobError('result_storage_full', jobId);
+    }
+  }
+  throw new AiJobError('download_failed', jobId);
+}
+
+/** The server refuses only when the result was requested before. */
+async function sendCancellation({api}: AppContext, jobId: string): Promise<JobEvent> {
+  const {resultUrl} = await api.cancelJob(jobId);
+  return resultUrl ? {type: 'cancelRefused', resultUrl} : {type: 'ended'};
+}
+
+/** The confirmation makes the charge final, so the record with the result is written first. */
+async function sendConfirmation(
+  {api, stores}: AppContext,
+  {projectId, jobId}: JobReference,
+): Promise<JobEvent> {
+  await stores.projects.writeChanges(projectId);
+  await api.confirmJobResult(jobId);
+  return {type: 'ended'};
+}
+
+/** The job of an earlier owner needs no further request: the server refunds it when it expires. */
+function endForeignJob(error: unknown): JobEvent {
+  if (hasApiErrorCode(error, 'not_found')) {
+    return {type: 'ended'};
+  }
+  throw error;
+}
+
+function runStep(
+  context: AppContext,
+  reference: JobReference,
+  job: PendingJob,
+  signal: AbortSignal,
+): Promise<JobEvent> {
+  const {updateRun} = context.stores.aiJobs.getState();
+  switch (job.status) {
+    case 'running':
+      return pollJob(context, job.jobId, signal);
+    case 'downloading':
+      updateRun(job.jobId, {phase: 'downloading', isWaitingForConnection: false});
+      return downloadResult(context, reference, job.resultUrl);
+    case 'cancelling':
+      updateRun(job.jobId, {isForeground: false});
+      return sendCancellation(context, job.jobId).catch(endForeignJob);
+    case 'confirming':
+      updateRun(job.jobId, {isForeground: false});
+      return sendConfirmation(context, reference).catch(endForeignJob);
   }
 }
 
-function getFailureCode(job: AiJob | null): AiJobErrorCode {
-  if (!job) {
-    return 'owner_changed';
-  }
-  if (!job.editId) {
-    return 'unknown_job';
-  }
-  return job.status === 'succeeded' ? 'sent_result_expired' : (job.error ?? 'timeout');
-}
-
-/**
- * Waits for the job to end, and cancels it on abort or timeout. The server's final status decides:
- * this resolves when it has stored a result, and otherwise rejects.
- */
+/** Runs the step of each status until the job has ended. After a rejection the job stays pending. */
 export async function settleJob(
   context: AppContext,
-  projectId: string,
-  pendingJob: PendingJob,
+  reference: JobReference,
   signal: AbortSignal,
 ): Promise<void> {
-  const {updateRun} = context.stores.aiJobs.getState();
-  const {jobId, isCancelRequested} = pendingJob;
-  updateRun(jobId, {phase: 'processing'});
-  const endedJob = isCancelRequested ? null : await waitForJob(context, jobId, signal);
-  const job = endedJob ?? (await requestCancellation(context, projectId, jobId));
-  if (!job?.resultUrl) {
-    await discardPendingJob(context, projectId, pendingJob);
-    throw new AiJobError(getFailureCode(job), jobId);
+  const job = findPendingJob(getLoadedProject(context, reference.projectId), reference.jobId);
+  if (job) {
+    await dispatchJobEvent(context, reference, await runStep(context, reference, job, signal));
+    await settleJob(context, reference, signal);
   }
-  if (!isJobPending(context, projectId, jobId)) {
-    // The server refunds an expired result only if it was never downloaded.
-    throw new Error(`job ${jobId} was discarded with project ${projectId}`);
-  }
-  updateRun(jobId, {phase: 'downloading'});
-  await storeJobResult(context, projectId, pendingJob, job.resultUrl);
 }

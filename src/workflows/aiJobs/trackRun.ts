@@ -1,48 +1,51 @@
-import {type AiJobErrorCode, hasAiJobErrorCode} from '../../api/AiJobError';
+import {clamp} from '../../project/geometry';
+import type {Project} from '../../project/project';
 import {type AiJobOutcome, type AiJobRun, findRun} from '../../store/aiJobStore';
 import type {AppContext} from '../AppContext';
 import {refreshCredits} from '../balance';
-import {recordCancelRequest} from './pendingJobRecords';
+import {logError} from '../logError';
+import {getFailureCause, getLoadedProject, updateJobRecord} from './jobRecords';
+
+const MIN_RETRY_DELAY_MS = 15_000;
+const MAX_RETRY_DELAY_MS = 30 * 60_000;
 
 type RunDescription = Omit<AiJobRun, 'abortController' | 'outcome'>;
 type RunTask = (signal: AbortSignal) => Promise<void>;
 
-/** These errors end the offer of a free retry, so a background run reports them too. */
-const RESULT_UNAVAILABLE_CODES: AiJobErrorCode[] = [
-  'result_expired',
-  'sent_result_expired',
-  'owner_changed',
-];
+function getOutcome(project: Project | undefined, jobId: string): AiJobOutcome {
+  if (project?.aiResults.some(result => result.jobId === jobId)) {
+    return {status: 'succeeded'};
+  }
+  return project?.jobFailure?.jobId === jobId
+    ? {status: 'failed', ...project.jobFailure}
+    : {status: 'cancelled'};
+}
 
 async function executeRun(
   context: AppContext,
-  {projectId, jobId, editId}: RunDescription,
-  task: RunTask,
-  signal: AbortSignal,
+  {projectId, jobId, edit}: RunDescription,
+  task: Promise<void>,
 ): Promise<AiJobOutcome> {
   const {aiJobs} = context.stores;
-  const {removeRun, setFailure} = aiJobs.getState();
+  const {backoffByJobId, removeRun} = aiJobs.getState();
   try {
-    await task(signal);
-    if (aiJobs.getState().failureByProjectId[projectId]?.editId === editId) {
-      setFailure(projectId, undefined);
-    }
-    return {status: 'succeeded'};
+    await task;
   } catch (error) {
-    // If the job is still pending, its final status is unknown. The background sync cancels it.
-    await recordCancelRequest(context, projectId, jobId);
-    if (signal.aborted) {
-      return {status: 'cancelled'};
+    logError(context, error);
+    const delayMs = clamp(
+      2 * (backoffByJobId.get(jobId)?.delayMs ?? 0),
+      MIN_RETRY_DELAY_MS,
+      MAX_RETRY_DELAY_MS,
+    );
+    backoffByJobId.set(jobId, {delayMs, retryAtMs: Date.now() + delayMs});
+    if (findRun(aiJobs.getState(), jobId)?.isForeground) {
+      const jobFailure = {jobId, edit, ...getFailureCause(error)};
+      await updateJobRecord(context, projectId, project => ({...project, jobFailure}));
     }
-    const isResultUnavailable = hasAiJobErrorCode(error, RESULT_UNAVAILABLE_CODES);
-    if (isResultUnavailable || findRun(aiJobs.getState(), jobId)?.isForeground) {
-      setFailure(projectId, {editId, error});
-    }
-    return {status: 'failed', error};
-  } finally {
-    removeRun(jobId);
-    refreshCredits(context);
   }
+  removeRun(jobId);
+  refreshCredits(context);
+  return getOutcome(getLoadedProject(context, projectId), jobId);
 }
 
 /** Lists the run in the store while `task` runs, and records its failure. Never rejects. */
@@ -51,12 +54,9 @@ export function trackRun(
   run: RunDescription,
   task: RunTask,
 ): Promise<AiJobOutcome> {
-  const {addRun, setFailure} = context.stores.aiJobs.getState();
   const abortController = new AbortController();
-  if (run.isForeground) {
-    setFailure(run.projectId, undefined);
-  }
-  const outcome = executeRun(context, run, task, abortController.signal);
-  addRun({...run, abortController, outcome});
+  // The task starts after `addRun`, because it updates the run.
+  const outcome = executeRun(context, run, Promise.resolve(abortController.signal).then(task));
+  context.stores.aiJobs.getState().addRun({...run, abortController, outcome});
   return outcome;
 }

@@ -17,7 +17,7 @@ export async function runBatch(context: AppContext, projectIds: string[]): Promi
 
 /**
  * Retries those of the items that cost nothing more, and returns the ids of the others, which
- * each need a new job. Rejects when the state of an earlier job cannot be learned.
+ * each need a new job.
  */
 export async function retryPaidItems(
   context: AppContext,
@@ -31,10 +31,6 @@ export async function retryPaidItems(
     context,
     projectIds.filter((_id, index) => outcomes[index]?.status === 'succeeded'),
   );
-  const failure = outcomes.find(outcome => outcome?.status === 'failed');
-  if (failure) {
-    throw failure.error;
-  }
   return projectIds.filter((_id, index) => outcomes[index] === null);
 }
 

@@ -1,11 +1,13 @@
 import {onlineManager} from '@tanstack/react-query';
 import type {AestheticId} from '../../catalog/aiEditIds';
+import {createDefaultChoice} from '../../catalog/aiEdits';
 import type {TemporaryImage} from '../../services/imaging';
 import type {AiJobOutcome} from '../../store/aiJobStore';
 import type {BatchItem} from '../../store/batchStore';
+import {describeJobFailure} from '../../text/aiJobText';
 import {getErrorMessage} from '../../text/errorMessages';
 import {createJobInput} from '../aiJobs/createJobInput';
-import {recoverFailedJob} from '../aiJobs/resumeAiJobs';
+import {recoverJob} from '../aiJobs/resumeAiJobs';
 import {runAiJob} from '../aiJobs/runAiJob';
 import type {AppContext} from '../AppContext';
 import {markProjectSaved} from '../projects/saveProject';
@@ -17,10 +19,11 @@ export async function recoverPaidJob(
   projectId: string,
   aestheticId: AestheticId,
 ): Promise<AiJobOutcome | null> {
-  const outcome = await recoverFailedJob(context, projectId, aestheticId);
   // The background sync may have stored the result before this call.
   const project = await context.stores.projects.getProject(projectId);
-  return project.aestheticId ? {status: 'succeeded'} : outcome;
+  return project.aestheticId
+    ? {status: 'succeeded'}
+    : recoverJob(context, project, createDefaultChoice(aestheticId));
 }
 
 /** Resolves with null when the device is offline, which returns the item to the queue. */
@@ -42,7 +45,7 @@ async function runItemJob(
     return paidOutcome;
   }
   return findItem(context, projectId)?.status === 'running'
-    ? runAiJob(context, projectId, aestheticId, input)
+    ? runAiJob(context, projectId, createDefaultChoice(aestheticId), input)
     : {status: 'cancelled'};
 }
 
@@ -53,7 +56,11 @@ async function applyAesthetic(
   aestheticId: AestheticId,
 ): Promise<AiJobOutcome | null> {
   const {batches, projects} = context.stores;
-  const input = await createJobInput(context, await projects.getProject(projectId), aestheticId);
+  const input = await createJobInput(
+    context,
+    await projects.getProject(projectId),
+    createDefaultChoice(aestheticId),
+  );
   try {
     return await batches.enqueueJobTask(() => runItemJob(context, projectId, aestheticId, input));
   } finally {
@@ -71,7 +78,7 @@ async function completeProject(
     if (aestheticId) {
       const outcome = await applyAesthetic(context, projectId, aestheticId);
       if (outcome?.status === 'failed') {
-        throw outcome.error;
+        return {status: 'failed', errorMessage: describeJobFailure(outcome)};
       }
       if (outcome?.status !== 'succeeded') {
         return outcome ?? {};

@@ -1,19 +1,23 @@
-import {type SkCanvas, Skia, type SkImage} from '@shopify/react-native-skia';
+import {type SkCanvas, type SkData, Skia, type SkImage} from '@shopify/react-native-skia';
 import type {Size} from '../../project/geometry';
 import {recordPicture} from '../../renderer/recordPicture';
 import {DeviceError} from '../../services/DeviceError';
 import type {ImageEncoding, TemporaryImage} from '../../services/imaging';
 import type {AppContext} from '../AppContext';
 
-/** Skia decodes the pixels on the thread that first draws the image. The caller disposes it. */
-export async function loadImage({services}: AppContext, uri: string): Promise<SkImage> {
-  const data = await services.fileStorage.readFile(uri);
+/** Disposes `data`. Skia decodes the pixels on the thread that first draws the image. */
+export function decodeImage(data: SkData, description: string): SkImage {
   const image = Skia.Image.MakeImageFromEncoded(data);
   data.dispose();
   if (!image) {
-    throw new DeviceError('unsupported_image', `uri ${uri} is not a decodable image`);
+    throw new DeviceError('unsupported_image', `${description} is not a decodable image`);
   }
   return image;
+}
+
+/** The caller disposes the image. */
+export async function loadImage({services}: AppContext, uri: string): Promise<SkImage> {
+  return decodeImage(await services.fileStorage.readFile(uri), `uri ${uri}`);
 }
 
 /** Passes the image at `uri` to `task`, and disposes it when the task ends. */

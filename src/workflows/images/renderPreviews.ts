@@ -1,13 +1,20 @@
 import {Skia, type SkImage} from '@shopify/react-native-skia';
 import {PixelRatio} from 'react-native';
-import {AESTHETIC_IDS, type AiEditId} from '../../catalog/aiEditIds';
+import {AESTHETIC_IDS} from '../../catalog/aiEditIds';
+import type {AiEditChoice} from '../../catalog/aiEdits';
 import {STICKER_IDS} from '../../catalog/stickers';
 import {selectAiInput} from '../../project/aiInput';
 import {type Crop, NO_CROP} from '../../project/cropParams';
-import {createCropOnlyState, type EditState, getCrop, getSourceCrop} from '../../project/editState';
+import {getEditState} from '../../project/editState';
 import {scaleSize, type Size} from '../../project/geometry';
-import {getEditState, type Project} from '../../project/project';
+import {getWorkingEdits, type Project} from '../../project/project';
 import {getPreviewPath} from '../../project/projectFiles';
+import {
+  createCropOnlyEdits,
+  getSourceCrop,
+  getVisibleEdits,
+  type VisibleEdits,
+} from '../../project/visibleEdits';
 import {drawAesthetic} from '../../renderer/aesthetics/drawAesthetic';
 import {getImageSize} from '../../renderer/drawPhoto';
 import {computeSceneSize} from '../../renderer/scene';
@@ -15,8 +22,8 @@ import {STICKER_PICTURE_EDGE} from '../../renderer/stickers/stickerPictures';
 import type {ImageEncoding} from '../../services/imaging';
 import {SIZE} from '../../theme/layout';
 import type {AppContext} from '../AppContext';
-import {createDataUri, encodeDrawing, runWithImage} from './imageFiles';
-import {recordEditState} from './renderProject';
+import {createDataUri, decodeImage, encodeDrawing, runWithImage} from './imageFiles';
+import {recordEdits} from './renderProject';
 
 const JPEG: ImageEncoding = {format: 'jpeg', quality: 90};
 const PNG: ImageEncoding = {format: 'png'};
@@ -36,20 +43,20 @@ export interface PreviewImage extends Size {
 interface PreviewRequest {
   path: string;
   crop: Crop;
-  edits?: Partial<EditState>;
+  edits?: Partial<VisibleEdits>;
   maxEdgePx: number;
 }
 
-function encodePreview(
+export function encodePreview(
   context: AppContext,
   project: Project,
   {path, crop, edits, maxEdgePx}: PreviewRequest,
 ): Promise<Size & {base64: string}> {
   const uri = context.services.fileStorage.getUri(getPreviewPath(project, path));
   return runWithImage(context, uri, async image => {
-    const state = {...createCropOnlyState(getImageSize(image), crop), ...edits};
+    const state = {...createCropOnlyEdits(getImageSize(image), crop), ...edits};
     const format = {sizeLimit: {maxEdgePx}, encoding: JPEG};
-    const request = recordEditState(context, project, state, image, format);
+    const request = recordEdits(context, project, state, image, format);
     const base64 = await context.services.pictureEncoder.encodePicture(request);
     return {...computeSceneSize(state), base64};
   });
@@ -64,13 +71,13 @@ async function renderPreview(
   return {...size, uri: createDataUri(JPEG, base64)};
 }
 
-/** Returns a small copy of the image that `editId` would send. */
+/** Returns a small copy of the image that `edit` would send. */
 export function renderAiInputPreview(
   context: AppContext,
   project: Project,
-  editId: AiEditId,
+  edit: AiEditChoice,
 ): Promise<PreviewImage> {
-  const input = selectAiInput(getEditState(project), editId);
+  const input = selectAiInput(project, edit);
   return renderPreview(context, project, {...input, maxEdgePx: AI_INPUT_MAX_EDGE_PX});
 }
 
@@ -82,14 +89,15 @@ export interface Comparison {
 /** `before` is the source photo, cropped to the region that `after` shows. */
 export async function renderComparison(context: AppContext, project: Project): Promise<Comparison> {
   const state = getEditState(project);
+  const edits = getVisibleEdits(project, state);
   const maxEdgePx = COMPARISON_MAX_EDGE_PX;
   const [before, after] = await Promise.all([
     renderPreview(context, project, {
       path: project.sourceUri,
-      crop: getSourceCrop(state),
+      crop: getSourceCrop(project, state),
       maxEdgePx,
     }),
-    renderPreview(context, project, {path: state.baseUri, crop: NO_CROP, edits: state, maxEdgePx}),
+    renderPreview(context, project, {path: edits.base.path, crop: NO_CROP, edits, maxEdgePx}),
   ]);
   return {before, after};
 }
@@ -105,10 +113,7 @@ async function renderPhotoTiles(
     ...source,
     maxEdgePx: TILE_PHOTO_MAX_EDGE_PX,
   });
-  const photo = Skia.Image.MakeImageFromEncoded(Skia.Data.fromBase64(base64));
-  if (!photo) {
-    throw new Error(`the downscaled copy of path ${source.path} is not decodable`);
-  }
+  const photo = decodeImage(Skia.Data.fromBase64(base64), `the copy of path ${source.path}`);
   const tiles = await Promise.all(encodeTiles(photo));
   photo.dispose();
   return tiles.map(tile => createDataUri(JPEG, tile));
@@ -118,14 +123,14 @@ async function renderPhotoTiles(
 export function renderEditTiles(
   context: AppContext,
   project: Project,
-  variants: Partial<EditState>[],
+  variants: Partial<VisibleEdits>[],
 ): Promise<string[]> {
-  const source = {path: project.baseUri, crop: getCrop(getEditState(project))};
+  const source = {path: project.baseUri, crop: getWorkingEdits(project).crop};
   const format = {sizeLimit: {maxEdgePx: TILE_PHOTO_MAX_EDGE_PX}, encoding: JPEG};
   return renderPhotoTiles(context, project, source, photo =>
     variants.map(edits => {
-      const state = {...createCropOnlyState(getImageSize(photo), NO_CROP), ...edits};
-      const request = recordEditState(context, project, state, photo, format);
+      const state = {...createCropOnlyEdits(getImageSize(photo), NO_CROP), ...edits};
+      const request = recordEdits(context, project, state, photo, format);
       return context.services.pictureEncoder.encodePicture(request);
     }),
   );

@@ -1,8 +1,8 @@
 import type {SkImage} from '@shopify/react-native-skia';
-import type {EditState} from '../../project/editState';
 import {computeDownscaleFactor, scaleSize, type Size, type SizeLimit} from '../../project/geometry';
-import {getEditState, type Project} from '../../project/project';
+import {getWorkingEdits, type Project} from '../../project/project';
 import {getPreviewPath, getRenderedFilePath} from '../../project/projectFiles';
+import type {VisibleEdits} from '../../project/visibleEdits';
 import {drawScene} from '../../renderer/drawScene';
 import {recordPicture} from '../../renderer/recordPicture';
 import {computeSceneSize, createScene} from '../../renderer/scene';
@@ -25,15 +25,15 @@ const THUMBNAIL_FORMAT: OutputFormat = {
   encoding: {format: 'jpeg', quality: 88},
 };
 
-/** Records `state` over `image`, the base at any resolution, for `PictureEncoder`. */
-export function recordEditState(
+/** Records `edits` over `image`, the base at any resolution, for `PictureEncoder`. */
+export function recordEdits(
   context: AppContext,
   project: Pick<Project, 'createdAt' | 'randomSeed'>,
-  state: EditState,
+  edits: VisibleEdits,
   image: SkImage,
   {sizeLimit, encoding}: OutputFormat,
 ): EncodeRequest {
-  const scene = createScene(state, image, project, context.renderResources);
+  const scene = createScene(edits, image, project, context.renderResources);
   const scale = computeDownscaleFactor(scene.size, sizeLimit);
   const size = scaleSize(scene.size, scale);
   const picture = recordPicture(size, canvas => drawScene(canvas, scene, scale));
@@ -50,7 +50,7 @@ async function writeRenderedFile(
   const {fileStorage, pictureEncoder} = context.services;
   // Afterwards the picture holds the only reference to the image, so the encoder can free it early.
   const request = await runWithImage(context, fileStorage.getUri(paths.input), image =>
-    recordEditState(context, project, getEditState(project), image, format),
+    recordEdits(context, project, getWorkingEdits(project), image, format),
   );
   await fileStorage.writeFile(paths.output, await pictureEncoder.encodePicture(request));
 }
@@ -90,7 +90,7 @@ export function exportProject(context: AppContext, projectId: string): Promise<E
       await writeRenderedFile(context, project, paths, EXPORT_FORMAT);
     }
     await projects.updateProject(projectId, latest => ({...latest, savedUri}));
-    const fullSize = computeSceneSize(getEditState(project));
+    const fullSize = computeSceneSize(getWorkingEdits(project));
     const size = scaleSize(fullSize, computeDownscaleFactor(fullSize, EXPORT_FORMAT.sizeLimit));
     return {...size, uri: fileStorage.getUri(savedUri)};
   });

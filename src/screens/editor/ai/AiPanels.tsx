@@ -1,63 +1,69 @@
 import type {PropsWithChildren, ReactNode} from 'react';
-import {StyleSheet, View} from 'react-native';
 import {AESTHETIC_IDS, type AiEditId, RETOUCH_IDS} from '../../../catalog/aiEditIds';
-import {getAiEdit} from '../../../catalog/aiEdits';
+import {createDefaultChoice, getAiEdit} from '../../../catalog/aiEdits';
 import {RETOUCHES, type RetouchGroup} from '../../../catalog/retouches';
-import {AppText} from '../../../components/AppText';
 import {Icon} from '../../../components/Icon';
 import {Tile} from '../../../components/Tile';
+import {TileBadge} from '../../../components/TileBadge';
 import {TileStrip} from '../../../components/TileStrip';
+import type {Project} from '../../../project/project';
+import {findMatchingResult, getBaseResult} from '../../../project/projectResults';
+import {useAppContext} from '../../../providers/AppContextProvider';
 import {formatCount} from '../../../text/formatting';
-import {FIXED_COLORS} from '../../../theme/colors';
-import {RADIUS} from '../../../theme/layout';
-import {MAX_CONTROL_FONT_SCALE} from '../../../theme/typography';
+import {queueAiEdit} from '../../../workflows/projects/editProject';
 import {TileImage} from '../dock/TileImage';
 import {useAestheticTiles} from '../dock/useTiles';
 import type {EditSession} from '../useEditSession';
 import type {AiEdits} from './useAiEdits';
 
-interface AiTileProps extends PropsWithChildren {
-  editId: AiEditId;
-  aiEdits: AiEdits;
-  isSelected: boolean;
-}
-
-function AiTile({editId, aiEdits, isSelected, children}: AiTileProps): ReactNode {
-  const {name, cost} = getAiEdit(editId);
-  return (
-    <Tile
-      label={name}
-      accessibilityLabel={`${name}, ${formatCount(cost, 'credit')}`}
-      isSelected={isSelected}
-      onPress={() => aiEdits.applyEdit(editId)}
-      longPressAction={{
-        label: 'Describe without applying',
-        onPress: () => aiEdits.queueEdit(editId),
-      }}
-    >
-      {children}
-      <View style={styles.costBadge}>
-        <Icon name="sparkles" size={10} color="overlayCreditIcon" />
-        <AppText variant="label" color="overlayText" maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}>
-          {cost}
-        </AppText>
-      </View>
-    </Tile>
-  );
-}
-
-interface AestheticPanelProps {
+interface AiPanelProps {
   session: EditSession;
   aiEdits: AiEdits;
 }
 
-export function AestheticPanel({session, aiEdits}: AestheticPanelProps): ReactNode {
-  const tileUris = useAestheticTiles(session);
-  const selectedId = aiEdits.queuedEditId ?? session.state.aestheticId;
+function getSelectedEditId(project: Project): AiEditId | undefined {
+  return (project.queuedEdit ?? getBaseResult(project)?.edit)?.editId;
+}
+
+interface AiTileProps extends AiPanelProps, PropsWithChildren {
+  editId: AiEditId;
+}
+
+function AiTile({editId, session: {project}, aiEdits, children}: AiTileProps): ReactNode {
+  const context = useAppContext();
+  const {name, cost} = getAiEdit(editId);
+  const currentEdits = [project.queuedEdit, getBaseResult(project)?.edit];
+  const edit = currentEdits.find(other => other?.editId === editId) ?? createDefaultChoice(editId);
+  const hasResult = findMatchingResult(project, edit) !== undefined;
+  // An edit with variants is restored from its chip, so its tile only opens the chips.
+  const isOwned = hasResult && !edit.variantId;
+
+  return (
+    <Tile
+      label={name}
+      accessibilityLabel={`${name}, ${isOwned ? 'yours' : formatCount(cost, 'credit')}`}
+      isSelected={editId === getSelectedEditId(project)}
+      onPress={() =>
+        hasResult && !isOwned ? queueAiEdit(context, project.id, edit) : aiEdits.chooseEdit(edit)
+      }
+    >
+      {children}
+      {isOwned ? (
+        <TileBadge label="Yours" icon="checkmark" iconColor="overlaySuccess" />
+      ) : (
+        <TileBadge label={String(cost)} icon="sparkles" />
+      )}
+    </Tile>
+  );
+}
+
+export function AestheticPanel(props: AiPanelProps): ReactNode {
+  const tileUris = useAestheticTiles(props.session);
+  const selectedId = getSelectedEditId(props.session.project);
   return (
     <TileStrip selectedIndex={AESTHETIC_IDS.findIndex(editId => editId === selectedId)}>
       {AESTHETIC_IDS.map((editId, index) => (
-        <AiTile key={editId} editId={editId} aiEdits={aiEdits} isSelected={editId === selectedId}>
+        <AiTile key={editId} editId={editId} {...props}>
           <TileImage uri={tileUris[index]} />
         </AiTile>
       ))}
@@ -65,40 +71,16 @@ export function AestheticPanel({session, aiEdits}: AestheticPanelProps): ReactNo
   );
 }
 
-interface RetouchPanelProps {
-  group: RetouchGroup;
-  aiEdits: AiEdits;
-}
-
-export function RetouchPanel({group, aiEdits}: RetouchPanelProps): ReactNode {
+export function RetouchPanel({group, ...props}: AiPanelProps & {group: RetouchGroup}): ReactNode {
   const editIds = RETOUCH_IDS.filter(editId => RETOUCHES[editId].group === group);
+  const selectedId = getSelectedEditId(props.session.project);
   return (
-    <TileStrip selectedIndex={editIds.findIndex(editId => editId === aiEdits.queuedEditId)}>
+    <TileStrip selectedIndex={editIds.findIndex(editId => editId === selectedId)}>
       {editIds.map(editId => (
-        <AiTile
-          key={editId}
-          editId={editId}
-          aiEdits={aiEdits}
-          isSelected={editId === aiEdits.queuedEditId}
-        >
+        <AiTile key={editId} editId={editId} {...props}>
           <Icon name={RETOUCHES[editId].icon} size={26} />
         </AiTile>
       ))}
     </TileStrip>
   );
 }
-
-const styles = StyleSheet.create({
-  costBadge: {
-    position: 'absolute',
-    right: 4,
-    bottom: 4,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 2,
-    paddingHorizontal: 5,
-    paddingVertical: 2,
-    borderRadius: RADIUS.pill,
-    backgroundColor: FIXED_COLORS.overlayFill,
-  },
-});

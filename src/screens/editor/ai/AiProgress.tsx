@@ -1,26 +1,17 @@
-import {differenceInSeconds} from 'date-fns';
-import {type ReactNode, useEffect, useState} from 'react';
+import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {getAiEdit} from '../../../catalog/aiEdits';
+import {getChosenEdit} from '../../../catalog/aiEdits';
 import {AppText, SINGLE_LINE} from '../../../components/AppText';
 import {Button} from '../../../components/Button';
 import {Pulse} from '../../../components/Pulse';
 import {useAnnouncement} from '../../../hooks/useAnnouncement';
+import {useElapsedSeconds} from '../../../hooks/useElapsedSeconds';
 import {useTheme} from '../../../providers/ThemeProvider';
 import {AI_JOB_PHASES, type AiJobRun} from '../../../store/aiJobStore';
-import {AI_JOB_PHASE_NAMES} from '../../../text/aiJobText';
+import {AI_JOB_PHASE_NAMES, describeRunPhase} from '../../../text/aiJobText';
 import {formatDuration} from '../../../text/formatting';
-import {RADIUS, SPACING} from '../../../theme/layout';
+import {RADIUS, SIZE, SPACING} from '../../../theme/layout';
 import {DockSurface} from '../dock/DockSurface';
-
-function useElapsedSeconds(startedAt: string): number {
-  const [nowMs, setNowMs] = useState(Date.now);
-  useEffect(() => {
-    const timer = setInterval(() => setNowMs(Date.now()), 1000);
-    return () => clearInterval(timer);
-  }, []);
-  return Math.max(differenceInSeconds(nowMs, startedAt), 0);
-}
 
 interface AiProgressProps {
   run: AiJobRun;
@@ -30,14 +21,16 @@ interface AiProgressProps {
 /** Replaces the dock while a job runs. */
 export function AiProgress({run, onCancel}: AiProgressProps): ReactNode {
   const {palette} = useTheme();
-  const {name, description} = getAiEdit(run.editId);
+  const {name, description} = getChosenEdit(run.edit);
   const elapsedSeconds = useElapsedSeconds(run.startedAt);
   const currentIndex = AI_JOB_PHASES.indexOf(run.phase);
-  const title = `${AI_JOB_PHASE_NAMES[run.phase]} your photo`;
+  const title = run.isWaitingForConnection
+    ? describeRunPhase(run)
+    : `${describeRunPhase(run)} your photo`;
   useAnnouncement(title);
 
   return (
-    <DockSurface>
+    <DockSurface coversOptionsRow>
       <View style={styles.content}>
         <View>
           <View style={styles.titleRow}>
@@ -78,7 +71,11 @@ export function AiProgress({run, onCancel}: AiProgressProps): ReactNode {
             </View>
           ))}
         </View>
-        <Button label="Cancel" variant="secondary" onPress={onCancel} />
+        {run.phase === 'downloading' ? (
+          <View style={styles.buttonSpace} />
+        ) : (
+          <Button label="Cancel" variant="secondary" onPress={onCancel} />
+        )}
       </View>
     </DockSurface>
   );
@@ -92,6 +89,7 @@ const styles = StyleSheet.create({
     paddingTop: SPACING.xxl,
     paddingBottom: SPACING.md,
   },
+  buttonSpace: {height: SIZE.button},
   titleRow: {flexDirection: 'row', alignItems: 'center', marginBottom: 2},
   timer: {fontVariant: ['tabular-nums']},
   fill: {flex: 1},

@@ -1,73 +1,85 @@
 import type {ReactNode} from 'react';
-import {StyleSheet, useWindowDimensions, View} from 'react-native';
-import {AESTHETIC_IDS, type AiEditId, isAestheticId} from '../../../catalog/aiEditIds';
-import {getAiEdit} from '../../../catalog/aiEdits';
-import {RETOUCHES} from '../../../catalog/retouches';
+import {StyleSheet, View} from 'react-native';
+import {type AiEditChoice, getChosenEdit} from '../../../catalog/aiEdits';
 import {AppText, SINGLE_LINE} from '../../../components/AppText';
 import {Card} from '../../../components/Card';
-import {Icon} from '../../../components/Icon';
+import {CostLabel} from '../../../components/CostLabel';
 import {IconButton} from '../../../components/IconButton';
 import {PressableScale} from '../../../components/PressableScale';
 import {useAnnouncement} from '../../../hooks/useAnnouncement';
-import {useIsShortScreen} from '../../../hooks/useIsShortScreen';
+import type {Project} from '../../../project/project';
+import {findRecoverableJob} from '../../../project/projectJobs';
+import {findMatchingResult, getBaseResult} from '../../../project/projectResults';
+import {useAppContext} from '../../../providers/AppContextProvider';
 import {useTheme} from '../../../providers/ThemeProvider';
 import {formatCount} from '../../../text/formatting';
-import {RADIUS, SIZE, SPACING} from '../../../theme/layout';
+import {RADIUS, SPACING} from '../../../theme/layout';
 import {MAX_CONTROL_FONT_SCALE} from '../../../theme/typography';
-import {TileImage} from '../dock/TileImage';
-import {useAestheticTiles} from '../dock/useTiles';
-import type {EditSession} from '../useEditSession';
+import {UPLOAD_MAX_EDGE_PX} from '../../../workflows/aiJobs/createJobInput';
+import {queueAiEdit} from '../../../workflows/projects/editProject';
+import {OPTIONS_ROW_HEIGHT} from '../dock/OptionsRow';
+import type {AiEdits} from './useAiEdits';
 
-const STATUS_TEXT = 'Not applied yet';
-
-interface ApplyBarProps {
-  session: EditSession;
-  editId: AiEditId;
-  description: string;
+interface BarAction {
+  label: string;
+  status: string;
+  /** 0 for an action that spends nothing. */
   cost: number;
-  onApply: () => void;
-  onDismiss: () => void;
+  run: (edit: AiEditChoice) => void;
 }
 
-export function ApplyBar({
-  session,
-  editId,
-  description,
-  cost,
-  onApply,
-  onDismiss,
-}: ApplyBarProps): ReactNode {
+function getBarAction(
+  project: Project,
+  edit: AiEditChoice,
+  {applyEdit, chooseEdit}: AiEdits,
+): BarAction {
+  const {cost, description} = getChosenEdit(edit);
+  const result = findMatchingResult(project, edit);
+  if (findRecoverableJob(project, edit)) {
+    return {label: 'Retry', status: 'Not finished · no extra cost', cost: 0, run: applyEdit};
+  }
+  if (!result) {
+    return {
+      label: 'Apply',
+      status: `${description} · up to ${UPLOAD_MAX_EDGE_PX}\u00a0px`,
+      cost,
+      run: applyEdit,
+    };
+  }
+  return result === getBaseResult(project)
+    ? {label: 'New take', status: 'Yours, and showing now', cost, run: applyEdit}
+    : {label: 'Restore', status: 'Yours, already paid for', cost: 0, run: chooseEdit};
+}
+
+interface ApplyBarProps {
+  project: Project;
+  edit: AiEditChoice;
+  aiEdits: AiEdits;
+}
+
+/** The queued edit, in the options row. */
+export function ApplyBar({project, edit, aiEdits}: ApplyBarProps): ReactNode {
+  const context = useAppContext();
   const {palette} = useTheme();
-  const tileUris = useAestheticTiles(session);
-  const {name} = getAiEdit(editId);
-  const {fontScale} = useWindowDimensions();
-  const hasThumbnail = !useIsShortScreen() && fontScale <= 1;
-  useAnnouncement(`${STATUS_TEXT}: ${name}. ${description}`);
+  const {name} = getChosenEdit(edit);
+  const {label, status, cost, run} = getBarAction(project, edit, aiEdits);
+  useAnnouncement(`${name}. ${status}`);
+
   return (
     <Card style={styles.bar}>
-      {hasThumbnail && (
-        <View style={[styles.thumbnail, {backgroundColor: palette.tileSurface}]}>
-          {isAestheticId(editId) ? (
-            <TileImage uri={tileUris[AESTHETIC_IDS.indexOf(editId)]} />
-          ) : (
-            <Icon name={RETOUCHES[editId].icon} size={22} />
-          )}
-        </View>
-      )}
       <View style={styles.text}>
-        <AppText variant="label" color="accent" {...SINGLE_LINE}>
-          {STATUS_TEXT}
-        </AppText>
         <AppText variant="buttonSmall" {...SINGLE_LINE}>
           {name}
         </AppText>
-        <AppText variant="footnote" color="textSecondary" {...SINGLE_LINE}>
-          {description}
+        <AppText variant="label" color="textSecondary" numberOfLines={2} maxFontSizeMultiplier={1}>
+          {status}
         </AppText>
       </View>
       <PressableScale
-        aria-label={`Apply ${name} for ${formatCount(cost, 'credit')}`}
-        onPress={onApply}
+        aria-label={
+          cost > 0 ? `${label} ${name} for ${formatCount(cost, 'credit')}` : `${label} ${name}`
+        }
+        onPress={() => run(edit)}
         style={[styles.applyButton, {backgroundColor: palette.buttonFill}]}
       >
         <AppText
@@ -75,19 +87,10 @@ export function ApplyBar({
           color="buttonText"
           maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
         >
-          Apply
+          {label}
         </AppText>
         {cost > 0 && (
-          <>
-            <Icon name="sparkles" size={13} color="buttonText" />
-            <AppText
-              variant="buttonSmall"
-              color="buttonText"
-              maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
-            >
-              {cost}
-            </AppText>
-          </>
+          <CostLabel cost={cost} variant="buttonSmall" color="buttonText" iconColor="buttonText" />
         )}
       </PressableScale>
       <IconButton
@@ -95,7 +98,7 @@ export function ApplyBar({
         label={`Remove ${name}`}
         iconSize={18}
         color="textSecondary"
-        onPress={onDismiss}
+        onPress={() => queueAiEdit(context, project.id, null)}
       />
     </Card>
   );
@@ -103,20 +106,13 @@ export function ApplyBar({
 
 const styles = StyleSheet.create({
   bar: {
+    height: OPTIONS_ROW_HEIGHT,
     flexDirection: 'row',
     alignItems: 'center',
-    paddingLeft: SPACING.sm,
-    paddingVertical: SPACING.sm,
+    marginHorizontal: SPACING.md,
+    paddingLeft: 14,
   },
-  thumbnail: {
-    width: SIZE.touchTarget,
-    height: SIZE.touchTarget,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: 12,
-    overflow: 'hidden',
-  },
-  text: {flex: 1, marginLeft: 10, marginRight: SPACING.xs},
+  text: {flex: 1, marginRight: SPACING.sm},
   applyButton: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -1,80 +1,77 @@
 import {useNavigation} from '@react-navigation/native';
-import {useState} from 'react';
+import {useRef} from 'react';
 import {useStore} from 'zustand';
-import {hasApiErrorCode} from '../../../api/errors';
-import type {AiEditId} from '../../../catalog/aiEditIds';
-import {useAiChecks} from '../../../hooks/useAiChecks';
+import type {AiEditChoice} from '../../../catalog/aiEdits';
+import {useAiPreconditions} from '../../../hooks/useAiPreconditions';
+import type {Project} from '../../../project/project';
+import {findRecoverableJob} from '../../../project/projectJobs';
+import {findMatchingResult} from '../../../project/projectResults';
 import {useAppContext} from '../../../providers/AppContextProvider';
-import {type AiJobFailure, type AiJobRun, findForegroundRun} from '../../../store/aiJobStore';
-import {cancelProjectJobs} from '../../../workflows/aiJobs/cancelAiJobs';
-import {recoverFailedJob} from '../../../workflows/aiJobs/resumeAiJobs';
+import {type AiJobRun, findForegroundRun} from '../../../store/aiJobStore';
+import {cancelProjectJobs, showCancellationToast} from '../../../workflows/aiJobs/cancelAiJobs';
 import {runAiJob} from '../../../workflows/aiJobs/runAiJob';
+import {logError} from '../../../workflows/logError';
+import {queueAiEdit} from '../../../workflows/projects/editProject';
+import {selectProjectResult} from '../../../workflows/projects/selectProjectResult';
 
 export interface AiEdits {
-  /** The edit that waits in the bar. It spends nothing until the user applies it. */
-  queuedEditId: AiEditId | undefined;
   run: AiJobRun | undefined;
-  failure: AiJobFailure | undefined;
-  queueEdit: (editId: AiEditId | undefined) => void;
-  applyEdit: (editId: AiEditId) => void;
-  retryEdit: (editId: AiEditId) => void;
+  /** Queues `edit`, or restores its result. It spends nothing, unless the user then chooses Allow. */
+  chooseEdit: (edit: AiEditChoice) => void;
+  /** Pays for `edit`, or continues its unfinished job. */
+  applyEdit: (edit: AiEditChoice) => void;
   cancelEdit: () => void;
-  dismissFailure: () => void;
 }
 
-export function useAiEdits(projectId: string, initialQueuedEditId: AiEditId | undefined): AiEdits {
+export function useAiEdits(project: Project): AiEdits {
   const context = useAppContext();
-  const {aiJobs} = context.stores;
   const navigation = useNavigation();
-  const runChecks = useAiChecks();
-  const [queuedEditId, setQueuedEditId] = useState(initialQueuedEditId);
+  const checkPreconditions = useAiPreconditions();
+  const hasDeclined = useRef(false);
+  const projectIds = [project.id];
 
-  function dismissFailure(): void {
-    aiJobs.getState().setFailure(projectId, undefined);
-  }
-
-  function queueEdit(editId: AiEditId | undefined): void {
-    dismissFailure();
-    setQueuedEditId(editId);
-  }
-
-  async function startJob(editId: AiEditId): Promise<void> {
-    setQueuedEditId(undefined);
-    const outcome = await runAiJob(context, projectId, editId);
+  async function runJob(edit: AiEditChoice): Promise<void> {
+    const outcome = await runAiJob(context, project.id, edit);
     if (outcome.status === 'cancelled' || !navigation.isFocused()) {
       return;
     }
     context.services.haptics.playEffect(outcome.status === 'failed' ? 'error' : 'success');
-    if (outcome.status === 'failed' && hasApiErrorCode(outcome.error, 'insufficient_credits')) {
-      queueEdit(editId);
-      navigation.navigate('CreditStore', {editId, photoCount: 1});
+    if (outcome.status === 'failed' && outcome.errorCode === 'insufficient_credits') {
+      queueAiEdit(context, project.id, edit);
+      navigation.navigate('CreditStore', {edit, projectIds});
     }
   }
 
-  function applyEdit(editId: AiEditId): void {
-    runChecks({
-      editId,
-      projectIds: [projectId],
-      onPassed: () => startJob(editId),
-      onInsufficientCredits: () => queueEdit(editId),
-    });
-  }
-
-  async function retryEdit(editId: AiEditId): Promise<void> {
-    if (!(await recoverFailedJob(context, projectId, editId))) {
-      dismissFailure();
-      applyEdit(editId);
+  async function chooseEdit(edit: AiEditChoice): Promise<void> {
+    const result = findMatchingResult(project, edit);
+    // The variant chips show only while their edit is queued.
+    queueAiEdit(context, project.id, result && !edit.variantId ? null : edit);
+    if (result) {
+      await selectProjectResult(context, project, result);
+    } else if (!hasDeclined.current && !findRecoverableJob(project, edit)) {
+      const status = await checkPreconditions({edit, projectIds});
+      hasDeclined.current = status === 'declined';
+      if (status === 'consented') {
+        await runJob(edit);
+      }
     }
   }
 
-  return {
-    queuedEditId,
-    run: useStore(aiJobs, state => findForegroundRun(state, projectId)),
-    failure: useStore(aiJobs, state => state.failureByProjectId[projectId]),
-    queueEdit,
-    applyEdit,
-    retryEdit,
-    cancelEdit: () => cancelProjectJobs(context, projectId),
-    dismissFailure,
-  };
+  async function applyEdit(edit: AiEditChoice): Promise<void> {
+    const status = findRecoverableJob(project, edit)
+      ? 'met'
+      : await checkPreconditions({edit, projectIds});
+    hasDeclined.current ||= status === 'declined';
+    if (status === 'met' || status === 'consented') {
+      await runJob(edit);
+    }
+  }
+
+  function cancelEdit(): void {
+    cancelProjectJobs(context, project.id).catch(error => logError(context, error));
+    showCancellationToast(context);
+  }
+
+  const run = useStore(context.stores.aiJobs, state => findForegroundRun(state, project.id));
+  return {run, chooseEdit, applyEdit, cancelEdit};
 }

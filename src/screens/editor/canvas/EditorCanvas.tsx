@@ -3,7 +3,6 @@ import {StyleSheet, View} from 'react-native';
 import {Pulse} from '../../../components/Pulse';
 import {useLayoutSize} from '../../../hooks/useLayoutSize';
 import {RADIUS, SPACING} from '../../../theme/layout';
-import type {PanelTool} from '../dock/tools';
 import type {EditSession} from '../useEditSession';
 import {InteractiveScene} from './InteractiveScene';
 import type {Scenes} from './useScenes';
@@ -12,11 +11,16 @@ interface EditorCanvasProps {
   session: EditSession;
   scenes: Scenes | null;
   isProcessing: boolean;
-  tool: PanelTool;
+  isApproximate: boolean;
 }
 
 /** The area between the header and the dock. */
-export function EditorCanvas({session, scenes, isProcessing, tool}: EditorCanvasProps): ReactNode {
+export function EditorCanvas({
+  session,
+  scenes,
+  isProcessing,
+  isApproximate,
+}: EditorCanvasProps): ReactNode {
   const [viewSize, handleLayout] = useLayoutSize();
   return (
     <View testID="canvas-area" onLayout={handleLayout} style={styles.area}>
@@ -26,7 +30,7 @@ export function EditorCanvas({session, scenes, isProcessing, tool}: EditorCanvas
           scenes={scenes}
           viewSize={viewSize}
           isProcessing={isProcessing}
-          tool={tool}
+          isApproximate={isApproximate}
         />
       ) : (
         <Pulse color="surface" style={styles.skeleton} />

@@ -1,41 +1,36 @@
 import {type ReactNode, useEffect, useMemo} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {GestureDetector, useSimultaneousGestures} from 'react-native-gesture-handler';
-import Animated, {useAnimatedStyle, useDerivedValue, useSharedValue} from 'react-native-reanimated';
-import {AppText} from '../../../components/AppText';
-import {IconButton} from '../../../components/IconButton';
+import {useDerivedValue, useSharedValue} from 'react-native-reanimated';
 import {Pulse} from '../../../components/Pulse';
 import type {Size} from '../../../project/geometry';
 import {computeZoomedRect, NO_ZOOM} from '../../../project/zoom';
-import {FIXED_COLORS} from '../../../theme/colors';
-import {RADIUS, SPACING} from '../../../theme/layout';
-import type {PanelTool} from '../dock/tools';
 import type {EditSession} from '../useEditSession';
-import {computeControlsPosition, computeUnzoomedRect, convertToPosition} from './canvasLayout';
+import {CanvasLabel} from './CanvasLabel';
+import {computeUnzoomedRect, convertToPosition} from './canvasLayout';
 import {SceneCanvas} from './SceneCanvas';
 import {StickerAccessibilityTargets} from './StickerAccessibilityTargets';
 import {StickerSelection} from './StickerSelection';
-import {StrengthSlider} from './StrengthSlider';
 import type {Scenes} from './useScenes';
 import {useStickerGestures} from './useStickerGestures';
 import {useStickerTransform} from './useStickerTransform';
 import {useViewingGestures} from './useViewingGestures';
 
 interface InteractiveSceneProps {
-  tool: PanelTool;
   session: EditSession;
   scenes: Scenes;
   viewSize: Size;
   isProcessing: boolean;
+  isApproximate: boolean;
 }
 
-/** The picture with its gestures and floating controls. */
+/** The picture with its gestures and labels. */
 export function InteractiveScene({
   session,
   scenes,
   viewSize,
   isProcessing,
-  tool,
+  isApproximate,
 }: InteractiveSceneProps): ReactNode {
   const {width, height} = scenes.edited.size;
   const unzoomedRect = useMemo(
@@ -43,7 +38,7 @@ export function InteractiveScene({
     [width, height, viewSize],
   );
   const zoom = useSharedValue(NO_ZOOM);
-  const isComparing = useSharedValue(false);
+  const {isComparing} = session;
   const outputRect = useDerivedValue(() => computeZoomedRect(unzoomedRect, zoom.get()));
   useEffect(() => zoom.set(NO_ZOOM), [zoom, unzoomedRect, isProcessing]);
 
@@ -57,14 +52,6 @@ export function InteractiveScene({
       draggedSticker: stickerTransform.draggedSticker,
     }),
   );
-  const originalLabelStyle = useAnimatedStyle(() => ({
-    display: isComparing.get() ? 'flex' : 'none',
-  }));
-
-  const hasStrengthSlider = tool === 'filters' && session.state.filter.filterId !== 'none';
-  // The button would cover a frame's corner or a sticker. Holding the photo still compares.
-  const hasCompareButton =
-    session.project.ops.length > 0 && tool !== 'frames' && tool !== 'stickers';
 
   return (
     <>
@@ -98,31 +85,12 @@ export function InteractiveScene({
             />
           </GestureDetector>
           <StickerAccessibilityTargets session={session} unzoomedRect={unzoomedRect} />
-          <Animated.View style={[styles.originalLabel, originalLabelStyle]}>
-            <AppText variant="captionStrong" color="overlayText">
-              Original
-            </AppText>
-          </Animated.View>
-          <View
-            style={[
-              styles.controls,
-              computeControlsPosition(unzoomedRect, viewSize, hasStrengthSlider),
-            ]}
-          >
-            {hasStrengthSlider && <StrengthSlider session={session} />}
-            {hasCompareButton && (
-              <IconButton
-                icon="contrast"
-                label="Hold to see the original"
-                iconSize={20}
-                color="overlayText"
-                fill="overlayFill"
-                style={styles.compareButton}
-                onPressIn={() => isComparing.set(true)}
-                onPressOut={() => isComparing.set(false)}
-              />
-            )}
-          </View>
+          <CanvasLabel
+            isComparing={isComparing}
+            comparedName={scenes.comparedName}
+            isApproximate={isApproximate}
+            unzoomedRect={unzoomedRect}
+          />
           <StickerSelection
             session={session}
             transform={stickerTransform}
@@ -138,20 +106,4 @@ export function InteractiveScene({
 
 const styles = StyleSheet.create({
   gestureArea: {flex: 1},
-  originalLabel: {
-    position: 'absolute',
-    top: SPACING.xxl,
-    alignSelf: 'center',
-    paddingHorizontal: SPACING.md,
-    paddingVertical: 6,
-    borderRadius: RADIUS.pill,
-    backgroundColor: FIXED_COLORS.overlayFill,
-  },
-  compareButton: {borderWidth: 1, borderColor: FIXED_COLORS.overlayBorder},
-  controls: {
-    flexDirection: 'row',
-    justifyContent: 'flex-end',
-    gap: SPACING.sm,
-    pointerEvents: 'box-none',
-  },
 });

@@ -29,7 +29,7 @@ interface SceneCanvasProps {
 
 /** Redraws on the UI thread whenever one of its shared values changes. */
 export function SceneCanvas({
-  scenes: {edited, original, previous},
+  scenes: {edited, compared, previous},
   viewSize,
   liveEdits,
   zoom,
@@ -38,11 +38,11 @@ export function SceneCanvas({
 }: SceneCanvasProps): ReactNode {
   const {palette} = useTheme();
   const rect = useDerivedValue(() => {
-    const sceneSize = isComparing.get() ? original.size : edited.size;
+    const sceneSize = isComparing.get() ? compared.size : edited.size;
     return computeZoomedRect(computeUnzoomedRect(sceneSize, viewSize), zoom.get());
   });
   const picture = useDerivedValue(() => {
-    const scene = isComparing.get() ? original : {...edited, ...liveEdits.get()};
+    const scene = isComparing.get() ? compared : {...edited, ...liveEdits.get()};
     return recordScreenPicture(scene, rect.get(), viewSize, PIXEL_RATIO);
   });
 

@@ -30,7 +30,7 @@ interface StickerAccessibilityTargetsProps {
 
 /** An invisible element over each sticker, whose actions replace the gestures for screen readers. */
 export function StickerAccessibilityTargets({
-  session: {state, commitEdit},
+  session: {edits, commitEdit},
   unzoomedRect,
 }: StickerAccessibilityTargetsProps): ReactNode {
   function performAction(sticker: StickerParams, label: string): void {
@@ -43,7 +43,7 @@ export function StickerAccessibilityTargets({
     });
   }
 
-  return state.stickers.map(sticker => (
+  return edits.stickers.map(sticker => (
     <View
       key={sticker.instanceId}
       accessible

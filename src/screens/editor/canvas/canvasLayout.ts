@@ -1,10 +1,7 @@
 import {PixelRatio, type ViewStyle} from 'react-native';
 import {fitRect, type Rect, type Size} from '../../../project/geometry';
-import {SIZE} from '../../../theme/layout';
 
 const CANVAS_MARGIN = 12;
-const MIN_SLIDER_ROW_WIDTH = 280;
-const MIN_OVERLAID_PICTURE_HEIGHT = 160;
 
 export const PIXEL_RATIO = PixelRatio.get();
 
@@ -22,22 +19,6 @@ export function fitRectWithMargin(content: Size, viewSize: Size, margin: number)
 export function computeUnzoomedRect(sceneSize: Size, viewSize: Size): Rect {
   'worklet';
   return fitRectWithMargin(sceneSize, viewSize, CANVAS_MARGIN);
-}
-
-/** Places the floating controls on the picture's bottom edge, or below a panorama. */
-export function computeControlsPosition(
-  unzoomedRect: Rect,
-  viewSize: Size,
-  hasSlider: boolean,
-): ViewStyle {
-  const width = Math.max(
-    unzoomedRect.width - 2 * CANVAS_MARGIN,
-    hasSlider ? MIN_SLIDER_ROW_WIDTH : SIZE.touchTarget,
-  );
-  const belowOffset = unzoomedRect.y - CANVAS_MARGIN - SIZE.touchTarget;
-  const isBelow = unzoomedRect.height < MIN_OVERLAID_PICTURE_HEIGHT && belowOffset >= 0;
-  const bottom = isBelow ? belowOffset : unzoomedRect.y + CANVAS_MARGIN;
-  return {position: 'absolute', left: (viewSize.width - width) / 2, bottom, width};
 }
 
 export function convertToPosition({x, y, width, height}: Rect): ViewStyle {

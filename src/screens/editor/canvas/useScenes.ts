@@ -1,11 +1,16 @@
 import type {SkImage} from '@shopify/react-native-skia';
 import {useEffect, useMemo, useState} from 'react';
-import {createCropOnlyState, getSourceCrop} from '../../../project/editState';
-import {getPreviewPath} from '../../../project/projectFiles';
+import {useStableValue} from '../../../hooks/useStableValue';
+import {findResult} from '../../../project/aiResult';
+import {getEditState, UNEDITED_STATE} from '../../../project/editState';
+import type {Project} from '../../../project/project';
+import {getPredictedEdits, getPreviousBaseState} from '../../../project/projectResults';
+import {getSourceCrop, getVisibleEdits} from '../../../project/visibleEdits';
 import {useAppContext} from '../../../providers/AppContextProvider';
-import {getImageSize} from '../../../renderer/drawPhoto';
 import {createScene, type Scene} from '../../../renderer/scene';
+import {getResultName} from '../../../text/aiJobText';
 import {loadImage} from '../../../workflows/images/imageFiles';
+import type {Approximation} from '../../../workflows/images/renderApproximation';
 import type {EditSession} from '../useEditSession';
 
 /**
@@ -14,8 +19,9 @@ import type {EditSession} from '../useEditSession';
  */
 export interface Scenes {
   edited: Scene;
-  /** The source photo, cropped to the region that `edited` shows. */
-  original: Scene;
+  /** What shows while the user compares, and its name. */
+  compared: Scene;
+  comparedName: string;
   /** The last scene of the base image before this one, which fades out. */
   previous: Scene | null;
 }
@@ -45,34 +51,58 @@ function useStoredImage(path: string | null): ImageLoad | null {
   return load?.path === path ? load : null;
 }
 
-/** `scenes` is null until the first image has loaded, and keeps its value while another loads. */
-export function useScenes({project, state}: EditSession): {scenes: Scenes | null; error: unknown} {
-  const {renderResources} = useAppContext();
-  const {previewUri, createdAt, randomSeed} = project;
-  const basePath = getPreviewPath(project, state.baseUri);
-  const sourceLoad = useStoredImage(previewUri);
-  const resultLoad = useStoredImage(basePath === previewUri ? null : basePath);
-  const sourceImage = sourceLoad?.image;
-  const baseImage = basePath === previewUri ? sourceImage : resultLoad?.image;
+/** Shares `source`, the load of the source photo's preview, when that is the image at `path`. */
+function useBaseImage(project: Project, path: string, source: ImageLoad | null): ImageLoad | null {
+  const resultLoad = useStoredImage(path === project.sourceUri ? null : path);
+  return path === project.sourceUri ? source : resultLoad;
+}
 
-  const loadedScenes = useMemo(() => {
-    if (!sourceImage || !baseImage) {
-      return null;
-    }
-    const originalState = createCropOnlyState(getImageSize(sourceImage), getSourceCrop(state));
-    return {
-      edited: createScene(state, baseImage, {createdAt, randomSeed}, renderResources),
-      original: createScene(originalState, sourceImage, {createdAt, randomSeed}, renderResources),
-    };
-  }, [state, sourceImage, baseImage, createdAt, randomSeed, renderResources]);
+interface SceneOptions {
+  /** Shown in place of the base. */
+  approximation: Approximation | undefined;
+  /** Compares with the previous base instead of the unedited photo. */
+  comparesResults: boolean;
+}
+
+/** `scenes` is null until the first image has loaded, and keeps its value while another loads. */
+export function useScenes(
+  {project, edits}: EditSession,
+  {approximation, comparesResults}: SceneOptions,
+): {scenes: Scenes | null; error: unknown} {
+  const {renderResources} = useAppContext();
+  const state = getEditState(project);
+  const comparedState = comparesResults
+    ? getPreviousBaseState(project)
+    : {...UNEDITED_STATE, crop: getSourceCrop(project, state)};
+  const comparedEdits = useStableValue(getVisibleEdits(project, comparedState));
+  const shownEdits = useStableValue(
+    approximation ? getPredictedEdits(project, approximation.aestheticId) : edits,
+  );
+  const comparedName = getResultName(findResult(project.aiResults, comparedState.resultPath));
+
+  const sourceLoad = useStoredImage(project.previewUri);
+  const baseLoad = useBaseImage(project, edits.base.path, sourceLoad);
+  const comparedImage = useBaseImage(project, comparedEdits.base.path, sourceLoad)?.image;
+  const shownImage = approximation?.image ?? baseLoad?.image;
+
+  const sceneSource = useStableValue({
+    createdAt: project.createdAt,
+    randomSeed: project.randomSeed,
+  });
+  const edited = useMemo(
+    () => shownImage && createScene(shownEdits, shownImage, sceneSource, renderResources),
+    [shownEdits, shownImage, sceneSource, renderResources],
+  );
+  const compared = useMemo(
+    () => comparedImage && createScene(comparedEdits, comparedImage, sceneSource, renderResources),
+    [comparedEdits, comparedImage, sceneSource, renderResources],
+  );
 
   const [scenes, setScenes] = useState<Scenes | null>(null);
-  if (loadedScenes && loadedScenes.edited !== scenes?.edited) {
-    const hasSameBase = scenes?.edited.image === loadedScenes.edited.image;
-    setScenes({
-      ...loadedScenes,
-      previous: (hasSameBase ? scenes.previous : scenes?.edited) ?? null,
-    });
+  if (edited && (edited !== scenes?.edited || (compared ?? edited) !== scenes.compared)) {
+    const hasSameBase = scenes?.edited.image === edited.image;
+    const previous = (hasSameBase ? scenes.previous : scenes?.edited) ?? null;
+    setScenes({edited, compared: compared ?? edited, comparedName, previous});
   }
-  return {scenes, error: sourceLoad?.error ?? resultLoad?.error};
+  return {scenes, error: sourceLoad?.error ?? baseLoad?.error};
 }

@@ -7,8 +7,8 @@ import {scheduleOnRN} from 'react-native-worklets';
 import {computeCroppedSize, convertToOrientedRect, rotateSize} from '../../../project/crop';
 import {type CropHandle, dragCrop, findCropHandle} from '../../../project/cropEditing';
 import {type Crop, NO_CROP} from '../../../project/cropParams';
-import {createCropOnlyState} from '../../../project/editState';
 import type {Point, Size} from '../../../project/geometry';
+import {createCropOnlyEdits} from '../../../project/visibleEdits';
 import {useAppContext} from '../../../providers/AppContextProvider';
 import {drawCropOverlay} from '../../../renderer/drawCropOverlay';
 import {recordPicture} from '../../../renderer/recordPicture';
@@ -43,7 +43,7 @@ interface CropCanvasProps {
 
 /** Shows the whole base in the crop's orientation, under the draggable crop rect. */
 export function CropCanvas({
-  session: {project, state},
+  session: {project, edits},
   image,
   viewSize,
   crop,
@@ -51,7 +51,8 @@ export function CropCanvas({
   onChange,
 }: CropCanvasProps): ReactNode {
   const {renderResources} = useAppContext();
-  const {baseSize, filter, adjust} = state;
+  const {filter, adjust} = edits;
+  const baseSize = edits.base.size;
   const {quarterTurnCount, isFlipped} = crop;
   const imageRect = useMemo(
     () => fitRectWithMargin(rotateSize(baseSize, quarterTurnCount), viewSize, HANDLE_HIT_SLOP),
@@ -63,7 +64,7 @@ export function CropCanvas({
   };
 
   const imagePicture = useMemo(() => {
-    const uncroppedState = createCropOnlyState(baseSize, {...NO_CROP, quarterTurnCount, isFlipped});
+    const uncroppedState = createCropOnlyEdits(baseSize, {...NO_CROP, quarterTurnCount, isFlipped});
     const scene = createScene({...uncroppedState, filter, adjust}, image, project, renderResources);
     return recordScreenPicture(scene, imageRect, viewSize, PIXEL_RATIO);
   }, [

@@ -10,10 +10,9 @@ import {IconButton} from '../../../components/IconButton';
 import {LiveText} from '../../../components/LiveText';
 import {useBackButton} from '../../../hooks/useBackButton';
 import {useLayoutSize} from '../../../hooks/useLayoutSize';
-import {computeCroppedSize} from '../../../project/crop';
+import {composeCrops, computeCroppedSize} from '../../../project/crop';
 import {applyCropRatio, flipCrop, rotateCrop} from '../../../project/cropEditing';
 import {type Crop, NO_CROP} from '../../../project/cropParams';
-import {getCrop} from '../../../project/editState';
 import {formatPixelSize} from '../../../text/formatting';
 import {SIZE, SPACING} from '../../../theme/layout';
 import {Dock} from '../dock/Dock';
@@ -31,9 +30,9 @@ interface CropEditorProps {
 
 /** Edits a local copy of the crop. Done, or choosing another tool, commits it as one op. */
 export function CropEditor({session, image, onExit}: CropEditorProps): ReactNode {
-  const {baseUri, baseSize} = session.state;
+  const {size: baseSize, sourceRegion} = session.edits.base;
   const [viewSize, handleLayout] = useLayoutSize();
-  const [crop, setCrop] = useState(getCrop(session.state));
+  const [crop, setCrop] = useState(session.edits.crop);
   const liveCrop = useSharedValue(crop);
   const liveSizeText = useDerivedValue(() =>
     formatPixelSize(computeCroppedSize(liveCrop.get(), baseSize)),
@@ -47,7 +46,7 @@ export function CropEditor({session, image, onExit}: CropEditorProps): ReactNode
   }
 
   function commitCrop(nextTool?: Tool): void {
-    session.commitEdit({kind: 'crop', params: {...crop, baseUri}});
+    session.commitEdit({kind: 'crop', params: composeCrops(sourceRegion, crop)});
     onExit(nextTool);
   }
 

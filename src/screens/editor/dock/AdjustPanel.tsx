@@ -21,7 +21,7 @@ interface AdjustChipProps {
 }
 
 function AdjustChip({
-  session: {state, liveEdits},
+  session: {edits, liveEdits},
   adjustKey,
   isSelected,
   onPress,
@@ -35,7 +35,7 @@ function AdjustChip({
     <PressableScale
       role={TAB_ROLE}
       aria-label={ADJUST_NAMES[adjustKey]}
-      aria-valuetext={String(state.adjust[adjustKey])}
+      aria-valuetext={String(edits.adjust[adjustKey])}
       aria-selected={isSelected}
       onPress={onPress}
       style={[styles.chip, colors]}
@@ -53,15 +53,15 @@ interface AdjustPanelProps {
 }
 
 export function AdjustPanel({session}: AdjustPanelProps): ReactNode {
-  const {state, liveEdits, commitEdit} = session;
+  const {edits, liveEdits, commitEdit} = session;
   const [selectedKey, setSelectedKey] = useState<AdjustKey>('exposure');
   const liveValue = useDerivedValue(() => liveEdits.get().adjust[selectedKey]);
   const previewValue = (value: number): void => {
     'worklet';
-    const edits = liveEdits.get();
-    const adjust = {...edits.adjust};
+    const previous = liveEdits.get();
+    const adjust = {...previous.adjust};
     adjust[selectedKey] = value;
-    liveEdits.set({...edits, adjust});
+    liveEdits.set({...previous, adjust});
   };
 
   return (
@@ -81,11 +81,11 @@ export function AdjustPanel({session}: AdjustPanelProps): ReactNode {
         label={ADJUST_NAMES[selectedKey]}
         minValue={-100}
         defaultValue={0}
-        value={state.adjust[selectedKey]}
+        value={edits.adjust[selectedKey]}
         liveValue={liveValue}
         onPreview={previewValue}
         onCommit={value =>
-          commitEdit({kind: 'adjust', params: {...state.adjust, [selectedKey]: value}})
+          commitEdit({kind: 'adjust', params: {...edits.adjust, [selectedKey]: value}})
         }
       />
     </View>

@@ -13,11 +13,18 @@ import {type Tool, TOOL_GROUPS, TOOL_NAMES} from './tools';
 
 interface DockProps extends PropsWithChildren {
   tool: Tool;
+  /** Marks the Results tab. */
+  hasNewResult?: boolean;
   onSelectTool: (tool: Tool) => void;
 }
 
 /** The tool tabs, the selected tool's panel as `children`, and the switch between the two groups. */
-export function Dock({tool: selectedTool, onSelectTool, children}: DockProps): ReactNode {
+export function Dock({
+  tool: selectedTool,
+  hasNewResult,
+  onSelectTool,
+  children,
+}: DockProps): ReactNode {
   const {palette} = useTheme();
   const {haptics} = useAppContext().services;
   const selectedGroup = TOOL_GROUPS.find(group => group.tools.includes(selectedTool));
@@ -48,6 +55,9 @@ export function Dock({tool: selectedTool, onSelectTool, children}: DockProps): R
             >
               {TOOL_NAMES[tool]}
             </AppText>
+            {tool === 'results' && hasNewResult && (
+              <View style={[styles.dot, {backgroundColor: palette.creditIcon}]} />
+            )}
             {tool === selectedTool && (
               <View style={[styles.underline, {backgroundColor: palette.accent}]} />
             )}
@@ -101,6 +111,7 @@ const styles = StyleSheet.create({
   },
   tool: {flexGrow: 1, maxWidth: 96, alignItems: 'center', justifyContent: 'center'},
   underline: {position: 'absolute', bottom: 7, width: 18, height: 3, borderRadius: RADIUS.pill},
+  dot: {position: 'absolute', top: 8, right: 4, width: 7, height: 7, borderRadius: RADIUS.pill},
   panel: {flex: 1, paddingTop: 6},
   groups: {
     flexDirection: 'row',

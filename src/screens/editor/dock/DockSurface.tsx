@@ -3,11 +3,18 @@ import {StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useTheme} from '../../../providers/ThemeProvider';
 import {RADIUS, SPACING} from '../../../theme/layout';
+import {OPTIONS_ROW_HEIGHT} from './OptionsRow';
 
 const CONTENT_HEIGHT = 226;
+const DOCK_GAP = 4;
+
+interface DockSurfaceProps extends PropsWithChildren {
+  /** For content that replaces both the dock and the options row. */
+  coversOptionsRow?: boolean;
+}
 
 /** Has one height whatever it holds, so that the photo does not move when the tool changes. */
-export function DockSurface({children}: PropsWithChildren): ReactNode {
+export function DockSurface({coversOptionsRow = false, children}: DockSurfaceProps): ReactNode {
   const {palette} = useTheme();
   const paddingBottom = Math.max(useSafeAreaInsets().bottom, SPACING.sm);
   return (
@@ -15,7 +22,9 @@ export function DockSurface({children}: PropsWithChildren): ReactNode {
       style={[
         styles.surface,
         {
-          height: CONTENT_HEIGHT + paddingBottom,
+          height:
+            CONTENT_HEIGHT + paddingBottom + (coversOptionsRow ? OPTIONS_ROW_HEIGHT + DOCK_GAP : 0),
+          marginTop: coversOptionsRow ? 0 : DOCK_GAP,
           paddingBottom,
           backgroundColor: palette.sheetSurface,
           boxShadow: `0 -1px 0 ${palette.border}`,

@@ -22,7 +22,7 @@ export function FilterPanel({session}: FilterPanelProps): ReactNode {
     CHOICES.map(filter => ({filter})),
   );
   const selectedIndex = CHOICES.findIndex(
-    ({filterId}) => filterId === session.state.filter.filterId,
+    ({filterId}) => filterId === session.edits.filter.filterId,
   );
   return (
     <TileStrip selectedIndex={selectedIndex}>
@@ -34,7 +34,7 @@ export function FilterPanel({session}: FilterPanelProps): ReactNode {
           onPress={() =>
             session.commitEdit({
               kind: 'filter',
-              params: index === selectedIndex ? session.state.filter : filter,
+              params: index === selectedIndex ? session.edits.filter : filter,
             })
           }
         >

@@ -3,7 +3,6 @@ import {FRAME_IDS, FRAME_NAMES} from '../../../catalog/frames';
 import {Icon} from '../../../components/Icon';
 import {Tile} from '../../../components/Tile';
 import {TileStrip} from '../../../components/TileStrip';
-import {getVisibleFrameId} from '../../../project/editState';
 import type {FrameChoice} from '../../../project/frameParams';
 import type {EditSession} from '../useEditSession';
 import {TileImage} from './TileImage';
@@ -14,12 +13,12 @@ interface FramePanelProps {
 }
 
 export function FramePanel({session}: FramePanelProps): ReactNode {
-  const {filter, adjust} = session.state;
+  const {filter, adjust} = session.edits;
   const tileUris = useEditTiles(
     session,
     FRAME_IDS.map(frameId => ({frameId, filter, adjust})),
   );
-  const selectedId = getVisibleFrameId(session.state);
+  const selectedId = session.edits.frameId;
   const selectFrame = (frameId: FrameChoice): void =>
     session.commitEdit({kind: 'frame', params: {frameId}});
   return (

@@ -14,13 +14,13 @@ interface StickerPanelProps {
 }
 
 export function StickerPanel({
-  session: {state, selectedStickerId, commitEdit},
+  session: {edits, selectedStickerId, commitEdit},
 }: StickerPanelProps): ReactNode {
   const context = useAppContext();
   const tileUris = useStickerTiles();
 
   function addSticker(stickerId: StickerId): void {
-    if (state.stickers.length >= MAX_STICKER_COUNT) {
+    if (edits.stickers.length >= MAX_STICKER_COUNT) {
       showToast(context, {
         tone: 'info',
         title: `A photo holds up to ${MAX_STICKER_COUNT} stickers`,
@@ -28,7 +28,7 @@ export function StickerPanel({
       });
       return;
     }
-    const sticker = createSticker(stickerId, state.stickers.length);
+    const sticker = createSticker(stickerId, edits.stickers.length);
     commitEdit({kind: 'sticker', params: {...sticker, action: 'add'}});
     selectedStickerId.set(sticker.instanceId);
   }

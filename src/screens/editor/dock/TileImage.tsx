@@ -16,6 +16,7 @@ export function TileImage({uri, isInset = false}: TileImageProps): ReactNode {
   return (
     <Image
       source={{uri}}
+      resizeMethod="resize"
       resizeMode={isInset ? 'contain' : 'cover'}
       style={isInset ? styles.inset : styles.full}
     />

@@ -1,12 +1,16 @@
 import type {ReactNode} from 'react';
+import {AiOptions} from '../ai/AiOptions';
 import {AestheticPanel, RetouchPanel} from '../ai/AiPanels';
+import {ResultsPanel} from '../ai/ResultsPanel';
 import type {AiEdits} from '../ai/useAiEdits';
 import type {EditSession} from '../useEditSession';
 import {AdjustPanel} from './AdjustPanel';
+import {FilterOptions} from './FilterOptions';
 import {FilterPanel} from './FilterPanel';
 import {FramePanel} from './FramePanel';
+import {OptionsRow} from './OptionsRow';
 import {StickerPanel} from './StickerPanel';
-import type {PanelTool} from './tools';
+import {isAiTool, type PanelTool} from './tools';
 
 interface ToolPanelProps {
   tool: PanelTool;
@@ -20,7 +24,9 @@ export function ToolPanel({tool, session, aiEdits}: ToolPanelProps): ReactNode {
       return <AestheticPanel session={session} aiEdits={aiEdits} />;
     case 'scene':
     case 'portrait':
-      return <RetouchPanel key={tool} group={tool} aiEdits={aiEdits} />;
+      return <RetouchPanel key={tool} group={tool} session={session} aiEdits={aiEdits} />;
+    case 'results':
+      return <ResultsPanel project={session.project} />;
     case 'filters':
       return <FilterPanel session={session} />;
     case 'adjust':
@@ -30,4 +36,16 @@ export function ToolPanel({tool, session, aiEdits}: ToolPanelProps): ReactNode {
     case 'stickers':
       return <StickerPanel session={session} />;
   }
+}
+
+/** Has one height for every tool, so that the photo does not move when the tool changes. */
+export function ToolOptions({tool, session, aiEdits}: ToolPanelProps): ReactNode {
+  if (isAiTool(tool)) {
+    return <AiOptions session={session} aiEdits={aiEdits} isResultsTab={tool === 'results'} />;
+  }
+  return (
+    <OptionsRow session={session}>
+      {tool === 'filters' && <FilterOptions session={session} />}
+    </OptionsRow>
+  );
 }

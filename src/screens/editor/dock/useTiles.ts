@@ -1,7 +1,8 @@
 import {keepPreviousData, useQuery} from '@tanstack/react-query';
 import {AESTHETIC_IDS} from '../../../catalog/aiEditIds';
+import {createDefaultChoice} from '../../../catalog/aiEdits';
 import {selectAiInput} from '../../../project/aiInput';
-import {type EditState, getCrop} from '../../../project/editState';
+import type {VisibleEdits} from '../../../project/visibleEdits';
 import {useAppContext} from '../../../providers/AppContextProvider';
 import {
   renderAestheticTiles,
@@ -25,19 +26,19 @@ function useTiles(inputs: unknown[], renderTiles: () => Promise<string[]>): stri
 }
 
 export function useEditTiles(
-  {project, state}: EditSession,
-  variants: Partial<EditState>[],
+  {project, edits}: EditSession,
+  variants: Partial<VisibleEdits>[],
 ): string[] {
   const context = useAppContext();
-  return useTiles([state.baseUri, getCrop(state), variants], () =>
+  return useTiles([edits.base.path, edits.crop, variants], () =>
     renderEditTiles(context, project, variants),
   );
 }
 
-export function useAestheticTiles({project, state}: EditSession): string[] {
+export function useAestheticTiles({project}: EditSession): string[] {
   const context = useAppContext();
   // Every aesthetic starts from the same image.
-  const input = selectAiInput(state, AESTHETIC_IDS[0]);
+  const input = selectAiInput(project, createDefaultChoice(AESTHETIC_IDS[0]));
   return useTiles(['aesthetics', input], () => renderAestheticTiles(context, project, input));
 }
 

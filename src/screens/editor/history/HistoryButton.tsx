@@ -6,18 +6,16 @@ import type {Project} from '../../../project/project';
 import {useAppContext} from '../../../providers/AppContextProvider';
 import {changeHistory} from '../../../workflows/projects/editProject';
 import {HistoryList} from './HistoryList';
-import {ReportForm} from './ReportForm';
 
 interface HistoryButtonProps {
   project: Project;
   isDisabled: boolean;
 }
 
-/** Opens the history sheet, and from it the sheet that reports an AI result. */
+/** Opens the history sheet. */
 export function HistoryButton({project, isDisabled}: HistoryButtonProps): ReactNode {
   const context = useAppContext();
   const [isHistoryVisible, setIsHistoryVisible] = useState(false);
-  const [reportedJobId, setReportedJobId] = useState<string | null>(null);
   const isEmpty = project.ops.length + project.redo.length === 0;
   return (
     <>
@@ -38,20 +36,7 @@ export function HistoryButton({project, isDisabled}: HistoryButtonProps): ReactN
             setIsHistoryVisible(false);
             changeHistory(context, project.id, history => seekHistory(history, appliedOpCount));
           }}
-          onReport={jobId => {
-            setIsHistoryVisible(false);
-            setReportedJobId(jobId);
-          }}
         />
-      </Sheet>
-      <Sheet
-        label="Report this result"
-        isVisible={reportedJobId !== null}
-        onClose={() => setReportedJobId(null)}
-      >
-        {reportedJobId && (
-          <ReportForm jobId={reportedJobId} onSent={() => setReportedJobId(null)} />
-        )}
       </Sheet>
     </>
   );

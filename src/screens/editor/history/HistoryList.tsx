@@ -1,25 +1,22 @@
 import type {ReactNode} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {View} from 'react-native';
 import {AppText} from '../../../components/AppText';
-import {Button} from '../../../components/Button';
 import {ListCard} from '../../../components/Card';
 import {ListRow} from '../../../components/ListRow';
 import type {EditHistory} from '../../../project/history';
 import {useTheme} from '../../../providers/ThemeProvider';
 import {describeHistory} from '../../../text/describeHistory';
-import {SIZE, SPACING} from '../../../theme/layout';
 
 interface HistoryListProps {
   history: EditHistory;
   onSeek: (appliedOpCount: number) => void;
-  onReport: (jobId: string) => void;
 }
 
 /** Lists the ops, newest first. */
-export function HistoryList({history, onSeek, onReport}: HistoryListProps): ReactNode {
+export function HistoryList({history, onSeek}: HistoryListProps): ReactNode {
   const {palette} = useTheme();
   const currentIndex = history.ops.length;
-  const rows = describeHistory(history).map(({icon, title, jobId}, index) => (
+  const rows = describeHistory(history).map(({icon, title}, index) => (
     <View key={index} style={index === currentIndex && {backgroundColor: palette.tileSurface}}>
       <ListRow
         icon={icon}
@@ -36,16 +33,6 @@ export function HistoryList({history, onSeek, onReport}: HistoryListProps): Reac
         }
         onPress={() => onSeek(index)}
       />
-      {jobId && (
-        <Button
-          label="Report this result"
-          icon="flag-outline"
-          variant="text"
-          isCompact
-          onPress={() => onReport(jobId)}
-          style={styles.reportButton}
-        />
-      )}
     </View>
   ));
   return (
@@ -60,7 +47,3 @@ export function HistoryList({history, onSeek, onReport}: HistoryListProps): Reac
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  reportButton: {alignSelf: 'flex-start', marginLeft: SIZE.touchTarget, marginTop: -SPACING.md},
-});

@@ -7,6 +7,7 @@ import {useStartBatch} from '../../../hooks/useStartBatch';
 import {useWorkflow} from '../../../hooks/useWorkflow';
 import type {Project} from '../../../project/project';
 import {type SavePhase, saveProject} from '../../../workflows/projects/saveProject';
+import {type PreviewedEdit, UnappliedEditSheet} from '../ai/UnappliedEditSheet';
 import {SavedSummary} from './SavedSummary';
 
 const PHASE_LABELS: Record<SavePhase, string> = {
@@ -17,12 +18,14 @@ const PHASE_LABELS: Record<SavePhase, string> = {
 interface SaveButtonProps {
   project: Project;
   isDisabled: boolean;
+  previewedEdit?: PreviewedEdit;
 }
 
 /** Saves the project, shows the progress, and then opens the Saved sheet. */
-export function SaveButton({project, isDisabled}: SaveButtonProps): ReactNode {
+export function SaveButton({project, isDisabled, previewedEdit}: SaveButtonProps): ReactNode {
   const navigation = useNavigation();
   const startBatch = useStartBatch();
+  const [isAsking, setIsAsking] = useState(false);
   const [phase, setPhase] = useState<SavePhase>('rendering');
   const save = useWorkflow(async context => {
     const result = await saveProject(context, project.id, setPhase);
@@ -36,8 +39,16 @@ export function SaveButton({project, isDisabled}: SaveButtonProps): ReactNode {
         label="Save"
         isCompact
         isDisabled={isDisabled || save.isPending}
-        onPress={save.mutate}
+        onPress={previewedEdit ? () => setIsAsking(true) : save.mutate}
       />
+      {previewedEdit && (
+        <UnappliedEditSheet
+          {...previewedEdit}
+          isVisible={isAsking}
+          onSave={save.mutate}
+          onClose={() => setIsAsking(false)}
+        />
+      )}
       {save.isPending && <BusyOverlay label={PHASE_LABELS[phase]} />}
       <Sheet label="Saved" isVisible={save.isSuccess} onClose={save.reset}>
         {save.data && (

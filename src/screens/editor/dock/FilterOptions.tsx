@@ -9,21 +9,24 @@ import {MAX_CONTROL_FONT_SCALE} from '../../../theme/typography';
 import {Slider} from '../Slider';
 import type {EditSession} from '../useEditSession';
 
-interface StrengthSliderProps {
+interface FilterOptionsProps {
   session: EditSession;
 }
 
-export function StrengthSlider({
-  session: {state, liveEdits, commitEdit},
-}: StrengthSliderProps): ReactNode {
+export function FilterOptions({
+  session: {edits, liveEdits, commitEdit},
+}: FilterOptionsProps): ReactNode {
   const liveStrength = useDerivedValue(() => liveEdits.get().filter.strength);
   const liveText = useDerivedValue(() => String(liveStrength.get()));
   const previewStrength = (strength: number): void => {
     'worklet';
-    const edits = liveEdits.get();
-    liveEdits.set({...edits, filter: {...edits.filter, strength}});
+    const previous = liveEdits.get();
+    liveEdits.set({...previous, filter: {...previous.filter, strength}});
   };
 
+  if (edits.filter.filterId === 'none') {
+    return null;
+  }
   return (
     <View style={styles.pill}>
       <AppText
@@ -39,10 +42,10 @@ export function StrengthSlider({
           label="Strength"
           minValue={0}
           defaultValue={100}
-          value={state.filter.strength}
+          value={edits.filter.strength}
           liveValue={liveStrength}
           onPreview={previewStrength}
-          onCommit={strength => commitEdit({kind: 'filter', params: {...state.filter, strength}})}
+          onCommit={strength => commitEdit({kind: 'filter', params: {...edits.filter, strength}})}
         />
       </View>
       <LiveText text={liveText} variant="captionStrong" color="overlayText" style={styles.value} />

@@ -1,0 +1,11 @@
+import {differenceInSeconds} from 'date-fns';
+import {useEffect, useState} from 'react';
+
+export function useElapsedSeconds(startedAt: string): number {
+  const [nowMs, setNowMs] = useState(Date.now);
+  useEffect(() => {
+    const timer = setInterval(() => setNowMs(Date.now()), 1000);
+    return () => clearInterval(timer);
+  }, []);
+  return Math.max(differenceInSeconds(nowMs, startedAt), 0);
+}

@@ -1,0 +1,69 @@
+import isEqual from 'fast-deep-equal';
+import type {AiEditChoice} from '../catalog/aiEdits';
+import {selectAiInput} from './aiInput';
+import {aiRequestSchema} from './aiResult';
+import type {Size} from './geometry';
+import {getHistoryRevision} from './history';
+import {isAwaitingResult, type JobEvent, type PendingJob, transitionJob} from './pendingJob';
+import type {Project} from './project';
+import {getProjectFilePath} from './projectFiles';
+import {selectResult} from './projectResults';
+
+export function createPendingJob(
+  project: Project,
+  identity: Pick<PendingJob, 'jobId' | 'edit' | 'startedAt'>,
+): PendingJob {
+  const {inputBasePath, sourceRegion, aestheticId} = selectAiInput(project, identity.edit);
+  return {
+    ...identity,
+    status: 'running',
+    inputPath: getProjectFilePath(project.id, `input-${identity.jobId}`),
+    inputBasePath,
+    sourceRegion,
+    aestheticId,
+    revision: getHistoryRevision(project),
+  };
+}
+
+export function findPendingJob(
+  project: Project | undefined,
+  jobId: string,
+): PendingJob | undefined {
+  return project?.pendingJobs.find(job => job.jobId === jobId);
+}
+
+/** Returns the job that a retry of `edit` continues. Such a retry costs nothing. */
+export function findRecoverableJob(project: Project, edit: AiEditChoice): PendingJob | undefined {
+  return project.pendingJobs.find(job => isEqual(job.edit, edit) && isAwaitingResult(job));
+}
+
+/** The result becomes the base only if the history is as it was when the job began. */
+function addResult(project: Project, job: PendingJob, path: string, size: Size): Project {
+  const createdAt = new Date().toISOString();
+  const result = {...aiRequestSchema.parse(job), path, size, createdAt, isNew: true};
+  const extended = {
+    ...project,
+    aiResults: [...project.aiResults, result],
+    queuedEdit: isEqual(project.queuedEdit, job.edit) ? null : project.queuedEdit,
+    jobFailure: project.jobFailure?.jobId === job.jobId ? null : project.jobFailure,
+  };
+  return getHistoryRevision(project) === job.revision ? selectResult(extended, result) : extended;
+}
+
+/** Advances the job, and adds the result or the failure that `event` carries. */
+export function applyJobEvent(project: Project, jobId: string, event: JobEvent): Project {
+  const job = findPendingJob(project, jobId);
+  if (!job) {
+    return project;
+  }
+  const pendingJobs = project.pendingJobs.flatMap(other =>
+    other === job ? (transitionJob(job, event) ?? []) : other,
+  );
+  const advanced = {...project, pendingJobs};
+  if (event.type === 'resultStored') {
+    return addResult(advanced, job, event.path, event.size);
+  }
+  return 'cause' in event && event.cause && isAwaitingResult(job)
+    ? {...advanced, jobFailure: {jobId, edit: job.edit, ...event.cause}}
+    : advanced;
+}

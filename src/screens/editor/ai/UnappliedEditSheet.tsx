@@ -1,0 +1,62 @@
+import type {ReactNode} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {type AiEditChoice, getChosenEdit} from '../../../catalog/aiEdits';
+import {AppText} from '../../../components/AppText';
+import {Button} from '../../../components/Button';
+import {IconBadge} from '../../../components/IconBadge';
+import {Sheet} from '../../../components/Sheet';
+import {formatCount} from '../../../text/formatting';
+import {SPACING} from '../../../theme/layout';
+
+/** A queued aesthetic whose approximation is on the canvas. */
+export interface PreviewedEdit {
+  edit: AiEditChoice;
+  onApply: () => void;
+}
+
+interface UnappliedEditSheetProps extends PreviewedEdit {
+  isVisible: boolean;
+  onSave: () => void;
+  onClose: () => void;
+}
+
+/** Asks before a save that would lack the aesthetic that the canvas previews. */
+export function UnappliedEditSheet({
+  edit,
+  isVisible,
+  onApply,
+  onSave,
+  onClose,
+}: UnappliedEditSheetProps): ReactNode {
+  const {name, cost} = getChosenEdit(edit);
+  const title = `${name} isn't applied yet`;
+
+  function closeAndRun(action: () => void): void {
+    onClose();
+    action();
+  }
+
+  return (
+    <Sheet label={title} isVisible={isVisible} onClose={onClose}>
+      <IconBadge icon="eye" isLarge />
+      <View style={styles.text}>
+        <AppText variant="heading" role="heading">
+          {title}
+        </AppText>
+        <AppText color="textSecondary">
+          You're seeing an approximate preview, which isn't saved with your photo.
+        </AppText>
+      </View>
+      <Button
+        label={`Apply · ${formatCount(cost, 'credit')}`}
+        icon="sparkles"
+        onPress={() => closeAndRun(onApply)}
+      />
+      <Button label="Save without it" variant="secondary" onPress={() => closeAndRun(onSave)} />
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  text: {gap: 6, marginBottom: SPACING.xs},
+});

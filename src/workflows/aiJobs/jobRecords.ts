@@ -1,0 +1,56 @@
+import {ApiError} from '../../api/errors';
+import {getErrorCode} from '../../api/getErrorCode';
+import type {FailureCause, JobEvent, PendingJob} from '../../project/pendingJob';
+import type {Project} from '../../project/project';
+import {applyJobEvent} from '../../project/projectJobs';
+import type {AiJobRun} from '../../store/aiJobStore';
+import type {AppContext} from '../AppContext';
+import {logError} from '../logError';
+
+export type JobReference = Pick<AiJobRun, 'projectId' | 'jobId'>;
+
+/** Returns undefined for a project that is deleted, unreadable or not in memory. */
+export function getLoadedProject({stores}: AppContext, projectId: string): Project | undefined {
+  return stores.projects.getEntry(projectId).getState().project;
+}
+
+export async function loadPendingJobs(
+  context: AppContext,
+  projectId: string,
+): Promise<PendingJob[]> {
+  await context.stores.projects.loadProjects([projectId]);
+  return getLoadedProject(context, projectId)?.pendingJobs ?? [];
+}
+
+/**
+ * The change takes effect at once, also when its write fails, so that `storage_full` neither blocks
+ * a cancellation nor hides a failure. The next launch repeats a step that was not stored.
+ */
+export async function updateJobRecord(
+  context: AppContext,
+  projectId: string,
+  update: (project: Project) => Project,
+): Promise<void> {
+  await context.stores.projects
+    .updateProject(projectId, update)
+    .catch(error => logError(context, error));
+}
+
+export function dispatchJobEvent(
+  context: AppContext,
+  {projectId, jobId}: JobReference,
+  event: JobEvent,
+): Promise<void> {
+  return updateJobRecord(context, projectId, project => applyJobEvent(project, jobId, event));
+}
+
+export function dismissJobFailure(context: AppContext, projectId: string): Promise<void> {
+  return updateJobRecord(context, projectId, project =>
+    project.jobFailure ? {...project, jobFailure: null} : project,
+  );
+}
+
+export function getFailureCause(error: unknown): FailureCause {
+  const retryAfterSeconds = error instanceof ApiError ? error.retryAfterSeconds : undefined;
+  return {errorCode: getErrorCode(error), retryAfterSeconds};
+}

@@ -1,0 +1,77 @@
+import {AiJobError} from '../../api/AiJobError';
+import type {AiJob} from '../../api/apiClient';
+import {hasApiErrorCode} from '../../api/errors';
+import type {JobEvent} from '../../project/pendingJob';
+import {findRun} from '../../store/aiJobStore';
+import type {AppContext} from '../AppContext';
+import {logError} from '../logError';
+
+const POLL_INTERVAL_MS = 2_000;
+/** Applies until the server has reported the job's own deadline. */
+const DEFAULT_TIME_LEFT_MS = 90_000;
+/** The server fails a job shortly after its deadline. */
+const DEADLINE_GRACE_MS = 10_000;
+
+function waitForNextPoll(signal: AbortSignal): Promise<void> {
+  return new Promise(resolve => {
+    const endWait = (): void => {
+      clearTimeout(timer);
+      signal.removeEventListener('abort', endWait);
+      resolve();
+    };
+    const timer = setTimeout(endWait, signal.aborted ? 0 : POLL_INTERVAL_MS);
+    signal.addEventListener('abort', endWait);
+  });
+}
+
+/** Returns the event of a job that has a final status on the server. */
+export function getFinalEvent({status, error, resultUrl}: AiJob): JobEvent {
+  if (resultUrl) {
+    return {type: 'succeeded', resultUrl};
+  }
+  const failureCode = error === 'timeout' ? 'job_timeout' : (error ?? 'unknown_job');
+  return {
+    type: 'ended',
+    cause: {errorCode: status === 'succeeded' ? 'sent_result_expired' : failureCode},
+  };
+}
+
+/** Polls until the job ends or its deadline passes. A background run stops at its first failed poll. */
+export async function pollJob(
+  context: AppContext,
+  jobId: string,
+  signal: AbortSignal,
+): Promise<JobEvent> {
+  const {aiJobs} = context.stores;
+  const defaultDeadlineMs = Date.now() + DEFAULT_TIME_LEFT_MS;
+  let serverDeadlineMs: number | undefined;
+
+  while (!signal.aborted) {
+    try {
+      const job = await context.api.getJob(jobId, signal);
+      if (job.timeLeftMs === null) {
+        // Cancel disappears before the download's status is written.
+        aiJobs.getState().updateRun(jobId, {phase: job.resultUrl ? 'downloading' : 'processing'});
+        return getFinalEvent(job);
+      }
+      serverDeadlineMs ??= Date.now() + job.timeLeftMs + DEADLINE_GRACE_MS;
+      if (Date.now() >= serverDeadlineMs) {
+        return {type: 'cancelRequested', cause: {errorCode: 'job_timeout'}};
+      }
+      aiJobs.getState().updateRun(jobId, {phase: 'processing', isWaitingForConnection: false});
+    } catch (error) {
+      if (hasApiErrorCode(error, 'not_found')) {
+        // The upload may still be in transit. The cancellation keeps it from being charged.
+        return {type: 'cancelRequested', cause: {errorCode: 'unknown_job'}};
+      }
+      logError(context, error);
+      const isOverdue = Date.now() >= (serverDeadlineMs ?? defaultDeadlineMs);
+      if (!signal.aborted && (isOverdue || !findRun(aiJobs.getState(), jobId)?.isForeground)) {
+        throw new AiJobError('connection_lost', jobId);
+      }
+      aiJobs.getState().updateRun(jobId, {isWaitingForConnection: true});
+    }
+    await waitForNextPoll(signal);
+  }
+  return {type: 'cancelRequested'};
+}
