@@ -14,7 +14,7 @@ import {getVisibleEdits} from '../../src/project/visibleEdits';
 import {createStickerParams, LEFT_HALF} from '../support/edits';
 import {createAiResult, createHistory} from './ops';
 
-const SEPIA = {filterId: 'sepia', strength: 60} as const;
+const SEPIA = {filterId: 'sepia', strength: 60, grain: 0, isGrainCustom: false} as const;
 const WARM = {...NO_ADJUST, warmth: 40};
 
 type TestEdits = Partial<EditState> & {aestheticId?: AestheticId};

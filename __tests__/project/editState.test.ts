@@ -26,14 +26,14 @@ it('takes the latest filter, adjust, frame and crop', () => {
     createWarmthEdit(40),
     createFrameEdit('vhs'),
     createCropEdit(LEFT_HALF),
-    {kind: 'filter', params: {filterId: 'arctic', strength: 60}},
+    {kind: 'filter', params: {filterId: 'arctic', strength: 60, grain: 0, isGrainCustom: false}},
     createWarmthEdit(-10),
     createFrameEdit('film-strip'),
     createCropEdit(TOP_HALF),
   );
 
   expect(getEditState(history)).toMatchObject({
-    filter: {filterId: 'arctic', strength: 60},
+    filter: {filterId: 'arctic', strength: 60, grain: 0, isGrainCustom: false},
     adjust: {warmth: -10},
     frameId: 'film-strip',
     crop: {rect: TOP_HALF},

@@ -45,7 +45,11 @@ const localOpArbitrary = fc.oneof(
   fc
     .constantFrom(...FILTER_IDS, 'none')
     .map<OpFactory>(
-      filterId => () => createOp({kind: 'filter', params: {filterId, strength: 100}}),
+      filterId => () =>
+        createOp({
+          kind: 'filter',
+          params: {filterId, strength: 100, grain: 0, isGrainCustom: false},
+        }),
     ),
   fc
     .constantFrom(...FRAME_IDS, 'none')

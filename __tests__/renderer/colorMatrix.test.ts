@@ -22,14 +22,22 @@ async function gradePixel(
 
 it('gives each of the eight filters its own result', async () => {
   const results = await Promise.all(
-    FILTER_IDS.map(filterId => gradePixel(SKIN_TONE, {}, {filterId, strength: 100})),
+    FILTER_IDS.map(filterId =>
+      gradePixel(SKIN_TONE, {}, {filterId, strength: 100, grain: 0, isGrainCustom: false}),
+    ),
   );
 
   expect(new Set(results.map(String)).size).toBe(8);
 });
 
 it('leaves a pixel unchanged at filter strength 0', async () => {
-  expect(await gradePixel(SKIN_TONE, {}, {filterId: 'sepia', strength: 0})).toEqual(SKIN_TONE);
+  expect(
+    await gradePixel(
+      SKIN_TONE,
+      {},
+      {filterId: 'sepia', strength: 0, grain: 0, isGrainCustom: false},
+    ),
+  ).toEqual(SKIN_TONE);
 });
 
 it('brightens every channel with exposure', async () => {
@@ -49,7 +57,11 @@ it('leaves only the luminance at saturation -100', async () => {
 });
 
 it('applies the sliders after the filter', async () => {
-  const [red, , blue] = await gradePixel(GREY, {warmth: 100}, {filterId: 'noir', strength: 100});
+  const [red, , blue] = await gradePixel(
+    GREY,
+    {warmth: 100},
+    {filterId: 'noir', strength: 100, grain: 0, isGrainCustom: false},
+  );
 
   expect(red - blue).toBe(35);
 });

@@ -170,7 +170,7 @@ it('gives a white edge a magenta fringe above the VHS tracking band', async () =
 
 describe('with a black and white filter', () => {
   const redPhoto = createBitmap(photo, () => RED);
-  const filter = {filterId: 'noir', strength: 100} as const;
+  const filter = {filterId: 'noir', strength: 100, grain: 0, isGrainCustom: false} as const;
 
   it('leaves the colour of the frame unchanged', async () => {
     const filtered = await renderScene(redPhoto, {frameId: 'postage-stamp', filter});

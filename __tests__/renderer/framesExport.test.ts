@@ -5,7 +5,9 @@ import {createStickerParams} from '../support/edits';
 import {expectCanvasToMatchExport} from '../support/exportComparison';
 
 it.each(FILTER_IDS)('exports the %s filter as the canvas shows it', async filterId => {
-  await expectCanvasToMatchExport({filter: {filterId, strength: 100}});
+  await expectCanvasToMatchExport({
+    filter: {filterId, strength: 100, grain: 0, isGrainCustom: false},
+  });
 });
 
 it.each(FRAME_IDS)('exports the %s frame as the canvas shows it', async frameId => {

@@ -73,7 +73,7 @@ describe('render order', () => {
   it('does not apply the filter to a sticker', async () => {
     const filtered = await renderScene(photo, {
       stickers: [heart],
-      filter: {filterId: 'sepia', strength: 100},
+      filter: {filterId: 'sepia', strength: 100, grain: 0, isGrainCustom: false},
     });
     const unfiltered = await renderScene(photo, {stickers: [heart]});
 

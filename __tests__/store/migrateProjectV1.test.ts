@@ -22,7 +22,7 @@ it('keeps the picture', () => {
       aestheticId: 'movie-still',
     },
     crop: {rect: {x: 0, y: 0, w: 1, h: 1}, quarterTurnCount: 0, isFlipped: false},
-    filter: {filterId: 'sepia', strength: 80},
+    filter: {filterId: 'sepia', strength: 80, grain: 0, isGrainCustom: false},
     adjust: {exposure: -5, warmth: 40, contrast: 10, saturation: 0},
     stickers: [{stickerId: 'daisy', x: 0.2, y: 0.8, scale: 1.5, rotation: -0.4}],
   });

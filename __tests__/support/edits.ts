@@ -7,7 +7,10 @@ import type {StickerParams} from '../../src/project/stickerParams';
 import {commitEdit} from '../../src/workflows/projects/editProject';
 import type {TestContext} from './testContext';
 
-export const SEPIA_EDIT: LocalEdit = {kind: 'filter', params: {filterId: 'sepia', strength: 100}};
+export const SEPIA_EDIT: LocalEdit = {
+  kind: 'filter',
+  params: {filterId: 'sepia', strength: 100, grain: 0, isGrainCustom: false},
+};
 export const LEFT_HALF = {x: 0, y: 0, w: 0.5, h: 1};
 export const TOP_HALF = {x: 0, y: 0, w: 1, h: 0.5};
 

@@ -64,7 +64,10 @@ test('Free batch', async ({app, page}) => {
   const prints = new PrintsDriver(app);
   await prints.seedProjects({
     photoName: 'street',
-    edits: {filter: {filterId: 'vintage', strength: 100}, frameId: 'instant-film'},
+    edits: {
+      filter: {filterId: 'vintage', strength: 100, grain: 0, isGrainCustom: false},
+      frameId: 'instant-film',
+    },
   });
   await prints.createBatch('Vintage', [
     ...(await createSamplePhotos()).slice(0, 5),

@@ -11,7 +11,10 @@ const SAMPLES: SampleProject[] = [
   {photoName: 'skyline', edits: {aestheticId: 'paparazzi-night-out'}, ageDays: 1},
   {
     photoName: 'dogs',
-    edits: {filter: {filterId: 'vintage', strength: 100}, frameId: 'deckle-edge'},
+    edits: {
+      filter: {filterId: 'vintage', strength: 100, grain: 0, isGrainCustom: false},
+      frameId: 'deckle-edge',
+    },
     ageDays: 5,
   },
 ];

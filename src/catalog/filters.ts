@@ -9,7 +9,7 @@ export const FILTER_IDS = [
   'pastel',
 ] as const;
 
-type FilterId = (typeof FILTER_IDS)[number];
+export type FilterId = (typeof FILTER_IDS)[number];
 
 export type Rgb = readonly [red: number, green: number, blue: number];
 
@@ -20,6 +20,8 @@ interface Filter {
   contrast: number;
   blackPoint: Rgb;
   whitePoint: Rgb;
+  /** The default of the Grain slider. */
+  grain: number;
 }
 
 export const FILTERS: Record<FilterId, Filter> = {
@@ -29,6 +31,7 @@ export const FILTERS: Record<FilterId, Filter> = {
     contrast: 1.28,
     blackPoint: [0, 0, 0],
     whitePoint: [0.97, 0.97, 0.97],
+    grain: 50,
   },
   sepia: {
     name: 'Sepia',
@@ -36,6 +39,7 @@ export const FILTERS: Record<FilterId, Filter> = {
     contrast: 1.16,
     blackPoint: [0.07, 0.035, 0.01],
     whitePoint: [1.09, 0.97, 0.81],
+    grain: 35,
   },
   vintage: {
     name: 'Vintage',
@@ -43,6 +47,7 @@ export const FILTERS: Record<FilterId, Filter> = {
     contrast: 1,
     blackPoint: [0.13, 0.1, 0.11],
     whitePoint: [0.98, 0.92, 0.78],
+    grain: 45,
   },
   'golden-hour': {
     name: 'Golden Hour',
@@ -50,6 +55,7 @@ export const FILTERS: Record<FilterId, Filter> = {
     contrast: 1.05,
     blackPoint: [0.06, 0.02, 0],
     whitePoint: [1.11, 0.94, 0.75],
+    grain: 25,
   },
   arctic: {
     name: 'Arctic',
@@ -57,6 +63,7 @@ export const FILTERS: Record<FilterId, Filter> = {
     contrast: 1.05,
     blackPoint: [0, 0.03, 0.08],
     whitePoint: [0.91, 1.02, 1.12],
+    grain: 15,
   },
   drama: {
     name: 'Drama',
@@ -64,6 +71,7 @@ export const FILTERS: Record<FilterId, Filter> = {
     contrast: 1.38,
     blackPoint: [0, 0.005, 0.02],
     whitePoint: [0.92, 0.9, 0.89],
+    grain: 35,
   },
   vivid: {
     name: 'Vivid',
@@ -71,6 +79,7 @@ export const FILTERS: Record<FilterId, Filter> = {
     contrast: 1.12,
     blackPoint: [0, 0, 0],
     whitePoint: [1.02, 1.02, 1.02],
+    grain: 10,
   },
   pastel: {
     name: 'Pastel',
@@ -78,5 +87,6 @@ export const FILTERS: Record<FilterId, Filter> = {
     contrast: 1,
     blackPoint: [0.23, 0.19, 0.25],
     whitePoint: [1.04, 0.99, 1.01],
+    grain: 20,
   },
 };

@@ -1,12 +1,41 @@
 import {z} from 'zod';
-import {FILTER_IDS} from '../catalog/filters';
+import {FILTER_IDS, FILTERS} from '../catalog/filters';
 
+const percentSchema = z.int().min(0).max(100);
+
+/** The defaults apply to the filter of a batch that release 1.0.0 stored, which has no grain. */
 export const filterSchema = z.object({
   filterId: z.enum([...FILTER_IDS, 'none']),
-  strength: z.int().min(0).max(100),
+  strength: percentSchema,
+  grain: percentSchema.default(0),
+  /** True when the user set `grain`, which another filter then keeps. */
+  isGrainCustom: z.boolean().default(false),
 });
 export type FilterParams = z.infer<typeof filterSchema>;
-export const NO_FILTER: FilterParams = {filterId: 'none', strength: 100};
+export type FilterChoice = FilterParams['filterId'];
+
+export function getDefaultGrain(filterId: FilterChoice): number {
+  return filterId === 'none' ? 0 : FILTERS[filterId].grain;
+}
+
+/** Returns the filter at full strength, with its default grain. */
+export function createFilter(filterId: FilterChoice): FilterParams {
+  return {filterId, strength: 100, grain: getDefaultGrain(filterId), isGrainCustom: false};
+}
+
+export const NO_FILTER = createFilter('none');
+
+/** Returns `current` unchanged when it already has `filterId`. */
+export function selectFilter(current: FilterParams, filterId: FilterChoice): FilterParams {
+  if (filterId === current.filterId) {
+    return current;
+  }
+  return current.isGrainCustom ? {...current, filterId, strength: 100} : createFilter(filterId);
+}
+
+export function setGrain(filter: FilterParams, grain: number): FilterParams {
+  return {...filter, grain, isGrainCustom: grain !== getDefaultGrain(filter.filterId)};
+}
 
 const sliderValueSchema = z.int().min(-100).max(100);
 export const adjustSchema = z.object({

@@ -5,7 +5,7 @@ import {AESTHETIC_IDS} from '../catalog/aiEditIds';
 import {CROP_RATIOS} from '../catalog/cropRatios';
 import {FILTERS} from '../catalog/filters';
 import {FRAME_NAMES} from '../catalog/frames';
-import {NO_ADJUST} from './colorParams';
+import {NO_ADJUST, NO_FILTER} from './colorParams';
 import {applyCropRatio} from './cropEditing';
 import {NO_CROP} from './cropParams';
 import type {Size} from './geometry';
@@ -36,7 +36,12 @@ export function getPresetName({aestheticId, filter, frameId}: EditPreset): strin
 }
 
 export function isEmptyPreset(preset: EditPreset): boolean {
-  return !getPresetName(preset) && isEqual(preset.adjust, NO_ADJUST) && preset.cropRatio === 'free';
+  return (
+    !getPresetName(preset) &&
+    preset.filter.grain === 0 &&
+    isEqual(preset.adjust, NO_ADJUST) &&
+    preset.cropRatio === 'free'
+  );
 }
 
 function listLocalEdits(preset: EditPreset, sourceSize: Size): LocalEdit[] {
@@ -45,7 +50,7 @@ function listLocalEdits(preset: EditPreset, sourceSize: Size): LocalEdit[] {
   if (cropRatio !== 'free') {
     edits.push({kind: 'crop', params: applyCropRatio(NO_CROP, cropRatio, sourceSize)});
   }
-  if (filter.filterId !== 'none') {
+  if (!isEqual(filter, NO_FILTER)) {
     edits.push({kind: 'filter', params: filter});
   }
   if (!isEqual(adjust, NO_ADJUST)) {

@@ -3,6 +3,7 @@ import {isAestheticId} from '../catalog/aiEditIds';
 import {createDefaultChoice} from '../catalog/aiEdits';
 import {type AiInput, selectAiInput} from '../project/aiInput';
 import type {aiRequestSchema, AiResult} from '../project/aiResult';
+import type {FilterParams} from '../project/colorParams';
 import {composeCrops, isSameRegion, rotateSize} from '../project/crop';
 import type {Crop} from '../project/cropParams';
 import {type EditState, getEditState} from '../project/editState';
@@ -72,12 +73,16 @@ function migrateCrop(sourceRegion: Crop, crop: Crop | undefined): Crop {
   return crop ? composeCrops(sourceRegion, crop) : sourceRegion;
 }
 
+function migrateFilter(filter: ProjectV1['baseState']['filter']): FilterParams {
+  return {...filter, grain: 0, isGrainCustom: false};
+}
+
 function migrateBaseState({baseState, sourceUri}: ProjectV1): EditState {
   const {baseUri, sourceRegion, cropByBaseUri, filter, adjust, frameId, stickers} = baseState;
   return {
     resultPath: baseUri === sourceUri ? null : baseUri,
     crop: migrateCrop(sourceRegion, cropByBaseUri[baseUri]),
-    filter,
+    filter: migrateFilter(filter),
     adjust,
     frameId,
     stickers,
@@ -85,6 +90,9 @@ function migrateBaseState({baseState, sourceUri}: ProjectV1): EditState {
 }
 
 function migrateLocalOp(project: Project, op: Exclude<OpV1, AiOpV1>): Op {
+  if (op.kind === 'filter') {
+    return {...op, params: migrateFilter(op.params)};
+  }
   return op.kind === 'crop'
     ? {...op, params: migrateCrop(getWorkingEdits(project).base.sourceRegion, op.params)}
     : op;

@@ -16,7 +16,7 @@ const WAIT_TIMEOUT_MS = 30_000;
 
 export const FREE_PRESET: EditPreset = {
   aestheticId: null,
-  filter: {filterId: 'sepia', strength: 100},
+  filter: {filterId: 'sepia', strength: 100, grain: 0, isGrainCustom: false},
   adjust: NO_ADJUST,
   frameId: 'none',
   cropRatio: '1:1',
