@@ -1,6 +1,11 @@
 import {NO_CROP} from '../../src/project/cropParams';
 import {listAllOps} from '../../src/project/history';
-import {getWorkingEdits, type Project, projectSchema} from '../../src/project/project';
+import {
+  getWorkingEdits,
+  hasUnsavedChanges,
+  type Project,
+  projectSchema,
+} from '../../src/project/project';
 import {listProjectFiles} from '../../src/project/projectFiles';
 import {migrateProjectV1} from '../../src/store/migrateProjectV1';
 import {projectSchemaV1, type ProjectV1} from '../../src/store/projectSchemaV1';
@@ -26,6 +31,17 @@ it('keeps the picture', () => {
     adjust: {exposure: -5, warmth: 40, contrast: 10, saturation: 0},
     stickers: [{stickerId: 'daisy', x: 0.2, y: 0.8, scale: 1.5, rotation: -0.4}],
   });
+});
+
+it('makes the picture of a saved project its saved version', () => {
+  const project = migrateRecord();
+
+  expect(project.savedVersion?.ops.map(op => op.id)).toEqual(project.ops.map(op => op.id));
+  expect(hasUnsavedChanges(project)).toBe(false);
+});
+
+it('gives a draft no saved version', () => {
+  expect(migrateRecord({savedAt: null}).savedVersion).toBeNull();
 });
 
 it('keeps every op', () => {

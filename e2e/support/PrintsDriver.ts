@@ -48,7 +48,7 @@ export class PrintsDriver {
         const date = subDays(nowMs - index, ageDays);
         const project = createSavedProject({width, height}, edits, date);
         base64ByPath[project.sourceUri] = buffer.toString('base64');
-        return isDraft ? {...project, savedAt: null} : project;
+        return isDraft ? {...project, savedAt: null, savedVersion: null} : project;
       }),
     );
     await seedStorage(this.app, {valueByKey: serializeProjects(projects), base64ByPath});

@@ -25,6 +25,7 @@ export function createSavedProject(
   const sourceUri = sharedSourceUri ?? getProjectFilePath(id, 'source');
   const source = {id, sourceType: 'library', sourceUri, previewUri: sourceUri} as const;
   const project = createProject(source, sourceSize);
+  const baseState = {...project.baseState, resultPath: aestheticId ? sourceUri : null, ...edits};
   return {
     ...project,
     createdAt: date.toISOString(),
@@ -46,7 +47,8 @@ export function createSavedProject(
           },
         ]
       : [],
-    baseState: {...project.baseState, resultPath: aestheticId ? sourceUri : null, ...edits},
+    baseState,
+    savedVersion: {baseState, ops: []},
   };
 }
 

@@ -1,6 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import {createEditPreset, isEmptyPreset} from '../project/editPreset';
-import {getWorkingEdits} from '../project/project';
+import {getSavedEdits} from '../project/project';
 import {getBatchPhase} from '../store/batchStore';
 import {BATCH_MESSAGES} from '../text/errorMessages';
 import {getBatch} from '../workflows/batch/batchState';
@@ -25,7 +25,7 @@ export function useStartBatch(): (sourceProjectId: string) => void {
       return;
     }
     const source = await context.stores.projects.getProject(sourceProjectId);
-    const preset = createEditPreset(getWorkingEdits(source));
+    const preset = createEditPreset(getSavedEdits(source));
     if (isEmptyPreset(preset)) {
       showToast(context, {tone: 'info', ...BATCH_MESSAGES.empty_preset});
       return;

@@ -1,7 +1,7 @@
 import {useIsFocused} from '@react-navigation/native';
 import {useQuery} from '@tanstack/react-query';
 import type {Size} from '../project/geometry';
-import {getWorkingEdits} from '../project/project';
+import {getSavedEdits} from '../project/project';
 import {useAppContext} from '../providers/AppContextProvider';
 import {computeSceneSize} from '../renderer/scene';
 import {DeviceError} from '../services/DeviceError';
@@ -19,7 +19,7 @@ export function useThumbnail(projectId: string, {status, project}: ProjectEntry)
   const context = useAppContext();
   const isFocused = useIsFocused();
   const {error} = useQuery({
-    queryKey: ['thumbnail', projectId, project?.updatedAt],
+    queryKey: ['thumbnail', projectId, project?.savedAt ?? project?.updatedAt],
     queryFn: () => prepareThumbnail(context, projectId).then(() => null),
     enabled: isFocused && status === 'ready',
     gcTime: 0,
@@ -39,6 +39,6 @@ export function useThumbnail(projectId: string, {status, project}: ProjectEntry)
   return {
     status: 'ready',
     uri: context.services.fileStorage.getUri(project.thumbnailUri),
-    size: computeSceneSize(getWorkingEdits(project)),
+    size: computeSceneSize(getSavedEdits(project)),
   };
 }

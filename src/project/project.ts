@@ -1,3 +1,4 @@
+import isEqual from 'fast-deep-equal';
 import {z} from 'zod';
 import {AESTHETIC_IDS} from '../catalog/aiEditIds';
 import {aiEditChoiceSchema, aiResultSchema} from './aiResult';
@@ -8,6 +9,8 @@ import type {EditHistory} from './history';
 import {opSchema} from './op';
 import {jobFailureSchema, pendingJobSchema} from './pendingJob';
 import {getVisibleEdits, type VisibleEdits} from './visibleEdits';
+
+const versionSchema = z.object({baseState: editStateSchema, ops: z.array(opSchema)});
 
 /** The stored record. Every URI in it is a path relative to the documents directory. */
 export const projectSchema = z.object({
@@ -32,6 +35,8 @@ export const projectSchema = z.object({
   baseState: editStateSchema,
   ops: z.array(opSchema),
   redo: z.array(opSchema),
+  /** The applied history at `savedAt`. Null for a draft. */
+  savedVersion: versionSchema.nullable(),
   /** Every paid result, oldest first. Only the user removes one. */
   aiResults: z.array(aiResultSchema),
   pendingJobs: z.array(pendingJobSchema),
@@ -61,6 +66,7 @@ export function createProject(source: ProjectSource, sourceSize: Size): Project 
     baseState: UNEDITED_STATE,
     ops: [],
     redo: [],
+    savedVersion: null,
     pendingJobs: [],
     aiResults: [],
     queuedEdit: null,
@@ -71,6 +77,22 @@ export function createProject(source: ProjectSource, sourceSize: Size): Project 
 /** Returns the picture that the Editor shows. */
 export function getWorkingEdits(project: Project): VisibleEdits {
   return getVisibleEdits(project, getEditState(project));
+}
+
+/** Returns the picture that Prints shows and shares: the saved version, or a draft's working one. */
+export function getSavedEdits(project: Project): VisibleEdits {
+  return getVisibleEdits(project, getEditState(project.savedVersion ?? project));
+}
+
+/** Makes the working version the saved one. */
+export function saveWorkingVersion(project: Project): Project {
+  const {baseState, ops} = project;
+  return {...project, savedAt: new Date().toISOString(), savedVersion: {baseState, ops}};
+}
+
+/** Always false for a draft. */
+export function hasUnsavedChanges(project: Project): boolean {
+  return !isEqual(getWorkingEdits(project), getSavedEdits(project));
 }
 
 /** Applies `update` to the history, and keeps `baseUri` and `aestheticId` consistent with it. */

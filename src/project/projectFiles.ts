@@ -1,5 +1,5 @@
 import {v5 as createNameBasedUuid} from 'uuid';
-import {getWorkingEdits, type Project} from './project';
+import {getSavedEdits, type Project} from './project';
 import {visibleEditsSchema} from './visibleEdits';
 
 export function getProjectDirectory(projectId: string): string {
@@ -16,7 +16,7 @@ export function getResultPath(projectId: string, jobId: string): string {
 
 /** Parsing puts the state's keys in one order, so that equal states have equal hashes. */
 function computeEditStateHash(project: Project): string {
-  const serializedState = JSON.stringify(visibleEditsSchema.parse(getWorkingEdits(project)));
+  const serializedState = JSON.stringify(visibleEditsSchema.parse(getSavedEdits(project)));
   return createNameBasedUuid(serializedState, createNameBasedUuid.URL);
 }
 

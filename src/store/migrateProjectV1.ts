@@ -153,6 +153,7 @@ export function migrateProjectV1(record: ProjectV1): Project {
     baseState,
     ops: [],
     redo: [],
+    savedVersion: null,
     aiResults: baseState.resultPath ? [migrateMergedResult(record)] : [],
     pendingJobs: [],
     queuedEdit: null,
@@ -163,6 +164,8 @@ export function migrateProjectV1(record: ProjectV1): Project {
   const project: Project = {
     ...applied,
     redo: redone.ops.slice(applied.ops.length).reverse(),
+    // A version 1 print showed its working version.
+    savedVersion: record.savedAt ? {baseState: applied.baseState, ops: applied.ops} : null,
     aiResults: [...redone.aiResults, ...unappliedOps.map(op => migrateResult(op))],
   };
   return {...project, pendingJobs: migratePendingJobs(project, record)};

@@ -1,5 +1,5 @@
 import {createEditPreset, getPresetName} from '../project/editPreset';
-import {getWorkingEdits, type Project} from '../project/project';
+import {getSavedEdits, type Project} from '../project/project';
 import type {DeviceError} from '../services/DeviceError';
 import {formatCount, formatRelativeDate} from './formatting';
 
@@ -7,7 +7,7 @@ export const DRAFT_TITLE = 'Unsaved edit';
 
 /** `project` is undefined when its record is unreadable. */
 export function getProjectTitle(project: Project | undefined): string {
-  return (project && getPresetName(createEditPreset(getWorkingEdits(project)))) ?? 'Print';
+  return (project && getPresetName(createEditPreset(getSavedEdits(project)))) ?? 'Print';
 }
 
 /** Short enough for one line of a cell. The actions sheet shows the full message. */

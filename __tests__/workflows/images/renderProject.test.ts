@@ -151,9 +151,9 @@ describe('an export', () => {
 });
 
 describe('a thumbnail', () => {
-  it("follows the project's current state", async () => {
+  it("follows a draft's working version", async () => {
     const projectId = await importTestPhoto(context);
-    await saveProject(context, projectId);
+    await refreshThumbnail(context, projectId);
 
     await commitCrop(context, projectId, {rect: LEFT_HALF});
 

@@ -79,8 +79,8 @@ describe('a saved project that is edited again', () => {
     const {sourceUri, savedUri, thumbnailUri} = await context.stores.projects.getProject(projectId);
     expect([...context.services.fileStorage.fileByPath.keys()]).toEqual([
       sourceUri,
-      savedUri,
       thumbnailUri,
+      savedUri,
     ]);
   });
 

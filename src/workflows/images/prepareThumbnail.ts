@@ -1,3 +1,4 @@
+import {getSavedEdits} from '../../project/project';
 import {DeviceError} from '../../services/DeviceError';
 import type {AppContext} from '../AppContext';
 import {hasCurrentThumbnail, refreshThumbnail} from './renderProject';
@@ -10,8 +11,9 @@ export async function prepareThumbnail(context: AppContext, projectId: string): 
   const {fileStorage} = context.services;
   const {projects} = context.stores;
   const project = await projects.getProject(projectId);
-  if (!(await fileStorage.hasFile(project.baseUri))) {
-    throw new DeviceError('file_missing', `baseUri ${project.baseUri} names no file`);
+  const {base} = getSavedEdits(project);
+  if (!(await fileStorage.hasFile(base.path))) {
+    throw new DeviceError('file_missing', `base.path ${base.path} names no file`);
   }
   if (hasCurrentThumbnail(project)) {
     if (await fileStorage.hasFile(project.thumbnailUri)) {

@@ -1,6 +1,6 @@
 import type {SkImage} from '@shopify/react-native-skia';
 import {computeDownscaleFactor, scaleSize, type Size, type SizeLimit} from '../../project/geometry';
-import {getWorkingEdits, type Project} from '../../project/project';
+import {getSavedEdits, type Project} from '../../project/project';
 import {getPreviewPath, getRenderedFilePath} from '../../project/projectFiles';
 import type {VisibleEdits} from '../../project/visibleEdits';
 import {drawScene} from '../../renderer/drawScene';
@@ -50,7 +50,7 @@ async function writeRenderedFile(
   const {fileStorage, pictureEncoder} = context.services;
   // Afterwards the picture holds the only reference to the image, so the encoder can free it early.
   const request = await runWithImage(context, fileStorage.getUri(paths.input), image =>
-    recordEdits(context, project, getWorkingEdits(project), image, format),
+    recordEdits(context, project, getSavedEdits(project), image, format),
   );
   await fileStorage.writeFile(paths.output, await pictureEncoder.encodePicture(request));
 }
@@ -59,18 +59,23 @@ export function hasCurrentThumbnail(project: Project): boolean {
   return project.thumbnailUri === getRenderedFilePath(project, 'thumbnail');
 }
 
-/** Renders the thumbnail unless it already shows the project's current state. */
+/** Renders the thumbnail of `project` and returns its path. Call it inside an image task. */
+export async function writeThumbnail(context: AppContext, project: Project): Promise<string> {
+  const input = getPreviewPath(project, getSavedEdits(project).base.path);
+  const output = getRenderedFilePath(project, 'thumbnail');
+  await writeRenderedFile(context, project, {input, output}, THUMBNAIL_FORMAT);
+  return output;
+}
+
+/** Renders the thumbnail unless it already shows `getSavedEdits(project)`. */
 export function refreshThumbnail(context: AppContext, projectId: string): Promise<void> {
   const {projects} = context.stores;
   return context.enqueueImageTask(async () => {
     const project = await projects.getProject(projectId);
-    if (hasCurrentThumbnail(project)) {
-      return;
+    if (!hasCurrentThumbnail(project)) {
+      const thumbnailUri = await writeThumbnail(context, project);
+      await projects.updateProject(projectId, latest => ({...latest, thumbnailUri}));
     }
-    const thumbnailUri = getRenderedFilePath(project, 'thumbnail');
-    const paths = {input: getPreviewPath(project, project.baseUri), output: thumbnailUri};
-    await writeRenderedFile(context, project, paths, THUMBNAIL_FORMAT);
-    await projects.updateProject(projectId, latest => ({...latest, thumbnailUri}));
   });
 }
 
@@ -78,7 +83,7 @@ export interface ExportedImage extends Size {
   uri: string;
 }
 
-/** Returns the project's current state at full resolution, and renders it only when needed. */
+/** Returns `getSavedEdits(project)` at full resolution, and renders it only when needed. */
 export function exportProject(context: AppContext, projectId: string): Promise<ExportedImage> {
   const {fileStorage} = context.services;
   const {projects} = context.stores;
@@ -86,11 +91,11 @@ export function exportProject(context: AppContext, projectId: string): Promise<E
     const project = await projects.getProject(projectId);
     const savedUri = getRenderedFilePath(project, 'export');
     if (!(await fileStorage.hasFile(savedUri))) {
-      const paths = {input: project.baseUri, output: savedUri};
+      const paths = {input: getSavedEdits(project).base.path, output: savedUri};
       await writeRenderedFile(context, project, paths, EXPORT_FORMAT);
     }
     await projects.updateProject(projectId, latest => ({...latest, savedUri}));
-    const fullSize = computeSceneSize(getWorkingEdits(project));
+    const fullSize = computeSceneSize(getSavedEdits(project));
     const size = scaleSize(fullSize, computeDownscaleFactor(fullSize, EXPORT_FORMAT.sizeLimit));
     return {...size, uri: fileStorage.getUri(savedUri)};
   });

@@ -1,5 +1,11 @@
+import {saveWorkingVersion} from '../../project/project';
 import type {AppContext} from '../AppContext';
-import {type ExportedImage, exportProject, refreshThumbnail} from '../images/renderProject';
+import {
+  type ExportedImage,
+  exportProject,
+  hasCurrentThumbnail,
+  writeThumbnail,
+} from '../images/renderProject';
 
 export type SavePhase = 'rendering' | 'writing';
 
@@ -9,11 +15,22 @@ export interface SaveResult {
   galleryError: unknown;
 }
 
-/** Makes a draft a saved project, or updates a saved one. Does not write to the gallery. */
-export async function markProjectSaved(context: AppContext, projectId: string): Promise<void> {
-  await refreshThumbnail(context, projectId);
-  const savedAt = new Date().toISOString();
-  await context.stores.projects.updateProject(projectId, project => ({...project, savedAt}));
+/** Makes the working version the saved one. Does not write to the gallery. */
+export function markProjectSaved(context: AppContext, projectId: string): Promise<void> {
+  const {projects} = context.stores;
+  return context.enqueueImageTask(async () => {
+    const saved = saveWorkingVersion(await projects.getProject(projectId));
+    const {savedAt, savedVersion} = saved;
+    const thumbnailUri = hasCurrentThumbnail(saved)
+      ? saved.thumbnailUri
+      : await writeThumbnail(context, saved);
+    await projects.updateProject(projectId, latest => ({
+      ...latest,
+      savedAt,
+      savedVersion,
+      thumbnailUri,
+    }));
+  });
 }
 
 /** Saves the project first, and then its full-resolution image to the gallery. */
@@ -23,9 +40,9 @@ export async function saveProject(
   onPhaseChange?: (phase: SavePhase) => void,
 ): Promise<SaveResult> {
   onPhaseChange?.('rendering');
+  await markProjectSaved(context, projectId);
   const image = await exportProject(context, projectId);
   onPhaseChange?.('writing');
-  await markProjectSaved(context, projectId);
   try {
     await context.services.gallery.saveImage(image.uri);
     return {image, galleryError: null};
