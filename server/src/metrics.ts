@@ -35,6 +35,27 @@ export class Metrics {
     registers: [this.registry],
   });
 
+  readonly purchases = new Counter({
+    name: 'safelight_purchases_total',
+    help: 'Purchases that were credited.',
+    labelNames: ['store', 'pack', 'sandbox'],
+    registers: [this.registry],
+  });
+
+  readonly storeRefunds = new Counter({
+    name: 'safelight_store_refunds_total',
+    help: 'Refunds by a store, and their reversals.',
+    labelNames: ['store', 'event'],
+    registers: [this.registry],
+  });
+
+  readonly jobRefunds = new Counter({
+    name: 'safelight_job_refunds_total',
+    help: 'Refunded jobs, by error or `cancelled`.',
+    labelNames: ['cause'],
+    registers: [this.registry],
+  });
+
   constructor(pool: Pool) {
     new Gauge({
       name: 'safelight_active_jobs',

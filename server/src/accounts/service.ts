@@ -3,7 +3,7 @@ import {getBalance, moveEntries} from '../credits/repository.js';
 import type {Balance} from '../credits/schemas.js';
 import {withTransaction, type Pool} from '../db/pool.js';
 import {HttpError} from '../http/httpError.js';
-import {deleteOwner} from '../owners/repository.js';
+import {copyOwnerBlock, deleteOwner} from '../owners/repository.js';
 import {lockOwner, type Owner} from '../owners/service.js';
 import {moveBuyers, upsertBuyer} from '../purchases/buyerRepository.js';
 import {movePurchases} from '../purchases/repository.js';
@@ -35,6 +35,7 @@ export function mergeDevice(
     if (buyerId) {
       await upsertBuyer(transaction, buyerId, device.id);
     }
+    await copyOwnerBlock(transaction, device.id, account.id);
     await moveBuyers(transaction, device.id, account.id);
     // Jobs go before entries: that waits for a refund in progress, whose entry then moves too.
     await moveJobs(transaction, device.id, account.id);

@@ -3,7 +3,7 @@ import {HttpError} from '../http/httpError.js';
 import {MODEL_INPUT_JPEG_OPTIONS, RESULT_JPEG_QUALITY} from '../imageModel/imageModel.js';
 import {hasSameAspectRatio} from '../imageModel/modelInput.js';
 
-const MAX_UPLOAD_EDGE_PX = 2048;
+export const MAX_UPLOAD_EDGE_PX = 2048;
 const MAX_MODEL_OUTPUT_PIXEL_COUNT = 8192 * 8192;
 const JPEG_SIGNATURE = Buffer.from([0xff, 0xd8, 0xff]);
 /** The marker, and the high byte of its length, which is 0 in every valid scan header. */

@@ -1,8 +1,8 @@
-import {Router, type Request} from 'express';
+import {Router, type Request, type RequestHandler} from 'express';
 import {authenticateOwner} from '../accounts/authentication.js';
 import type {Dependencies} from '../dependencies.js';
 import {parseInput} from '../http/parseInput.js';
-import {createWriteLimit} from '../http/requestLimits.js';
+import {createUnknownCancelLimit, createWriteLimit} from '../http/requestLimits.js';
 import {checkJobRequest, createJob} from './createJob.js';
 import {getUploadByteCount, receiveUpload, sendJpeg} from './imageTransfer.js';
 import {
@@ -17,6 +17,7 @@ import {
   downloadResult,
   getJob,
   getResultByteCount,
+  isKnownJobId,
   reportJob,
   type JobReference,
 } from './service.js';
@@ -25,6 +26,7 @@ import {TransferLimiter} from './transferLimiter.js';
 export function createAiJobRoutes(dependencies: Dependencies): Router {
   const {pool} = dependencies;
   const limitWrites = createWriteLimit(dependencies);
+  const limitUnknownCancels = createUnknownCancelLimit(dependencies);
   const transferLimiter = new TransferLimiter();
   const router = Router();
 
@@ -32,6 +34,13 @@ export function createAiJobRoutes(dependencies: Dependencies): Router {
     const owner = await authenticateOwner(pool, request);
     return {owner, jobId: parseInput(jobParamsSchema, request.params).id};
   }
+
+  const limitCancels: RequestHandler = async (request, response, next) => {
+    const {id} = parseInput(jobParamsSchema, request.params);
+    return (await isKnownJobId(dependencies, id))
+      ? next()
+      : limitUnknownCancels(request, response, next);
+  };
 
   router.post('/ai/jobs', limitWrites, async (request, response) => {
     const owner = await authenticateOwner(pool, request);
@@ -53,7 +62,7 @@ export function createAiJobRoutes(dependencies: Dependencies): Router {
     response.json(await getJob(dependencies, await parseJobReference(request)));
   });
 
-  router.post('/ai/jobs/:id/cancel', limitWrites, async (request, response) => {
+  router.post('/ai/jobs/:id/cancel', limitWrites, limitCancels, async (request, response) => {
     const reference = await parseJobReference(request);
     const options = parseInput(cancelRequestSchema, request.body ?? {});
     response.json(await cancelJob(dependencies, reference, options));

@@ -58,7 +58,7 @@ export async function runJob(
   const job = await claimJob(pool, jobId, MIN_TIME_LEFT_SHARE);
   if (!job) {
     // If it is still active, it was queued too long or a database error ended an earlier delivery.
-    await markJobFailed(pool, jobId, 'timeout');
+    await markJobFailed(dependencies, jobId, 'timeout');
     return;
   }
 
@@ -80,7 +80,7 @@ export async function runJob(
   } catch (error) {
     const level = getLogLevel(error, controller.signal);
     logger[level]({jobId, editId: job.editId, err: error}, 'AI job produced no result');
-    await markJobFailed(pool, jobId, getJobError(error, controller.signal));
+    await markJobFailed(dependencies, jobId, getJobError(error, controller.signal));
   } finally {
     await statusPolling.stop();
   }

@@ -43,6 +43,10 @@ export async function getJob(dependencies: Dependencies, reference: JobReference
   return formatJob(await getCurrentJob(dependencies, reference));
 }
 
+export async function isKnownJobId({pool}: Dependencies, jobId: string): Promise<boolean> {
+  return (await findJob(pool, jobId)) !== undefined;
+}
+
 /** Records an unknown `jobId` as cancelled, so that an upload still in transit charges nothing. */
 export async function cancelJob(
   dependencies: Dependencies,
@@ -55,7 +59,7 @@ export async function cancelJob(
     await insertCancelledJob(transaction, reference.jobId, reference.owner.id);
   });
   const {jobId} = await getJob(dependencies, reference);
-  await markJobCancelled(pool, jobId, options);
+  await markJobCancelled(dependencies, jobId, options);
   return getJob(dependencies, reference);
 }
 

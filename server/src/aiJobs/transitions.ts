@@ -6,6 +6,7 @@
 import {insertEntry} from '../credits/repository.js';
 import {withTransaction, type Pool, type Transaction} from '../db/pool.js';
 import type {Dependencies} from '../dependencies.js';
+import type {Metrics} from '../metrics.js';
 import {lockOwnerRow} from '../owners/repository.js';
 import {countSentResultRefunds, setConfirmedAt, setRefundDeniedAt} from './deliveryRepository.js';
 import {deleteImagesOlderThan, deleteJobImages, insertImage} from './imageRepository.js';
@@ -27,55 +28,64 @@ export function isActive({status}: JobRow): boolean {
   return status === 'queued' || status === 'running';
 }
 
+/** A null `error` cancels the job. */
 async function refundJob(
   transaction: Transaction,
+  metrics: Metrics,
   {jobId, ownerId, cost}: JobRow,
-  status: 'failed' | 'cancelled',
   error: JobError | null,
 ): Promise<void> {
-  await setJobStatus(transaction, jobId, status, error);
+  await setJobStatus(transaction, jobId, error ? 'failed' : 'cancelled', error);
   await deleteJobImages(transaction, jobId);
   await insertEntry(transaction, {ownerId, delta: cost, reason: 'refund', jobId});
+  metrics.jobRefunds.inc({cause: error ?? 'cancelled'});
 }
 
-/** Does nothing when the job has already ended or was deleted. */
-function endActiveJob(
+/** Does nothing when the job was deleted. */
+function withLockedJob(
   pool: Pool,
   jobId: string,
-  endJob: (transaction: Transaction, job: JobRow) => Promise<void>,
+  updateJob: (transaction: Transaction, job: JobRow) => Promise<void>,
 ): Promise<void> {
   return withTransaction(pool, async transaction => {
     const job = await lockJob(transaction, jobId);
-    if (job && isActive(job)) {
-      await endJob(transaction, job);
+    if (job) {
+      await updateJob(transaction, job);
     }
   });
 }
 
 export function markJobSucceeded(pool: Pool, jobId: string, result: Buffer): Promise<void> {
-  return endActiveJob(pool, jobId, async transaction => {
-    await setJobStatus(transaction, jobId, 'succeeded', null);
-    await deleteJobImages(transaction, jobId);
-    await insertImage(transaction, jobId, 'result', result);
+  return withLockedJob(pool, jobId, async (transaction, job) => {
+    if (isActive(job)) {
+      await setJobStatus(transaction, jobId, 'succeeded', null);
+      await deleteJobImages(transaction, jobId);
+      await insertImage(transaction, jobId, 'result', result);
+    }
   });
 }
 
-export function markJobFailed(pool: Pool, jobId: string, error: JobError): Promise<void> {
-  return endActiveJob(pool, jobId, (transaction, job) =>
-    refundJob(transaction, job, 'failed', error),
-  );
+export function markJobFailed(
+  {pool, metrics}: Dependencies,
+  jobId: string,
+  error: JobError,
+): Promise<void> {
+  return withLockedJob(pool, jobId, async (transaction, job) => {
+    if (isActive(job)) {
+      await refundJob(transaction, metrics, job, error);
+    }
+  });
 }
 
 export function markJobCancelled(
-  pool: Pool,
+  {pool, metrics}: Dependencies,
   jobId: string,
   {discardResult}: CancelRequest,
 ): Promise<void> {
-  return withTransaction(pool, async transaction => {
-    const job = await lockJob(transaction, jobId);
-    const canDiscard = discardResult && job?.resultByteCount && !job.isResultRequested;
-    if (job && (isActive(job) || canDiscard)) {
-      await refundJob(transaction, job, 'cancelled', null);
+  return withLockedJob(pool, jobId, async (transaction, job) => {
+    const canDiscard = discardResult && job.resultByteCount && !job.isResultRequested;
+    if (isActive(job) || canDiscard) {
+      await refundJob(transaction, metrics, job, null);
     }
   });
 }
@@ -94,7 +104,7 @@ export function markJobConfirmed(pool: Pool, jobId: string): Promise<void> {
  * A modified client could download and never confirm, so refunds of sent results are limited.
  */
 export function expireJob(
-  {pool, logger, settings}: Dependencies,
+  {pool, logger, metrics, settings}: Dependencies,
   {jobId, ownerId}: Pick<JobRow, 'jobId' | 'ownerId'>,
 ): Promise<void> {
   return withTransaction(pool, async transaction => {
@@ -111,7 +121,7 @@ export function expireJob(
       await setRefundDeniedAt(transaction, jobId);
       logger.warn({jobId}, 'unconfirmed result was not refunded');
     } else {
-      await refundJob(transaction, job, 'failed', job.expiryError);
+      await refundJob(transaction, metrics, job, job.expiryError);
     }
   });
 }

@@ -5,9 +5,10 @@ interface NewLedgerEntry {
   ownerId: string;
   delta: number;
   reason: LedgerEntry['reason'];
-  /** Exactly one of `jobId` and `purchaseId` is set. */
+  /** Exactly one of `jobId`, `purchaseId` and the operator's `note` is set. */
   jobId?: string;
   purchaseId?: string;
+  note?: string;
 }
 
 /** Before a debit, call this after `lockOwner`, to see the previous lock holder's entry. */
@@ -22,9 +23,9 @@ export async function getBalance(db: Queryable, ownerId: string): Promise<number
 
 export async function insertEntry(db: Queryable, entry: NewLedgerEntry): Promise<void> {
   await db.query(
-    `INSERT INTO credit_ledger (owner_id, delta, reason, job_id, purchase_id)
-     VALUES ($1, $2, $3, $4, $5)`,
-    [entry.ownerId, entry.delta, entry.reason, entry.jobId, entry.purchaseId],
+    `INSERT INTO credit_ledger (owner_id, delta, reason, job_id, purchase_id, note)
+     VALUES ($1, $2, $3, $4, $5, $6)`,
+    [entry.ownerId, entry.delta, entry.reason, entry.jobId, entry.purchaseId, entry.note],
   );
 }
 

@@ -79,6 +79,17 @@ export function createPurchaseLimit(dependencies: Dependencies): RequestHandler 
   return createPerMinuteLimit(dependencies, 'purchases');
 }
 
+/** Bounds the rows that cancels of unknown job ids insert, which needs no credits. */
+export function createUnknownCancelLimit(dependencies: Dependencies): RequestHandler {
+  return createRequestLimit(dependencies, {
+    name: 'unknown_cancels',
+    windowSeconds: 3600,
+    ownerRequestCount: 100,
+    ipRequestCount: 1000,
+    findOwner: request => authenticateOwner(dependencies.pool, request),
+  });
+}
+
 export function createSignInLimit(dependencies: Dependencies): RequestHandler {
   return createRequestLimit(dependencies, {
     name: 'sign_ins',

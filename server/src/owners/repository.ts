@@ -20,6 +20,30 @@ export async function lockOwnerRow(transaction: Transaction, ownerId: string): P
   return rowCount === 1;
 }
 
+export async function setOwnerBlocked(
+  db: Queryable,
+  ownerId: string,
+  isBlocked: boolean,
+): Promise<void> {
+  await db.query('UPDATE owners SET blocked_at = CASE WHEN $2 THEN now() END WHERE id = $1', [
+    ownerId,
+    isBlocked,
+  ]);
+}
+
+/** Without it, a blocked device could spend its credits through a new account. */
+export async function copyOwnerBlock(
+  db: Queryable,
+  fromOwnerId: string,
+  toOwnerId: string,
+): Promise<void> {
+  await db.query(
+    `UPDATE owners SET blocked_at = now()
+     WHERE id = $2 AND EXISTS (SELECT FROM owners WHERE id = $1 AND blocked_at IS NOT NULL)`,
+    [fromOwnerId, toOwnerId],
+  );
+}
+
 /** Cascades to the account, its sessions and its ledger. Purchases remain, without an owner. */
 export async function deleteOwner(db: Queryable, ownerId: string): Promise<void> {
   await db.query('DELETE FROM owners WHERE id = $1', [ownerId]);

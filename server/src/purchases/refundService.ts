@@ -37,7 +37,7 @@ export async function writeRefundEntry(
 
 /** Idempotent, because stores repeat events and can deliver them out of order. */
 async function applyRefundEvent(
-  {pool, logger}: Dependencies,
+  {pool, logger, metrics}: Dependencies,
   store: Store,
   {transactionId, refundedShare, occurredAt}: RefundEvent,
 ): Promise<void> {
@@ -57,6 +57,7 @@ async function applyRefundEvent(
   if (change) {
     const message = refundedShare > 0 ? 'store refund applied' : 'store refund reversed';
     logger.info({store, refundedShare, ...change}, message);
+    metrics.storeRefunds.inc({store, event: refundedShare > 0 ? 'refund' : 'reversal'});
   }
 }
 

@@ -68,7 +68,7 @@ async function lockRecipient(
 
 /** Credits the product and the buyer that the store verified, whatever the request names. */
 export async function creditPurchase(
-  {pool, logger, receiptVerifiers, settings}: Dependencies,
+  {pool, logger, metrics, receiptVerifiers, settings}: Dependencies,
   caller: Owner,
   {store, receipt}: PurchaseRequest,
 ): Promise<PurchaseResponse> {
@@ -112,6 +112,7 @@ export async function creditPurchase(
   });
   if (credit) {
     logger.info({store, ...details, ...credit}, 'purchase credited');
+    metrics.purchases.inc({store, pack: packId, sandbox: `${isSandbox}`});
   }
   const balance = await getBalance(pool, caller.id);
   const isOwnPurchase = (await findPurchase(pool, key))?.ownerId === caller.id;

@@ -124,3 +124,14 @@ it.for([
     expect(await countRows(server.pool, 'ai_jobs')).toBe(rowCount);
   },
 );
+
+it('limits the cancels of unknown ids, and still cancels a real job', async ({server}) => {
+  const client = await server.createClient({balance: 20});
+  const jobId = await server.createHangingJob(client);
+  await runConcurrently(100, () => client.cancelJob(randomUUID()));
+
+  const response = await client.sendRequest('POST', `/ai/jobs/${randomUUID()}/cancel`);
+
+  expect(response).toMatchObject({status: 429, code: 'rate_limited'});
+  expect((await client.cancelJob(jobId)).status).toBe('cancelled');
+});

@@ -1,5 +1,6 @@
 import {spawn} from 'node:child_process';
 import {once} from 'node:events';
+import type {Writable} from 'node:stream';
 import {fileURLToPath} from 'node:url';
 import type {Stoppable} from '../../src/shutdown.js';
 import {waitUntil} from './waitUntil.js';
@@ -7,6 +8,7 @@ import {waitUntil} from './waitUntil.js';
 export const SERVER_DIRECTORY = fileURLToPath(new URL('../..', import.meta.url));
 
 export interface ServerProcess extends Stoppable {
+  stdin: Writable;
   exitCode: Promise<number | null>;
   isRunning(): boolean;
   /** Standard output and standard error so far. */
@@ -18,9 +20,16 @@ export interface ServerProcess extends Stoppable {
 }
 
 /** Runs an entry point with `variables` as its whole environment. */
-export function spawnEntryPoint(path: string, variables: NodeJS.ProcessEnv): ServerProcess {
+export function spawnEntryPoint(
+  path: string,
+  variables: NodeJS.ProcessEnv,
+  programArguments: string[] = [],
+): ServerProcess {
   const nodeArguments = path.endsWith('.ts') ? ['--import', 'tsx', path] : [path];
-  const child = spawn(process.execPath, nodeArguments, {cwd: SERVER_DIRECTORY, env: variables});
+  const child = spawn(process.execPath, [...nodeArguments, ...programArguments], {
+    cwd: SERVER_DIRECTORY,
+    env: variables,
+  });
   const exitCode = once(child, 'close').then(() => child.exitCode);
   const isRunning = (): boolean => child.exitCode === null && child.signalCode === null;
   let output = '';
@@ -29,6 +38,7 @@ export function spawnEntryPoint(path: string, variables: NodeJS.ProcessEnv): Ser
   }
 
   return {
+    stdin: child.stdin,
     exitCode,
     isRunning,
     getOutput: () => output,
