@@ -7,6 +7,7 @@ import {ProjectStore} from './ProjectStore';
 import {createPurchaseStore, type PurchaseStore} from './purchaseStore';
 import {loadSessionStore, type SessionStore} from './sessionStore';
 import {loadSettingsStore, type SettingsStore} from './settingsStore';
+import {loadShareOptionsStore, type ShareOptionsStore} from './shareOptionsStore';
 import {createToastStore, type ToastStore} from './toastStore';
 
 export interface Stores {
@@ -17,17 +18,19 @@ export interface Stores {
   purchases: PurchaseStore;
   session: SessionStore;
   settings: SettingsStore;
+  shareOptions: ShareOptionsStore;
   toasts: ToastStore;
 }
 
 export async function loadStores(services: Services): Promise<Stores> {
   const storage = services.keyValueStorage;
-  const [balanceCache, batches, projectIndex, session, settings] = await Promise.all([
+  const [balanceCache, batches, projectIndex, session, settings, shareOptions] = await Promise.all([
     loadBalanceCacheStore(storage),
     loadBatchStore(storage),
     readProjectIndex(storage),
     loadSessionStore(storage),
     loadSettingsStore(storage),
+    loadShareOptionsStore(storage),
   ]);
   return {
     aiJobs: createAiJobStore(),
@@ -37,6 +40,7 @@ export async function loadStores(services: Services): Promise<Stores> {
     purchases: createPurchaseStore(),
     session,
     settings,
+    shareOptions,
     toasts: createToastStore(),
   };
 }

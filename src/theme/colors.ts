@@ -8,6 +8,8 @@ export const FIXED_COLORS = {
   tabBarText: '#CDBDB3',
   filmBase: '#2A1712',
   paper: '#FBF8F1',
+  sharePaper: '#F2ECE1',
+  shareBlack: '#000000',
   packTile: '#F1E4DA',
   paperText: '#2A2420',
   scrim: '#0C0807A6',

@@ -1,8 +1,40 @@
 import type {AppContext} from '../AppContext';
 import {exportProject} from '../images/renderProject';
+import {renderShareImage} from '../images/renderShareImage';
+import {processProjects, type ProgressListener, type ProjectFailure} from './processProjects';
 
-/** Opens the share sheet with the current state of each project, at full resolution. */
-export async function shareProjects(context: AppContext, projectIds: string[]): Promise<void> {
-  const images = await Promise.all(projectIds.map(id => exportProject(context, id)));
-  await context.services.shareSheet.shareImages(images.map(image => image.uri));
+/**
+ * Opens the system's share sheet with each project in the remembered format. Resolves with the
+ * projects that are left out because they could not be rendered.
+ */
+export async function shareProjects(
+  context: AppContext,
+  projectIds: string[],
+  onProgress?: ProgressListener,
+): Promise<ProjectFailure[]> {
+  const options = context.stores.shareOptions.getState();
+  const {results: uris, failures} = await processProjects(
+    context,
+    projectIds,
+    projectId => renderShareImage(context, projectId, options),
+    onProgress,
+  );
+  if (uris.length > 0) {
+    await context.services.shareSheet.shareImages(uris);
+  }
+  return failures;
+}
+
+/** Writes each project to the gallery at full size. Resolves with those that were not written. */
+export async function saveProjectsToGallery(
+  context: AppContext,
+  projectIds: string[],
+  onProgress?: ProgressListener,
+): Promise<ProjectFailure[]> {
+  async function saveToGallery(projectId: string): Promise<void> {
+    const {uri} = await exportProject(context, projectId);
+    await context.services.gallery.saveImage(uri);
+  }
+  const {failures} = await processProjects(context, projectIds, saveToGallery, onProgress);
+  return failures;
 }

@@ -1,0 +1,37 @@
+import type {ShareBackground, ShareFormat} from '../project/shareFormat';
+
+export const SHARE_FORMAT_NAMES: Record<ShareFormat, string> = {
+  full: 'Full size',
+  post: 'Post 4:5',
+  story: 'Story 9:16',
+};
+
+export const SHARE_BACKGROUND_NAMES: Record<ShareBackground, string> = {
+  paper: 'Paper',
+  black: 'Black',
+  blur: 'Blur',
+};
+
+const SHARE_NOUNS: Record<ShareFormat, {singular: string; plural: string}> = {
+  full: {singular: 'photo', plural: 'photos'},
+  post: {singular: 'post', plural: 'posts'},
+  story: {singular: 'story', plural: 'stories'},
+};
+
+/** "Share story", "Share 3 posts". */
+export function formatShareLabel(format: ShareFormat, count: number): string {
+  const {singular, plural} = SHARE_NOUNS[format];
+  return count === 1 ? `Share ${singular}` : `Share ${count} ${plural}`;
+}
+
+/** "2 of 5 prints weren't shared". `participle` is "shared" or "saved". */
+export function formatFailureTitle(
+  failureCount: number,
+  totalCount: number,
+  participle: string,
+): string {
+  if (totalCount === 1) {
+    return `This print wasn't ${participle}`;
+  }
+  return `${failureCount} of ${totalCount} prints ${failureCount === 1 ? "wasn't" : "weren't"} ${participle}`;
+}
