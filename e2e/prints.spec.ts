@@ -1,3 +1,4 @@
+import {createFrame} from '../src/project/frameParams';
 import type {Size} from '../src/project/geometry';
 import {getRenderedFilePath} from '../src/project/projectFiles';
 import type {AppDriver} from './support/AppDriver';
@@ -17,7 +18,10 @@ async function createBase64Jpeg({width, height}: Size): Promise<string> {
 async function seedManyProjects(app: AppDriver, projectCount: number): Promise<void> {
   const startMs = Date.now() - projectCount;
   const projects = Array.from({length: projectCount}, (_value, index) => {
-    const edits = {sourceUri: SOURCE_PATH, frameId: index === 0 ? 'vhs' : null} as const;
+    const edits = {
+      sourceUri: SOURCE_PATH,
+      frame: createFrame(index === 0 ? 'vhs' : 'none'),
+    } as const;
     const project = createSavedProject(SOURCE_SIZE, edits, new Date(startMs + index));
     return {...project, thumbnailUri: getRenderedFilePath(project, 'thumbnail')};
   });

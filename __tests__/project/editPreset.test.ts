@@ -9,6 +9,7 @@ import {
   isEmptyPreset,
 } from '../../src/project/editPreset';
 import {type EditState, getEditState} from '../../src/project/editState';
+import {createFrame} from '../../src/project/frameParams';
 import {createProject, type Project} from '../../src/project/project';
 import {getVisibleEdits} from '../../src/project/visibleEdits';
 import {createStickerParams, LEFT_HALF} from '../support/edits';
@@ -27,14 +28,20 @@ function createPreset({aestheticId, ...edits}: TestEdits): EditPreset {
 /** Copies `edits` to a 200 × 100 photo. */
 function duplicateEdits(edits: TestEdits): Project {
   const project = createProject(
-    {id: 'target', sourceType: 'library', sourceUri: 'target.jpg', previewUri: 'target.jpg'},
+    {
+      id: 'target',
+      sourceType: 'library',
+      capturedAt: '2019-07-04T23:30:00',
+      sourceUri: 'target.jpg',
+      previewUri: 'target.jpg',
+    },
     {width: 200, height: 100},
   );
   return applyEditPreset(project, createPreset(edits));
 }
 
 it('copies the filter, the sliders and the frame, and no sticker', () => {
-  const edits = {filter: SEPIA, adjust: WARM, frameId: 'vhs'} as const;
+  const edits = {filter: SEPIA, adjust: WARM, frame: createFrame('vhs')} as const;
 
   const project = duplicateEdits({...edits, stickers: [createStickerParams()]});
 
@@ -65,15 +72,15 @@ it('keeps the ratio of a crop that came before an AI edit', () => {
 });
 
 it("copies the removal of Summer Instant's border", () => {
-  const project = duplicateEdits({aestheticId: 'summer-instant', frameId: 'none'});
+  const project = duplicateEdits({aestheticId: 'summer-instant', frame: createFrame('none')});
 
-  expect(getEditState(project).frameId).toBe('none');
+  expect(getEditState(project).frame.borderId).toBe('none');
 });
 
 it.each<[TestEdits, string | null]>([
-  [{aestheticId: 'movie-still', filter: SEPIA, frameId: 'vhs'}, 'Movie Still'],
-  [{filter: SEPIA, frameId: 'vhs'}, 'Sepia'],
-  [{frameId: 'vhs'}, 'VHS'],
+  [{aestheticId: 'movie-still', filter: SEPIA, frame: createFrame('vhs')}, 'Movie Still'],
+  [{filter: SEPIA, frame: createFrame('vhs')}, 'Sepia'],
+  [{frame: createFrame('vhs')}, 'VHS'],
   [{adjust: WARM}, null],
 ])('names the preset of %j %j', (edits, expectedName) => {
   expect(getPresetName(createPreset(edits))).toBe(expectedName);

@@ -1,6 +1,6 @@
 import {NO_CROP, type NormalizedRect} from '../../src/project/cropParams';
 import {getEditState} from '../../src/project/editState';
-import type {FrameChoice} from '../../src/project/frameParams';
+import {type BorderChoice, createFrame} from '../../src/project/frameParams';
 import {undoLastOp} from '../../src/project/history';
 import type {LocalEdit} from '../../src/project/op';
 import {
@@ -12,8 +12,8 @@ import {
 } from '../support/edits';
 import {createAiResult, createHistory, getEdits} from './ops';
 
-function createFrameEdit(frameId: FrameChoice): LocalEdit {
-  return {kind: 'frame', params: {frameId}};
+function createFrameEdit(borderId: BorderChoice): LocalEdit {
+  return {kind: 'frame', params: {borderId}};
 }
 
 function createCropEdit(rect: NormalizedRect): LocalEdit {
@@ -24,7 +24,7 @@ it('takes the latest filter, adjust, frame and crop', () => {
   const history = createHistory(
     SEPIA_EDIT,
     createWarmthEdit(40),
-    createFrameEdit('vhs'),
+    createFrameEdit('super-8'),
     createCropEdit(LEFT_HALF),
     {kind: 'filter', params: {filterId: 'arctic', strength: 60, grain: 0, isGrainCustom: false}},
     createWarmthEdit(-10),
@@ -35,7 +35,7 @@ it('takes the latest filter, adjust, frame and crop', () => {
   expect(getEditState(history)).toMatchObject({
     filter: {filterId: 'arctic', strength: 60, grain: 0, isGrainCustom: false},
     adjust: {warmth: -10},
-    frameId: 'film-strip',
+    frame: createFrame('film-strip'),
     crop: {rect: TOP_HALF},
   });
 });
@@ -44,7 +44,7 @@ describe('an AI op', () => {
   it('replaces the base and keeps the local edits', () => {
     const history = createHistory(
       SEPIA_EDIT,
-      createFrameEdit('vhs'),
+      createFrameEdit('super-8'),
       createStickerEdit('add'),
       createAiResult('movie-still'),
     );
@@ -56,7 +56,7 @@ describe('an AI op', () => {
         aestheticId: 'movie-still',
       },
       filter: {filterId: 'sepia'},
-      frameId: 'vhs',
+      frame: createFrame('super-8'),
       stickers: [{stickerId: 'heart'}],
     });
   });
@@ -114,16 +114,21 @@ describe("Summer Instant's frame", () => {
       'after its retouch',
       [summerInstant, {...createAiResult('hair'), aestheticId: 'summer-instant' as const}],
     ],
+    [
+      'instant-film',
+      'after an effect is added',
+      [summerInstant, {kind: 'frame' as const, params: {effects: createFrame('vhs').effects}}],
+    ],
     ['none', 'after a retouch of the source', [summerInstant, createAiResult('hair')]],
-    ['vhs', 'when the user chose it before', [createFrameEdit('vhs'), summerInstant]],
-    ['vhs', 'when the user chooses it after', [summerInstant, createFrameEdit('vhs')]],
+    ['super-8', 'when the user chose it before', [createFrameEdit('super-8'), summerInstant]],
+    ['super-8', 'when the user chooses it after', [summerInstant, createFrameEdit('super-8')]],
     ['none', 'when the user chooses None', [summerInstant, createFrameEdit('none')]],
     ['none', 'after another aesthetic', [summerInstant, createAiResult('movie-still')]],
-  ])('is %s %s', (expectedFrameId, _condition, edits) => {
-    expect(getEdits(createHistory(...edits)).frameId).toBe(expectedFrameId);
+  ])('is %s %s', (expectedBorderId, _condition, edits) => {
+    expect(getEdits(createHistory(...edits)).frame.borderId).toBe(expectedBorderId);
   });
 
   it('is undone with the aesthetic', () => {
-    expect(getEdits(undoLastOp(createHistory(summerInstant))).frameId).toBe('none');
+    expect(getEdits(undoLastOp(createHistory(summerInstant))).frame.borderId).toBe('none');
   });
 });

@@ -3,6 +3,7 @@ import {AI_EDIT_IDS} from '../../src/catalog/aiEditIds';
 import {FILTER_IDS} from '../../src/catalog/filters';
 import {FRAME_IDS} from '../../src/catalog/frames';
 import {applyOp, type EditState, getEditState, UNEDITED_STATE} from '../../src/project/editState';
+import {createFrame} from '../../src/project/frameParams';
 import {
   appendOp,
   type EditHistory,
@@ -42,18 +43,16 @@ const localOpArbitrary = fc.oneof(
   fc
     .integer({min: -100, max: 100})
     .map<OpFactory>(warmth => () => createOp(createWarmthEdit(warmth))),
-  fc
-    .constantFrom(...FILTER_IDS, 'none')
-    .map<OpFactory>(
-      filterId => () =>
-        createOp({
-          kind: 'filter',
-          params: {filterId, strength: 100, grain: 0, isGrainCustom: false},
-        }),
-    ),
+  fc.constantFrom(...FILTER_IDS, 'none').map<OpFactory>(
+    filterId => () =>
+      createOp({
+        kind: 'filter',
+        params: {filterId, strength: 100, grain: 0, isGrainCustom: false},
+      }),
+  ),
   fc
     .constantFrom(...FRAME_IDS, 'none')
-    .map<OpFactory>(frameId => () => createOp({kind: 'frame', params: {frameId}})),
+    .map<OpFactory>(frameId => () => createOp({kind: 'frame', params: createFrame(frameId)})),
   cropArbitrary.map<OpFactory>(crop => () => createOp({kind: 'crop', params: crop})),
 );
 

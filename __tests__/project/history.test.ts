@@ -1,6 +1,7 @@
 import type {AiResult} from '../../src/project/aiResult';
 import {NO_CROP} from '../../src/project/cropParams';
 import {getEditState, UNEDITED_STATE} from '../../src/project/editState';
+import {createFrame} from '../../src/project/frameParams';
 import {
   appendOp,
   getHistoryRevision,
@@ -55,7 +56,7 @@ describe('an edit that changes nothing', () => {
     SEPIA_EDIT,
     createWarmthEdit(0),
     createStickerEdit('transform'),
-    {kind: 'frame', params: {frameId: 'none'}},
+    {kind: 'frame', params: createFrame('none')},
     {kind: 'crop', params: {...NO_CROP}},
   ])('adds no $kind op and keeps redo', edit => {
     expect(appendOp(history, createOp(edit))).toBe(history);

@@ -1,4 +1,5 @@
 import {FRAME_IDS, type FrameId} from '../../src/catalog/frames';
+import {createFrame} from '../../src/project/frameParams';
 import type {Rect} from '../../src/project/geometry';
 import {
   type Bitmap,
@@ -87,14 +88,16 @@ async function cropBitmap(bitmap: Bitmap, {x, y, width, height}: Rect): Promise<
 
 describe.each(Object.entries(PHOTOS_BY_RATIO))('on a %s photo', (_ratio, ratioPhoto) => {
   it.each(FRAME_IDS)('%s is opaque at a fractional scale', async frameId => {
-    const output = await renderScene(ratioPhoto, {frameId, scale: 0.63});
+    const output = await renderScene(ratioPhoto, {frame: createFrame(frameId), scale: 0.63});
 
     expect(countTranslucentPixels(output)).toBe(0);
   });
 });
 
 it.each(FRAME_IDS)('%s is opaque on a photo that is one pixel high', async frameId => {
-  const output = await renderScene(createQuadrantBitmap({width: 600, height: 1}), {frameId});
+  const output = await renderScene(createQuadrantBitmap({width: 600, height: 1}), {
+    frame: createFrame(frameId),
+  });
 
   expect(countTranslucentPixels(output)).toBe(0);
 });
@@ -104,7 +107,7 @@ it.each(BORDERED_FRAMES)(
   async ({frameId, x, y, edgePx}) => {
     const size = {width: photo.width - 2 * edgePx, height: photo.height - 2 * edgePx};
 
-    const output = await renderScene(photo, {frameId});
+    const output = await renderScene(photo, {frame: createFrame(frameId)});
 
     const actual = await cropBitmap(output, {x: x + edgePx, y: y + edgePx, ...size});
     const expected = await cropBitmap(photo, {x: edgePx, y: edgePx, ...size});
@@ -115,7 +118,7 @@ it.each(BORDERED_FRAMES)(
 it.each([0.71, 0.83, 0.97])('leaves no seam between photo and border at scale %d', async scale => {
   const output = await renderScene(
     createBitmap(photo, () => GREEN),
-    {frameId: 'taped-print', scale},
+    {frame: createFrame('taped-print'), scale},
   );
 
   const row = Array.from({length: output.width}, (_pixel, x) =>
@@ -126,33 +129,44 @@ it.each([0.71, 0.83, 0.97])('leaves no seam between photo and border at scale %d
 });
 
 it.each(OVERLAY_FRAME_IDS)('%s keeps the size of the photo', async frameId => {
-  expect(await renderScene(photo, {frameId})).toMatchObject({width: 140, height: 100});
+  expect(await renderScene(photo, {frame: createFrame(frameId)})).toMatchObject({
+    width: 140,
+    height: 100,
+  });
 });
 
 it.each(FRAME_IDS)('%s is identical for the same seed', async frameId => {
-  const first = await renderScene(photo, {frameId, randomSeed: 5});
-  const second = await renderScene(photo, {frameId, randomSeed: 5});
+  const first = await renderScene(photo, {frame: createFrame(frameId), randomSeed: 5});
+  const second = await renderScene(photo, {frame: createFrame(frameId), randomSeed: 5});
 
   expect(computeMeanDifference(first, second)).toBe(0);
 });
 
 it.each(SEEDED_FRAME_IDS)('%s has other random marks for another seed', async frameId => {
-  const first = await renderScene(photo, {frameId, randomSeed: 5});
-  const second = await renderScene(photo, {frameId, randomSeed: 6});
+  const first = await renderScene(photo, {frame: createFrame(frameId), randomSeed: 5});
+  const second = await renderScene(photo, {frame: createFrame(frameId), randomSeed: 6});
 
   expect(computeMeanDifference(first, second)).toBeGreaterThan(0);
 });
 
 it.each(DATED_FRAME_IDS)('%s changes with the creation date', async frameId => {
-  const first = await renderScene(photo, {frameId, createdAt: '2027-01-09T12:00:00Z'});
-  const second = await renderScene(photo, {frameId, createdAt: '2028-11-23T12:00:00Z'});
+  const first = await renderScene(photo, {
+    frame: createFrame(frameId),
+    capturedAt: '2027-01-09T12:00:00',
+  });
+  const second = await renderScene(photo, {
+    frame: createFrame(frameId),
+    capturedAt: '2028-11-23T12:00:00',
+  });
 
   expect(computeMeanDifference(first, second)).toBeGreaterThan(0);
 });
 
 it('draws a different picture for each frame and for none', async () => {
   const outputs = await Promise.all(
-    [...FRAME_IDS, 'none' as const].map(frameId => renderScene(photo, {frameId})),
+    [...FRAME_IDS, 'none' as const].map(frameId =>
+      renderScene(photo, {frame: createFrame(frameId)}),
+    ),
   );
 
   expect(new Set(outputs.map(({pixels}) => Buffer.from(pixels).toString('base64'))).size).toBe(20);
@@ -163,7 +177,7 @@ it('gives a white edge a magenta fringe above the VHS tracking band', async () =
     x < 250 ? [255, 255, 255] : [0, 0, 0],
   );
 
-  const output = await renderScene(edgePhoto, {frameId: 'vhs'});
+  const output = await renderScene(edgePhoto, {frame: createFrame('vhs')});
 
   expect(getPixel(output, 251, 344)).toEqual([255, 0, 255]);
 });
@@ -173,14 +187,14 @@ describe('with a black and white filter', () => {
   const filter = {filterId: 'noir', strength: 100, grain: 0, isGrainCustom: false} as const;
 
   it('leaves the colour of the frame unchanged', async () => {
-    const filtered = await renderScene(redPhoto, {frameId: 'postage-stamp', filter});
-    const unfiltered = await renderScene(redPhoto, {frameId: 'postage-stamp'});
+    const filtered = await renderScene(redPhoto, {frame: createFrame('postage-stamp'), filter});
+    const unfiltered = await renderScene(redPhoto, {frame: createFrame('postage-stamp')});
 
     expect(getPixel(filtered, 2, 2)).toEqual(getPixel(unfiltered, 2, 2));
   });
 
   it('filters all three photos of a booth strip', async () => {
-    const output = await renderScene(redPhoto, {frameId: 'booth-strip', filter});
+    const output = await renderScene(redPhoto, {frame: createFrame('booth-strip'), filter});
 
     const centerPixels = [57, 162, 267].map(y => getPixel(output, 77, y));
     expect(centerPixels.map(([red, green]) => red - green)).toEqual([0, 0, 0]);

@@ -1,6 +1,7 @@
 import {FILTER_IDS} from '../../src/catalog/filters';
 import {FRAME_IDS} from '../../src/catalog/frames';
 import {STICKER_IDS} from '../../src/catalog/stickers';
+import {createFrame} from '../../src/project/frameParams';
 import {createStickerParams} from '../support/edits';
 import {expectCanvasToMatchExport} from '../support/exportComparison';
 
@@ -11,7 +12,7 @@ it.each(FILTER_IDS)('exports the %s filter as the canvas shows it', async filter
 });
 
 it.each(FRAME_IDS)('exports the %s frame as the canvas shows it', async frameId => {
-  await expectCanvasToMatchExport({frameId});
+  await expectCanvasToMatchExport({frame: createFrame(frameId)});
 });
 
 it.each(STICKER_IDS)('exports the %s sticker as the canvas shows it', async stickerId => {

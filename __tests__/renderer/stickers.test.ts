@@ -1,4 +1,5 @@
 import {STICKER_IDS, type StickerId} from '../../src/catalog/stickers';
+import {createFrame} from '../../src/project/frameParams';
 import {createStickerParams} from '../support/edits';
 import {type Bitmap, BLUE, createBitmap, getPixel, type Pixel, WHITE} from '../support/pixels';
 import {renderScene} from '../support/scenes';
@@ -81,7 +82,10 @@ describe('render order', () => {
   });
 
   it('draws a sticker over the frame', async () => {
-    const output = await renderScene(photo, {frameId: 'cinema-bars', stickers: [{...heart, y: 0}]});
+    const output = await renderScene(photo, {
+      frame: createFrame('cinema-bars'),
+      stickers: [{...heart, y: 0}],
+    });
 
     const [redOverBlackBar] = getPixel(output, 60, 2);
     expect(redOverBlackBar).toBeGreaterThan(200);

@@ -1,6 +1,7 @@
 import {fireEvent, screen, waitFor} from '@testing-library/react-native';
 import {v7 as createUuid} from 'uuid';
 import {TAB_ROLE} from '../../src/components/tabRole';
+import {createFrame} from '../../src/project/frameParams';
 import {getRenderedFilePath} from '../../src/project/projectFiles';
 import {commitEdit} from '../../src/workflows/projects/editProject';
 import {SEPIA_EDIT} from '../support/edits';
@@ -29,8 +30,8 @@ it('leads from the empty state to the Re-shoot tab', async () => {
 
 it('lists saved projects newest first, each with its title and date', async () => {
   await createSavedProject(context);
-  await createSavedProject(context, {kind: 'frame', params: {frameId: 'vhs'}});
-  await createSavedProject(context, {kind: 'frame', params: {frameId: 'vhs'}}, SEPIA_EDIT);
+  await createSavedProject(context, {kind: 'frame', params: createFrame('vhs')});
+  await createSavedProject(context, {kind: 'frame', params: createFrame('vhs')}, SEPIA_EDIT);
 
   await renderPrintsTab(context.services);
 

@@ -8,7 +8,7 @@ import {type Bitmap, convertToImage, renderBitmap} from './pixels';
 
 export interface SceneOptions extends Partial<Omit<VisibleEdits, 'crop'>> {
   crop?: Partial<Crop>;
-  createdAt?: string;
+  capturedAt?: string;
   randomSeed?: number;
 }
 
@@ -16,10 +16,15 @@ const resourcesPromise = loadRenderResources();
 
 /** The caller passes the scene to `disposeScene`. */
 export async function createTestScene(photo: Bitmap, options: SceneOptions): Promise<Scene> {
-  const {crop, createdAt = '2027-01-09T12:00:00Z', randomSeed = 1, ...overrides} = options;
+  const {crop, capturedAt = '2027-01-09T12:00:00', randomSeed = 1, ...overrides} = options;
   const size = {width: photo.width, height: photo.height};
   const edits = {...createCropOnlyEdits(size, {...NO_CROP, ...crop}), ...overrides};
-  return createScene(edits, convertToImage(photo), {createdAt, randomSeed}, await resourcesPromise);
+  return createScene(
+    edits,
+    convertToImage(photo),
+    {capturedAt, randomSeed},
+    await resourcesPromise,
+  );
 }
 
 export function disposeScene(scene: Scene): void {

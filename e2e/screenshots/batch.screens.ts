@@ -1,4 +1,5 @@
 import {NO_ADJUST} from '../../src/project/colorParams';
+import {createFrame} from '../../src/project/frameParams';
 import type {AppDriver, PhotoChoice} from '../support/AppDriver';
 import {captureScreen, OTHER_VIEWPORTS} from '../support/captureScreen';
 import {expect, test} from '../support/fixtures';
@@ -66,7 +67,7 @@ test('Free batch', async ({app, page}) => {
     photoName: 'street',
     edits: {
       filter: {filterId: 'vintage', strength: 100, grain: 0, isGrainCustom: false},
-      frameId: 'instant-film',
+      frame: createFrame('instant-film'),
     },
   });
   await prints.createBatch('Vintage', [

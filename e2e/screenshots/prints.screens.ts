@@ -1,3 +1,4 @@
+import {createFrame} from '../../src/project/frameParams';
 import type {AppDriver} from '../support/AppDriver';
 import {captureScreen, OTHER_VIEWPORTS} from '../support/captureScreen';
 import {expect, test} from '../support/fixtures';
@@ -7,13 +8,13 @@ import {createSavedProject, seedStorage, serializeProjects} from '../support/see
 const SAMPLES: SampleProject[] = [
   {photoName: 'coffee', isDraft: true},
   {photoName: 'portrait', edits: {aestheticId: 'summer-instant'}},
-  {photoName: 'street', edits: {aestheticId: '35mm-golden-hour', frameId: 'film-strip'}},
+  {photoName: 'street', edits: {aestheticId: '35mm-golden-hour', frame: createFrame('film-strip')}},
   {photoName: 'skyline', edits: {aestheticId: 'paparazzi-night-out'}, ageDays: 1},
   {
     photoName: 'dogs',
     edits: {
       filter: {filterId: 'vintage', strength: 100, grain: 0, isGrainCustom: false},
-      frameId: 'deckle-edge',
+      frame: createFrame('deckle-edge'),
     },
     ageDays: 5,
   },
@@ -52,7 +53,7 @@ test('Prints tab when empty', async ({app, page}) => {
 test('Prints tab while loading, and with many drafts and damaged projects', async ({app, page}) => {
   const drafts = ['coffee', 'dogs', 'street'].map(photoName => ({photoName, isDraft: true}));
   await new PrintsDriver(app).seedProjects(...drafts);
-  const projectWithoutFile = createSavedProject({width: 4, height: 3}, {frameId: 'vhs'});
+  const projectWithoutFile = createSavedProject({width: 4, height: 3}, {frame: createFrame('vhs')});
   await seedStorage(app, {
     valueByKey: {...serializeProjects([projectWithoutFile]), 'project:0': '{'},
     base64ByPath: {},

@@ -5,6 +5,7 @@ import type {EditState} from '../../src/project/editState';
 import type {Size} from '../../src/project/geometry';
 import {createProject, type Project} from '../../src/project/project';
 import {getProjectFilePath} from '../../src/project/projectFiles';
+import {formatWallClockTime} from '../../src/project/wallClockTime';
 import type {AppDriver} from './AppDriver';
 
 interface StorageSeed {
@@ -24,7 +25,7 @@ export function createSavedProject(
   const id = createUuid({msecs: date.getTime()});
   const sourceUri = sharedSourceUri ?? getProjectFilePath(id, 'source');
   const source = {id, sourceType: 'library', sourceUri, previewUri: sourceUri} as const;
-  const project = createProject(source, sourceSize);
+  const project = createProject({...source, capturedAt: formatWallClockTime(date)}, sourceSize);
   const baseState = {...project.baseState, resultPath: aestheticId ? sourceUri : null, ...edits};
   return {
     ...project,

@@ -1,18 +1,13 @@
-export const FRAME_IDS = [
+/** A border extends the output around the photo. */
+export const BORDER_IDS = [
   'instant-film',
   'film-strip',
   'booth-strip',
-  'vhs',
   'instant-black',
   'medium-format',
   'slide-mount',
   'contact-sheet',
   'super-8',
-  'camcorder',
-  'date-stamp',
-  'light-leak',
-  'dust-and-scratches',
-  'film-burn',
   'cinema-bars',
   'gallery-mat',
   'deckle-edge',
@@ -20,7 +15,21 @@ export const FRAME_IDS = [
   'taped-print',
 ] as const;
 
-export type FrameId = (typeof FRAME_IDS)[number];
+/** Effects are drawn on the photo in this order, under the border. */
+export const EFFECT_IDS = [
+  'date-stamp',
+  'light-leak',
+  'dust-and-scratches',
+  'film-burn',
+  'vhs',
+  'camcorder',
+] as const;
+
+export const FRAME_IDS = [...BORDER_IDS, ...EFFECT_IDS] as const;
+
+export type BorderId = (typeof BORDER_IDS)[number];
+export type EffectId = (typeof EFFECT_IDS)[number];
+export type FrameId = BorderId | EffectId;
 
 export const FRAME_NAMES: Record<FrameId, string> = {
   'instant-film': 'Instant Film',

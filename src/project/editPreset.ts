@@ -8,31 +8,39 @@ import {FRAME_NAMES} from '../catalog/frames';
 import {NO_ADJUST, NO_FILTER} from './colorParams';
 import {applyCropRatio} from './cropEditing';
 import {NO_CROP} from './cropParams';
+import {createFrame, listFrameIds} from './frameParams';
 import type {Size} from './geometry';
 import {createOp, type LocalEdit} from './op';
 import {type Project, updateHistory} from './project';
-import {getImpliedFrameId, type VisibleEdits, visibleEditsSchema} from './visibleEdits';
+import {getImpliedBorderId, type VisibleEdits, visibleEditsSchema} from './visibleEdits';
 
 export const editPresetSchema = visibleEditsSchema
-  .pick({filter: true, adjust: true, frameId: true})
+  .pick({filter: true, adjust: true, frame: true})
   .extend({aestheticId: z.enum(AESTHETIC_IDS).nullable(), cropRatio: z.enum(CROP_RATIOS)});
 
-/** The part of an edit that suits any photo: no retouch, sticker or crop position. */
+/** The part of an edit that suits any photo: no retouch, sticker, caption or crop position. */
 export type EditPreset = z.infer<typeof editPresetSchema>;
 
-export function createEditPreset({base, filter, adjust, frameId, crop}: VisibleEdits): EditPreset {
-  return {aestheticId: base.aestheticId, filter, adjust, frameId, cropRatio: crop.ratio};
+export function createEditPreset({base, filter, adjust, frame, crop}: VisibleEdits): EditPreset {
+  return {
+    aestheticId: base.aestheticId,
+    filter,
+    adjust,
+    frame: {...frame, caption: ''},
+    cropRatio: crop.ratio,
+  };
 }
 
-/** Returns the name of the aesthetic, else of the filter, else of the frame, else null. */
-export function getPresetName({aestheticId, filter, frameId}: EditPreset): string | null {
+/** Returns the name of the aesthetic, else of the filter, else of the first frame, else null. */
+export function getPresetName({aestheticId, filter, frame}: EditPreset): string | null {
   if (aestheticId) {
     return AESTHETICS[aestheticId].name;
   }
   if (filter.filterId !== 'none') {
     return FILTERS[filter.filterId].name;
   }
-  return frameId === 'none' ? null : FRAME_NAMES[frameId];
+  const [frameId] = listFrameIds(frame);
+  return frameId ? FRAME_NAMES[frameId] : null;
 }
 
 export function isEmptyPreset(preset: EditPreset): boolean {
@@ -45,7 +53,7 @@ export function isEmptyPreset(preset: EditPreset): boolean {
 }
 
 function listLocalEdits(preset: EditPreset, sourceSize: Size): LocalEdit[] {
-  const {aestheticId, cropRatio, filter, adjust, frameId} = preset;
+  const {aestheticId, cropRatio, filter, adjust, frame} = preset;
   const edits: LocalEdit[] = [];
   if (cropRatio !== 'free') {
     edits.push({kind: 'crop', params: applyCropRatio(NO_CROP, cropRatio, sourceSize)});
@@ -56,9 +64,10 @@ function listLocalEdits(preset: EditPreset, sourceSize: Size): LocalEdit[] {
   if (!isEqual(adjust, NO_ADJUST)) {
     edits.push({kind: 'adjust', params: adjust});
   }
-  // "None" needs an op too when the aesthetic would bring a frame of its own.
-  if (frameId !== getImpliedFrameId(aestheticId)) {
-    edits.push({kind: 'frame', params: {frameId}});
+  // "None" needs an op too when the aesthetic would bring a border of its own.
+  if (!isEqual(frame, createFrame(getImpliedBorderId(aestheticId)))) {
+    const {borderId, effects, date, shuffleCount} = frame;
+    edits.push({kind: 'frame', params: {borderId, effects, date, shuffleCount}});
   }
   return edits;
 }

@@ -1,7 +1,7 @@
 import {z} from 'zod';
 import {adjustSchema, filterSchema, NO_ADJUST, NO_FILTER} from './colorParams';
 import {cropSchema, NO_CROP} from './cropParams';
-import {frameChoiceSchema} from './frameParams';
+import {frameSchema, NO_FRAME} from './frameParams';
 import type {Op} from './op';
 import {type StickerParams, stickerSchema} from './stickerParams';
 
@@ -12,8 +12,8 @@ export const editStateSchema = z.object({
   crop: cropSchema,
   filter: filterSchema,
   adjust: adjustSchema,
-  /** Null until the user chooses a frame or "None". */
-  frameId: frameChoiceSchema.nullable(),
+  /** `borderId` is null until the user chooses a border or "None". */
+  frame: frameSchema.extend({borderId: frameSchema.shape.borderId.nullable()}),
   stickers: z.array(stickerSchema),
 });
 
@@ -25,7 +25,7 @@ export const UNEDITED_STATE: EditState = {
   crop: NO_CROP,
   filter: NO_FILTER,
   adjust: NO_ADJUST,
-  frameId: null,
+  frame: {...NO_FRAME, borderId: null},
   stickers: [],
 };
 
@@ -54,7 +54,7 @@ export function applyOp(state: EditState, op: Op): EditState {
     case 'adjust':
       return {...state, adjust: op.params};
     case 'frame':
-      return {...state, frameId: op.params.frameId};
+      return {...state, frame: {...state.frame, ...op.params}};
     case 'sticker':
       return {...state, stickers: applyStickerOp(state.stickers, op)};
     case 'crop':

@@ -1,5 +1,75 @@
 import {z} from 'zod';
-import {FRAME_IDS} from '../catalog/frames';
+import {BORDER_IDS, EFFECT_IDS, type EffectId, type FrameId} from '../catalog/frames';
 
-export const frameChoiceSchema = z.enum([...FRAME_IDS, 'none']);
-export type FrameChoice = z.infer<typeof frameChoiceSchema>;
+export const MAX_EFFECT_AMOUNT = 100;
+
+const borderChoiceSchema = z.enum([...BORDER_IDS, 'none']);
+export type BorderChoice = z.infer<typeof borderChoiceSchema>;
+
+const effectSchema = z.object({
+  effectId: z.enum(EFFECT_IDS),
+  amount: z.number().min(0).max(MAX_EFFECT_AMOUNT),
+});
+export type EffectParams = z.infer<typeof effectSchema>;
+
+/** `taken` and `1998` are relative to the project's `capturedAt`. */
+const frameDateSchema = z.discriminatedUnion('mode', [
+  z.object({mode: z.enum(['taken', '1998', 'none'])}),
+  z.object({mode: z.enum(['today', 'picked']), day: z.iso.date()}),
+]);
+export type FrameDate = z.infer<typeof frameDateSchema>;
+
+/** The border, the effects and their options. */
+export const frameSchema = z.object({
+  borderId: borderChoiceSchema,
+  /** In the order of `EFFECT_IDS`. */
+  effects: z.array(effectSchema),
+  date: frameDateSchema,
+  /** Added to the project's `randomSeed`. */
+  shuffleCount: z.int(),
+  /** Empty for no caption. */
+  caption: z.string(),
+});
+export type FrameParams = z.infer<typeof frameSchema>;
+
+export type FrameSelection = Pick<FrameParams, 'borderId' | 'effects'>;
+
+export const NO_FRAME: FrameParams = {
+  borderId: 'none',
+  effects: [],
+  date: {mode: 'taken'},
+  shuffleCount: 0,
+  caption: '',
+};
+
+/** Returns the border and the effects among `frameIds`, with the default options. */
+export function createFrame(...frameIds: (FrameId | 'none')[]): FrameParams {
+  const effectIds = EFFECT_IDS.filter(effectId => frameIds.includes(effectId));
+  return {
+    ...NO_FRAME,
+    borderId: BORDER_IDS.find(borderId => frameIds.includes(borderId)) ?? 'none',
+    effects: effectIds.map(effectId => ({effectId, amount: MAX_EFFECT_AMOUNT})),
+  };
+}
+
+/** Returns the border, if there is one, and then the effects. */
+export function listFrameIds({borderId, effects}: FrameSelection): FrameId[] {
+  const effectIds = effects.map(effect => effect.effectId);
+  return borderId === 'none' ? effectIds : [borderId, ...effectIds];
+}
+
+/** Returns undefined for an effect that is off. */
+export function getEffectAmount(effects: EffectParams[], effectId: EffectId): number | undefined {
+  'worklet';
+  return effects.find(effect => effect.effectId === effectId)?.amount;
+}
+
+export function toggleEffect(effects: EffectParams[], toggledId: EffectId): EffectParams[] {
+  const amount = getEffectAmount(effects, toggledId);
+  if (amount !== undefined) {
+    return effects.filter(effect => effect.effectId !== toggledId);
+  }
+  return [...effects, {effectId: toggledId, amount: MAX_EFFECT_AMOUNT}].sort(
+    (first, second) => EFFECT_IDS.indexOf(first.effectId) - EFFECT_IDS.indexOf(second.effectId),
+  );
+}

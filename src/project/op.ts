@@ -4,7 +4,7 @@ import {isAestheticId} from '../catalog/aiEditIds';
 import type {AiResult} from './aiResult';
 import {adjustSchema, filterSchema} from './colorParams';
 import {cropSchema} from './cropParams';
-import {frameChoiceSchema} from './frameParams';
+import {frameSchema} from './frameParams';
 import {stickerSchema} from './stickerParams';
 
 const opBaseSchema = z.object({id: z.string(), createdAt: z.iso.datetime()});
@@ -21,7 +21,8 @@ export type AiOp = z.infer<typeof aiOpSchema>;
 const localOpSchema = z.discriminatedUnion('kind', [
   opBaseSchema.extend({kind: z.literal('filter'), params: filterSchema}),
   opBaseSchema.extend({kind: z.literal('adjust'), params: adjustSchema}),
-  opBaseSchema.extend({kind: z.literal('frame'), params: z.object({frameId: frameChoiceSchema})}),
+  // Holds only the fields that change, so that a new effect leaves an implied border implied.
+  opBaseSchema.extend({kind: z.literal('frame'), params: frameSchema.partial()}),
   opBaseSchema.extend({
     kind: z.literal('sticker'),
     params: stickerSchema.extend({action: z.enum(['add', 'transform', 'remove'])}),

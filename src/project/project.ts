@@ -9,6 +9,7 @@ import type {EditHistory} from './history';
 import {opSchema} from './op';
 import {jobFailureSchema, pendingJobSchema} from './pendingJob';
 import {getVisibleEdits, type VisibleEdits} from './visibleEdits';
+import {wallClockTimeSchema} from './wallClockTime';
 
 const versionSchema = z.object({baseState: editStateSchema, ops: z.array(opSchema)});
 
@@ -21,6 +22,8 @@ export const projectSchema = z.object({
   /** Null for a draft. */
   savedAt: z.iso.datetime().nullable(),
   sourceType: z.enum(['library', 'camera']),
+  /** When the photo was taken, or imported if it does not say. No time zone shifts it. */
+  capturedAt: wallClockTimeSchema,
   /** Seeds the random marks of frames. */
   randomSeed: z.int(),
   sourceUri: z.string(),
@@ -47,7 +50,7 @@ export const projectSchema = z.object({
 });
 export type Project = z.infer<typeof projectSchema>;
 
-type ProjectSource = Pick<Project, 'id' | 'sourceType' | 'sourceUri' | 'previewUri'>;
+type ProjectSource = Pick<Project, 'id' | 'sourceType' | 'capturedAt' | 'sourceUri' | 'previewUri'>;
 
 export function createProject(source: ProjectSource, sourceSize: Size): Project {
   const createdAt = new Date().toISOString();

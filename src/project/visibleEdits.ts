@@ -4,7 +4,7 @@ import {aiResultSchema, findResult} from './aiResult';
 import {computeRelativeCrop, containsCrop} from './crop';
 import {type Crop, NO_CROP} from './cropParams';
 import {type EditState, editStateSchema, UNEDITED_STATE} from './editState';
-import {type FrameChoice, frameChoiceSchema} from './frameParams';
+import {type BorderChoice, frameSchema} from './frameParams';
 import type {Size} from './geometry';
 
 const baseImageSchema = aiResultSchema.pick({
@@ -16,7 +16,7 @@ const baseImageSchema = aiResultSchema.pick({
 
 export const visibleEditsSchema = editStateSchema
   .omit({resultPath: true})
-  .extend({base: baseImageSchema, frameId: frameChoiceSchema});
+  .extend({base: baseImageSchema, frame: frameSchema});
 
 /**
  * Everything that determines the picture, and nothing else: equal values draw equal pixels. Unlike
@@ -45,8 +45,8 @@ function getBaseImage(images: BaseImages, resultPath: string | null): VisibleEdi
   return {path, size, sourceRegion, aestheticId};
 }
 
-/** Summer Instant implies the Instant Film frame until the user chooses a frame or "None". */
-export function getImpliedFrameId(aestheticId: AestheticId | null): FrameChoice {
+/** Summer Instant implies the Instant Film border until the user chooses a border or "None". */
+export function getImpliedBorderId(aestheticId: AestheticId | null): BorderChoice {
   return aestheticId === 'summer-instant' ? 'instant-film' : 'none';
 }
 
@@ -63,7 +63,7 @@ export function getVisibleEdits(images: BaseImages, state: EditState): VisibleEd
     ...localEdits,
     base,
     crop: computeRelativeCrop(base.sourceRegion, getSourceCrop(images, state)),
-    frameId: state.frameId ?? getImpliedFrameId(base.aestheticId),
+    frame: {...state.frame, borderId: state.frame.borderId ?? getImpliedBorderId(base.aestheticId)},
   };
 }
 

@@ -8,7 +8,7 @@ import type {RenderResources} from './renderResources';
 import type {StickerPictures} from './stickers/stickerPictures';
 
 /** The visible edits with their Skia objects: everything that `drawScene` needs on any thread. */
-export interface Scene extends VisibleEdits {
+export interface Scene extends Omit<VisibleEdits, 'frame'> {
   /** The base at any resolution. */
   image: SkImage;
   /** The framed output at full resolution, in pixels. */
@@ -20,15 +20,15 @@ export interface Scene extends VisibleEdits {
 }
 
 /** Returns the pixel size of the framed output at full resolution. */
-export function computeSceneSize({base, crop, frameId}: VisibleEdits): Size {
-  return computeFramedSize(frameId, computeCroppedSize(crop, base.size));
+export function computeSceneSize({base, crop, frame}: VisibleEdits): Size {
+  return computeFramedSize(frame.borderId, computeCroppedSize(crop, base.size));
 }
 
 /** The caller disposes `image` and `frame.picture`. */
 export function createScene(
   edits: VisibleEdits,
   image: SkImage,
-  {createdAt, randomSeed}: Pick<Project, 'createdAt' | 'randomSeed'>,
+  {capturedAt, randomSeed}: Pick<Project, 'capturedAt' | 'randomSeed'>,
   resources: RenderResources,
 ): Scene {
   const photoSize = computeCroppedSize(edits.crop, edits.base.size);
@@ -37,7 +37,7 @@ export function createScene(
     image,
     size: computeSceneSize(edits),
     photoSize,
-    frame: recordFrame({frameId: edits.frameId, photoSize, createdAt, randomSeed}, resources),
+    frame: recordFrame({frame: edits.frame, photoSize, capturedAt, randomSeed}, resources),
     stickerPictures: resources.stickerPictures,
   };
 }

@@ -3,6 +3,7 @@ import {z} from 'zod';
 import {editPresetSchema} from '../project/editPreset';
 import type {KeyValueStorage} from '../services/KeyValueStorage';
 import {loadPersistedStore, type PersistedStore} from './persistedStore';
+import {presetSchemaV1} from './presetSchemaV1';
 
 const MAX_CONCURRENT_JOB_COUNT = 3;
 /** While the jobs wait for the model, as many further items prepare their uploads. */
@@ -52,7 +53,7 @@ export type BatchItem = z.infer<typeof itemSchema>;
 
 const batchSchema = z.object({
   sourceProjectId: z.string(),
-  preset: editPresetSchema,
+  preset: z.union([editPresetSchema, presetSchemaV1]),
   items: z.array(itemSchema),
 });
 export type Batch = z.infer<typeof batchSchema>;

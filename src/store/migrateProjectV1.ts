@@ -6,13 +6,15 @@ import type {aiRequestSchema, AiResult} from '../project/aiResult';
 import type {FilterParams} from '../project/colorParams';
 import {composeCrops, isSameRegion, rotateSize} from '../project/crop';
 import type {Crop} from '../project/cropParams';
-import {type EditState, getEditState} from '../project/editState';
+import {type EditState, getEditState, UNEDITED_STATE} from '../project/editState';
+import {createFrame} from '../project/frameParams';
 import type {Size} from '../project/geometry';
 import {getHistoryRevision} from '../project/history';
 import type {Op} from '../project/op';
 import type {PendingJob} from '../project/pendingJob';
 import {getWorkingEdits, type Project} from '../project/project';
 import {getSourceCrop} from '../project/visibleEdits';
+import {formatWallClockTime} from '../project/wallClockTime';
 import type {AiOpV1, OpV1, ProjectV1} from './projectSchemaV1';
 
 type AiRequest = z.infer<typeof aiRequestSchema>;
@@ -84,7 +86,7 @@ function migrateBaseState({baseState, sourceUri}: ProjectV1): EditState {
     crop: migrateCrop(sourceRegion, cropByBaseUri[baseUri]),
     filter: migrateFilter(filter),
     adjust,
-    frameId,
+    frame: frameId ? createFrame(frameId) : UNEDITED_STATE.frame,
     stickers,
   };
 }
@@ -93,9 +95,17 @@ function migrateLocalOp(project: Project, op: Exclude<OpV1, AiOpV1>): Op {
   if (op.kind === 'filter') {
     return {...op, params: migrateFilter(op.params)};
   }
-  return op.kind === 'crop'
-    ? {...op, params: migrateCrop(getWorkingEdits(project).base.sourceRegion, op.params)}
-    : op;
+  switch (op.kind) {
+    case 'crop':
+      return {...op, params: migrateCrop(getWorkingEdits(project).base.sourceRegion, op.params)};
+    case 'frame': {
+      // A version 1 frame replaced the previous one, whether border or effect.
+      const {borderId, effects} = createFrame(op.params.frameId);
+      return {...op, params: {borderId, effects}};
+    }
+    default:
+      return op;
+  }
 }
 
 /** In version 1 an AI op also set the crop. Where that changed the picture, a crop op follows it. */
@@ -149,6 +159,8 @@ export function migrateProjectV1(record: ProjectV1): Project {
   const unedited: Project = {
     ...fields,
     schemaVersion: 2,
+    // Version 1 printed `createdAt` in the phone's time zone.
+    capturedAt: formatWallClockTime(new Date(record.createdAt)),
     sourceSize: computeSourceSize(record.baseState),
     baseState,
     ops: [],

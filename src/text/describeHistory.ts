@@ -1,14 +1,15 @@
 import {FILTERS} from '../catalog/filters';
-import {FRAME_NAMES} from '../catalog/frames';
 import {STICKER_NAMES} from '../catalog/stickers';
 import {type AiResult, findResult} from '../project/aiResult';
 import {ADJUST_KEYS, type AdjustParams, type FilterParams} from '../project/colorParams';
-import {type EditState, getEditState} from '../project/editState';
+import {getEditState} from '../project/editState';
 import {type EditHistory, listAllOps} from '../project/history';
 import {isAiOp, type Op} from '../project/op';
+import {getVisibleEdits, type VisibleEdits} from '../project/visibleEdits';
 import type {IconName} from '../theme/icons';
 import {getResultName} from './aiJobText';
 import {formatAdjustment} from './formatting';
+import {describeFrameChange} from './frameText';
 
 interface HistoryItem {
   icon: IconName;
@@ -40,7 +41,7 @@ function describeAdjustChange(previous: AdjustParams, next: AdjustParams): strin
     .join(', ');
 }
 
-function describeOp(op: Op, previousState: EditState, result: AiResult | undefined): string {
+function describeOp(op: Op, previousEdits: VisibleEdits, result: AiResult | undefined): string {
   switch (op.kind) {
     case 'ai_aesthetic':
     case 'ai_retouch':
@@ -48,9 +49,9 @@ function describeOp(op: Op, previousState: EditState, result: AiResult | undefin
     case 'filter':
       return describeFilter(op.params);
     case 'adjust':
-      return describeAdjustChange(previousState.adjust, op.params);
+      return describeAdjustChange(previousEdits.adjust, op.params);
     case 'frame':
-      return `${op.params.frameId === 'none' ? 'No' : FRAME_NAMES[op.params.frameId]} frame`;
+      return describeFrameChange(previousEdits.frame, {...previousEdits.frame, ...op.params});
     case 'sticker':
       return `${STICKER_VERBS[op.params.action]} ${STICKER_NAMES[op.params.stickerId]}`;
     case 'crop':
@@ -67,7 +68,7 @@ export function describeHistory(history: EditHistory): HistoryItem[] {
       icon: ICON_BY_KIND[op.kind],
       title: describeOp(
         op,
-        getEditState({...history, ops: ops.slice(0, index)}),
+        getVisibleEdits(history, getEditState({...history, ops: ops.slice(0, index)})),
         findResult(history.aiResults, isAiOp(op) ? op.resultUri : null),
       ),
     })),

@@ -1,5 +1,6 @@
 import sharp from 'sharp';
 import {type Crop, NO_CROP} from '../../../src/project/cropParams';
+import {createFrame} from '../../../src/project/frameParams';
 import {undoLastOp} from '../../../src/project/history';
 import {getWorkingEdits} from '../../../src/project/project';
 import {changeHistory, commitEdit} from '../../../src/workflows/projects/editProject';
@@ -106,7 +107,7 @@ describe('an upload', () => {
     await fixture.runJob();
     await commitEdit(context, projectId, SEPIA_EDIT);
     await commitEdit(context, projectId, createWarmthEdit(40));
-    await commitEdit(context, projectId, {kind: 'frame', params: {frameId: 'instant-film'}});
+    await commitEdit(context, projectId, {kind: 'frame', params: createFrame('instant-film')});
     await commitEdit(context, projectId, createStickerEdit('add'));
 
     await fixture.runJob();

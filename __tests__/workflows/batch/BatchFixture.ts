@@ -1,5 +1,6 @@
 import {NO_ADJUST} from '../../../src/project/colorParams';
 import type {EditPreset} from '../../../src/project/editPreset';
+import {createFrame} from '../../../src/project/frameParams';
 import type {SourcePhoto} from '../../../src/services/imaging';
 import {type BatchItemStatus, listItemIds} from '../../../src/store/batchStore';
 import {getBatch} from '../../../src/workflows/batch/batchState';
@@ -18,7 +19,7 @@ export const FREE_PRESET: EditPreset = {
   aestheticId: null,
   filter: {filterId: 'sepia', strength: 100, grain: 0, isGrainCustom: false},
   adjust: NO_ADJUST,
-  frameId: 'none',
+  frame: createFrame('none'),
   cropRatio: '1:1',
 };
 const AI_PRESET: EditPreset = {...FREE_PRESET, aestheticId: 'movie-still'};

@@ -1,4 +1,5 @@
 import sharp from 'sharp';
+import {createFrame} from '../../../src/project/frameParams';
 import {
   exportProject,
   hasCurrentThumbnail,
@@ -74,7 +75,7 @@ describe('an export', () => {
 
   it('has at most 32 MP with its frame', async () => {
     const projectId = await importBlackPhoto(5000, 5000);
-    await commitEdit(context, projectId, {kind: 'frame', params: {frameId: 'booth-strip'}});
+    await commitEdit(context, projectId, {kind: 'frame', params: createFrame('booth-strip')});
     const encodePicture = jest
       .spyOn(context.services.pictureEncoder, 'encodePicture')
       .mockResolvedValue('');
@@ -117,7 +118,7 @@ describe('an export', () => {
   it('renders to identical bytes after each of three reopenings', async () => {
     const projectId = await importTestPhoto(context);
     await commitEdit(context, projectId, createStickerEdit('add', {x: 0.37, rotation: 0.4}));
-    await commitEdit(context, projectId, {kind: 'frame', params: {frameId: 'film-strip'}});
+    await commitEdit(context, projectId, {kind: 'frame', params: createFrame('film-strip')});
     await commitCrop(context, projectId, {rect: {x: 0.13, y: 0.07, w: 0.71, h: 0.83}});
     const firstFile = await exportFile(projectId);
 

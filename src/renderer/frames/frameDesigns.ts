@@ -1,4 +1,4 @@
-import type {FrameChoice} from '../../project/frameParams';
+import type {FrameId} from '../../catalog/frames';
 import {BOOTH_STRIP} from './designs/boothStrip';
 import {CAMCORDER} from './designs/camcorder';
 import {CINEMA_BARS} from './designs/cinemaBars';
@@ -20,7 +20,7 @@ import {VHS} from './designs/vhs';
 import type {FrameDesign} from './FrameDesign';
 import {computeOverlayLayout} from './parts/layouts';
 
-export const FRAME_DESIGNS: Record<FrameChoice, FrameDesign> = {
+export const FRAME_DESIGNS: Record<FrameId | 'none', FrameDesign> = {
   none: {computeLayout: computeOverlayLayout, drawFrame: () => {}},
   'instant-film': INSTANT_FILM,
   'film-strip': FILM_STRIP,

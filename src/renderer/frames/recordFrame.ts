@@ -1,5 +1,6 @@
 import type {SkPicture} from '@shopify/react-native-skia';
-import type {FrameChoice} from '../../project/frameParams';
+import type {FrameId} from '../../catalog/frames';
+import {type FrameParams, listFrameIds} from '../../project/frameParams';
 import {scaleSize, type Size} from '../../project/geometry';
 import {createRandom} from '../drawing/random';
 import {recordPicture} from '../recordPicture';
@@ -12,10 +13,10 @@ import {
 import {FRAME_DESIGNS} from './frameDesigns';
 
 interface FrameRequest {
-  frameId: FrameChoice;
+  frame: FrameParams;
   /** The cropped photo, in pixels. */
   photoSize: Size;
-  createdAt: string;
+  capturedAt: string;
   randomSeed: number;
 }
 
@@ -35,7 +36,7 @@ function computePixelsPerUnit({width, height}: Size): number {
   );
 }
 
-function computeFrameLayout(frameId: FrameChoice, photoSize: Size): FrameLayout {
+function computeFrameLayout(frameId: FrameId | 'none', photoSize: Size): FrameLayout {
   const pixelsPerUnit = computePixelsPerUnit(photoSize);
   return FRAME_DESIGNS[frameId].computeLayout({
     width: photoSize.width / pixelsPerUnit,
@@ -44,19 +45,20 @@ function computeFrameLayout(frameId: FrameChoice, photoSize: Size): FrameLayout 
 }
 
 /** Returns the pixel size of a photo of `photoSize` pixels plus the frame's border. */
-export function computeFramedSize(frameId: FrameChoice, photoSize: Size): Size {
+export function computeFramedSize(frameId: FrameId | 'none', photoSize: Size): Size {
   return scaleSize(computeFrameLayout(frameId, photoSize).size, computePixelsPerUnit(photoSize));
 }
 
 export function recordFrame(request: FrameRequest, resources: FrameResources): RecordedFrame {
-  const {frameId, photoSize, createdAt, randomSeed} = request;
+  const {frame, photoSize, capturedAt, randomSeed} = request;
+  const [frameId = 'none'] = listFrameIds(frame);
   const layout = computeFrameLayout(frameId, photoSize);
   const context: FrameContext = {
     ...resources,
     bounds: {x: 0, y: 0, ...layout.size},
     photoRect: layout.slots[0].rect,
     slotRects: layout.slots.map(slot => slot.clip ?? slot.rect),
-    createdAt: new Date(createdAt),
+    createdAt: new Date(capturedAt),
     getRandom: createRandom(randomSeed),
   };
   const picture = recordPicture(layout.size, canvas =>

@@ -30,7 +30,7 @@ export function BatchGrid({batch, onRetry}: BatchGridProps): ReactNode {
           item={item}
           photoNumber={index + 1}
           size={{width, height: Math.round(width / TILE_ASPECT_RATIO)}}
-          hasFrame={batch.preset.frameId !== 'none'}
+          hasFrame={batch.preset.frame.borderId !== 'none'}
           onRetry={() => onRetry([item.projectId])}
           onRemove={canRemove ? () => removal.mutate([item.projectId]) : undefined}
         />

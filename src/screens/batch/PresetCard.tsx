@@ -11,15 +11,16 @@ import {useProject} from '../../hooks/useProject';
 import {useThumbnail} from '../../hooks/useThumbnail';
 import {ADJUST_KEYS} from '../../project/colorParams';
 import {type EditPreset, getPresetName} from '../../project/editPreset';
+import {listFrameIds} from '../../project/frameParams';
 import type {Batch} from '../../store/batchStore';
 import {formatAdjustment} from '../../text/formatting';
 import {SPACING} from '../../theme/layout';
 
-function listLocalEditNames({filter, adjust, frameId, cropRatio}: EditPreset): string[] {
+function listLocalEditNames({filter, adjust, frame, cropRatio}: EditPreset): string[] {
   return [
     filter.filterId !== 'none' && FILTERS[filter.filterId].name,
     ...ADJUST_KEYS.map(key => adjust[key] !== 0 && formatAdjustment(key, adjust[key])),
-    frameId !== 'none' && FRAME_NAMES[frameId],
+    ...listFrameIds(frame).map(frameId => FRAME_NAMES[frameId]),
     cropRatio !== 'free' && `${cropRatio} crop`,
   ].filter(name => name !== false);
 }
@@ -38,7 +39,7 @@ export function PresetCard({batch: {sourceProjectId, preset}}: PresetCardProps):
         thumbnail={thumbnail}
         size={{width: 52, height: 52}}
         borderRadius={12}
-        padding={preset.frameId === 'none' ? undefined : SPACING.xs}
+        padding={preset.frame.borderId === 'none' ? undefined : SPACING.xs}
       />
       <View style={styles.text}>
         <AppText variant="bodyStrong">{title}</AppText>

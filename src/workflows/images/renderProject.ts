@@ -28,7 +28,7 @@ const THUMBNAIL_FORMAT: OutputFormat = {
 /** Records `edits` over `image`, the base at any resolution, for `PictureEncoder`. */
 export function recordEdits(
   context: AppContext,
-  project: Pick<Project, 'createdAt' | 'randomSeed'>,
+  project: Pick<Project, 'capturedAt' | 'randomSeed'>,
   edits: VisibleEdits,
   image: SkImage,
   {sizeLimit, encoding}: OutputFormat,

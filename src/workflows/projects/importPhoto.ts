@@ -3,6 +3,7 @@ import {v7 as createUuid} from 'uuid';
 import {computeDownscaleFactor, scaleSize, type Size} from '../../project/geometry';
 import {createProject, type Project} from '../../project/project';
 import {getProjectDirectory, getProjectFilePath} from '../../project/projectFiles';
+import {formatWallClockTime} from '../../project/wallClockTime';
 import {DeviceError} from '../../services/DeviceError';
 import type {ImageEncoding, SourcePhoto, TemporaryImage} from '../../services/imaging';
 import type {AppContext} from '../AppContext';
@@ -112,7 +113,8 @@ export async function importPhoto(
       const sourceUri = getProjectFilePath(id, 'source');
       const sourceSize = await writeSource(context, photo, sourceUri);
       const previewUri = await writePreview(context, id, sourceUri, sourceSize);
-      return createProject({id, sourceType, sourceUri, previewUri}, sourceSize);
+      const capturedAt = formatWallClockTime(new Date());
+      return createProject({id, sourceType, capturedAt, sourceUri, previewUri}, sourceSize);
     });
     await context.stores.projects.addProject(project);
     return project;

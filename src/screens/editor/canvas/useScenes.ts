@@ -86,7 +86,7 @@ export function useScenes(
   const shownImage = approximation?.image ?? baseLoad?.image;
 
   const sceneSource = useStableValue({
-    createdAt: project.createdAt,
+    capturedAt: project.capturedAt,
     randomSeed: project.randomSeed,
   });
   const edited = useMemo(

@@ -1,9 +1,9 @@
 import type {ReactNode} from 'react';
-import {FRAME_IDS, FRAME_NAMES} from '../../../catalog/frames';
+import {FRAME_IDS, FRAME_NAMES, type FrameId} from '../../../catalog/frames';
 import {Icon} from '../../../components/Icon';
 import {Tile} from '../../../components/Tile';
 import {TileStrip} from '../../../components/TileStrip';
-import type {FrameChoice} from '../../../project/frameParams';
+import {createFrame, listFrameIds} from '../../../project/frameParams';
 import type {EditSession} from '../useEditSession';
 import {TileImage} from './TileImage';
 import {useEditTiles} from './useTiles';
@@ -16,11 +16,11 @@ export function FramePanel({session}: FramePanelProps): ReactNode {
   const {filter, adjust} = session.edits;
   const tileUris = useEditTiles(
     session,
-    FRAME_IDS.map(frameId => ({frameId, filter, adjust})),
+    FRAME_IDS.map(frameId => ({frame: createFrame(frameId), filter, adjust})),
   );
-  const selectedId = session.edits.frameId;
-  const selectFrame = (frameId: FrameChoice): void =>
-    session.commitEdit({kind: 'frame', params: {frameId}});
+  const [selectedId = 'none'] = listFrameIds(session.edits.frame);
+  const selectFrame = (frameId: FrameId | 'none'): void =>
+    session.commitEdit({kind: 'frame', params: createFrame(frameId)});
   return (
     <TileStrip selectedIndex={['none', ...FRAME_IDS].indexOf(selectedId)}>
       <Tile label="None" isSelected={selectedId === 'none'} onPress={() => selectFrame('none')}>
