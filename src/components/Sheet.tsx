@@ -11,7 +11,8 @@ interface SheetProps extends PropsWithChildren {
 
 /**
  * A bottom sheet. It keeps its last children while it slides out. They render above the
- * navigator, so they navigate through callbacks and cannot call `useNavigation`.
+ * navigator, so they navigate through callbacks and cannot call `useNavigation`. The sheet rises
+ * above the keyboard and scrolls to its end, so a form puts its field and its button last.
  */
 export function Sheet({children, ...panelProps}: SheetProps): ReactNode {
   const [retainedChildren, setRetainedChildren] = useState<ReactNode>(null);

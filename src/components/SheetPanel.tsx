@@ -1,5 +1,19 @@
-import {type PropsWithChildren, type ReactNode, useEffect, useEffectEvent, useState} from 'react';
-import {Pressable, ScrollView, StyleSheet, View} from 'react-native';
+import {
+  type PropsWithChildren,
+  type ReactNode,
+  useEffect,
+  useEffectEvent,
+  useRef,
+  useState,
+} from 'react';
+import {
+  Keyboard,
+  KeyboardAvoidingView,
+  Pressable,
+  ScrollView,
+  StyleSheet,
+  View,
+} from 'react-native';
 import {GestureDetector, type PanGesture, usePanGesture} from 'react-native-gesture-handler';
 import Animated, {
   Easing,
@@ -47,7 +61,7 @@ interface SheetPanelProps extends PropsWithChildren {
   onHidden: () => void;
 }
 
-/** The scrim, the motion and the drag-to-dismiss gesture of a `Sheet`. */
+/** The scrim, the motion, the keyboard avoidance and the drag-to-dismiss gesture of a `Sheet`. */
 export function SheetPanel({
   label,
   isVisible,
@@ -57,11 +71,12 @@ export function SheetPanel({
 }: SheetPanelProps): ReactNode {
   const {palette} = useTheme();
   const insets = useSafeAreaInsets();
-  const maxHeight = useSafeAreaFrame().height - insets.top - SPACING.lg;
+  const screenHeight = useSafeAreaFrame().height;
   const [panelSize, handlePanelLayout] = useLayoutSize();
   const [contentHeight, setContentHeight] = useState(0);
-  const isScrollable = contentHeight > maxHeight - HANDLE_AREA_HEIGHT;
-  const panelHeight = panelSize?.height ?? maxHeight;
+  const panelHeight = panelSize?.height ?? screenHeight;
+  const isScrollable = contentHeight > Math.ceil(panelHeight) - HANDLE_AREA_HEIGHT;
+  const scrollViewRef = useRef<ScrollView>(null);
   const openProgress = useSharedValue(0);
   const dragOffset = useSharedValue(0);
 
@@ -73,6 +88,8 @@ export function SheetPanel({
     const notifyHidden = (): void => handleHidden();
     if (isVisible) {
       dragOffset.set(0);
+    } else {
+      Keyboard.dismiss();
     }
     openProgress.set(
       withTiming(isVisible ? 1 : 0, TIMING, isFinished => {
@@ -83,6 +100,12 @@ export function SheetPanel({
     );
   }, [isVisible, openProgress, dragOffset]);
 
+  function revealFormButton(): void {
+    if (Keyboard.isVisible()) {
+      scrollViewRef.current?.scrollToEnd();
+    }
+  }
+
   const handleDrag = useDismissGesture(dragOffset, onClose, true);
   const contentDrag = useDismissGesture(dragOffset, onClose, !isScrollable);
 
@@ -92,7 +115,8 @@ export function SheetPanel({
   }));
 
   return (
-    <View
+    <KeyboardAvoidingView
+      behavior="padding"
       role="dialog"
       aria-modal
       aria-label={label}
@@ -112,7 +136,11 @@ export function SheetPanel({
       </Animated.View>
       <Animated.View
         onLayout={handlePanelLayout}
-        style={[styles.panel, {maxHeight, backgroundColor: palette.sheetSurface}, panelStyle]}
+        style={[
+          styles.panel,
+          {marginTop: insets.top + SPACING.lg, backgroundColor: palette.sheetSurface},
+          panelStyle,
+        ]}
       >
         <GestureDetector gesture={handleDrag}>
           <View style={styles.handleArea}>
@@ -120,7 +148,10 @@ export function SheetPanel({
           </View>
         </GestureDetector>
         <ScrollView
+          ref={scrollViewRef}
           scrollEnabled={isScrollable}
+          keyboardShouldPersistTaps="handled"
+          onLayout={revealFormButton}
           onContentSizeChange={(_width, height) => setContentHeight(height)}
         >
           <GestureDetector gesture={contentDrag}>
@@ -130,14 +161,14 @@ export function SheetPanel({
           </GestureDetector>
         </ScrollView>
       </Animated.View>
-    </View>
+    </KeyboardAvoidingView>
   );
 }
 
 const styles = StyleSheet.create({
   container: {flex: 1, justifyContent: 'flex-end', overflow: 'hidden'},
   inert: {pointerEvents: 'none'},
-  panel: {borderTopLeftRadius: RADIUS.sheet, borderTopRightRadius: RADIUS.sheet},
+  panel: {flexShrink: 1, borderTopLeftRadius: RADIUS.sheet, borderTopRightRadius: RADIUS.sheet},
   handleArea: {height: HANDLE_AREA_HEIGHT, alignItems: 'center', paddingTop: SPACING.sm},
   handle: {width: 40, height: 5, borderRadius: RADIUS.pill},
   content: {gap: SPACING.md, paddingHorizontal: SPACING.xl},

@@ -1,15 +1,14 @@
 import {CommonActions, useNavigation} from '@react-navigation/native';
 import {useMutation} from '@tanstack/react-query';
 import {type ReactNode, useEffect, useState} from 'react';
-import {Keyboard, StyleSheet, TextInput, View} from 'react-native';
+import {Keyboard, StyleSheet} from 'react-native';
 import {useStore} from 'zustand';
 import {hasApiErrorCode, NetworkError} from '../../api/errors';
 import {AppText} from '../../components/AppText';
 import {Button} from '../../components/Button';
+import {TextField} from '../../components/TextField';
 import {useAppContext} from '../../providers/AppContextProvider';
-import {useTheme} from '../../providers/ThemeProvider';
-import {RADIUS, SIZE, SPACING} from '../../theme/layout';
-import {FONT_FAMILIES} from '../../theme/typography';
+import {SPACING} from '../../theme/layout';
 import {normalizeEmail} from '../../workflows/account/signInInput';
 import {SignInPage} from './SignInPage';
 
@@ -32,7 +31,6 @@ function useExitOnSignIn(): void {
 export function SignInEmailScreen(): ReactNode {
   const navigation = useNavigation();
   const {api, services} = useAppContext();
-  const {palette} = useTheme();
   const [text, setText] = useState('');
   const email = normalizeEmail(text);
   const {mutate, reset, error, isPending} = useMutation({
@@ -58,32 +56,21 @@ export function SignInEmailScreen(): ReactNode {
     reset();
   }
 
-  const borderColor = hasApiErrorCode(error, 'invalid_email')
-    ? palette.error
-    : palette.textSecondary;
   const field = (
-    <View style={styles.field}>
-      <AppText variant="captionStrong" color="textSecondary" aria-hidden>
-        Email address
-      </AppText>
-      <TextInput
-        aria-label="Email address"
-        value={text}
-        inputMode="email"
-        autoComplete="email"
-        autoCapitalize="none"
-        autoCorrect={false}
-        autoFocus
-        enterKeyHint="send"
-        submitBehavior="submit"
-        onChangeText={changeText}
-        onSubmitEditing={requestCode}
-        style={[
-          styles.input,
-          {borderColor, color: palette.textPrimary, backgroundColor: palette.surface},
-        ]}
-      />
-    </View>
+    <TextField
+      label="Email address"
+      isInvalid={hasApiErrorCode(error, 'invalid_email')}
+      value={text}
+      inputMode="email"
+      autoComplete="email"
+      autoCapitalize="none"
+      autoCorrect={false}
+      autoFocus
+      enterKeyHint="send"
+      submitBehavior="submit"
+      onChangeText={changeText}
+      onSubmitEditing={requestCode}
+    />
   );
 
   return (
@@ -112,14 +99,5 @@ export function SignInEmailScreen(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  field: {gap: 6},
-  input: {
-    minHeight: SIZE.button,
-    paddingHorizontal: SPACING.lg,
-    borderWidth: 1,
-    borderRadius: RADIUS.button,
-    fontFamily: FONT_FAMILIES.regular,
-    fontSize: 16,
-  },
   note: {marginTop: SPACING.lg},
 });
