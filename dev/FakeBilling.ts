@@ -19,7 +19,13 @@ export const PURCHASE_OUTCOMES = [
 ] as const;
 type PurchaseOutcome = (typeof PURCHASE_OUTCOMES)[number];
 
-const STORAGE_KEY = 'dev:unfinishedPurchases';
+const UNFINISHED_KEY = 'dev:unfinishedPurchases';
+const PENDING_KEY = 'dev:pendingPurchases';
+
+interface Order {
+  packId: string;
+  buyerId: string;
+}
 
 const OFFERS: PackOffer[] = [
   {packId: 'credits_20', displayPrice: '$2.99'},
@@ -32,7 +38,6 @@ export class FakeBilling implements Billing {
   outcome: PurchaseOutcome = 'success';
   private readonly storage: KeyValueStorage;
   private readonly listeners = new Set<(purchase: Purchase) => void>();
-  private readonly pendingPackIds: string[] = [];
 
   constructor(storage: KeyValueStorage) {
     this.storage = storage;
@@ -43,11 +48,11 @@ export class FakeBilling implements Billing {
     return this.outcome === 'loading' ? new Promise(() => {}) : OFFERS;
   }
 
-  async buy(packId: string): Promise<PurchaseResult> {
+  async buy(packId: string, buyerId: string): Promise<PurchaseResult> {
     this.assertAvailable();
     switch (this.outcome) {
       case 'pending':
-        this.pendingPackIds.push(packId);
+        await this.writePendingOrders([...(await this.readPendingOrders()), {packId, buyerId}]);
         return {status: 'pending'};
       case 'cancelled':
         return {status: 'cancelled'};
@@ -56,18 +61,23 @@ export class FakeBilling implements Billing {
       case 'hang':
         return new Promise(() => {});
       default:
-        return {status: 'purchased', purchase: await this.createPurchase(packId)};
+        return {status: 'purchased', purchase: await this.createPurchase({packId, buyerId})};
     }
   }
 
   async restore(): Promise<Purchase[]> {
     this.assertAvailable();
-    return JSON.parse((await this.storage.getItem(STORAGE_KEY)) ?? '[]');
+    return JSON.parse((await this.storage.getItem(UNFINISHED_KEY)) ?? '[]');
+  }
+
+  async listPendingPackIds(): Promise<string[]> {
+    this.assertAvailable();
+    return (await this.readPendingOrders()).map(({packId}) => packId);
   }
 
   async finishPurchase({transactionId}: Purchase): Promise<void> {
     const remaining = (await this.restore()).filter(other => other.transactionId !== transactionId);
-    await this.storage.setItem(STORAGE_KEY, JSON.stringify(remaining));
+    await this.storage.setItem(UNFINISHED_KEY, JSON.stringify(remaining));
   }
 
   addPurchaseListener(listener: (purchase: Purchase) => void): Unsubscribe {
@@ -76,8 +86,10 @@ export class FakeBilling implements Billing {
   }
 
   async approvePendingPurchases(): Promise<void> {
-    for (const packId of this.pendingPackIds.splice(0)) {
-      const purchase = await this.createPurchase(packId);
+    const orders = await this.readPendingOrders();
+    await this.writePendingOrders([]);
+    for (const order of orders) {
+      const purchase = await this.createPurchase(order);
       this.listeners.forEach(listener => listener(purchase));
     }
   }
@@ -88,11 +100,22 @@ export class FakeBilling implements Billing {
     }
   }
 
-  private async createPurchase(packId: string): Promise<Purchase> {
+  private async readPendingOrders(): Promise<Order[]> {
+    return JSON.parse((await this.storage.getItem(PENDING_KEY)) ?? '[]');
+  }
+
+  private writePendingOrders(orders: Order[]): Promise<void> {
+    return this.storage.setItem(PENDING_KEY, JSON.stringify(orders));
+  }
+
+  private async createPurchase({packId, buyerId}: Order): Promise<Purchase> {
     const transactionId = createRandomUuid();
-    const receipt = `test:${packId}:${transactionId}`;
+    const receipt = `test:${packId}:${transactionId}:${buyerId}`;
     const purchase: Purchase = {store: 'app_store', packId, transactionId, receipt};
-    await this.storage.setItem(STORAGE_KEY, JSON.stringify([...(await this.restore()), purchase]));
+    await this.storage.setItem(
+      UNFINISHED_KEY,
+      JSON.stringify([...(await this.restore()), purchase]),
+    );
     return purchase;
   }
 }

@@ -2,6 +2,9 @@ import {setImmediate as flushPromises} from 'node:timers/promises';
 import {AppState} from 'react-native';
 import {createBilling} from '../../src/native/billing';
 import NativeBilling from '../../src/native/specs/NativeBilling';
+import type {Billing} from '../../src/services/Billing';
+import {BUYER_ID} from '../support/FakeAccountApi';
+import {MemoryKeyValueStorage} from '../support/MemoryKeyValueStorage';
 import {createNativeError, simulateAndroid} from './support';
 
 jest.mock('react-native/Libraries/TurboModule/TurboModuleRegistry', () => {
@@ -10,6 +13,7 @@ jest.mock('react-native/Libraries/TurboModule/TurboModuleRegistry', () => {
     getProducts: jest.fn(),
     purchaseProduct: jest.fn(),
     getUnfinishedTransactions: jest.fn(),
+    getPendingProductIds: jest.fn(),
     finishTransaction: jest.fn(),
     observeTransactions: jest.fn(),
     onTransactionUpdate: jest.fn(),
@@ -31,7 +35,14 @@ const PURCHASE = {
   receipt: 'signed',
 } as const;
 
+let keyValueStorage: MemoryKeyValueStorage;
+
+function createTestBilling(): Billing {
+  return createBilling({keyValueStorage, logger: {logError: jest.fn()}});
+}
+
 beforeEach(() => {
+  keyValueStorage = new MemoryKeyValueStorage();
   jest.restoreAllMocks();
   jest.clearAllMocks();
   jest.spyOn(AppState, 'addEventListener').mockReturnValue({remove: removeSubscription});
@@ -39,6 +50,7 @@ beforeEach(() => {
     jest.fn().mockReturnValue({remove: removeSubscription}),
   );
   store.getUnfinishedTransactions.mockResolvedValue([]);
+  store.getPendingProductIds.mockResolvedValue([]);
 });
 
 describe('listPacks', () => {
@@ -48,7 +60,7 @@ describe('listPacks', () => {
       {productId: 'credits_20', displayPrice: '2,99 €'},
     ]);
 
-    expect(await createBilling().listPacks()).toEqual([
+    expect(await createTestBilling().listPacks()).toEqual([
       {packId: 'credits_20', displayPrice: '2,99 €'},
       {packId: 'credits_150', displayPrice: '14,99 €'},
     ]);
@@ -57,13 +69,17 @@ describe('listPacks', () => {
   it('rejects with billing_unavailable when the store sells no pack', async () => {
     store.getProducts.mockResolvedValue([]);
 
-    await expect(createBilling().listPacks()).rejects.toMatchObject({code: 'billing_unavailable'});
+    await expect(createTestBilling().listPacks()).rejects.toMatchObject({
+      code: 'billing_unavailable',
+    });
   });
 
   it('rejects with billing_unavailable when the store fails', async () => {
     store.getProducts.mockRejectedValue(createNativeError('store_error'));
 
-    await expect(createBilling().listPacks()).rejects.toMatchObject({code: 'billing_unavailable'});
+    await expect(createTestBilling().listPacks()).rejects.toMatchObject({
+      code: 'billing_unavailable',
+    });
   });
 });
 
@@ -71,16 +87,24 @@ describe('buy', () => {
   it('returns the paid purchase', async () => {
     store.purchaseProduct.mockResolvedValue({status: 'purchased', transaction: TRANSACTION});
 
-    expect(await createBilling().buy('credits_60')).toEqual({
+    expect(await createTestBilling().buy('credits_60', BUYER_ID)).toEqual({
       status: 'purchased',
       purchase: PURCHASE,
     });
   });
 
+  it('passes the buyer id to the store', async () => {
+    store.purchaseProduct.mockResolvedValue({status: 'cancelled'});
+
+    await createTestBilling().buy('credits_60', BUYER_ID);
+
+    expect(store.purchaseProduct).toHaveBeenCalledWith('credits_60', BUYER_ID);
+  });
+
   it.each(['pending', 'cancelled'] as const)('returns the status %s', async status => {
     store.purchaseProduct.mockResolvedValue({status});
 
-    expect(await createBilling().buy('credits_60')).toEqual({status});
+    expect(await createTestBilling().buy('credits_60', BUYER_ID)).toEqual({status});
   });
 
   it.each([
@@ -89,7 +113,7 @@ describe('buy', () => {
   ])('maps the native code %s to %s', async (nativeCode, expectedCode) => {
     store.purchaseProduct.mockRejectedValue(createNativeError(nativeCode));
 
-    await expect(createBilling().buy('credits_60')).rejects.toMatchObject({
+    await expect(createTestBilling().buy('credits_60', BUYER_ID)).rejects.toMatchObject({
       name: 'DeviceError',
       code: expectedCode,
     });
@@ -99,7 +123,7 @@ describe('buy', () => {
     store.purchaseProduct.mockRejectedValue(createNativeError('store_error'));
     store.getUnfinishedTransactions.mockResolvedValue([TRANSACTION]);
 
-    expect(await createBilling().buy('credits_60')).toEqual({
+    expect(await createTestBilling().buy('credits_60', BUYER_ID)).toEqual({
       status: 'purchased',
       purchase: PURCHASE,
     });
@@ -109,7 +133,7 @@ describe('buy', () => {
     store.purchaseProduct.mockRejectedValue(createNativeError('store_error'));
     store.getUnfinishedTransactions.mockResolvedValue([TRANSACTION]);
 
-    await expect(createBilling().buy('credits_20')).rejects.toMatchObject({
+    await expect(createTestBilling().buy('credits_20', BUYER_ID)).rejects.toMatchObject({
       code: 'purchase_failed',
     });
   });
@@ -120,13 +144,54 @@ describe('restore', () => {
     simulateAndroid();
     store.getUnfinishedTransactions.mockResolvedValue([TRANSACTION]);
 
-    expect(await createBilling().restore()).toEqual([{...PURCHASE, store: 'play_store'}]);
+    expect(await createTestBilling().restore()).toEqual([{...PURCHASE, store: 'play_store'}]);
   });
 
   it('rejects with billing_unavailable when the store fails', async () => {
     store.getUnfinishedTransactions.mockRejectedValue(createNativeError('store_error'));
 
-    await expect(createBilling().restore()).rejects.toMatchObject({code: 'billing_unavailable'});
+    await expect(createTestBilling().restore()).rejects.toMatchObject({
+      code: 'billing_unavailable',
+    });
+  });
+});
+
+describe('listPendingPackIds', () => {
+  async function requestApproval(): Promise<void> {
+    store.purchaseProduct.mockResolvedValue({status: 'pending'});
+    await createTestBilling().buy('credits_60', BUYER_ID);
+  }
+
+  it('lists an App Store approval request after a relaunch', async () => {
+    await requestApproval();
+
+    expect(await createTestBilling().listPendingPackIds()).toEqual(['credits_60']);
+  });
+
+  it('omits an approval request after 24 hours', async () => {
+    await requestApproval();
+
+    jest.spyOn(Date, 'now').mockReturnValue(Date.now() + 24 * 3_600_000);
+
+    expect(await createTestBilling().listPendingPackIds()).toEqual([]);
+  });
+
+  it('omits an approval request once its transaction is listed', async () => {
+    await requestApproval();
+    store.getUnfinishedTransactions.mockResolvedValue([TRANSACTION]);
+    const billing = createTestBilling();
+
+    await billing.restore();
+
+    expect(await billing.listPendingPackIds()).toEqual([]);
+  });
+
+  it("lists only Play's pending purchases on Android", async () => {
+    simulateAndroid();
+    await requestApproval();
+    store.getPendingProductIds.mockResolvedValue(['credits_20']);
+
+    expect(await createTestBilling().listPendingPackIds()).toEqual(['credits_20']);
   });
 });
 
@@ -134,7 +199,7 @@ describe('finishPurchase', () => {
   it('finishes the transaction by its id', async () => {
     store.finishTransaction.mockResolvedValue();
 
-    await createBilling().finishPurchase(PURCHASE);
+    await createTestBilling().finishPurchase(PURCHASE);
 
     expect(store.finishTransaction).toHaveBeenCalledWith('2000000123');
   });
@@ -142,7 +207,7 @@ describe('finishPurchase', () => {
   it('rejects with billing_unavailable when the store fails', async () => {
     store.finishTransaction.mockRejectedValue(createNativeError('store_error'));
 
-    await expect(createBilling().finishPurchase(PURCHASE)).rejects.toMatchObject({
+    await expect(createTestBilling().finishPurchase(PURCHASE)).rejects.toMatchObject({
       code: 'billing_unavailable',
     });
   });
@@ -161,14 +226,14 @@ describe('addPurchaseListener', () => {
       store.onTransactionUpdate.mock.lastCall?.[0](TRANSACTION),
     );
 
-    createBilling().addPurchaseListener(listener);
+    createTestBilling().addPurchaseListener(listener);
 
     expect(listener.mock.calls).toEqual([[PURCHASE]]);
   });
 
   it('reports a Play purchase that completed in the background', async () => {
     simulateAndroid();
-    createBilling().addPurchaseListener(listener);
+    createTestBilling().addPurchaseListener(listener);
     store.getUnfinishedTransactions.mockResolvedValue([TRANSACTION]);
 
     await enterForeground();
@@ -178,19 +243,19 @@ describe('addPurchaseListener', () => {
 
   it('does not report the Play purchase that buy returned', async () => {
     simulateAndroid();
-    const billing = createBilling();
+    const billing = createTestBilling();
     billing.addPurchaseListener(listener);
     store.purchaseProduct.mockResolvedValue({status: 'purchased', transaction: TRANSACTION});
     store.getUnfinishedTransactions.mockResolvedValue([TRANSACTION]);
 
-    await billing.buy('credits_60');
+    await billing.buy('credits_60', BUYER_ID);
     await enterForeground();
 
     expect(listener).not.toHaveBeenCalled();
   });
 
   it('removes both subscriptions on unsubscribe', () => {
-    const unsubscribe = createBilling().addPurchaseListener(listener);
+    const unsubscribe = createTestBilling().addPurchaseListener(listener);
 
     unsubscribe();
 

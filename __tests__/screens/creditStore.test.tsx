@@ -5,6 +5,7 @@ import {
   createAnonymousContext,
   signInTestUser,
 } from '../support/accountContext';
+import {BUYER_ID} from '../support/FakeAccountApi';
 import {dropRequests, installFakeClock} from '../support/faults';
 import {pressButton, renderApp} from '../support/renderApp';
 import {PURCHASE_ROUTE} from '../support/routes';
@@ -69,7 +70,7 @@ it('does not offer sign-in to a buyer who is signed in', async () => {
   expect(screen.queryByRole('button', {name: 'Sign in'})).toBeNull();
 });
 
-it('sells nothing while offline', async () => {
+it('shows no Buy button while offline', async () => {
   onlineManager.setOnline(false);
 
   await openStore();
@@ -112,6 +113,20 @@ it('replaces the pending notice with the credits when the purchase is approved',
 
   expect(await screen.findByLabelText('Your balance: 60 credits')).toBeOnTheScreen();
   expect(screen.queryByText('Waiting for approval')).toBeNull();
+});
+
+it('removes "Purchase cancelled" when a pending purchase is credited', async () => {
+  services.billing.outcome = 'pending';
+  await services.billing.buy('credits_20', BUYER_ID);
+  services.billing.outcome = 'cancelled';
+  await openStore();
+  await pressButton(BUY_BUTTON);
+  await screen.findByText('Purchase cancelled');
+
+  await act(() => services.billing.approvePendingPurchases());
+  await screen.findByText('20 credits added');
+
+  expect(screen.queryByText('Purchase cancelled')).toBeNull();
 });
 
 it('credits a paid purchase on Retry, also after the store was reopened', async () => {

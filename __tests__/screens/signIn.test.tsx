@@ -44,6 +44,14 @@ it.each([
   expect(screen.getByLabelText('Email address')).toHaveDisplayValue('you@example');
 });
 
+it('shows the wait of a rate limit', async () => {
+  server.setRoute('POST /auth/code', () => createErrorResponse(429, 'rate_limited', 3480));
+
+  await submitEmail();
+
+  expect(await screen.findByText('Try again in 58 minutes.')).toBeOnTheScreen();
+});
+
 it('accepts an earlier code when a new one is rate-limited', async () => {
   server.setRoute('POST /auth/code', () => createErrorResponse(429, 'rate_limited'));
   await submitEmail();

@@ -2,6 +2,7 @@ import {createErrorResponse, type FakeServer} from './FakeServer';
 import {BALANCE_ROUTE, PURCHASE_ROUTE} from './routes';
 
 export const SIGN_IN_CODE = '482917';
+export const BUYER_ID = '0b7e4c1a-5d2f-4e8b-9a36-c1f0d2e3a4b5';
 
 /**
  * Installs the purchase and account routes on `server`, for one device and one account.
@@ -10,6 +11,7 @@ export const SIGN_IN_CODE = '482917';
 export class FakeAccountApi {
   accountBalance = 0;
   isDeviceMerged = false;
+  private isAccountDeleted = false;
   readonly codeRecipients: string[] = [];
   private readonly creditedReceipts = new Set<string>();
   private readonly server: FakeServer;
@@ -32,9 +34,23 @@ export class FakeAccountApi {
       this.isDeviceMerged = true;
       return this.getBalance(request);
     });
-    server.setRoute('GET /account', () => ({userId: 'user-1', email: 'you@example.com'}));
+    server.setRoute('GET /account', () =>
+      this.isAccountDeleted
+        ? createErrorResponse(404, 'account_not_found')
+        : {userId: 'user-1', email: 'you@example.com'},
+    );
+    server.setRoute('DELETE /account', () => this.deleteAccount());
     server.setRoute('DELETE /auth/session', () => {});
-    server.setRoute('DELETE /account', () => {});
+    server.setRoute('POST /credits/buyers', () => {});
+    server.setRoute('GET /support-id', () => ({supportId: '3F2A-91BC-77D0'}));
+  }
+
+  private deleteAccount(): Response | undefined {
+    if (this.isAccountDeleted) {
+      return createErrorResponse(401, 'invalid_token');
+    }
+    this.isAccountDeleted = true;
+    return undefined;
   }
 
   private getBalance(request: Request): {balance: number} {

@@ -6,8 +6,12 @@ type RouteHandler = (request: Request, id: string) => unknown;
 
 const UUID_PATTERN = /[0-9a-f-]{36}/;
 
-export function createErrorResponse(status: number, code: ApiErrorCode): Response {
-  return new Response(JSON.stringify({error: {code, message: code}}), {status});
+export function createErrorResponse(
+  status: number,
+  code: ApiErrorCode,
+  retryAfterSeconds?: number,
+): Response {
+  return new Response(JSON.stringify({error: {code, message: code, retryAfterSeconds}}), {status});
 }
 
 /** Answers the app's requests in process. A route is written as `GET /ai/jobs/:id`. */

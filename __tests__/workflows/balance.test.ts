@@ -2,7 +2,7 @@ import {onlineManager, QueryObserver} from '@tanstack/react-query';
 import {getOwnerId} from '../../src/store/sessionStore';
 import {cancelProjectJobs} from '../../src/workflows/aiJobs/cancelAiJobs';
 import {createBalanceQuery, hasEnoughCredits} from '../../src/workflows/balance';
-import {installFakeClock} from '../support/faults';
+import {dropRequests, installFakeClock} from '../support/faults';
 import {BALANCE_ROUTE} from '../support/routes';
 import {JobFixture} from './aiJobs/JobFixture';
 
@@ -37,6 +37,28 @@ describe('the shown balance', () => {
     onlineManager.setOnline(false);
 
     expect((await observeBalance()).getCurrentResult().data).toBeUndefined();
+  });
+
+  it('is the value that the first release cached', async () => {
+    const {deviceId} = fixture.context.stores.session.getState();
+    await fixture.context.services.keyValueStorage.setItem(
+      'balance',
+      `{"ownerId":"${deviceId}","balance":7}`,
+    );
+    fixture = await fixture.relaunchApp();
+    onlineManager.setOnline(false);
+
+    expect((await observeBalance()).getCurrentResult().data).toBe(7);
+  });
+
+  it('is refetched 15 s after a failed request', async () => {
+    const restoreRoute = dropRequests(fixture.server, BALANCE_ROUTE);
+    const observer = await observeBalance();
+    restoreRoute();
+
+    await jest.advanceTimersByTimeAsync(15_000);
+
+    expect(observer.getCurrentResult()).toMatchObject({data: 20, isError: false});
   });
 
   it("is the server's value when the cache write fails with storage_full", async () => {

@@ -37,11 +37,17 @@ export interface ApiClient {
   reportJob(jobId: string, reason: ReportReason): Promise<void>;
   getBalance(): Promise<Schemas['Balance']>;
   listLedgerEntries(cursor: string | undefined): Promise<Schemas['LedgerPage']>;
-  submitPurchase(purchase: Purchase & {packId: Schemas['PackId']}): Promise<Schemas['Balance']>;
+  /** Assigns `buyerId` to the device. */
+  registerBuyer(buyerId: string): Promise<void>;
+  submitPurchase(
+    purchase: Purchase & {packId: Schemas['PackId']},
+  ): Promise<Schemas['PurchaseResponse']>;
   requestSignInCode(email: string): Promise<void>;
   verifySignInCode(email: string, code: string): Promise<Schemas['Session']>;
-  mergeDeviceLedger(): Promise<Schemas['Balance']>;
-  deleteSession(): Promise<void>;
+  mergeDeviceLedger(buyerId: string | undefined): Promise<Schemas['Balance']>;
+  /** Takes the token, because the app has already removed it from the credentials. */
+  deleteSession(token: string): Promise<void>;
+  getSupportId(): Promise<Schemas['SupportId']>;
   getAccount(): Promise<Schemas['Account']>;
   deleteAccount(): Promise<void>;
 }
@@ -58,7 +64,7 @@ export function createApiClient(services: Services, credentials: Credentials): A
   http.use({
     onRequest({request}) {
       for (const [name, value] of Object.entries(credentials.getHeaders())) {
-        request.headers.set(name, value);
+        request.headers.set(name, request.headers.get(name) ?? value);
       }
     },
     async onResponse({request, response}) {
@@ -130,6 +136,8 @@ export function createApiClient(services: Services, credentials: Credentials): A
     getBalance: () => executeRequest(signal => http.GET('/credits', {signal})),
     listLedgerEntries: cursor =>
       executeRequest(signal => http.GET('/credits/entries', {params: {query: {cursor}}, signal})),
+    registerBuyer: buyerId =>
+      executeRequest(signal => http.POST('/credits/buyers', {body: {buyerId}, signal})),
     submitPurchase: ({store, packId, receipt}) =>
       executeRequest(signal =>
         http.POST('/credits/purchase', {body: {store, packId, receipt}, signal}),
@@ -139,8 +147,13 @@ export function createApiClient(services: Services, credentials: Credentials): A
       executeRequest(signal => http.POST('/auth/code', {body: {email}, signal})),
     verifySignInCode: (email, code) =>
       executeRequest(signal => http.POST('/auth/verify', {body: {email, code}, signal})),
-    mergeDeviceLedger: () => executeRequest(signal => http.POST('/auth/merge', {signal})),
-    deleteSession: () => executeRequest(signal => http.DELETE('/auth/session', {signal})),
+    mergeDeviceLedger: buyerId =>
+      executeRequest(signal => http.POST('/auth/merge', {body: {buyerId}, signal})),
+    deleteSession: token =>
+      executeRequest(signal =>
+        http.DELETE('/auth/session', {headers: {Authorization: `Bearer ${token}`}, signal}),
+      ),
+    getSupportId: () => executeRequest(signal => http.GET('/support-id', {signal})),
     getAccount: () => executeRequest(signal => http.GET('/account', {signal})),
     deleteAccount: () => executeRequest(signal => http.DELETE('/account', {signal})),
   };

@@ -13,8 +13,6 @@ import {TextSkeleton} from './TextSkeleton';
 interface ListRowProps {
   icon: IconName;
   title: string;
-  /** Truncates the title in its middle. */
-  maxTitleLineCount?: number;
   detail?: string;
   /** A control or a value at the end of the row. */
   accessory?: ReactNode;
@@ -27,7 +25,6 @@ interface ListRowProps {
 export function ListRow({
   icon,
   title,
-  maxTitleLineCount,
   detail,
   accessory,
   hasChevron = false,
@@ -39,12 +36,7 @@ export function ListRow({
     <>
       <IconBadge icon={icon} color={isDestructive ? 'error' : 'accent'} />
       <View style={styles.text}>
-        <AppText
-          variant="bodyMedium"
-          color={isDestructive ? 'error' : 'textPrimary'}
-          numberOfLines={maxTitleLineCount}
-          ellipsizeMode="middle"
-        >
+        <AppText variant="bodyMedium" color={isDestructive ? 'error' : 'textPrimary'}>
           {title}
         </AppText>
         {detail !== undefined && (

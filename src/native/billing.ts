@@ -2,6 +2,8 @@ import {AppState, Platform} from 'react-native';
 import {PACKS} from '../catalog/packs';
 import type {Billing, PackOffer, Purchase, PurchaseResult} from '../services/Billing';
 import {DeviceError} from '../services/DeviceError';
+import type {Services} from '../services/Services';
+import {addApprovalRequest, listApprovalRequests, removeApprovalRequests} from './approvalRequests';
 import {getErrorCode} from './getErrorCode';
 import NativeBilling, {type StoreTransaction} from './specs/NativeBilling';
 
@@ -32,9 +34,9 @@ async function listUnfinishedPurchases(): Promise<Purchase[]> {
   return transactions.map(toPurchase);
 }
 
-async function purchasePack(packId: string): Promise<PurchaseResult> {
+async function purchasePack(packId: string, buyerId: string): Promise<PurchaseResult> {
   try {
-    const {status, transaction} = await NativeBilling.purchaseProduct(packId);
+    const {status, transaction} = await NativeBilling.purchaseProduct(packId, buyerId);
     if (transaction) {
       return {status: 'purchased', purchase: toPurchase(transaction)};
     }
@@ -53,27 +55,40 @@ async function purchasePack(packId: string): Promise<PurchaseResult> {
   }
 }
 
-export function createBilling(): Billing {
+export function createBilling({
+  keyValueStorage,
+  logger,
+}: Pick<Services, 'keyValueStorage' | 'logger'>): Billing {
   const boughtTransactionIds = new Set<string>();
-
-  /** A failed query reports nothing: the store keeps each purchase for the next query. */
-  async function listPurchasesOutsideBuy(): Promise<Purchase[]> {
-    const purchases = await listUnfinishedPurchases().catch(() => []);
-    return purchases.filter(({transactionId}) => !boughtTransactionIds.has(transactionId));
-  }
+  const isOutsideBuy = ({transactionId}: Purchase): boolean =>
+    !boughtTransactionIds.has(transactionId);
 
   return {
     listPacks,
 
-    async buy(packId) {
-      const result = await purchasePack(packId);
+    async buy(packId, buyerId) {
+      const result = await purchasePack(packId, buyerId);
       if (result.status === 'purchased') {
         boughtTransactionIds.add(result.purchase.transactionId);
+      }
+      if (result.status === 'pending' && Platform.OS === 'ios') {
+        await addApprovalRequest(keyValueStorage, packId).catch(logger.logError);
       }
       return result;
     },
 
-    restore: listUnfinishedPurchases,
+    async restore() {
+      const purchases = await listUnfinishedPurchases();
+      const approvedPackIds = purchases.filter(isOutsideBuy).map(({packId}) => packId);
+      await removeApprovalRequests(keyValueStorage, approvedPackIds).catch(logger.logError);
+      return purchases;
+    },
+
+    async listPendingPackIds() {
+      const storePackIds = await NativeBilling.getPendingProductIds().catch(throwUnavailableError);
+      const requests = await listApprovalRequests(keyValueStorage);
+      return [...storePackIds, ...requests.map(({packId}) => packId)];
+    },
 
     finishPurchase: ({transactionId}) =>
       NativeBilling.finishTransaction(transactionId).catch(throwUnavailableError),
@@ -84,7 +99,9 @@ export function createBilling(): Billing {
         // Play may send no update for a pending purchase that completes in the background.
         AppState.addEventListener('change', async appState => {
           if (Platform.OS === 'android' && appState === 'active') {
-            (await listPurchasesOutsideBuy()).forEach(purchase => listener(purchase));
+            // A failed query reports nothing: the store keeps each purchase for the next query.
+            const purchases = await listUnfinishedPurchases().catch(() => []);
+            purchases.filter(isOutsideBuy).forEach(purchase => listener(purchase));
           }
         }),
       ];

@@ -19,18 +19,20 @@ import {viewCapture} from './viewCapture';
 
 export function createNativeServices(): Services {
   const {apiBaseUrl, adTagUrl, appVersion} = NativeAppConfig.getConfig();
+  const keyValueStorage = createKeyValueStorage();
+  const logger: Services['logger'] = {logError: error => console.error(error)};
   return {
     apiBaseUrl: apiBaseUrl.replace(/\/$/, ''),
     appVersion,
     sendRequest: request => fetch(request),
-    billing: createBilling(),
+    billing: createBilling({keyValueStorage, logger}),
     camera,
     fileStorage,
     gallery,
     haptics,
     imageResizer,
-    keyValueStorage: createKeyValueStorage(),
-    logger: {logError: error => console.error(error)},
+    keyValueStorage,
+    logger,
     networkStatus: createNetworkStatus(),
     photoPicker,
     pictureEncoder: createPictureEncoder(),

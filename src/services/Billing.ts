@@ -23,10 +23,15 @@ export type PurchaseResult =
 /** Every call rejects with the DeviceError `billing_unavailable` when the store is unavailable. */
 export interface Billing {
   listPacks(): Promise<PackOffer[]>;
-  /** Rejects with the DeviceError `purchase_failed`. */
-  buy(packId: string): Promise<PurchaseResult>;
+  /**
+   * The store writes `buyerId`, a UUID, into the receipt. Rejects with the DeviceError
+   * `purchase_failed`.
+   */
+  buy(packId: string, buyerId: string): Promise<PurchaseResult>;
   /** Returns the purchases that are paid and not finished. */
   restore(): Promise<Purchase[]>;
+  /** Returns the pack of each purchase that awaits approval or payment, also after a relaunch. */
+  listPendingPackIds(): Promise<string[]>;
   /** Resolves when the purchase is already finished. */
   finishPurchase(purchase: Purchase): Promise<void>;
   /** Reports purchases that complete outside `buy`, such as an approved Ask to Buy request. */

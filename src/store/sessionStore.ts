@@ -9,13 +9,18 @@ const accountSchema = z.object({
   token: z.string(),
   /** True until the server confirms that the device's credits and jobs are in the account. */
   isMergePending: z.boolean().optional(),
+  /** Set while the server may have deleted the account without its response arriving. */
+  pendingDeletion: z.object({shouldDeleteProjects: z.boolean()}).optional(),
 });
 
 const sessionSchema = z.object({
   deviceId: z.string(),
+  /** Identifies the device's purchases. A merge gives it to the account, so sign-out removes it. */
+  deviceBuyerId: z.string().optional(),
   account: accountSchema.nullable(),
 });
 
+type Account = z.infer<typeof accountSchema>;
 export type Session = z.infer<typeof sessionSchema>;
 export type SessionStore = PersistedStore<Session>;
 
@@ -34,6 +39,18 @@ export async function loadSessionStore(storage: KeyValueStorage): Promise<Sessio
     await store.saveState(session);
   }
   return store;
+}
+
+/** Does nothing when the session of `token` has ended. */
+export async function updateAccount(
+  store: SessionStore,
+  token: string,
+  changes: Partial<Account>,
+): Promise<void> {
+  const {account} = store.getState();
+  if (account?.token === token) {
+    await store.saveState({account: {...account, ...changes}});
+  }
 }
 
 /** Returns the id of whoever owns the credits: the account, or else the device. */

@@ -6,7 +6,7 @@ import {resumePendingJobs} from './aiJobs/resumeAiJobs';
 import type {AppContext} from './AppContext';
 import {startBatchSync} from './batch/resumeBatch';
 import {logError, settleTasks} from './logError';
-import {resumeUnfinishedPurchases} from './purchases/restorePurchases';
+import {resumeUnfinishedPurchases, startPurchaseSync} from './purchases/purchaseSync';
 
 const JOB_RETRY_INTERVAL_MS = 5_000;
 
@@ -35,7 +35,7 @@ export function startBackgroundSync(context: AppContext): Unsubscribe {
     () => appStateSubscription.remove(),
     () => clearInterval(jobRetryTimer),
     context.services.networkStatus.subscribe(isOnline => onlineManager.setOnline(isOnline)),
-    context.services.billing.addPurchaseListener(() => resumeUnfinishedPurchases(context)),
+    startPurchaseSync(context),
     onlineManager.subscribe(() => resumeUnfinishedWork(context)),
     focusManager.subscribe(() => resumeUnfinishedWork(context)),
     focusManager.subscribe(() => context.stores.projects.retryFailedWrites()),

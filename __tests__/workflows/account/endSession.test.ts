@@ -5,10 +5,10 @@ import {deleteAccount} from '../../../src/workflows/account/deleteAccount';
 import {resumeSession} from '../../../src/workflows/account/resumeSession';
 import {signOut} from '../../../src/workflows/account/signOut';
 import {runAiJob} from '../../../src/workflows/aiJobs/runAiJob';
+import {cancelAllJobs} from '../../../src/workflows/cancelAllJobs';
 import {grantAiConsent} from '../../../src/workflows/consent';
 import {saveProject} from '../../../src/workflows/projects/saveProject';
 import {
-  type AccountContext,
   createAnonymousContext,
   createSignedInContext,
   fetchBalance,
@@ -16,11 +16,17 @@ import {
 } from '../../support/accountContext';
 import {FakeJobApi} from '../../support/FakeJobApi';
 import {createErrorResponse, type FakeServer} from '../../support/FakeServer';
-import {dropRequests} from '../../support/faults';
+import {blockResponses, dropRequests, dropResponses} from '../../support/faults';
 import {CANCEL_ROUTE, POLL_ROUTE} from '../../support/routes';
-import {importTestPhoto, readStoredIndex, relaunchApp} from '../../support/testContext';
+import {
+  getToastTitle,
+  importTestPhoto,
+  readStoredIndex,
+  relaunchApp,
+  type TestContext,
+} from '../../support/testContext';
 
-let context: AccountContext;
+let context: TestContext;
 let server: FakeServer;
 
 beforeEach(async () => {
@@ -37,22 +43,49 @@ async function listStoredProjectIds(): Promise<string[]> {
   return [...savedIds, ...draftIds];
 }
 
-it.each([
-  ['DELETE /auth/session', () => signOut(context)],
-  ['DELETE /account', () => deleteAccount(context, {shouldDeleteProjects: false})],
-])('cancels a running job before %s', async (route, endSession) => {
+async function startHangingJob(): Promise<void> {
   server.balance = 1;
   new FakeJobApi(server).queueOutcomes('hang');
   await grantAiConsent(context);
   runAiJob(context, await importTestPhoto(context), createDefaultChoice('hair'));
   await waitFor(() => expect(server.requestLog).toContain(POLL_ROUTE));
-
-  await endSession();
-
-  expect(server.requestLog.slice(-2)).toEqual([CANCEL_ROUTE, route]);
-});
+}
 
 describe('signOut', () => {
+  it('cancels a running job before it revokes the token', async () => {
+    await startHangingJob();
+
+    await signOut(context);
+
+    await waitFor(() =>
+      expect(server.requestLog.slice(-2)).toEqual([CANCEL_ROUTE, 'DELETE /auth/session']),
+    );
+  });
+
+  it('revokes the token of the session that it ended', async () => {
+    const handleRequest = jest.fn((request: Request) => request.headers.get('Authorization'));
+    server.setRoute('DELETE /auth/session', handleRequest);
+
+    await signOut(context);
+
+    await waitFor(() => expect(handleRequest).toHaveReturnedWith('Bearer token-1'));
+  });
+
+  it.each([CANCEL_ROUTE, 'DELETE /auth/session'])(
+    'does not wait for the response to %s',
+    async route => {
+      await startHangingJob();
+      const {releaseResponses} = blockResponses(server, route);
+      const cancelSpy = jest.spyOn(context.api, 'cancelJob');
+
+      await signOut(context);
+
+      expect(await isSignedInAfterRelaunch()).toBe(false);
+      releaseResponses();
+      await expect(cancelSpy.mock.results[0]?.value).resolves.toMatchObject({status: 'cancelled'});
+    },
+  );
+
   it('deletes the stored token when offline', async () => {
     onlineManager.setOnline(false);
 
@@ -99,6 +132,65 @@ describe('deleteAccount', () => {
     });
 
     expect(await isSignedInAfterRelaunch()).toBe(true);
+    expect(await listStoredProjectIds()).toEqual([projectId]);
+  });
+
+  it('leaves a job running when the deletion fails', async () => {
+    await startHangingJob();
+    dropRequests(server, 'DELETE /account');
+
+    await expect(deleteAccount(context, {shouldDeleteProjects: false})).rejects.toThrow();
+
+    expect(server.requestLog).not.toContain(CANCEL_ROUTE);
+    await cancelAllJobs(context);
+  });
+
+  it('ends a running job after the deletion', async () => {
+    await startHangingJob();
+
+    await deleteAccount(context, {shouldDeleteProjects: false});
+
+    expect(context.stores.aiJobs.getState().runs).toEqual([]);
+  });
+
+  it('mentions no prints when there are none', async () => {
+    await deleteAccount(context, {shouldDeleteProjects: false});
+
+    expect(context.stores.toasts.getState().toast).toEqual({
+      tone: 'success',
+      title: 'Account deleted',
+    });
+  });
+
+  it.each([
+    ['a retry', () => deleteAccount(context, {shouldDeleteProjects: true})],
+    [
+      'the next launch',
+      async () => {
+        context = await relaunchApp(context);
+        await resumeSession(context);
+      },
+    ],
+  ])('deletes the projects at %s after a lost response', async (_trigger, continueDeletion) => {
+    await importTestPhoto(context);
+    dropResponses(server, 'DELETE /account', 1);
+    await expect(deleteAccount(context, {shouldDeleteProjects: true})).rejects.toThrow();
+
+    await continueDeletion();
+
+    await waitFor(() => expect(getToastTitle(context)).toBe('Account deleted'));
+    expect(await listStoredProjectIds()).toEqual([]);
+  });
+
+  it('keeps the projects when a failed deletion is followed by a deletion elsewhere', async () => {
+    const projectId = await importTestPhoto(context);
+    dropRequests(server, 'DELETE /account');
+    await expect(deleteAccount(context, {shouldDeleteProjects: true})).rejects.toThrow();
+    await resumeSession(context);
+    server.setRoute('GET /account', () => createErrorResponse(404, 'account_not_found'));
+
+    await resumeSession(context);
+
     expect(await listStoredProjectIds()).toEqual([projectId]);
   });
 

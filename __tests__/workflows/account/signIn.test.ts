@@ -93,7 +93,7 @@ describe('a job that is running at sign-in', () => {
     projectId = await importTestPhoto(context);
   });
 
-  it('succeeds when the merge overtakes an anonymous poll', async () => {
+  it('succeeds when the merge commits during an anonymous poll', async () => {
     const getJob = server.setRoute(POLL_ROUTE, async (request, jobId) => {
       server.setRoute(POLL_ROUTE, getJob);
       await signInTestUser(context);

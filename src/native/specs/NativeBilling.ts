@@ -21,8 +21,11 @@ type StorePurchaseResult = {
 export interface Spec extends TurboModule {
   /** Omits the ids that the store does not sell. The order is the store's. */
   getProducts(productIds: string[]): Promise<StoreProduct[]>;
-  purchaseProduct(productId: string): Promise<StorePurchaseResult>;
+  /** `buyerId` is a UUID: StoreKit's `appAccountToken`, or Play's `obfuscatedAccountId`. */
+  purchaseProduct(productId: string, buyerId: string): Promise<StorePurchaseResult>;
   getUnfinishedTransactions(): Promise<StoreTransaction[]>;
+  /** Always empty on iOS, because StoreKit does not list the purchases that await approval. */
+  getPendingProductIds(): Promise<string[]>;
   /** Also resolves when the transaction is already finished. */
   finishTransaction(transactionId: string): Promise<void>;
   /** Starts `onTransactionUpdate`. A repeated call has no effect. */

@@ -14,6 +14,7 @@ import {useAppContext} from '../../providers/AppContextProvider';
 import {SPACING} from '../../theme/layout';
 import {AttributionRow} from './AttributionRow';
 import {FONT_ATTRIBUTIONS, PREVIEW_ATTRIBUTIONS} from './attributions';
+import {SupportIdRow} from './SupportIdRow';
 
 export function AboutScreen(): ReactNode {
   const {appVersion} = useAppContext().services;
@@ -33,6 +34,9 @@ export function AboutScreen(): ReactNode {
           </AppText>
         </View>
       </FilmBanner>
+      <ListSection title="Support">
+        <SupportIdRow />
+      </ListSection>
       <ListSection title="What is sent">
         <ListRow
           icon="sparkles"

@@ -18,6 +18,9 @@ function getEntryTitle({editId, packId}: LedgerEntry): string {
   if (editId) {
     return AI_EDIT_IDS.includes(editId) ? getAiEdit(editId).name : 'AI edit';
   }
+  if (!packId) {
+    return 'From support';
+  }
   return PACKS.find(({id}) => id === packId)?.name ?? 'Credit pack';
 }
 

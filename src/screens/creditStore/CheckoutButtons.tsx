@@ -21,7 +21,7 @@ export function CheckoutButtons({pack, checkout}: CheckoutButtonsProps): ReactNo
   return (
     <View>
       {canRetry && (
-        <Button label="Retry" isBusy={checkout.isRetrying} onPress={checkout.retryRedemption} />
+        <Button label="Retry" isBusy={checkout.isRestoring} onPress={checkout.restorePurchases} />
       )}
       <Button
         label={isBuying ? BUYING_LABEL : buyLabel}

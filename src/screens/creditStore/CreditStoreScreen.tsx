@@ -42,9 +42,10 @@ export function CreditStoreScreen({route}: StaticScreenProps<CreditStoreParams>)
 
   const footer = (
     <View style={styles.footer}>
-      {checkout.notice ? (
-        <Notice {...checkout.notice} />
-      ) : (
+      {checkout.notices.map(notice => (
+        <Notice key={notice.title} {...notice} />
+      ))}
+      {checkout.notices.length === 0 && (
         <AppText variant="caption" color="textSecondary" align="center">
           Pay once. No subscription. Credits never expire.
         </AppText>

@@ -6,9 +6,10 @@ import {ConfirmSheet} from '../../components/ConfirmSheet';
 import {Notice} from '../../components/Notice';
 import {useBalance} from '../../hooks/queries/useBalance';
 import {useAppContext} from '../../providers/AppContextProvider';
+import {formatProjectCounts} from '../../text/accountText';
 import {getAccountDeletionMessage} from '../../text/errorMessages';
 import {formatCount} from '../../text/formatting';
-import {deleteAccount} from '../../workflows/account/deleteAccount';
+import {deleteAccount, discardPendingDeletion} from '../../workflows/account/deleteAccount';
 import {CheckboxCard} from './CheckboxCard';
 
 interface DeleteAccountSheetProps {
@@ -31,6 +32,7 @@ export function DeleteAccountSheet({isVisible, onClose}: DeleteAccountSheetProps
     if (!isPending) {
       setShouldDeleteProjects(false);
       reset();
+      discardPendingDeletion(context);
       onClose();
     }
   }
@@ -38,8 +40,6 @@ export function DeleteAccountSheet({isVisible, onClose}: DeleteAccountSheetProps
   const lostCredits =
     balance && !isStale ? `Your ${formatCount(balance, 'unused credit')}` : 'Any unused credits';
   const hasProjects = savedIds.length + draftIds.length > 0;
-  const draftText =
-    draftIds.length > 0 ? ` and ${formatCount(draftIds.length, 'unsaved edit')}` : '';
   return (
     <ConfirmSheet
       isVisible={isVisible}
@@ -60,7 +60,7 @@ export function DeleteAccountSheet({isVisible, onClose}: DeleteAccountSheetProps
       {hasProjects && (
         <CheckboxCard
           label="Delete local prints"
-          detail={`${formatCount(savedIds.length, 'print')}${draftText}. Your gallery is not touched.`}
+          detail={`${formatProjectCounts(savedIds.length, draftIds.length)}. Your gallery is not touched.`}
           isChecked={shouldDeleteProjects}
           isDisabled={isPending}
           onChange={setShouldDeleteProjects}

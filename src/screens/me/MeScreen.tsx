@@ -8,19 +8,23 @@ import {BalanceBanner} from '../../components/BalanceBanner';
 import {Button} from '../../components/Button';
 import {ListRow} from '../../components/ListRow';
 import {ListSection} from '../../components/ListSection';
+import {Notice} from '../../components/Notice';
 import {Screen} from '../../components/Screen';
 import {useBalanceRefetchOnFocus} from '../../hooks/queries/useBalance';
 import {useWorkflow} from '../../hooks/useWorkflow';
 import {useAppContext} from '../../providers/AppContextProvider';
+import {describeUnfinishedPurchases} from '../../text/purchaseText';
 import {PAGE_MARGIN, SPACING} from '../../theme/layout';
-import {restorePurchases} from '../../workflows/purchases/restorePurchases';
+import {restorePurchasesWithToast} from '../../workflows/purchases/restorePurchases';
 import {AiSharingRow} from './AiSharingRow';
 import {SignedInSection} from './SignedInSection';
 
 export function MeScreen(): ReactNode {
   const navigation = useNavigation();
-  const email = useStore(useAppContext().stores.session, session => session.account?.email);
-  const restore = useWorkflow(restorePurchases);
+  const {stores} = useAppContext();
+  const email = useStore(stores.session, session => session.account?.email);
+  const purchaseNotices = describeUnfinishedPurchases(useStore(stores.purchases));
+  const restoreMutation = useWorkflow(restorePurchasesWithToast);
   const scrollViewRef = useRef<ScrollView>(null);
   useScrollToTop(scrollViewRef);
   useBalanceRefetchOnFocus();
@@ -44,6 +48,9 @@ export function MeScreen(): ReactNode {
             onPress={() => navigation.navigate('CreditStore')}
           />
         </BalanceBanner>
+        {purchaseNotices.map(notice => (
+          <Notice key={notice.title} {...notice} />
+        ))}
         <ListSection title="Privacy">
           <AiSharingRow />
           <ListRow
@@ -63,8 +70,8 @@ export function MeScreen(): ReactNode {
           <ListRow
             icon="refresh"
             title="Restore purchases"
-            isBusy={restore.isPending}
-            onPress={restore.mutate}
+            isBusy={restoreMutation.isPending}
+            onPress={restoreMutation.mutate}
           />
         </ListSection>
         {email ? (

@@ -5,9 +5,10 @@ import {ListRow} from '../../components/ListRow';
 import {ListSection} from '../../components/ListSection';
 import {useWorkflow} from '../../hooks/useWorkflow';
 import {useAppContext} from '../../providers/AppContextProvider';
-import {signOut} from '../../workflows/account/signOut';
+import {findUnfinishedWork, signOut, type UnfinishedWork} from '../../workflows/account/signOut';
 import {refreshCredits} from '../../workflows/balance';
 import {DeleteAccountSheet} from './DeleteAccountSheet';
+import {SignOutSheet} from './SignOutSheet';
 
 interface SignedInSectionProps {
   email: string;
@@ -15,8 +16,21 @@ interface SignedInSectionProps {
 
 export function SignedInSection({email}: SignedInSectionProps): ReactNode {
   const context = useAppContext();
-  const {mutate: requestSignOut, isPending: isSigningOut} = useWorkflow(signOut);
+  const signOutMutation = useWorkflow(signOut);
+  // Kept apart from the visibility, so that the text stays while the sheet closes.
+  const [unfinishedWork, setUnfinishedWork] = useState<UnfinishedWork | null>(null);
+  const [isConfirmingSignOut, setIsConfirmingSignOut] = useState(false);
   const [isConfirmingDeletion, setIsConfirmingDeletion] = useState(false);
+
+  function requestSignOut(): void {
+    const work = findUnfinishedWork(context);
+    if (work) {
+      setUnfinishedWork(work);
+      setIsConfirmingSignOut(true);
+    } else {
+      signOutMutation.mutate();
+    }
+  }
 
   function confirmDeletion(): void {
     // The warning names the balance, which another device may have changed.
@@ -30,13 +44,12 @@ export function SignedInSection({email}: SignedInSectionProps): ReactNode {
         <ListRow
           icon="mail"
           title={email}
-          maxTitleLineCount={1}
           accessory={
             <Button
               label="Sign out"
               variant="link"
               isCompact
-              isBusy={isSigningOut}
+              isBusy={signOutMutation.isPending}
               onPress={requestSignOut}
               style={styles.signOutButton}
             />
@@ -44,6 +57,15 @@ export function SignedInSection({email}: SignedInSectionProps): ReactNode {
         />
         <ListRow icon="trash" title="Delete account" isDestructive onPress={confirmDeletion} />
       </ListSection>
+      {unfinishedWork && (
+        <SignOutSheet
+          isVisible={isConfirmingSignOut}
+          work={unfinishedWork}
+          isBusy={signOutMutation.isPending}
+          onConfirm={signOutMutation.mutate}
+          onClose={() => setIsConfirmingSignOut(false)}
+        />
+      )}
       <DeleteAccountSheet
         isVisible={isConfirmingDeletion}
         onClose={() => setIsConfirmingDeletion(false)}

@@ -3,14 +3,9 @@ import {StyleSheet, View} from 'react-native';
 import {AppText} from '../../components/AppText';
 import {Icon} from '../../components/Icon';
 import {useAnnouncement} from '../../hooks/useAnnouncement';
-import {getErrorMessage} from '../../text/errorMessages';
+import type {ErrorMessage} from '../../text/errorMessages';
 
-interface FieldErrorProps {
-  error: unknown;
-}
-
-export function FieldError({error}: FieldErrorProps): ReactNode {
-  const {title, detail} = getErrorMessage(error);
+export function FieldError({title, detail}: ErrorMessage): ReactNode {
   useAnnouncement(`${title}. ${detail}`);
   return (
     <View role="alert" style={styles.row}>

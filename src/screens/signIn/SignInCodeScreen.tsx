@@ -23,39 +23,39 @@ export function SignInCodeScreen({route}: StaticScreenProps<{email: string}>): R
   const [code, setCode] = useState('');
   const [secondsUntilResend, restartCountdown] = useCountdown(RESEND_DELAY_SECONDS);
 
-  const verification = useMutation({
+  const verifyMutation = useMutation({
     mutationFn: (enteredCode: string) => signIn(context, email, enteredCode),
     onError: () => context.services.haptics.playEffect('error'),
   });
-  const resend = useMutation({
+  const resendMutation = useMutation({
     mutationFn: () => context.api.requestSignInCode(email),
     onSuccess() {
       setCode('');
-      verification.reset();
+      verifyMutation.reset();
       restartCountdown();
       showToast(context, {tone: 'success', title: 'New code sent'});
     },
   });
 
   function submitCode(enteredCode: string): void {
-    resend.reset();
-    verification.mutate(enteredCode);
+    resendMutation.reset();
+    verifyMutation.mutate(enteredCode);
   }
 
   function changeText(text: string): void {
     const nextCode = parseCodeInput(code, text);
-    if (nextCode === code || verification.isPending) {
+    if (nextCode === code || verifyMutation.isPending) {
       return;
     }
     setCode(nextCode);
-    verification.reset();
+    verifyMutation.reset();
     if (nextCode.length === CODE_LENGTH) {
       submitCode(nextCode);
     }
   }
 
-  const isLockedOut = hasApiErrorCode(verification.error, 'too_many_attempts');
-  const isInvalid = isLockedOut || hasApiErrorCode(verification.error, 'invalid_code');
+  const isLockedOut = hasApiErrorCode(verifyMutation.error, 'too_many_attempts');
+  const isInvalid = isLockedOut || hasApiErrorCode(verifyMutation.error, 'invalid_code');
   return (
     <SignInPage
       icon="mail-open"
@@ -67,12 +67,13 @@ export function SignInCodeScreen({route}: StaticScreenProps<{email: string}>): R
         </>
       }
       field={<CodeInput code={code} isInvalid={isInvalid} onChangeText={changeText} />}
-      error={resend.error ?? verification.error}
+      email={email}
+      error={resendMutation.error ?? verifyMutation.error}
     >
       <Button
-        label={verification.error instanceof NetworkError ? 'Retry' : 'Sign in'}
+        label={verifyMutation.error instanceof NetworkError ? 'Retry' : 'Sign in'}
         isDisabled={code.length < CODE_LENGTH || isLockedOut}
-        isBusy={verification.isPending}
+        isBusy={verifyMutation.isPending}
         onPress={() => submitCode(code)}
       />
       {secondsUntilResend > 0 ? (
@@ -88,8 +89,8 @@ export function SignInCodeScreen({route}: StaticScreenProps<{email: string}>): R
         <Button
           label="Send a new code"
           variant="link"
-          isBusy={resend.isPending}
-          onPress={resend.mutate}
+          isBusy={resendMutation.isPending}
+          onPress={resendMutation.mutate}
         />
       )}
     </SignInPage>

@@ -79,6 +79,7 @@ export function SignInEmailScreen(): ReactNode {
       title="Keep your credits"
       description="Sign in to keep them if you reinstall or change phones. No password, just a code."
       field={field}
+      email={email}
       error={error}
     >
       <Button

@@ -4,6 +4,7 @@ import {IconBadge} from '../../components/IconBadge';
 import {PageHeading} from '../../components/PageHeading';
 import {StackPage} from '../../components/StackPage';
 import {useIsShortScreen} from '../../hooks/useIsShortScreen';
+import {getSignInErrorMessage} from '../../text/accountText';
 import type {IconName} from '../../theme/icons';
 import {SPACING} from '../../theme/layout';
 import {FieldError} from './FieldError';
@@ -13,6 +14,7 @@ interface SignInPageProps extends PropsWithChildren {
   title: string;
   description: ReactNode;
   field: ReactNode;
+  email: string;
   error: Error | null;
 }
 
@@ -22,6 +24,7 @@ export function SignInPage({
   title,
   description,
   field,
+  email,
   error,
   children,
 }: SignInPageProps): ReactNode {
@@ -37,7 +40,7 @@ export function SignInPage({
       <PageHeading title={title}>{description}</PageHeading>
       <View style={styles.field}>
         {field}
-        {error && <FieldError error={error} />}
+        {error && <FieldError {...getSignInErrorMessage(error, email)} />}
       </View>
       <View>{children}</View>
     </StackPage>

@@ -1,31 +1,38 @@
+import {hasApiErrorCode} from '../../api/errors';
+import {updateAccount} from '../../store/sessionStore';
 import type {AppContext} from '../AppContext';
 import {cancelAllJobs} from '../cancelAllJobs';
-import {logError} from '../logError';
+import {logError, settleTasks} from '../logError';
 import {deleteProject} from '../projects/deleteProject';
 import {showToast} from '../toasts';
 import {clearSession} from './clearSession';
 
 const DELETED_TITLE = 'Account deleted';
 
-/** Includes the drafts. Resolves with false when a project could not be deleted. */
-async function deleteAllProjects(context: AppContext): Promise<boolean> {
-  const {savedIds, draftIds} = context.stores.projects.index.getState();
+/** Resolves with false when a project could not be deleted. */
+async function deleteProjects(context: AppContext, projectIds: string[]): Promise<boolean> {
   const results = await Promise.allSettled(
-    [...savedIds, ...draftIds].map(projectId => deleteProject(context, projectId)),
+    projectIds.map(projectId => deleteProject(context, projectId)),
   );
-  return results.every(({status}) => status === 'fulfilled');
+  const failures = results.filter(result => result.status === 'rejected');
+  failures.forEach(({reason}) => logError(context, reason));
+  return failures.length === 0;
 }
 
-/** Rejects, with the session and the projects intact, unless the server confirms the deletion. */
-export async function deleteAccount(
+interface DeletionOptions {
+  shouldDeleteProjects: boolean;
+}
+
+/** Does the device's part of a deletion that the server has completed. Never rejects. */
+export async function finishDeletion(
   context: AppContext,
-  {shouldDeleteProjects}: {shouldDeleteProjects: boolean},
+  {shouldDeleteProjects}: DeletionOptions,
 ): Promise<void> {
-  await cancelAllJobs(context);
-  await context.api.deleteAccount();
   // If the write fails, the account check at the next launch ends the session.
-  await clearSession(context).catch(error => logError(context, error));
-  if (shouldDeleteProjects && !(await deleteAllProjects(context))) {
+  await settleTasks(context, [clearSession(context), cancelAllJobs(context)]);
+  const {savedIds, draftIds} = context.stores.projects.index.getState();
+  const projectIds = [...savedIds, ...draftIds];
+  if (shouldDeleteProjects && !(await deleteProjects(context, projectIds))) {
     const detail = "Some prints couldn't be removed. You can delete them in Prints.";
     showToast(context, {tone: 'error', title: DELETED_TITLE, detail});
     return;
@@ -33,5 +40,41 @@ export async function deleteAccount(
   const detail = shouldDeleteProjects
     ? 'Your local prints were deleted too.'
     : 'Your prints are still on this phone.';
-  showToast(context, {tone: 'success', title: DELETED_TITLE, detail});
+  showToast(context, {
+    tone: 'success',
+    title: DELETED_TITLE,
+    ...(projectIds.length > 0 && {detail}),
+  });
+}
+
+/**
+ * Changes nothing unless the server deletes the account. When the response is lost, the stored
+ * `pendingDeletion` lets `endInvalidSession` finish the deletion after the next request.
+ */
+export async function deleteAccount(context: AppContext, options: DeletionOptions): Promise<void> {
+  const {session} = context.stores;
+  const token = session.getState().account?.token ?? '';
+  await settleTasks(context, [updateAccount(session, token, {pendingDeletion: options})]);
+  try {
+    await context.api.deleteAccount();
+  } catch (error) {
+    if (!hasApiErrorCode(error, 'invalid_token')) {
+      throw error;
+    }
+  }
+  // A rejected token, of this request or another, has already started `finishDeletion`.
+  if (session.getState().account?.token === token) {
+    await finishDeletion(context, options);
+  }
+}
+
+/** Keeps a later deletion of the account elsewhere from deleting this device's projects. */
+export async function discardPendingDeletion(context: AppContext): Promise<void> {
+  const {session} = context.stores;
+  const {account} = session.getState();
+  if (account?.pendingDeletion) {
+    await settleTasks(context, [
+      updateAccount(session, account.token, {pendingDeletion: undefined}),
+    ]);
+  }
 }

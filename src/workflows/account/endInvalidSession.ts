@@ -3,9 +3,15 @@ import {stopAiBatch} from '../batch/batchState';
 import {settleTasks} from '../logError';
 import {showToast} from '../toasts';
 import {clearSession} from './clearSession';
+import {finishDeletion} from './deleteAccount';
 
-/** Signs out after the server has rejected the token, and tells the user why. Never rejects. */
+/** Signs out after the server has rejected the token, with a toast that names the cause. Never rejects. */
 export async function endInvalidSession(context: AppContext): Promise<void> {
+  const pendingDeletion = context.stores.session.getState().account?.pendingDeletion;
+  if (pendingDeletion) {
+    await finishDeletion(context, pendingDeletion);
+    return;
+  }
   showToast(context, {
     tone: 'info',
     title: "You've been signed out",

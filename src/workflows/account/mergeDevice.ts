@@ -1,6 +1,7 @@
+import {updateAccount} from '../../store/sessionStore';
 import type {AppContext} from '../AppContext';
 import {cacheBalance} from '../balance';
-import {logError} from '../logError';
+import {settleTasks} from '../logError';
 
 /** The routes whose rows the merge moves from the device to the account. */
 const OWNER_PATH_PREFIXES = ['/credits', '/ai/jobs'];
@@ -11,18 +12,16 @@ const OWNER_PATH_PREFIXES = ['/credits', '/ai/jobs'];
  */
 export async function completePendingMerge(context: AppContext): Promise<void> {
   const {api, stores} = context;
-  const {account, deviceId} = stores.session.getState();
+  const {account, deviceId, deviceBuyerId} = stores.session.getState();
   if (!account?.isMergePending) {
     return;
   }
-  await api.mergeDeviceLedger();
-  if (stores.session.getState().account === account) {
-    await cacheBalance(context, deviceId, 0);
-    // If the write fails, the next launch repeats the merge.
-    await stores.session
-      .saveState({account: {...account, isMergePending: false}})
-      .catch(error => logError(context, error));
-  }
+  await api.mergeDeviceLedger(deviceBuyerId);
+  // If the write fails, the next launch repeats the merge.
+  await settleTasks(context, [
+    updateAccount(stores.session, account.token, {isMergePending: false}),
+    cacheBalance(context, deviceId, 0),
+  ]);
 }
 
 /**

@@ -1,5 +1,7 @@
 import {hasApiErrorCode} from '../../api/errors';
 import type {AppContext} from '../AppContext';
+import {logError} from '../logError';
+import {discardPendingDeletion} from './deleteAccount';
 import {endInvalidSession} from './endInvalidSession';
 import {completePendingMerge} from './mergeDevice';
 
@@ -8,16 +10,21 @@ import {completePendingMerge} from './mergeDevice';
  * server's `account_not_found` signs out; after any other failure the next call tries again.
  */
 export async function resumeSession(context: AppContext): Promise<void> {
-  const getToken = (): string | undefined => context.stores.session.getState().account?.token;
-  const checkedToken = getToken();
-  if (!checkedToken) {
+  const {session} = context.stores;
+  const checkedAccount = session.getState().account;
+  if (!checkedAccount) {
     return;
   }
   try {
     await context.api.getAccount();
+    if (session.getState().account === checkedAccount) {
+      await discardPendingDeletion(context);
+    }
     await completePendingMerge(context);
   } catch (error) {
-    if (hasApiErrorCode(error, 'account_not_found') && getToken() === checkedToken) {
+    logError(context, error);
+    const isCurrentSession = session.getState().account?.token === checkedAccount.token;
+    if (hasApiErrorCode(error, 'account_not_found') && isCurrentSession) {
       await endInvalidSession(context);
     }
   }

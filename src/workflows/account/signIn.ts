@@ -1,5 +1,6 @@
 import {getErrorMessage} from '../../text/errorMessages';
 import type {AppContext} from '../AppContext';
+import {logError} from '../logError';
 import {showToast} from '../toasts';
 import {completePendingMerge} from './mergeDevice';
 
@@ -18,6 +19,7 @@ export async function signIn(context: AppContext, email: string, code: string): 
       detail: 'Your credits now stay with your account.',
     });
   } catch (error) {
+    logError(context, error);
     const detail = `${getErrorMessage(error).title}. This phone's credits are safe, and will move to your account automatically.`;
     showToast(context, {tone: 'info', title, detail});
   }

@@ -1,63 +1,67 @@
-import {hasApiErrorCode} from '../../api/errors';
 import {PACKS} from '../../catalog/packs';
 import type {Purchase} from '../../services/Billing';
-import type {OutstandingPurchase} from '../../store/purchaseStore';
+import type {UncreditedPurchase} from '../../store/purchaseStore';
 import type {AppContext} from '../AppContext';
 import {refreshCredits} from '../balance';
-import {logError} from '../logError';
+import {logError, settleTasks} from '../logError';
 
+/** The credits of the receipts that the server accepted. */
 export interface RedemptionResult {
-  /** The credits of the purchases that the server accepted. */
   creditCount: number;
-  outstandingPurchase: OutstandingPurchase | null;
-}
-
-/** Returns the pack's credits. A product that is not in `PACKS` stays unfinished and returns 0. */
-async function redeemPurchase(context: AppContext, purchase: Purchase): Promise<number> {
-  const {api, services} = context;
-  const pack = PACKS.find(({id}) => id === purchase.packId);
-  if (!pack) {
-    return 0;
-  }
-  await api.submitPurchase({...purchase, packId: pack.id});
-  // If this fails, the store delivers the purchase again, and the server credits it only once.
-  await services.billing.finishPurchase(purchase).catch(error => logError(context, error));
-  return pack.credits;
+  /** Credits that went to their buyer, who is not the current owner. */
+  otherOwnerCreditCount: number;
 }
 
 /**
- * Posts each receipt and then finishes its transaction. A purchase that fails stays unfinished
- * and does not stop the others. Call it inside `enqueuePurchaseTask`. Never rejects.
+ * Posts each receipt and then finishes its transaction, and replaces the store's list of uncredited
+ * purchases with those that failed. Call it inside `enqueuePurchaseTask`. Never rejects.
  */
 export async function redeemPurchases(
   context: AppContext,
   purchases: Purchase[],
 ): Promise<RedemptionResult> {
-  let creditCount = 0;
-  let outstandingPurchase: OutstandingPurchase | null = null;
+  const {api, services, stores} = context;
+  const result: RedemptionResult = {creditCount: 0, otherOwnerCreditCount: 0};
+  const uncreditedPurchases: UncreditedPurchase[] = [];
   for (const purchase of purchases) {
+    const pack = PACKS.find(({id}) => id === purchase.packId);
+    if (!pack) {
+      // The transaction stays unfinished for a release that sells this product.
+      continue;
+    }
     try {
-      creditCount += await redeemPurchase(context, purchase);
+      const {isForOtherOwner} = await api.submitPurchase({...purchase, packId: pack.id});
+      result[isForOtherOwner ? 'otherOwnerCreditCount' : 'creditCount'] += pack.credits;
+      // If this fails, the store delivers the purchase again, and the server credits it only once.
+      await settleTasks(context, [services.billing.finishPurchase(purchase)]);
     } catch (error) {
-      outstandingPurchase = hasApiErrorCode(error, 'purchase_pending')
-        ? {status: 'pending'}
-        : {status: 'uncredited', error};
+      logError(context, error);
+      uncreditedPurchases.push({purchase, error});
     }
   }
-  // The store does not list a pending purchase, so an empty list says nothing about one.
-  const isPending = context.stores.purchases.getState().outstandingPurchase?.status === 'pending';
-  if (purchases.length > 0 || !isPending) {
-    context.stores.purchases.setState({outstandingPurchase});
-  }
-  if (creditCount > 0) {
+  stores.purchases.setState({uncreditedPurchases});
+  if (result.creditCount > 0) {
     await refreshCredits(context);
   }
-  return {creditCount, outstandingPurchase};
+  return result;
 }
 
 /** Sends no request when nothing is unfinished. Rejects only when the store is unavailable. */
 export function redeemUnfinishedPurchases(context: AppContext): Promise<RedemptionResult> {
-  return context.enqueuePurchaseTask(async () =>
-    redeemPurchases(context, await context.services.billing.restore()),
-  );
+  const {billing} = context.services;
+  return context.enqueuePurchaseTask(async () => {
+    const result = await redeemPurchases(context, await billing.restore());
+    await refreshPendingPurchases(context);
+    return result;
+  });
+}
+
+/** Never rejects. */
+export async function refreshPendingPurchases(context: AppContext): Promise<void> {
+  try {
+    const pendingPackIds = await context.services.billing.listPendingPackIds();
+    context.stores.purchases.setState({pendingPackIds});
+  } catch (error) {
+    logError(context, error);
+  }
 }

@@ -1,41 +1,53 @@
+import type {Toast} from '../../store/toastStore';
+import {
+  describeEmptyRestore,
+  describeOtherOwnerCredits,
+  describeUnfinishedPurchases,
+} from '../../text/purchaseText';
 import type {AppContext} from '../AppContext';
 import {refetchBalance} from '../balance';
 import {showToast} from '../toasts';
-import {
-  getNothingToRestoreMessage,
-  getOutstandingPurchaseMessage,
-  showCreditedToast,
-} from './purchaseMessages';
 import {redeemUnfinishedPurchases, type RedemptionResult} from './redeemPurchases';
 
-/** Redeems unfinished purchases. When there are none, refetches the balance and returns null. */
-export async function redeemOrRefetchBalance(
-  context: AppContext,
-): Promise<RedemptionResult | null> {
+/** Redeems the unfinished purchases, and refetches the balance when none is left uncredited. */
+export async function restorePurchases(context: AppContext): Promise<RedemptionResult> {
   const result = await redeemUnfinishedPurchases(context);
-  if (result.outstandingPurchase || result.creditCount > 0) {
-    return result;
+  const {uncreditedPurchases} = context.stores.purchases.getState();
+  if (result.creditCount === 0 && uncreditedPurchases.length === 0) {
+    await refetchBalance(context);
   }
-  await refetchBalance(context);
-  return null;
+  return result;
 }
 
-/** Redeems unfinished purchases at the user's request, and shows the result in a toast. */
-export async function restorePurchases(context: AppContext): Promise<void> {
-  const result = await redeemOrRefetchBalance(context);
-  if (!result) {
-    showToast(context, getNothingToRestoreMessage(context));
-  } else if (result.outstandingPurchase) {
-    showToast(context, getOutstandingPurchaseMessage(result.outstandingPurchase));
-  } else {
-    showCreditedToast(context, result.creditCount);
+/**
+ * Returns the message for a purchase or a restore: the credits that it added, or else what is
+ * unfinished. `onSignIn` becomes the action of the sign-in offer to an anonymous buyer.
+ */
+export function describeRedemption(
+  {stores}: AppContext,
+  {creditCount, otherOwnerCreditCount}: RedemptionResult,
+  onSignIn?: () => void,
+): Toast {
+  const isSignedIn = stores.session.getState().account !== null;
+  if (creditCount > 0) {
+    const signInOffer = {
+      detail: 'Sign in to keep them if you reinstall.',
+      action: onSignIn && {label: 'Sign in', onPress: onSignIn},
+    };
+    return {
+      tone: 'success',
+      title: `${creditCount} credits added`,
+      ...(!isSignedIn && signInOffer),
+    };
   }
+  if (otherOwnerCreditCount > 0) {
+    return describeOtherOwnerCredits(otherOwnerCreditCount);
+  }
+  return (
+    describeUnfinishedPurchases(stores.purchases.getState())[0] ?? describeEmptyRestore(isSignedIn)
+  );
 }
 
-/** Redeems unfinished purchases in the background, and reports only success. Never rejects. */
-export async function resumeUnfinishedPurchases(context: AppContext): Promise<void> {
-  const result = await redeemUnfinishedPurchases(context).catch(() => null);
-  if (result?.creditCount) {
-    showCreditedToast(context, result.creditCount);
-  }
+export async function restorePurchasesWithToast(context: AppContext): Promise<void> {
+  showToast(context, describeRedemption(context, await restorePurchases(context)));
 }
