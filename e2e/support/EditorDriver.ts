@@ -66,8 +66,17 @@ export class EditorDriver {
     await this.app.tapButton(new RegExp(`^${editName}, `));
   }
 
+  /** Taps a tile of the Re-shoot group, and then Apply. */
+  async applyAiEdit(
+    toolName: 'Aesthetics' | 'Scene' | 'Portrait',
+    editName: string,
+  ): Promise<void> {
+    await this.tapAiEdit(toolName, editName);
+    await this.app.tapButton(new RegExp(`^Apply ${editName}`));
+  }
+
   async waitForAiResult(): Promise<void> {
-    await expect(this.app.getButton('Undo')).toBeEnabled();
+    await expect(this.app.getButton(/^New take /)).toBeVisible();
   }
 
   /** Switches AI sharing on in Me, and returns to the Re-shoot tab. */

@@ -46,3 +46,25 @@ export function dragFinger(
     beforeLift,
   );
 }
+
+/** Taps `point` twice, 200 ms apart by the events' own clock. `betweenTaps` may take any time. */
+export async function tapTwice(
+  page: Page,
+  point: Point,
+  betweenTaps: () => Promise<void>,
+): Promise<void> {
+  const session = await page.context().newCDPSession(page);
+  async function tapAt(timestamp: number): Promise<void> {
+    await session.send('Input.dispatchTouchEvent', {
+      type: 'touchStart',
+      touchPoints: [point],
+      timestamp,
+    });
+    await session.send('Input.dispatchTouchEvent', {type: 'touchEnd', touchPoints: [], timestamp});
+  }
+  const startSeconds = Date.now() / 1000;
+  await tapAt(startSeconds);
+  await betweenTaps();
+  await tapAt(startSeconds + 0.2);
+  await session.detach();
+}

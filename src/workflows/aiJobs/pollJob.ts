@@ -19,7 +19,7 @@ function waitForNextPoll(signal: AbortSignal): Promise<void> {
       signal.removeEventListener('abort', endWait);
       resolve();
     };
-    const timer = setTimeout(endWait, signal.aborted ? 0 : POLL_INTERVAL_MS);
+    const timer = setTimeout(endWait, POLL_INTERVAL_MS);
     signal.addEventListener('abort', endWait);
   });
 }
@@ -71,7 +71,9 @@ export async function pollJob(
       }
       aiJobs.getState().updateRun(jobId, {isWaitingForConnection: true});
     }
-    await waitForNextPoll(signal);
+    if (!signal.aborted) {
+      await waitForNextPoll(signal);
+    }
   }
   return {type: 'cancelRequested'};
 }

@@ -2,7 +2,7 @@ import {AiJobError} from '../../api/AiJobError';
 import {hasApiErrorCode} from '../../api/errors';
 import {getErrorCode} from '../../api/getErrorCode';
 import type {JobEvent, PendingJob} from '../../project/pendingJob';
-import {getResultPath} from '../../project/projectFiles';
+import {getProjectDirectory, getResultPath} from '../../project/projectFiles';
 import {findPendingJob} from '../../project/projectJobs';
 import {getImageSize} from '../../renderer/drawPhoto';
 import type {AppContext} from '../AppContext';
@@ -18,7 +18,13 @@ async function downloadResult(
 ): Promise<JobEvent> {
   const path = getResultPath(projectId, jobId);
   try {
-    if ((await context.api.downloadJobResult(resultUrl, path)) === 200) {
+    const statusCode = await context.api.downloadJobResult(resultUrl, path);
+    if (!getLoadedProject(context, projectId)) {
+      // The project was deleted meanwhile. The server refunds the unconfirmed result.
+      await context.services.fileStorage.deletePath(getProjectDirectory(projectId));
+      return {type: 'ended'};
+    }
+    if (statusCode === 200) {
       const size = await runWithImage(
         context,
         context.services.fileStorage.getUri(path),

@@ -27,6 +27,7 @@ it('keeps one run of a job when the app remounts', async () => {
   await renderEditorWithBalance(20);
   const poll = blockResponses(services.server, POLL_ROUTE);
   await pressButton('Movie Still, 2 credits');
+  await pressButton('Apply Movie Still for 2 credits');
   await act(() => poll.requestHandled);
   await screen.unmountAsync();
 

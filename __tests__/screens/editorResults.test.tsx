@@ -1,0 +1,147 @@
+import {onlineManager} from '@tanstack/react-query';
+import {act, screen, waitFor} from '@testing-library/react-native';
+import type {Project} from '../../src/project/project';
+import {grantAiConsent} from '../../src/workflows/consent';
+import {FakeJobApi} from '../support/FakeJobApi';
+import {decodeBitmap, getPixel} from '../support/pixels';
+import {pressButton, selectTab} from '../support/renderApp';
+import {listStoredProjects, renderEditor} from '../support/renderEditor';
+import {createTestContext} from '../support/testContext';
+import {createTestServices, type TestServices} from '../support/testServices';
+
+let services: TestServices;
+let jobApi: FakeJobApi;
+
+beforeEach(async () => {
+  services = createTestServices();
+  services.server.balance = 20;
+  jobApi = new FakeJobApi(services.server);
+  await grantAiConsent(await createTestContext(services));
+  await renderEditor(services);
+  await selectTab('Re-shoot');
+});
+
+function getStoredProject(): Project {
+  return listStoredProjects(services)[0]!;
+}
+
+async function applyAesthetic(name: string): Promise<void> {
+  await pressButton(`${name}, 2 credits`);
+  await pressButton(`Apply ${name} for 2 credits`);
+  await screen.findByLabelText(`${name}, yours`);
+}
+
+describe('with a queued aesthetic', () => {
+  beforeEach(() => pressButton('Movie Still, 2 credits'));
+
+  it('previews another tapped aesthetic without a charge', async () => {
+    await pressButton('Dark Academia, 2 credits');
+
+    expect(await screen.findByText('Approximate preview')).toBeOnTheScreen();
+    expect(jobApi.uploads).toEqual([]);
+  });
+
+  it('exports the photo without the approximation', async () => {
+    await screen.findByText('Approximate preview');
+
+    await pressButton('Save');
+    await pressButton('Save without it');
+
+    await waitFor(() => expect(services.gallery.saveImage).toHaveBeenCalled());
+    const image = services.fileStorage.getBytes(services.gallery.saveImage.mock.lastCall![0]);
+    expect(Math.min(...getPixel(await decodeBitmap(image), 290, 290))).toBeGreaterThan(250);
+  });
+
+  it('saves without asking while the Finish group hides the preview', async () => {
+    await selectTab('Finish');
+
+    await pressButton('Save');
+
+    expect(await screen.findByRole('heading', {name: 'Saved'})).toBeOnTheScreen();
+  });
+});
+
+describe('with a result', () => {
+  beforeEach(() => applyAesthetic('Movie Still'));
+
+  it('charges 4 credits for Movie Still, Dark Academia and Movie Still', async () => {
+    await applyAesthetic('Dark Academia');
+
+    await pressButton('Movie Still, yours');
+
+    await waitFor(() => expect(getStoredProject().aestheticId).toBe('movie-still'));
+    expect(services.server.balance).toBe(16);
+  });
+
+  it('does nothing on a tap of the current aesthetic', async () => {
+    await pressButton('Movie Still, yours');
+
+    expect(getStoredProject()).toMatchObject({queuedEdit: null, ops: [{kind: 'ai_aesthetic'}]});
+    expect(services.server.balance).toBe(18);
+  });
+
+  it('lists a new take after Original and before the first take', async () => {
+    await selectTab('Results');
+
+    await pressButton('New take Movie Still for 2 credits');
+
+    await screen.findByLabelText('Movie Still, Take 2');
+    const tiles = screen.getAllByLabelText(/^Original$|, Take \d/);
+    expect(tiles.map(tile => tile.props.accessibilityLabel)).toEqual([
+      'Original',
+      'Movie Still, Take 2',
+      'Movie Still, Take 1',
+    ]);
+  });
+
+  it('restores Original offline, as an AI op without a result', async () => {
+    await act(async () => onlineManager.setOnline(false));
+    await selectTab('Results');
+
+    await pressButton('Original');
+
+    await waitFor(() => expect(getStoredProject().ops[1]).toMatchObject({resultUri: null}));
+  });
+
+  it('reports the result with the chosen reason', async () => {
+    const reports: unknown[] = [];
+    services.server.setRoute('POST /ai/jobs/:id/report', async (request, jobId) => {
+      reports.push({jobId, ...(await request.json())});
+    });
+
+    await pressButton('Actions for Movie Still');
+    await pressButton(/Report this result/);
+    await pressButton(/It's sexual/);
+
+    await screen.findByText('Report sent');
+    expect(reports).toEqual([{jobId: jobApi.uploads[0]!.jobId, reason: 'sexual'}]);
+  });
+
+  it('deletes the result after a confirmation', async () => {
+    await pressButton('Actions for Movie Still');
+    await pressButton(/Delete this result/);
+    await pressButton('Delete result');
+
+    await waitFor(() => expect(getStoredProject().aiResults).toEqual([]));
+  });
+});
+
+describe('a retouch with variants', () => {
+  beforeEach(async () => {
+    await selectTab('Portrait');
+    await pressButton('Hair, 1 credit');
+    await pressButton('Copper');
+    await pressButton('Apply Hair: Copper for 1 credit');
+    await screen.findByLabelText('New take Hair: Copper for 1 credit');
+  });
+
+  it('sends the chosen variant', () => {
+    expect(jobApi.uploads).toMatchObject([{editId: 'hair', variantId: 'copper'}]);
+  });
+
+  it('marks the chip of a bought variant as yours', async () => {
+    await pressButton('Hair, 1 credit');
+
+    expect(await screen.findByLabelText('Copper, yours')).toBeOnTheScreen();
+  });
+});
