@@ -1,12 +1,12 @@
-import type {Mailer, SignInMail} from '../src/mail/mailer.js';
+import type {Mailer, CodeMail} from '../src/mail/mailer.js';
 
 /** Records mails instead of sending them. */
 export class FakeMailer implements Mailer {
-  readonly sentMails: SignInMail[] = [];
+  readonly sentMails: CodeMail[] = [];
 
-  constructor(private readonly onMail?: (mail: SignInMail) => void) {}
+  constructor(private readonly onMail?: (mail: CodeMail) => void) {}
 
-  sendSignInCode(mail: SignInMail): Promise<void> {
+  sendCode(mail: CodeMail): Promise<void> {
     this.sentMails.push(mail);
     this.onMail?.(mail);
     return Promise.resolve();

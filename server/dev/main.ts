@@ -33,8 +33,8 @@ try {
   const imageModel = variables.IMAGE_MODEL_URL
     ? createConfiguredImageModel(parseEnvironment(imageModelVariablesSchema, process.env))
     : fakeImageModel;
-  const mailer = new FakeMailer(({email, code}) =>
-    console.log(`Sign-in code for ${email}: ${code}`),
+  const mailer = new FakeMailer(({email, code, purpose}) =>
+    console.log(`${purpose === 'sign_in' ? 'Sign-in' : 'Deletion'} code for ${email}: ${code}`),
   );
 
   await createDatabaseIfMissing(variables.DATABASE_URL);

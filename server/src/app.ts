@@ -1,5 +1,6 @@
 import express, {type Express} from 'express';
 import helmet from 'helmet';
+import {createDeletionPageRoutes} from './accounts/deletionPage.js';
 import {createAccountRoutes} from './accounts/routes.js';
 import {createAiEditRoutes} from './aiEdits/routes.js';
 import {createAiJobRoutes} from './aiJobs/routes.js';
@@ -29,6 +30,7 @@ export function createApp(dependencies: Dependencies): Express {
   app.use(createAiEditRoutes(dependencies));
   app.use(createPurchaseRoutes(dependencies));
   app.use(createAccountRoutes(dependencies));
+  app.use('/delete-account', createDeletionPageRoutes(dependencies));
   app.use(createHealthRoutes(dependencies));
 
   app.use(handleUnknownRoute);

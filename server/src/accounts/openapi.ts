@@ -35,6 +35,7 @@ export const accountOperations: RouteConfig[] = [
     path: '/auth/verify',
     operationId: 'verifySignInCode',
     summary: 'Exchange a code for a session, creating the account if it is new',
+    description: 'The same X-Device-Id can repeat the request, which replaces its session.',
     request: {body: describeJsonBody(verifyRequestSchema)},
     responses: {
       200: describeJsonResponse('The session.', sessionSchema),

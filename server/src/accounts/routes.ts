@@ -1,3 +1,4 @@
+import {randomUUID} from 'node:crypto';
 import {Router} from 'express';
 import type {Dependencies} from '../dependencies.js';
 import {parseInput} from '../http/parseInput.js';
@@ -7,27 +8,29 @@ import {
   authenticateAccount,
   authenticateDevice,
   authenticateOwner,
+  findDevice,
   getTokenHash,
 } from './authentication.js';
+import {createCodeService} from './codeService.js';
 import {codeRequestSchema, mergeRequestSchema, verifyRequestSchema} from './schemas.js';
-import {deleteAccount, getAccount, mergeDevice, signOut} from './service.js';
-import {createSignInService} from './signInService.js';
+import {deleteAccount, getAccount, mergeDevice, signIn, signOut} from './service.js';
 
 export function createAccountRoutes(dependencies: Dependencies): Router {
   const {pool} = dependencies;
-  const signInService = createSignInService(dependencies);
+  const codeService = createCodeService(dependencies, 'sign_in');
   const limitSignIns = createSignInLimit(dependencies);
   const router = Router();
 
   router.post('/auth/code', limitSignIns, async (request, response) => {
     const {email} = parseInput(codeRequestSchema, request.body, 'invalid_email');
-    await signInService.sendCode(email);
+    await codeService.sendCode(email);
     response.sendStatus(204);
   });
 
   router.post('/auth/verify', limitSignIns, async (request, response) => {
     const {email, code} = parseInput(verifyRequestSchema, request.body);
-    response.json(await signInService.verifyCode(email, code));
+    const clientId = findDevice(request)?.id ?? randomUUID();
+    response.json(await signIn(codeService, {email, code, clientId}));
   });
 
   router.post('/auth/merge', createWriteLimit(dependencies), async (request, response) => {

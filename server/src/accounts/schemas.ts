@@ -1,3 +1,4 @@
+import {domainToASCII} from 'node:url';
 import {z} from 'zod';
 import {uuidSchema} from '../http/schemas.js';
 
@@ -8,10 +9,18 @@ const normalizedTextSchema = z
   .overwrite(text => text.replace(/\p{Format}/gu, ''))
   .trim();
 
+/** As a browser's email field does, converts a domain such as `пример.рф` to Punycode. */
+function encodeDomain(email: string): string {
+  return email.replace(/(?<=@)[^@]*\P{ASCII}[^@]*$/u, domain => domainToASCII(domain) || domain);
+}
+
 const emailSchema = normalizedTextSchema
   .toLowerCase()
   .max(254, {abort: true})
-  .check(z.email('must be an address such as name@example.com'));
+  .overwrite(encodeDomain)
+  .check(
+    z.email({pattern: z.regexes.html5Email, error: 'must be an address such as name@example.com'}),
+  );
 
 const codeSchema = normalizedTextSchema
   .overwrite(code => code.replace(/[\s\p{Dash}]/gu, ''))
@@ -20,6 +29,8 @@ const codeSchema = normalizedTextSchema
 export const codeRequestSchema = z.object({email: emailSchema});
 
 export const verifyRequestSchema = z.object({email: emailSchema, code: codeSchema});
+
+export const deletionRequestSchema = verifyRequestSchema.extend({clientId: uuidSchema});
 
 export const mergeRequestSchema = z.object({
   buyerId: uuidSchema
@@ -35,6 +46,8 @@ export const sessionSchema = z
 
 export type Session = z.infer<typeof sessionSchema>;
 
-export const accountSchema = z.object({userId: uuidSchema, email: z.email()}).meta({id: 'Account'});
+export const accountSchema = z
+  .object({userId: uuidSchema, email: z.string()})
+  .meta({id: 'Account'});
 
 export type Account = z.infer<typeof accountSchema>;

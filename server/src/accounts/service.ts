@@ -1,14 +1,50 @@
+import {randomBytes, randomUUID} from 'node:crypto';
 import {deleteOwnerJobs, moveJobs} from '../aiJobs/repository.js';
 import {getBalance, moveEntries} from '../credits/repository.js';
 import type {Balance} from '../credits/schemas.js';
-import {withTransaction, type Pool} from '../db/pool.js';
+import {withTransaction, type Pool, type Transaction} from '../db/pool.js';
+import {computeHash} from '../hashing.js';
 import {HttpError} from '../http/httpError.js';
-import {copyOwnerBlock, deleteOwner} from '../owners/repository.js';
+import {copyOwnerBlock, deleteOwner, insertOwner, lockOwnerRow} from '../owners/repository.js';
 import {lockOwner, type Owner} from '../owners/service.js';
 import {moveBuyers, upsertBuyer} from '../purchases/buyerRepository.js';
 import {movePurchases} from '../purchases/repository.js';
-import {deleteSession, findAccountByTokenHash} from './repository.js';
-import type {Account} from './schemas.js';
+import {replaceCodeSession} from './codeRepository.js';
+import type {CodeService, CodeSubmission} from './codeService.js';
+import {
+  deleteSession,
+  findAccountByTokenHash,
+  findUserIdByEmail,
+  insertAccount,
+  insertSession,
+} from './repository.js';
+import type {Account, Session} from './schemas.js';
+
+async function findOrCreateUserId(transaction: Transaction, email: string): Promise<string> {
+  const existingUserId = await findUserIdByEmail(transaction, email);
+  if (existingUserId) {
+    return existingUserId;
+  }
+  const userId = randomUUID();
+  await insertOwner(transaction, userId);
+  await insertAccount(transaction, {userId, email});
+  return userId;
+}
+
+/** A repeated submission replaces its earlier session, whose token never reached the device. */
+export function signIn(codeService: CodeService, submission: CodeSubmission): Promise<Session> {
+  return codeService.redeemCode(submission, async (transaction, emailHash) => {
+    const userId = await findOrCreateUserId(transaction, submission.email);
+    const token = randomBytes(32).toString('base64url');
+    const tokenHash = computeHash(token);
+    await insertSession(transaction, tokenHash, userId);
+    const previousTokenHash = await replaceCodeSession(transaction, emailHash, tokenHash);
+    if (previousTokenHash) {
+      await deleteSession(transaction, previousTokenHash);
+    }
+    return {token, userId};
+  });
+}
 
 export async function getAccount(pool: Pool, tokenHash: string): Promise<Account> {
   const account = await findAccountByTokenHash(pool, tokenHash);
@@ -45,11 +81,27 @@ export function mergeDevice(
   });
 }
 
+async function deleteAccountRows(transaction: Transaction, userId: string): Promise<void> {
+  await lockOwnerRow(transaction, userId);
+  // Jobs go first: deleting the owner would deadlock with a refund that holds a job's lock.
+  await deleteOwnerJobs(transaction, userId);
+  await deleteOwner(transaction, userId);
+}
+
 export function deleteAccount(pool: Pool, account: Owner): Promise<void> {
-  return withTransaction(pool, async transaction => {
-    await lockOwner(transaction, account);
-    // Jobs go first: deleting the owner would deadlock with a refund that holds a job's lock.
-    await deleteOwnerJobs(transaction, account.id);
-    await deleteOwner(transaction, account.id);
+  return withTransaction(pool, transaction => deleteAccountRows(transaction, account.id));
+}
+
+/** Returns false when the address has no account. */
+export function deleteAccountByCode(
+  codeService: CodeService,
+  submission: CodeSubmission,
+): Promise<boolean> {
+  return codeService.redeemCode(submission, async transaction => {
+    const userId = await findUserIdByEmail(transaction, submission.email);
+    if (userId) {
+      await deleteAccountRows(transaction, userId);
+    }
+    return userId !== undefined;
   });
 }

@@ -6,7 +6,7 @@ import type {ErrorCode, ErrorResponse} from './schemas.js';
 /** Intended refusals, which are not failures of the server. */
 const LOAD_SHEDDING_CODES = new Set<ErrorCode>(['server_busy', 'ai_paused']);
 
-function convertToHttpError(error: Error & {status?: number}): HttpError {
+export function convertToHttpError(error: Error & {status?: number}): HttpError {
   if (error instanceof HttpError) {
     return error;
   }

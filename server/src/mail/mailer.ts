@@ -1,10 +1,13 @@
-export interface SignInMail {
+export type CodePurpose = 'sign_in' | 'account_deletion';
+
+export interface CodeMail {
   email: string;
   code: string;
+  purpose: CodePurpose;
   lifetimeMinutes: number;
 }
 
 export interface Mailer {
   /** Rejects with an HttpError whose code is `mail_unavailable` or `invalid_email`. */
-  sendSignInCode(mail: SignInMail): Promise<void>;
+  sendCode(mail: CodeMail): Promise<void>;
 }

@@ -1,7 +1,7 @@
 import {createTransport} from 'nodemailer';
 import {HttpError} from '../http/httpError.js';
+import {renderCodeMessage} from './codeMessage.js';
 import type {Mailer} from './mailer.js';
-import {renderSignInMessage} from './signInMessage.js';
 
 /** Below the app's 15 s request timeout. */
 const SMTP_TIMEOUT_MS = 10_000;
@@ -36,9 +36,11 @@ export function createSmtpMailer({smtpUrl, sender}: SmtpMailerOptions): Mailer {
     socketTimeout: SMTP_TIMEOUT_MS,
   });
   return {
-    async sendSignInCode(mail) {
+    async sendCode(mail) {
+      // As an object, because nodemailer parses a string as a list of names and addresses.
+      const recipient = {name: '', address: mail.email};
       await transport
-        .sendMail({from: sender, to: mail.email, ...renderSignInMessage(mail)})
+        .sendMail({from: sender, to: recipient, ...renderCodeMessage(mail)})
         .catch(rejectDelivery);
     },
   };

@@ -48,3 +48,15 @@ export async function copyOwnerBlock(
 export async function deleteOwner(db: Queryable, ownerId: string): Promise<void> {
   await db.query('DELETE FROM owners WHERE id = $1', [ownerId]);
 }
+
+/** Deletes the devices that hold nothing, such as those left by a merge or an anonymous cancel. */
+export async function deleteUnusedOwners(db: Queryable): Promise<void> {
+  await db.query(
+    `DELETE FROM owners
+     WHERE used_at < now() - interval '1 day' AND blocked_at IS NULL
+       AND NOT EXISTS (SELECT FROM accounts WHERE accounts.id = owners.id)
+       AND NOT EXISTS (SELECT FROM credit_ledger WHERE owner_id = owners.id)
+       AND NOT EXISTS (SELECT FROM ai_jobs WHERE owner_id = owners.id)
+       AND NOT EXISTS (SELECT FROM buyers WHERE owner_id = owners.id)`,
+  );
+}

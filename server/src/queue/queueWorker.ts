@@ -1,14 +1,19 @@
 import {run, type TaskList} from 'graphile-worker';
 import {runJob} from '../aiJobs/runJob.js';
 import type {Dependencies} from '../dependencies.js';
-import type {Stoppable} from '../shutdown.js';
+import {deleteUnusedOwners} from '../owners/repository.js';
+import {deleteExpiredBuyers} from '../purchases/buyerRepository.js';
 import {syncPlayRefunds} from '../purchases/refundService.js';
 import {acknowledgePlayPurchase} from '../purchases/service.js';
+import type {Stoppable} from '../shutdown.js';
 import {createQueueLogger} from './queueLogger.js';
 import type {TaskPayloads} from './repository.js';
 
-/** Daily at 03:17 UTC. `fill` backfills a run that was missed while no worker was up. */
-const CRONTAB = '17 3 * * * sync_play_refunds ?fill=1d&max=10';
+/** Daily, in UTC. `fill` backfills a run that was missed while no worker was up. */
+const CRONTAB = `
+17 3 * * * sync_play_refunds ?fill=1d&max=10
+47 3 * * * delete_unused_owners ?fill=1d&max=10
+`;
 
 function createTaskList(dependencies: Dependencies): TaskList {
   return {
@@ -22,6 +27,10 @@ function createTaskList(dependencies: Dependencies): TaskList {
       return acknowledgePlayPurchase(dependencies, purchaseToken, isLastAttempt);
     },
     sync_play_refunds: () => syncPlayRefunds(dependencies),
+    delete_unused_owners: async () => {
+      await deleteExpiredBuyers(dependencies.pool);
+      await deleteUnusedOwners(dependencies.pool);
+    },
   };
 }
 

@@ -54,9 +54,21 @@ it.for([' User@Example.COM\n', '\u200buser@example.com\u00a0', 'ｕｓｅｒ＠e
 );
 
 it.for([
+  ['r&d@example.com', 'r&d@example.com'],
+  ['name@example.xn--p1ai', 'name@example.xn--p1ai'],
+  ['name@example.рф', 'name@example.xn--p1ai'],
+  ['user@example', 'user@example'],
+])('accepts %s, as an HTML email field does', async ([email, expectedEmail], {server}) => {
+  await postEmail(server, email);
+
+  expect(server.mailer.sentMails).toMatchObject([{email: expectedEmail}]);
+});
+
+it.for([
   '',
   'user',
-  'user@example',
+  'user@example..com',
+  'zoë@example.com',
   'a@example.com,b@example.com',
   'a@example.com\r\nBcc: b@example.com',
 ])('rejects the address %j', async (email, {server}) => {
@@ -149,7 +161,7 @@ it('accepts a code once, also when it is sent concurrently', async ({server}) =>
   expect(responses.map(({status}) => status).sort()).toEqual([200, 400, 400]);
 });
 
-it('refuses a resend within 30 s and says when to retry', async ({server}) => {
+it('refuses a resend within 30 s with a Retry-After header', async ({server}) => {
   await server.requestCode();
 
   const response = await postEmail(server);
@@ -167,8 +179,26 @@ it('refuses the sixth code for an address within an hour', async ({server}) => {
   expect(await postEmail(server)).toMatchObject({status: 429, code: 'rate_limited'});
 });
 
+it('states the hourly wait for a sixth code that is also an early resend', async ({server}) => {
+  for (let codeCount = 0; codeCount < 5; codeCount += 1) {
+    await advanceTime(server.pool, '30 seconds');
+    await server.requestCode();
+  }
+
+  const {headers} = await postEmail(server);
+
+  expect(Math.ceil(Number(headers.get('Retry-After')) / 60)).toBe(58);
+});
+
+it('does not count a refused resend against the hourly limit', async ({server}) => {
+  await runConcurrently(5, () => postEmail(server));
+  await advanceTime(server.pool, '30 seconds');
+
+  expect((await postEmail(server)).status).toBe(204);
+});
+
 it('does not count a failed delivery against the limits', async ({server}) => {
-  const sendSpy = vi.spyOn(server.mailer, 'sendSignInCode');
+  const sendSpy = vi.spyOn(server.mailer, 'sendCode');
   sendSpy.mockRejectedValue(new HttpError(503, 'mail_unavailable', 'SMTP delivery failed'));
   for (let failureCount = 0; failureCount < 5; failureCount += 1) {
     await postEmail(server);

@@ -5,6 +5,7 @@ import {ApiClient} from '../support/apiClient.js';
 import {deleteAllRows} from '../support/databaseState.js';
 import {createDeployment} from '../support/deployment.js';
 import {it as baseIt} from '../support/fixtures.js';
+import {runConcurrently} from '../support/runConcurrently.js';
 import {SERVER_DIRECTORY, spawnEntryPoint} from '../support/serverProcess.js';
 import {TEST_EMAIL} from '../support/testServer.js';
 
@@ -68,11 +69,29 @@ it('names the configured processor', async ({api}) => {
 it('signs in with the code that it sent over SMTP', async ({api, deployment}) => {
   const client = new ApiClient(api.url);
   await client.sendJson('POST', '/auth/code', {email: TEST_EMAIL});
-  const code = deployment.smtpServer.messages[0]?.match(/Subject: (\d{6})/)?.[1];
+  const code = deployment.smtpServer.findCode(TEST_EMAIL);
 
   const response = await client.sendJson('POST', '/auth/verify', {email: TEST_EMAIL, code});
 
   expect(response.status).toBe(200);
+});
+
+it('signs in 40 devices at one address with the default limits', async ({api, deployment}) => {
+  const responses = await runConcurrently(40, async index => {
+    const client = new ApiClient(api.url);
+    const email = `carrier-${index}@example.com`;
+    await client.sendJson('POST', '/auth/code', {email});
+    const code = deployment.smtpServer.findCode(email);
+    return client.sendJson('POST', '/auth/verify', {email, code});
+  });
+
+  expect(responses.filter(({status}) => status === 200)).toHaveLength(40);
+});
+
+it('serves the account deletion page', async ({api}) => {
+  const response = await fetch(`${api.url}/delete-account`);
+
+  expect(await response.text()).toContain('<h1>Delete your account</h1>');
 });
 
 it('runs a job on the configured model', async ({api, deployment, startServer}) => {

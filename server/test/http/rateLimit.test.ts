@@ -67,3 +67,53 @@ it('limits code requests from one IP address across email addresses', async ({st
 
   expect(response).toMatchObject({status: 429, code: 'rate_limited'});
 });
+
+it.for([
+  ['192.0.2.1:4711', '192.0.2.1:4712'],
+  ['[2001:db8::1]:4711', '[2001:db8::1]:4712'],
+])('counts %s and %s as one address', async ([firstAddress, secondAddress], {startServer}) => {
+  const server = await startServer({settings: {writesPerIpPerMinute: 1, trustedProxyCount: 1}});
+  await sendWrite(server, firstAddress);
+
+  expect(await sendWrite(server, secondAddress)).toBe(429);
+});
+
+it('limits the writes of one owner', async ({startServer}) => {
+  const server = await startServer({settings: {writesPerOwnerPerMinute: 1}});
+  const client = await server.createClient();
+  await server.signIn(client);
+  await client.mergeDevice();
+
+  expect((await client.sendRequest('POST', '/auth/merge')).code).toBe('rate_limited');
+});
+
+it("does not count an owner's refused writes against its address", async ({startServer}) => {
+  const server = await startServer({
+    settings: {writesPerOwnerPerMinute: 1, writesPerIpPerMinute: 2},
+  });
+  const client = await server.createClient();
+  await client.cancelJob(randomUUID());
+  await client.sendRequest('POST', `/ai/jobs/${randomUUID()}/cancel`);
+
+  expect(await sendWrite(server)).toBe(200);
+});
+
+it('credits a purchase while the write limits are exceeded', async ({startServer}) => {
+  const server = await startServer({
+    settings: {writesPerOwnerPerMinute: 1, writesPerIpPerMinute: 1},
+  });
+  const client = await server.createClient();
+  await client.cancelJob(randomUUID());
+
+  expect((await client.postReceipt('test:credits_20:1')).body).toEqual({balance: 20});
+});
+
+it('limits the code requests of one device', async ({startServer}) => {
+  const server = await startServer({settings: {signInsPerDevicePerHour: 1}});
+  const client = await server.createClient();
+  await client.sendJson('POST', '/auth/code', {email: 'first@example.com'});
+
+  const response = await client.sendJson('POST', '/auth/code', {email: 'second@example.com'});
+
+  expect(response).toMatchObject({status: 429, code: 'rate_limited'});
+});

@@ -1,9 +1,14 @@
 import {afterEach, beforeEach, expect, it} from 'vitest';
-import {renderSignInMessage} from '../../src/mail/signInMessage.js';
+import {renderCodeMessage} from '../../src/mail/codeMessage.js';
 import {createSmtpMailer} from '../../src/mail/smtpMailer.js';
 import {startSmtpServer, type SmtpServer} from '../mocks/smtpServer.js';
 
-const mail = {email: 'user@example.com', code: '012345', lifetimeMinutes: 10};
+const mail = {
+  email: 'user@example.com',
+  code: '012345',
+  purpose: 'sign_in',
+  lifetimeMinutes: 10,
+} as const;
 let smtpServer: SmtpServer;
 
 beforeEach(async () => {
@@ -16,7 +21,7 @@ function sendMail(email: string): Promise<void> {
     smtpUrl: smtpServer.url,
     sender: 'Safelight <sign-in@example.com>',
   });
-  return mailer.sendSignInCode({...mail, email});
+  return mailer.sendCode({...mail, email});
 }
 
 it('addresses the message and puts the code in its subject', async () => {
@@ -31,6 +36,21 @@ it('addresses the message and puts the code in its subject', async () => {
   );
 });
 
+it.for(['r&d@example.com', "o'neil+tag@example.com", 'name@example.xn--p1ai'])(
+  'delivers to %s',
+  async email => {
+    await sendMail(email);
+
+    expect(smtpServer.messages[0]).toMatch(new RegExp(`^To: <?${email.replace('+', '\\+')}`, 'm'));
+  },
+);
+
+it('names the deletion in the subject of a deletion code', () => {
+  expect(renderCodeMessage({...mail, purpose: 'account_deletion'}).subject).toBe(
+    '012345 is the code to delete your Safelight account',
+  );
+});
+
 it('sends a text part and an HTML part', async () => {
   await sendMail('user@example.com');
 
@@ -38,7 +58,7 @@ it('sends a text part and an HTML part', async () => {
 });
 
 it.for(['text', 'html'] as const)('states the code and its lifetime in the %s part', part => {
-  const content = renderSignInMessage(mail)[part];
+  const content = renderCodeMessage(mail)[part];
 
   expect(content).toContain('012345');
   expect(content).toContain('10 minutes');

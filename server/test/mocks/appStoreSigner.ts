@@ -1,5 +1,6 @@
 import {webcrypto} from 'node:crypto';
 import {
+  AuthorityInfoAccessExtension,
   BasicConstraintsExtension,
   Extension,
   X509CertificateGenerator,
@@ -40,14 +41,19 @@ async function createSigner(
 }
 
 /** A self-made chain with the structure and the marker extensions of Apple's. */
-export async function createChain(): Promise<Chain> {
+export async function createChain(ocspUrl?: string): Promise<Chain> {
+  const ocspExtensions = ocspUrl ? [new AuthorityInfoAccessExtension({ocsp: ocspUrl})] : [];
   const root = await createSigner('CN=Root', [CA_EXTENSION]);
   const intermediate = await createSigner(
     'CN=Intermediate',
-    [CA_EXTENSION, APPLE_INTERMEDIATE_EXTENSION],
+    [CA_EXTENSION, APPLE_INTERMEDIATE_EXTENSION, ...ocspExtensions],
     root,
   );
-  return [await createSigner('CN=Leaf', [APPLE_LEAF_EXTENSION], intermediate), intermediate, root];
+  return [
+    await createSigner('CN=Leaf', [APPLE_LEAF_EXTENSION, ...ocspExtensions], intermediate),
+    intermediate,
+    root,
+  ];
 }
 
 const trustedChain = await createChain();

@@ -13,6 +13,8 @@ export interface SmtpServer extends Stoppable {
   url: string;
   /** The source of each accepted message. */
   messages: string[];
+  /** Returns the code of the latest message to `email`. */
+  findCode(email: string): string | undefined;
 }
 
 /** A loopback SMTP server that accepts every recipient except those in REJECTIONS. */
@@ -39,6 +41,8 @@ export async function startSmtpServer(): Promise<SmtpServer> {
   return {
     url: `smtp://127.0.0.1:${(listener.address() as AddressInfo).port}`,
     messages,
+    findCode: email =>
+      messages.findLast(source => source.includes(email))?.match(/Subject: (\d{6})/)?.[1],
     stop: () => new Promise(resolve => server.close(() => resolve())),
   };
 }

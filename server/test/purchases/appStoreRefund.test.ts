@@ -1,4 +1,4 @@
-import {expect} from 'vitest';
+import {describe, expect} from 'vitest';
 import {createAppStoreVerifier} from '../../src/receiptVerifiers/appStoreVerifier.js';
 import {
   APP_STORE_OPTIONS,
@@ -44,6 +44,59 @@ it("removes the pack's credits with one negative refund entry", async ({server})
     {delta: -20, reason: 'refund', packId: 'credits_20'},
     {delta: 20, reason: 'purchase', packId: 'credits_20'},
   ]);
+});
+
+describe('a refund of 20% of 150 credits', () => {
+  const pack = {productId: 'credits_150'};
+
+  async function postRefund(
+    server: TestServer,
+    revocationPercentage: number,
+    signedAt?: string,
+  ): Promise<void> {
+    const signedTransactionInfo = await signTransaction({
+      ...pack,
+      revocationDate: 1,
+      revocationPercentage,
+    });
+    await postNotification(server, 'REFUND', {signedTransactionInfo, signedAt});
+  }
+
+  it('leaves 120', async ({server}) => {
+    const client = await server.createClient();
+    await client.postReceipt(await signTransaction(pack));
+
+    await postRefund(server, 20_000);
+
+    expect(await client.getBalance()).toBe(120);
+  });
+
+  it('leaves 120 when it arrives before the receipt', async ({server}) => {
+    const client = await server.createClient();
+    await postRefund(server, 20_000);
+
+    expect((await client.postReceipt(await signTransaction(pack))).body).toEqual({balance: 120});
+  });
+
+  it('leaves 75 when it is raised to 50%', async ({server}) => {
+    const client = await server.createClient();
+    await client.postReceipt(await signTransaction(pack));
+    await postRefund(server, 20_000, '2026-01-01');
+
+    await postRefund(server, 50_000, '2026-01-02');
+
+    expect(await client.getBalance()).toBe(75);
+  });
+});
+
+it('logs a refund with the removed credits', async ({server}) => {
+  await createBuyer(server);
+
+  await postNotification(server, 'REFUND');
+
+  expect(server.logLines.join('')).toContain(
+    '"removedCreditCount":20,"msg":"store refund applied"',
+  );
 });
 
 it.for([1, 10])('stops at a balance of 0 after %i jobs', async (jobCount, {server}) => {

@@ -52,6 +52,13 @@ it('credits the product and the quantity that Play reports', async ({play, clien
   expect((await client.postReceipt(TOKEN, 'play_store')).body).toEqual({balance: 120});
 });
 
+it('reads the order id and the buyer id', async ({play, verifier}) => {
+  const buyerId = '0b7e4c1a-5d2f-4e8b-9a36-c1f0d2e3a4b5';
+  play.state.purchases[TOKEN] = {orderId: 'GPA.1234', obfuscatedExternalAccountId: buyerId};
+
+  expect(await verifier.verifyReceipt(TOKEN)).toMatchObject({orderId: 'GPA.1234', buyerId});
+});
+
 it('acknowledges a credited purchase', async ({play, client}) => {
   await client.postReceipt(TOKEN, 'play_store');
 

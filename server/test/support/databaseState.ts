@@ -36,6 +36,8 @@ export async function advanceTime(pool: Pool, interval: string): Promise<void> {
     'UPDATE credit_ledger SET created_at = created_at - $1::interval',
     'UPDATE ai_job_images SET created_at = created_at - $1::interval',
     'UPDATE sign_in_codes SET expires_at = expires_at - $1::interval',
+    'UPDATE owners SET used_at = used_at - $1::interval',
+    'UPDATE buyers SET used_at = used_at - $1::interval',
     'UPDATE purchases SET credited_at = credited_at - $1::interval',
     'UPDATE rate_limits SET expire = expire - 1000 * extract(epoch FROM $1::interval)',
   ]) {

@@ -1,4 +1,4 @@
-import type {SignInMail} from './mailer.js';
+import type {CodeMail, CodePurpose} from './mailer.js';
 
 interface MessageContent {
   subject: string;
@@ -8,13 +8,32 @@ interface MessageContent {
 
 const FONT_FAMILY = "Inter,-apple-system,'Segoe UI',Roboto,Helvetica,Arial,sans-serif";
 
+const WORDING: Record<
+  CodePurpose,
+  Record<'subject' | 'name' | 'destination' | 'notice', string>
+> = {
+  sign_in: {
+    subject: 'is your Safelight code',
+    name: 'sign-in code',
+    destination: 'in the app',
+    notice: 'Nobody can sign in without it.',
+  },
+  account_deletion: {
+    subject: 'is the code to delete your Safelight account',
+    name: 'account deletion code',
+    destination: 'on the deletion page',
+    notice: 'Nothing is deleted without it.',
+  },
+};
+
 /** Tables and inline styles, because mail clients support little else. Loads nothing remote. */
-export function renderSignInMessage({code, lifetimeMinutes}: SignInMail): MessageContent {
-  const instruction = `Enter it in the app within ${lifetimeMinutes} minutes. It works once.`;
-  const notice = 'Didn’t ask for a code? You can ignore this email. Nobody can sign in without it.';
+export function renderCodeMessage({code, purpose, lifetimeMinutes}: CodeMail): MessageContent {
+  const wording = WORDING[purpose];
+  const instruction = `Enter it ${wording.destination} within ${lifetimeMinutes} minutes. It works once.`;
+  const notice = `Didn’t ask for a code? You can ignore this email. ${wording.notice}`;
   return {
-    subject: `${code} is your Safelight code`,
-    text: `Your Safelight sign-in code is ${code}\n\n${instruction}\n\n${notice}\n`,
+    subject: `${code} ${wording.subject}`,
+    text: `Your Safelight ${wording.name} is ${code}\n\n${instruction}\n\n${notice}\n`,
     html: `<!doctype html>
 <html lang="en">
   <head>
@@ -32,7 +51,7 @@ export function renderSignInMessage({code, lifetimeMinutes}: SignInMail): Messag
       </tr>
       <tr>
         <td style="padding:28px 24px;background:#FFFDFB;border:1px solid #E6D8CD;border-radius:20px">
-          <h1 style="margin:0 0 8px;font-size:22px;line-height:26px">Your sign-in code</h1>
+          <h1 style="margin:0 0 8px;font-size:22px;line-height:26px">Your ${wording.name}</h1>
           <p style="margin:0 0 24px;font-size:15px;line-height:21px;color:#665850">${instruction}</p>
           <p style="margin:0;padding:20px 0 20px 8px;background:#2A2420;border-radius:16px;color:#F6EDE6;
               font-size:36px;font-weight:700;letter-spacing:8px;text-align:center">${code}</p>
