@@ -51,7 +51,7 @@ async function renderEditorRoute(): Promise<void> {
   );
 }
 
-it('offers a way back when the open project is deleted', async () => {
+it('shows Go back when the open project is deleted', async () => {
   await renderEditorRoute();
   await screen.findByTestId('canvas-area');
 
@@ -61,7 +61,7 @@ it('offers a way back when the open project is deleted', async () => {
   expect(screen.getByRole('button', {name: 'Go back'})).toBeOnTheScreen();
 });
 
-it('offers a way back when the storage read rejects', async () => {
+it('shows Go back when the storage read rejects', async () => {
   jest.spyOn(context.services.keyValueStorage, 'getMany').mockRejectedValue(new Error('I/O error'));
 
   await renderEditorRoute();
@@ -70,7 +70,7 @@ it('offers a way back when the storage read rejects', async () => {
   expect(screen.getByRole('button', {name: 'Go back'})).toBeOnTheScreen();
 });
 
-it('offers a way back when the record is unreadable', async () => {
+it('shows Go back when the record is unreadable', async () => {
   await context.services.keyValueStorage.setItem(`draft:${projectId}`, '{');
 
   await renderEditorRoute();

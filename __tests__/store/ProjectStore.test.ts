@@ -117,6 +117,10 @@ describe.each([
     expect(context.stores.projects.getEntry(projectId).getState().status).toBe('ready');
   });
 
+  it('passes its parse error to the logger', () => {
+    expect(context.services.logger.logError).toHaveBeenCalledTimes(1);
+  });
+
   it('is reported and never overwritten', async () => {
     const update = context.stores.projects.updateProject('unreadable', project => project);
 
@@ -125,7 +129,7 @@ describe.each([
   });
 });
 
-describe('an op on a full device', () => {
+describe('an op whose write fails with storage_full', () => {
   beforeEach(async () => {
     context.services.keyValueStorage.isFull = true;
     await commitEdit(context, projectId, SEPIA_EDIT);

@@ -40,6 +40,12 @@ it('makes the picture of a saved project its saved version', () => {
   expect(hasUnsavedChanges(project)).toBe(false);
 });
 
+it('keeps the date that Prints showed', () => {
+  expect(migrateRecord({createdAt: '2027-01-02T09:00:00.000Z'}).savedAt).toBe(
+    '2027-01-02T09:00:00.000Z',
+  );
+});
+
 it('gives a draft no saved version', () => {
   expect(migrateRecord({savedAt: null}).savedVersion).toBeNull();
 });

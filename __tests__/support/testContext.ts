@@ -1,4 +1,4 @@
-import {type ProjectIndex, readProjectIndex} from '../../src/store/projectRecords';
+import {type ProjectIndex, readProjectIndex} from '../../src/store/projectIndex';
 import type {AppContext} from '../../src/workflows/AppContext';
 import {createAppContext} from '../../src/workflows/createAppContext';
 import {importPhoto} from '../../src/workflows/projects/importPhoto';
@@ -18,8 +18,8 @@ export function relaunchApp(context: TestContext): Promise<TestContext> {
 }
 
 /** Returns the project ids that a new launch finds in storage. */
-export function readStoredIndex({services}: TestContext): Promise<ProjectIndex> {
-  return readProjectIndex(services.keyValueStorage);
+export async function readStoredIndex({services}: TestContext): Promise<ProjectIndex> {
+  return readProjectIndex(services.keyValueStorage, await services.keyValueStorage.getAllKeys());
 }
 
 export function getToastTitle({stores}: TestContext): string | undefined {

@@ -27,7 +27,7 @@ export function ThumbnailImage({
     return <Pulse style={tileStyle} />;
   }
   if (thumbnail.status !== 'ready') {
-    const icon = thumbnail.status === 'damaged' ? 'alert-circle-outline' : 'image-outline';
+    const icon = thumbnail.status === 'unreadable' ? 'alert-circle-outline' : 'image-outline';
     return (
       <View style={tileStyle}>
         <Icon name={icon} size={Math.min(size.width / 2, 36)} color="textSecondary" />

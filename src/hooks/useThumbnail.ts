@@ -1,21 +1,22 @@
 import {useIsFocused} from '@react-navigation/native';
 import {useQuery} from '@tanstack/react-query';
+import {getErrorCode} from '../api/getErrorCode';
 import type {Size} from '../project/geometry';
 import {getSavedEdits} from '../project/project';
 import {useAppContext} from '../providers/AppContextProvider';
 import {computeSceneSize} from '../renderer/scene';
-import {DeviceError} from '../services/DeviceError';
 import type {ProjectEntry} from '../store/ProjectStore';
 import {prepareThumbnail} from '../workflows/images/prepareThumbnail';
 
-/** A `failed` thumbnail belongs to a project that still opens. A `damaged` project does not open. */
+/** A `failed` thumbnail belongs to a project that still opens. An `unreadable` project does not open. */
 export type Thumbnail =
   | {status: 'loading' | 'failed'}
-  | {status: 'damaged'; error: DeviceError}
+  | {status: 'unreadable'; error: unknown}
   | {status: 'ready'; uri: string; size: Size};
 
 /** Keeps the project's thumbnail current while the screen is focused. */
-export function useThumbnail(projectId: string, {status, project}: ProjectEntry): Thumbnail {
+export function useThumbnail(projectId: string, entry: ProjectEntry): Thumbnail {
+  const {status, project} = entry;
   const context = useAppContext();
   const isFocused = useIsFocused();
   const {error} = useQuery({
@@ -25,12 +26,11 @@ export function useThumbnail(projectId: string, {status, project}: ProjectEntry)
     gcTime: 0,
   });
 
-  if (status === 'unreadable') {
-    const message = `project ${projectId} has status ${status}`;
-    return {status: 'damaged', error: new DeviceError('project_unreadable', message)};
+  if (entry.status === 'unreadable') {
+    return entry;
   }
-  if (error instanceof DeviceError && error.code === 'file_missing') {
-    return {status: 'damaged', error};
+  if (getErrorCode(error) === 'file_missing') {
+    return {status: 'unreadable', error};
   }
   // Until the first render, `thumbnailUri` names the preview, which is too large for a list.
   if (!project || project.thumbnailUri === project.previewUri) {

@@ -12,6 +12,7 @@ import {getVisibleEdits, type VisibleEdits} from './visibleEdits';
 import {wallClockTimeSchema} from './wallClockTime';
 
 const versionSchema = z.object({baseState: editStateSchema, ops: z.array(opSchema)});
+export type ProjectVersion = z.infer<typeof versionSchema>;
 
 /** The stored record. Every URI in it is a path relative to the documents directory. */
 export const projectSchema = z.object({

@@ -7,7 +7,7 @@ import {computeCroppedSize, isSameRegion} from './crop';
 import {type EditState, getEditState} from './editState';
 import {appendOp} from './history';
 import {createAiOp, isAiOp, type Op} from './op';
-import {type Project, updateHistory} from './project';
+import {getSavedEdits, type Project, type ProjectVersion, updateHistory} from './project';
 import {getSourceCrop, getVisibleEdits, type VisibleEdits} from './visibleEdits';
 
 export function getBaseResult(project: Project): AiResult | undefined {
@@ -66,14 +66,28 @@ export function markBaseResultSeen(project: Project): Project {
   return {...project, aiResults};
 }
 
-/** Removes the result at `path`, and every op that makes it the base. */
+export function isShownBySavedVersion(project: Project, path: string): boolean {
+  return project.savedVersion !== null && getSavedEdits(project).base.path === path;
+}
+
+/**
+ * Removes the result at `path`, and every op that makes it the base. Returns `project` unchanged
+ * when its saved version shows that result, because only Save changes a print.
+ */
 export function removeResult(project: Project, path: string): Project {
-  const aiResults = project.aiResults.filter(result => result.path !== path);
+  if (isShownBySavedVersion(project, path)) {
+    return project;
+  }
   const isKept = (op: Op): boolean => !isAiOp(op) || op.resultUri !== path;
-  return updateHistory({...project, aiResults}, ({baseState, ops, redo, ...images}) => ({
-    ...images,
+  const removeFromVersion = ({baseState, ops}: ProjectVersion): ProjectVersion => ({
     baseState: baseState.resultPath === path ? {...baseState, resultPath: null} : baseState,
     ops: ops.filter(isKept),
-    redo: redo.filter(isKept),
+  });
+  const aiResults = project.aiResults.filter(result => result.path !== path);
+  const savedVersion = project.savedVersion && removeFromVersion(project.savedVersion);
+  return updateHistory({...project, aiResults, savedVersion}, history => ({
+    ...history,
+    ...removeFromVersion(history),
+    redo: history.redo.filter(isKept),
   }));
 }

@@ -1,50 +1,65 @@
-import isEqual from 'fast-deep-equal';
 import pLimit from 'p-limit';
 import {createStore, type StoreApi} from 'zustand';
+import {shallow} from 'zustand/shallow';
+import {getErrorCode} from '../api/getErrorCode';
 import type {Project} from '../project/project';
-import {getProjectDirectory, listProjectFiles} from '../project/projectFiles';
+import {listProjectFiles} from '../project/projectFiles';
 import {DeviceError} from '../services/DeviceError';
 import type {Services} from '../services/Services';
 import {
-  deleteProjectRecord,
+  deleteOrphanedFiles,
+  deleteProjectFiles,
+  removeCleanupMarker,
+  writeCleanupMarker,
+} from './cleanupMarkers';
+import {
   type ProjectIndex,
+  readProjectIndex,
+  removeFromProjectIndex,
+  updateProjectIndex,
+  writeProjectOrder,
+} from './projectIndex';
+import {
+  deleteProjectRecord,
+  parseProjectRecord,
   readProjectRecords,
-  sortProjectIds,
   writeProjectRecord,
 } from './projectRecords';
 
 export type ProjectEntry =
-  | {status: 'loading' | 'unreadable' | 'deleted'; project?: undefined}
+  | {status: 'loading' | 'deleted'; project?: undefined}
+  | {status: 'unreadable'; project?: undefined; error: unknown}
   | {status: 'ready'; project: Project};
 
-type ProjectStorage = Pick<Services, 'keyValueStorage' | 'fileStorage'>;
+type ProjectServices = Pick<Services, 'keyValueStorage' | 'fileStorage' | 'logger'>;
+type ProjectUpdate = (project: Project) => Project;
 
-function getIndexMembership(project: Project | undefined): Record<keyof ProjectIndex, boolean> {
-  return {
-    savedIds: Boolean(project?.savedAt),
-    draftIds: project?.savedAt === null,
-    idsWithPendingJobs: Boolean(project?.pendingJobs.length),
-  };
-}
-
-function setMembership(ids: string[], id: string, isMember: boolean): string[] {
-  if (ids.includes(id) === isMember) {
-    return ids;
-  }
-  return isMember ? sortProjectIds([id, ...ids]) : ids.filter(otherId => otherId !== id);
+function createUnreadableError(id: string): DeviceError {
+  return new DeviceError('project_unreadable', `project ${id} has no readable record`);
 }
 
 /** The projects in memory and in storage. Each has its own store, so an edit touches only one. */
 export class ProjectStore {
   readonly index: StoreApi<ProjectIndex>;
-  private readonly storage: ProjectStorage;
+  private readonly services: ProjectServices;
   private readonly entryById = new Map<string, StoreApi<ProjectEntry>>();
   private readonly storedRecordById = new Map<string, Project>();
   private readonly enqueueWrite = pLimit(1);
 
-  constructor(storage: ProjectStorage, index: ProjectIndex) {
-    this.storage = storage;
+  private constructor(services: ProjectServices, index: ProjectIndex) {
+    this.services = services;
     this.index = createStore(() => index);
+  }
+
+  /** Reads the index, and deletes the files that an interrupted import or deletion left. */
+  static async load(services: ProjectServices): Promise<ProjectStore> {
+    const keys = await services.keyValueStorage.getAllKeys();
+    const store = new ProjectStore(
+      services,
+      await readProjectIndex(services.keyValueStorage, keys),
+    );
+    await deleteOrphanedFiles(services, keys).catch(store.logError);
+    return store;
   }
 
   /** The entry's status is `loading` until `loadProjects` or `getProject` has read it. */
@@ -61,16 +76,11 @@ export class ProjectStore {
     if (missingIds.length === 0) {
       return;
     }
-    const records = await readProjectRecords(this.storage.keyValueStorage, missingIds);
+    const records = await readProjectRecords(this.services.keyValueStorage, missingIds);
     for (const [index, id] of missingIds.entries()) {
-      const project = records[index];
-      if (!isLoading(id)) {
-        continue;
+      if (isLoading(id)) {
+        this.getEntry(id).setState(this.parseEntry(id, records[index]));
       }
-      if (project) {
-        this.storedRecordById.set(id, project);
-      }
-      this.getEntry(id).setState(project ? {status: 'ready', project} : {status: 'unreadable'});
     }
   }
 
@@ -80,41 +90,36 @@ export class ProjectStore {
     return this.getLoadedProject(id);
   }
 
-  async addProject(project: Project): Promise<void> {
-    await this.enqueueWrite(() => this.writeProject(project));
-    this.getEntry(project.id).setState({status: 'ready', project});
+  /** `writeFiles` returns the project that names its files. A failure or a kill leaves none. */
+  async addProject(id: string, writeFiles: () => Promise<Project>): Promise<Project> {
+    await writeCleanupMarker(this.services, id);
+    try {
+      const project = await writeFiles();
+      await this.enqueueWrite(() => this.writeProject(project));
+      this.getEntry(id).setState({status: 'ready', project});
+      await removeCleanupMarker(this.services, id).catch(this.logError);
+      return project;
+    } catch (error) {
+      await deleteProjectFiles(this.services, id).catch(this.logError);
+      throw error;
+    }
   }
 
   /**
    * Updates a loaded project in memory at once, and resolves when the record is written. After a
    * failed write the change stays in memory, and the next write includes it.
    */
-  async updateProject(id: string, update: (project: Project) => Project): Promise<void> {
-    this.getEntry(id).setState({status: 'ready', project: update(this.getLoadedProject(id))});
+  async updateProject(id: string, update: ProjectUpdate): Promise<void> {
+    this.updateEntry(id, update);
     await this.writeChanges(id);
   }
 
-  /** Writes the changes that are only in memory because their write failed. Never rejects. */
-  async retryFailedWrites(): Promise<void> {
-    await Promise.allSettled([...this.storedRecordById.keys()].map(id => this.writeChanges(id)));
-  }
-
-  async deleteProject(id: string): Promise<void> {
-    await this.enqueueWrite(async () => {
-      await deleteProjectRecord(this.storage.keyValueStorage, id);
-      this.storedRecordById.delete(id);
-      this.updateIndex(id, undefined);
-      this.getEntry(id).setState({status: 'deleted', project: undefined});
+  /** Unlike `updateProject`, it writes first, so a failed write changes nothing. */
+  updateProjectAtomically(id: string, update: ProjectUpdate): Promise<void> {
+    return this.enqueueWrite(async () => {
+      await this.writeProject(update(this.getLoadedProject(id)));
+      this.updateEntry(id, update);
     });
-    await this.storage.fileStorage.deletePath(getProjectDirectory(id));
-  }
-
-  private getLoadedProject(id: string): Project {
-    const {status, project} = this.getEntry(id).getState();
-    if (!project) {
-      throw new DeviceError('project_unreadable', `project ${id} has status ${status}`);
-    }
-    return project;
   }
 
   /** Resolves once the record holds every change that is in memory. */
@@ -127,14 +132,66 @@ export class ProjectStore {
     });
   }
 
+  /** Writes the changes that are only in memory because their write failed. Never rejects. */
+  async retryFailedWrites(): Promise<void> {
+    const ids = [...this.storedRecordById.keys()];
+    await Promise.all(ids.map(id => this.writeChanges(id).catch(this.logError)));
+  }
+
+  async deleteProject(id: string): Promise<void> {
+    await this.enqueueWrite(async () => {
+      // A deletion must succeed when `storage_full` prevents the marker.
+      await writeCleanupMarker(this.services, id).catch(this.logError);
+      await deleteProjectRecord(this.services.keyValueStorage, id);
+      this.storedRecordById.delete(id);
+      this.index.setState(index => removeFromProjectIndex(index, id));
+      this.getEntry(id).setState({status: 'deleted'}, true);
+    });
+    await deleteProjectFiles(this.services, id);
+  }
+
+  private readonly logError = (error: unknown): void => {
+    if (getErrorCode(error) === 'unexpected') {
+      this.services.logger.logError(error);
+    }
+  };
+
+  private parseEntry(id: string, json: string | null | undefined): ProjectEntry {
+    try {
+      if (json) {
+        const project = parseProjectRecord(json);
+        this.storedRecordById.set(id, project);
+        return {status: 'ready', project};
+      }
+    } catch (error) {
+      this.logError(error);
+    }
+    return {status: 'unreadable', error: createUnreadableError(id)};
+  }
+
+  private getLoadedProject(id: string): Project {
+    const {project} = this.getEntry(id).getState();
+    if (!project) {
+      throw createUnreadableError(id);
+    }
+    return project;
+  }
+
+  private updateEntry(id: string, update: ProjectUpdate): void {
+    this.getEntry(id).setState({status: 'ready', project: update(this.getLoadedProject(id))});
+  }
+
   /** Writes the record, and then deletes the files that only its previous version named. */
   private async writeProject(project: Project): Promise<void> {
+    const {fileStorage, keyValueStorage} = this.services;
     const previous = this.storedRecordById.get(project.id);
-    await writeProjectRecord(this.storage.keyValueStorage, project, previous);
+    const previousIndex = this.index.getState();
+    const index = updateProjectIndex(previousIndex, project, previous);
+    await writeProjectOrder(keyValueStorage, project, index, previousIndex);
+    await writeProjectRecord(keyValueStorage, project, previous);
     this.storedRecordById.set(project.id, project);
-    // An index update scans every id, and most writes are edits that need none.
-    if (!isEqual(getIndexMembership(previous), getIndexMembership(project))) {
-      this.updateIndex(project.id, project);
+    if (!shallow(index, previousIndex)) {
+      this.index.setState(index);
     }
 
     const currentPaths = listProjectFiles(project);
@@ -142,15 +199,6 @@ export class ProjectStore {
       path => !currentPaths.has(path),
     );
     // The change is stored, so a file that cannot be deleted must not report it as failed.
-    await Promise.allSettled(obsoletePaths.map(path => this.storage.fileStorage.deletePath(path)));
-  }
-
-  private updateIndex(id: string, project: Project | undefined): void {
-    const membership = getIndexMembership(project);
-    this.index.setState(({savedIds, draftIds, idsWithPendingJobs}) => ({
-      savedIds: setMembership(savedIds, id, membership.savedIds),
-      draftIds: setMembership(draftIds, id, membership.draftIds),
-      idsWithPendingJobs: setMembership(idsWithPendingJobs, id, membership.idsWithPendingJobs),
-    }));
+    await Promise.all(obsoletePaths.map(path => fileStorage.deletePath(path).catch(this.logError)));
   }
 }

@@ -159,6 +159,8 @@ export function migrateProjectV1(record: ProjectV1): Project {
   const unedited: Project = {
     ...fields,
     schemaVersion: 2,
+    // Version 1 ordered and dated a print by `createdAt`.
+    savedAt: record.savedAt && record.createdAt,
     // Version 1 printed `createdAt` in the phone's time zone.
     capturedAt: formatWallClockTime(new Date(record.createdAt)),
     sourceSize: computeSourceSize(record.baseState),

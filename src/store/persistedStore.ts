@@ -9,7 +9,7 @@ export interface PersistedStore<State> extends Omit<StoreApi<State>, 'setState'>
   resetState(): Promise<void>;
 }
 
-function parseStoredState<State>(json: string, schema: ZodType<State>): State | null {
+export function parseStoredState<State>(json: string, schema: ZodType<State>): State | null {
   try {
     return schema.parse(JSON.parse(json));
   } catch {

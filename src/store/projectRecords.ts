@@ -3,59 +3,36 @@ import type {KeyValueStorage} from '../services/KeyValueStorage';
 import {migrateProjectV1} from './migrateProjectV1';
 import {projectSchemaV1} from './projectSchemaV1';
 
-/** Project ids, newest first. The storage keys alone yield them, so no record is read. */
-export interface ProjectIndex {
-  savedIds: string[];
-  draftIds: string[];
-  idsWithPendingJobs: string[];
+/** A key is one of these and a project id. */
+export const KEY_PREFIXES = {
+  saved: 'project:',
+  draft: 'draft:',
+  /** An empty marker beside a record that has pending jobs. */
+  pendingJobs: 'pendingJobs:',
+  /** An empty marker during an import or a deletion, when files can exist without a record. */
+  cleanup: 'cleanup:',
+};
+
+export function listIds(keys: string[], prefix: string): string[] {
+  return keys.filter(key => key.startsWith(prefix)).map(key => key.slice(prefix.length));
 }
 
-const SAVED_PREFIX = 'project:';
-const DRAFT_PREFIX = 'draft:';
-/** The key of an empty marker beside a record that has pending jobs. */
-const PENDING_JOBS_PREFIX = 'pendingJobs:';
-
-/** Ids are UUIDv7, so their descending order is newest first. */
-export function sortProjectIds(ids: string[]): string[] {
-  return ids.sort().reverse();
+/** Throws when `json` is not a record of a known `schemaVersion`. */
+export function parseProjectRecord(json: string): Project {
+  const record = JSON.parse(json);
+  return projectSchema.parse(
+    record.schemaVersion === 1 ? migrateProjectV1(projectSchemaV1.parse(record)) : record,
+  );
 }
 
-export async function readProjectIndex(storage: KeyValueStorage): Promise<ProjectIndex> {
-  const keys = await storage.getAllKeys();
-  const listIds = (prefix: string): string[] =>
-    sortProjectIds(keys.filter(key => key.startsWith(prefix)).map(key => key.slice(prefix.length)));
-  const savedIds = listIds(SAVED_PREFIX);
-  const savedIdSet = new Set(savedIds);
-  return {
-    savedIds,
-    // Both keys exist when the app was killed during a first save.
-    draftIds: listIds(DRAFT_PREFIX).filter(id => !savedIdSet.has(id)),
-    idsWithPendingJobs: listIds(PENDING_JOBS_PREFIX),
-  };
-}
-
-function parseRecord(json: string): Project | null {
-  try {
-    const record = JSON.parse(json);
-    return projectSchema.parse(
-      record.schemaVersion === 1 ? migrateProjectV1(projectSchemaV1.parse(record)) : record,
-    );
-  } catch {
-    return null;
-  }
-}
-
-/** Returns the records in the order of `ids`, with null for one that is missing or unreadable. */
+/** Returns the JSON of each record in the order of `ids`, with null for a missing one. */
 export async function readProjectRecords(
   storage: KeyValueStorage,
   ids: string[],
-): Promise<(Project | null)[]> {
-  const jsonByKey = await storage.getMany(
-    ids.flatMap(id => [SAVED_PREFIX + id, DRAFT_PREFIX + id]),
-  );
-  return ids.map(id =>
-    parseRecord(jsonByKey[SAVED_PREFIX + id] ?? jsonByKey[DRAFT_PREFIX + id] ?? ''),
-  );
+): Promise<(string | null)[]> {
+  const {saved, draft} = KEY_PREFIXES;
+  const jsonByKey = await storage.getMany(ids.flatMap(id => [saved + id, draft + id]));
+  return ids.map(id => jsonByKey[saved + id] ?? jsonByKey[draft + id] ?? null);
 }
 
 /** Orders its writes so that an interruption loses neither the record nor a pending job. */
@@ -64,20 +41,21 @@ export async function writeProjectRecord(
   project: Project,
   previous: Project | undefined,
 ): Promise<void> {
+  const {saved, draft, pendingJobs} = KEY_PREFIXES;
   const hasPendingJobs = project.pendingJobs.length > 0;
   if (hasPendingJobs) {
-    await storage.setItem(PENDING_JOBS_PREFIX + project.id, '');
+    await storage.setItem(pendingJobs + project.id, '');
   }
-  const prefix = project.savedAt ? SAVED_PREFIX : DRAFT_PREFIX;
-  await storage.setItem(prefix + project.id, JSON.stringify(project));
+  await storage.setItem((project.savedAt ? saved : draft) + project.id, JSON.stringify(project));
   if (project.savedAt && previous?.savedAt === null) {
-    await storage.removeItem(DRAFT_PREFIX + project.id);
+    await storage.removeItem(draft + project.id);
   }
   if (!hasPendingJobs && previous?.pendingJobs.length) {
-    await storage.removeItem(PENDING_JOBS_PREFIX + project.id);
+    await storage.removeItem(pendingJobs + project.id);
   }
 }
 
 export function deleteProjectRecord(storage: KeyValueStorage, id: string): Promise<void> {
-  return storage.removeMany([SAVED_PREFIX + id, DRAFT_PREFIX + id, PENDING_JOBS_PREFIX + id]);
+  const {saved, draft, pendingJobs} = KEY_PREFIXES;
+  return storage.removeMany([saved + id, draft + id, pendingJobs + id]);
 }

@@ -2,7 +2,6 @@ import type {Services} from '../services/Services';
 import {type AiJobStore, createAiJobStore} from './aiJobStore';
 import {type BalanceCacheStore, loadBalanceCacheStore} from './balanceCacheStore';
 import {type BatchStore, loadBatchStore} from './batchStore';
-import {readProjectIndex} from './projectRecords';
 import {ProjectStore} from './ProjectStore';
 import {createPurchaseStore, type PurchaseStore} from './purchaseStore';
 import {loadSessionStore, type SessionStore} from './sessionStore';
@@ -24,10 +23,10 @@ export interface Stores {
 
 export async function loadStores(services: Services): Promise<Stores> {
   const storage = services.keyValueStorage;
-  const [balanceCache, batches, projectIndex, session, settings, shareOptions] = await Promise.all([
+  const [balanceCache, batches, projects, session, settings, shareOptions] = await Promise.all([
     loadBalanceCacheStore(storage),
     loadBatchStore(storage),
-    readProjectIndex(storage),
+    ProjectStore.load(services),
     loadSessionStore(storage),
     loadSettingsStore(storage),
     loadShareOptionsStore(storage),
@@ -36,7 +35,7 @@ export async function loadStores(services: Services): Promise<Stores> {
     aiJobs: createAiJobStore(),
     balanceCache,
     batches,
-    projects: new ProjectStore(services, projectIndex),
+    projects,
     purchases: createPurchaseStore(),
     session,
     settings,

@@ -1,6 +1,6 @@
+import {getErrorCode} from '../api/getErrorCode';
 import {createEditPreset, getPresetName} from '../project/editPreset';
 import {getSavedEdits, type Project} from '../project/project';
-import type {DeviceError} from '../services/DeviceError';
 import {formatCount, formatRelativeDate} from './formatting';
 
 export const DRAFT_TITLE = 'Unsaved edit';
@@ -11,8 +11,8 @@ export function getProjectTitle(project: Project | undefined): string {
 }
 
 /** Short enough for one line of a cell. The actions sheet shows the full message. */
-export function getDamageLabel(error: DeviceError): string {
-  return error.code === 'file_missing' ? 'Photo file missing' : "Can't be opened";
+export function getUnreadableLabel(error: unknown): string {
+  return getErrorCode(error) === 'file_missing' ? 'Photo file missing' : "Can't be opened";
 }
 
 /** `project` is undefined while its record loads. */

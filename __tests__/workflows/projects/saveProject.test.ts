@@ -1,5 +1,5 @@
 import {DeviceError} from '../../../src/services/DeviceError';
-import type {ProjectIndex} from '../../../src/store/projectRecords';
+import type {ProjectIndex} from '../../../src/store/projectIndex';
 import {exportProject, refreshThumbnail} from '../../../src/workflows/images/renderProject';
 import {commitEdit} from '../../../src/workflows/projects/editProject';
 import {saveProject} from '../../../src/workflows/projects/saveProject';
@@ -91,7 +91,7 @@ describe('a saved project that is edited again', () => {
     expect(context.services.gallery.saveImage).toHaveBeenCalledTimes(1);
   });
 
-  it('is unchanged by a save on a full device', async () => {
+  it('is unchanged by a save that fails with storage_full', async () => {
     const {fileStorage, keyValueStorage} = context.services;
     const listStoredData = (): unknown[] => [
       ...fileStorage.fileByPath.keys(),

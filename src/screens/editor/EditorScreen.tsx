@@ -1,8 +1,7 @@
 import {type StaticScreenProps, useNavigation} from '@react-navigation/native';
-import {useQuery} from '@tanstack/react-query';
 import {type ReactNode, useEffect} from 'react';
-import {useStore} from 'zustand';
 import {Screen} from '../../components/Screen';
+import {useProject} from '../../hooks/useProject';
 import {useAppContext} from '../../providers/AppContextProvider';
 import {closeProject} from '../../workflows/projects/closeProject';
 import {showErrorToast} from '../../workflows/toasts';
@@ -15,14 +14,7 @@ export function EditorScreen({route}: EditorScreenProps): ReactNode {
   const {projectId} = route.params;
   const context = useAppContext();
   const navigation = useNavigation();
-  const {projects} = context.stores;
-  const {status, project} = useStore(projects.getEntry(projectId));
-  const {error: loadError} = useQuery({
-    queryKey: ['editorProject', projectId],
-    queryFn: () => projects.getProject(projectId),
-    staleTime: 'static',
-    gcTime: 0,
-  });
+  const entry = useProject(projectId);
 
   // The project closes after the exit transition, and not when an error unmounts the screen.
   useEffect(() => {
@@ -36,20 +28,11 @@ export function EditorScreen({route}: EditorScreenProps): ReactNode {
     };
   }, [context, navigation, projectId]);
 
-  if (project) {
-    return (
-      <Screen>
-        <Editor project={project} />
-      </Screen>
-    );
-  }
   return (
     <Screen>
-      {status === 'deleted' ? (
-        <ProjectDeletedState />
-      ) : (
-        loadError && <ProjectErrorState error={loadError} />
-      )}
+      {entry.status === 'ready' && <Editor project={entry.project} />}
+      {entry.status === 'unreadable' && <ProjectErrorState error={entry.error} />}
+      {entry.status === 'deleted' && <ProjectDeletedState />}
     </Screen>
   );
 }

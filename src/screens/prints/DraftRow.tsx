@@ -1,18 +1,18 @@
 import type {ReactNode} from 'react';
 import {StyleSheet} from 'react-native';
 import {Card} from '../../components/Card';
+import {useProject} from '../../hooks/useProject';
 import {useThumbnail} from '../../hooks/useThumbnail';
-import {describeDraft, DRAFT_TITLE, getDamageLabel} from '../../text/projectText';
+import {describeDraft, DRAFT_TITLE, getUnreadableLabel} from '../../text/projectText';
 import {GRID_GAP, SPACING} from '../../theme/layout';
 import {ProjectButton, type ProjectItemProps} from './ProjectButton';
 import {ThumbnailRow} from './ThumbnailRow';
-import {usePagedProject} from './usePagedProject';
 
 export function DraftRow({projectId, pageIds, onShowActions}: ProjectItemProps): ReactNode {
-  const entry = usePagedProject(projectId, pageIds);
+  const entry = useProject(projectId, pageIds);
   const thumbnail = useThumbnail(projectId, entry);
-  const isDamaged = thumbnail.status === 'damaged';
-  const detail = isDamaged ? getDamageLabel(thumbnail.error) : describeDraft(entry.project);
+  const isUnreadable = thumbnail.status === 'unreadable';
+  const detail = isUnreadable ? getUnreadableLabel(thumbnail.error) : describeDraft(entry.project);
   return (
     <Card style={styles.card}>
       <ProjectButton
@@ -20,7 +20,7 @@ export function DraftRow({projectId, pageIds, onShowActions}: ProjectItemProps):
         projectId={projectId}
         title={DRAFT_TITLE}
         detail={detail}
-        isDamaged={isDamaged}
+        isUnreadable={isUnreadable}
         onShowActions={onShowActions}
         style={styles.button}
       >

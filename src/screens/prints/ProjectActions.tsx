@@ -77,7 +77,7 @@ export function ProjectActions({
   return (
     <>
       <Sheet label="Actions" isVisible={isVisible} onClose={onClose}>
-        {thumbnail.status === 'damaged' ? (
+        {thumbnail.status === 'unreadable' ? (
           <Notice tone="error" {...getErrorMessage(thumbnail.error)} />
         ) : (
           <>

@@ -14,7 +14,7 @@ export interface ProjectItemProps {
 interface ProjectButtonProps extends PropsWithChildren, Omit<ProjectItemProps, 'pageIds'> {
   title: string;
   detail: string;
-  isDamaged: boolean;
+  isUnreadable: boolean;
   testID: string;
   style?: StyleProp<ViewStyle>;
   actionsButtonStyle?: StyleProp<ViewStyle>;
@@ -25,7 +25,7 @@ export function ProjectButton({
   projectId,
   title,
   detail,
-  isDamaged,
+  isUnreadable,
   actionsButtonStyle,
   onShowActions,
   children,
@@ -44,7 +44,7 @@ export function ProjectButton({
       <PressableScale
         {...pressableProps}
         aria-label={`${title}. ${detail}`}
-        onPress={isDamaged ? showActions : () => navigation.navigate('Editor', {projectId})}
+        onPress={isUnreadable ? showActions : () => navigation.navigate('Editor', {projectId})}
         onLongPress={showActions}
       >
         {children}

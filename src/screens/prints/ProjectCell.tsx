@@ -4,25 +4,25 @@ import {useSafeAreaFrame} from 'react-native-safe-area-context';
 import {AppText} from '../../components/AppText';
 import {Pulse} from '../../components/Pulse';
 import {ThumbnailImage} from '../../components/ThumbnailImage';
+import {useProject} from '../../hooks/useProject';
 import {useThumbnail} from '../../hooks/useThumbnail';
 import {formatRelativeDate} from '../../text/formatting';
-import {getDamageLabel, getProjectTitle} from '../../text/projectText';
+import {getProjectTitle, getUnreadableLabel} from '../../text/projectText';
 import {GRID_GAP, PAGE_MARGIN, RADIUS, SPACING} from '../../theme/layout';
 import {ProjectButton, type ProjectItemProps} from './ProjectButton';
-import {usePagedProject} from './usePagedProject';
 
 export const COLUMN_COUNT = 2;
 const TILE_ASPECT_RATIO = 0.93;
 
 export function ProjectCell({projectId, pageIds, onShowActions}: ProjectItemProps): ReactNode {
-  const entry = usePagedProject(projectId, pageIds);
+  const entry = useProject(projectId, pageIds);
   const thumbnail = useThumbnail(projectId, entry);
   const width = (useSafeAreaFrame().width - 2 * PAGE_MARGIN + GRID_GAP) / COLUMN_COUNT - GRID_GAP;
-  const isDamaged = thumbnail.status === 'damaged';
+  const isUnreadable = thumbnail.status === 'unreadable';
   const title = getProjectTitle(entry.project);
-  const detail = isDamaged
-    ? getDamageLabel(thumbnail.error)
-    : entry.project && formatRelativeDate(entry.project.createdAt);
+  const detail = isUnreadable
+    ? getUnreadableLabel(thumbnail.error)
+    : entry.project && formatRelativeDate(entry.project.savedAt ?? entry.project.updatedAt);
   const tile = (
     <ThumbnailImage
       thumbnail={thumbnail}
@@ -48,7 +48,7 @@ export function ProjectCell({projectId, pageIds, onShowActions}: ProjectItemProp
         projectId={projectId}
         title={title}
         detail={detail}
-        isDamaged={isDamaged}
+        isUnreadable={isUnreadable}
         onShowActions={onShowActions}
         actionsButtonStyle={styles.actionsButton}
       >
@@ -58,7 +58,7 @@ export function ProjectCell({projectId, pageIds, onShowActions}: ProjectItemProp
         </AppText>
         <AppText
           variant="caption"
-          color={isDamaged ? 'error' : 'textSecondary'}
+          color={isUnreadable ? 'error' : 'textSecondary'}
           style={styles.detail}
         >
           {detail}

@@ -8,12 +8,18 @@ import {BatchRow} from './BatchRow';
 import {DraftRow} from './DraftRow';
 import {DraftsHeader} from './DraftsHeader';
 import {COLUMN_COUNT, ProjectCell} from './ProjectCell';
-import {getPageIds} from './usePagedProject';
 
 const COLLAPSED_DRAFT_COUNT = 2;
 /** These two bound the mounted cells, and so the decoded thumbnails. */
 const DRAW_DISTANCE = 250;
 const MAX_RECYCLED_CELL_COUNT = 6;
+const PAGE_SIZE = 30;
+
+/** Returns the ids of the page that holds `index`. */
+function getPageIds(projectIds: string[], index: number): string[] {
+  const startIndex = index - (index % PAGE_SIZE);
+  return projectIds.slice(startIndex, startIndex + PAGE_SIZE);
+}
 
 interface ProjectListProps {
   batch: Batch | null;

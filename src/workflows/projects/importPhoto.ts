@@ -2,7 +2,7 @@ import {Skia} from '@shopify/react-native-skia';
 import {v7 as createUuid} from 'uuid';
 import {computeDownscaleFactor, scaleSize, type Size} from '../../project/geometry';
 import {createProject, type Project} from '../../project/project';
-import {getProjectDirectory, getProjectFilePath} from '../../project/projectFiles';
+import {getProjectFilePath} from '../../project/projectFiles';
 import {formatWallClockTime} from '../../project/wallClockTime';
 import {DeviceError} from '../../services/DeviceError';
 import type {ImageEncoding, SourcePhoto, TemporaryImage} from '../../services/imaging';
@@ -109,18 +109,14 @@ export async function importPhoto(
   const {fileStorage} = context.services;
   try {
     assertWithinInputLimits(photo);
-    const project = await context.enqueueImageTask(async () => {
+    const writeFiles = async (): Promise<Project> => {
       const sourceUri = getProjectFilePath(id, 'source');
       const sourceSize = await writeSource(context, photo, sourceUri);
       const previewUri = await writePreview(context, id, sourceUri, sourceSize);
       const capturedAt = formatWallClockTime(new Date());
       return createProject({id, sourceType, capturedAt, sourceUri, previewUri}, sourceSize);
-    });
-    await context.stores.projects.addProject(project);
-    return project;
-  } catch (error) {
-    await fileStorage.deletePath(getProjectDirectory(id));
-    throw error;
+    };
+    return await context.stores.projects.addProject(id, () => context.enqueueImageTask(writeFiles));
   } finally {
     await fileStorage.deleteTemporaryFile(photo.uri);
   }

@@ -1,4 +1,5 @@
 import {saveWorkingVersion} from '../../project/project';
+import {markBaseResultSeen} from '../../project/projectResults';
 import type {AppContext} from '../AppContext';
 import {
   type ExportedImage,
@@ -24,8 +25,8 @@ export function markProjectSaved(context: AppContext, projectId: string): Promis
     const thumbnailUri = hasCurrentThumbnail(saved)
       ? saved.thumbnailUri
       : await writeThumbnail(context, saved);
-    await projects.updateProject(projectId, latest => ({
-      ...latest,
+    await projects.updateProjectAtomically(projectId, latest => ({
+      ...markBaseResultSeen(latest),
       savedAt,
       savedVersion,
       thumbnailUri,

@@ -8,7 +8,7 @@ import {ListRow} from '../../../components/ListRow';
 import {Sheet} from '../../../components/Sheet';
 import type {AiResult} from '../../../project/aiResult';
 import type {Project} from '../../../project/project';
-import {removeResult} from '../../../project/projectResults';
+import {isShownBySavedVersion, removeResult} from '../../../project/projectResults';
 import {useAppContext} from '../../../providers/AppContextProvider';
 import {describeTake, getResultName} from '../../../text/aiJobText';
 import {formatPixelSize, formatRelativeDate} from '../../../text/formatting';
@@ -61,12 +61,20 @@ export function ResultMenu({project, result}: ResultMenuProps): ReactNode {
             hasChevron
             onPress={() => setOpenSheet('report')}
           />
-          <ListRow
-            icon="trash-outline"
-            title="Delete this result"
-            isDestructive
-            onPress={() => setOpenSheet('delete')}
-          />
+          {isShownBySavedVersion(project, result.path) ? (
+            <ListRow
+              icon="lock-closed-outline"
+              title="Your saved print uses this result"
+              detail="To delete it, choose another result and save first."
+            />
+          ) : (
+            <ListRow
+              icon="trash-outline"
+              title="Delete this result"
+              isDestructive
+              onPress={() => setOpenSheet('delete')}
+            />
+          )}
         </ListCard>
       </Sheet>
       <Sheet label="Report this result" isVisible={openSheet === 'report'} onClose={closeSheet}>
