@@ -61,6 +61,7 @@ it('copies the ratio of a crop, centred and without its rotation', () => {
     ratio: '1:1',
     rect: {x: 0.25, y: 0, w: 0.5, h: 1},
     quarterTurnCount: 0,
+    straightenDegrees: 0,
     isFlipped: false,
   });
 });

@@ -151,7 +151,7 @@ it('moves a sticker through its accessibility action', async () => {
 it('commits two crop drags as one op on Done', async () => {
   await openCrop();
   await performDrag('crop-pan', {x: 24, y: 24}, {x: 50, y: 0});
-  await performDrag('crop-pan', {x: 224, y: 224}, {x: 0, y: -100});
+  await performDrag('crop-pan', {x: 124, y: 224}, {x: 0, y: -100});
 
   await pressButton('Done');
 

@@ -26,10 +26,15 @@ it('keeps the picture', () => {
       size: {width: 2048, height: 2048},
       aestheticId: 'movie-still',
     },
-    crop: {rect: {x: 0, y: 0, w: 1, h: 1}, quarterTurnCount: 0, isFlipped: false},
+    crop: {
+      rect: {x: 0, y: 0, w: 1, h: 1},
+      quarterTurnCount: 0,
+      straightenDegrees: 0,
+      isFlipped: false,
+    },
     filter: {filterId: 'sepia', strength: 80, grain: 0, isGrainCustom: false},
     adjust: {exposure: -5, warmth: 40, contrast: 10, saturation: 0},
-    stickers: [{stickerId: 'daisy', x: 0.2, y: 0.8, scale: 1.5, rotation: -0.4}],
+    stickers: [{stickerId: 'daisy', anchor: 'output', x: 0.2, y: 0.8, scale: 1.5, rotation: -0.4}],
   });
 });
 

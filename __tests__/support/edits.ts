@@ -23,6 +23,7 @@ export function createStickerParams(overrides: Partial<StickerParams> = {}): Sti
   return {
     instanceId: 'first',
     stickerId: 'heart',
+    anchor: 'output',
     x: 0.5,
     y: 0.5,
     scale: 1,
@@ -44,9 +45,10 @@ export async function commitCrop(
   projectId: string,
   crop: Partial<Crop>,
 ): Promise<void> {
-  const {base} = getWorkingEdits(await context.stores.projects.getProject(projectId));
+  const project = await context.stores.projects.getProject(projectId);
+  const {base} = getWorkingEdits(project);
   await commitEdit(context, projectId, {
     kind: 'crop',
-    params: composeCrops(base.sourceRegion, {...NO_CROP, ...crop}),
+    params: composeCrops(base.sourceRegion, {...NO_CROP, ...crop}, project.sourceSize),
   });
 }

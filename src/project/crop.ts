@@ -1,107 +1,95 @@
+import isEqual from 'fast-deep-equal';
 import {ASPECT_RATIOS} from '../catalog/cropRatios';
-import type {Crop, NormalizedRect} from './cropParams';
-import {clamp, type Rect, type Size} from './geometry';
+import {
+  computeBoxMatrix,
+  convertToBox,
+  convertToCrop,
+  type CropBox,
+  listEdgeDistances,
+  roundOffError,
+} from './cropBox';
+import {type Crop, MAX_STRAIGHTEN_DEGREES, NO_CROP} from './cropParams';
+import {clamp, type Rect, rotateSize, scaleSize, type Size} from './geometry';
+import {invertMatrix, transformPoint} from './matrix';
 
 /** Far below one pixel of the largest photo, and far above floating-point error. */
 const ROUNDING_TOLERANCE = 1e-6;
 
-type Orientation = Pick<Crop, 'quarterTurnCount' | 'isFlipped'>;
-
-function mirrorRect(rect: NormalizedRect): NormalizedRect {
-  'worklet';
-  return {...rect, x: 1 - rect.x - rect.w};
+/** Adds `sign` times the rotation of `other`. An angle beyond the limit becomes a quarter turn. */
+function addRotation(box: CropBox, other: CropBox, sign: number): CropBox {
+  const degrees = roundOffError(box.straightenDegrees + sign * other.straightenDegrees);
+  const carry = Math.abs(degrees) > MAX_STRAIGHTEN_DEGREES ? Math.sign(degrees) : 0;
+  return {
+    ...box,
+    quarterTurnCount: (box.quarterTurnCount + sign * other.quarterTurnCount + carry + 4) % 4,
+    straightenDegrees: roundOffError(degrees - 90 * carry),
+  };
 }
 
-function rotateRect(rect: NormalizedRect, quarterTurnCount: number): NormalizedRect {
-  'worklet';
-  let rotated = rect;
-  for (let turnIndex = 0; turnIndex < quarterTurnCount; turnIndex++) {
-    rotated = {x: 1 - rotated.y - rotated.h, y: rotated.x, w: rotated.h, h: rotated.w};
+/** Returns the single crop of an image of `imageSize` that equals `first` followed by `second`. */
+export function composeCrops(first: Crop, second: Crop, imageSize: Size): Crop {
+  if (isEqual(first, NO_CROP)) {
+    return second;
   }
-  return rotated;
-}
-
-/** Maps a rect of the upright image to the image after its flip and rotation. */
-export function convertToOrientedRect(
-  uprightRect: NormalizedRect,
-  orientation: Orientation,
-): NormalizedRect {
-  'worklet';
-  const mirrored = orientation.isFlipped ? mirrorRect(uprightRect) : uprightRect;
-  return rotateRect(mirrored, orientation.quarterTurnCount);
-}
-
-/** The inverse of `convertToOrientedRect`. */
-export function convertToUprightRect(
-  orientedRect: NormalizedRect,
-  orientation: Orientation,
-): NormalizedRect {
-  'worklet';
-  const unrotated = rotateRect(orientedRect, (4 - orientation.quarterTurnCount) % 4);
-  return orientation.isFlipped ? mirrorRect(unrotated) : unrotated;
-}
-
-export function rotateSize(size: Size, quarterTurnCount: number): Size {
-  'worklet';
-  const {width, height} = size;
-  return quarterTurnCount % 2 === 0 ? {width, height} : {width: height, height: width};
-}
-
-/** Returns the single crop that equals `first` followed by `second`. */
-export function composeCrops(first: Crop, second: Crop): Crop {
-  const inner = convertToUprightRect(second.rect, first);
-  // A mirror reverses the direction of the rotation before it.
-  const firstTurnCount = second.isFlipped ? 4 - first.quarterTurnCount : first.quarterTurnCount;
-  return {
-    ratio: second.ratio,
-    rect: {
-      x: first.rect.x + inner.x * first.rect.w,
-      y: first.rect.y + inner.y * first.rect.h,
-      w: inner.w * first.rect.w,
-      h: inner.h * first.rect.h,
-    },
-    quarterTurnCount: (firstTurnCount + second.quarterTurnCount) % 4,
-    isFlipped: first.isFlipped !== second.isFlipped,
+  const outer = convertToBox(first, imageSize);
+  const inner = convertToBox(second, outer.size);
+  const composed = {
+    // A mirror reverses the direction of the rotation before it.
+    ...addRotation(inner, outer, inner.isFlipped ? -1 : 1),
+    center: transformPoint(invertMatrix(computeBoxMatrix(outer)), inner.center),
+    isFlipped: outer.isFlipped !== inner.isFlipped,
   };
+  return convertToCrop(composed, imageSize);
 }
 
-/** The inverse of `composeCrops`: returns the crop that yields `crop` when it follows `region`. */
-export function computeRelativeCrop(region: Crop, crop: Crop): Crop {
-  const isFlipped = region.isFlipped !== crop.isFlipped;
-  const regionTurnCount = isFlipped ? 4 - region.quarterTurnCount : region.quarterTurnCount;
-  const inner = {
-    x: (crop.rect.x - region.rect.x) / region.rect.w,
-    y: (crop.rect.y - region.rect.y) / region.rect.h,
-    w: crop.rect.w / region.rect.w,
-    h: crop.rect.h / region.rect.h,
-  };
+function computeRelativeBox(outer: CropBox, inner: CropBox): CropBox {
+  const isFlipped = outer.isFlipped !== inner.isFlipped;
   return {
-    ratio: crop.ratio,
-    rect: convertToOrientedRect(inner, region),
-    quarterTurnCount: (crop.quarterTurnCount + 4 - regionTurnCount) % 4,
+    ...addRotation(inner, outer, isFlipped ? 1 : -1),
+    center: transformPoint(computeBoxMatrix(outer), inner.center),
     isFlipped,
   };
 }
 
+/** The inverse of `composeCrops`: returns the crop that yields `crop` when it follows `region`. */
+export function computeRelativeCrop(region: Crop, crop: Crop, imageSize: Size): Crop {
+  if (isEqual(region, NO_CROP)) {
+    return crop;
+  }
+  const outer = convertToBox(region, imageSize);
+  return convertToCrop(computeRelativeBox(outer, convertToBox(crop, imageSize)), outer.size);
+}
+
 /** True when `region` shows everything that `crop` shows. Both are crops of one image. */
-export function containsCrop({rect: outer}: Crop, {rect: inner}: Crop): boolean {
-  const overhang = Math.max(
-    outer.x - inner.x,
-    outer.y - inner.y,
-    inner.x + inner.w - outer.x - outer.w,
-    inner.y + inner.h - outer.y - outer.h,
+export function containsCrop(region: Crop, crop: Crop, imageSize: Size): boolean {
+  const outer = convertToBox(region, imageSize);
+  const inner = computeRelativeBox(outer, convertToBox(crop, imageSize));
+  const tolerancePx = ROUNDING_TOLERANCE * Math.max(imageSize.width, imageSize.height);
+  return listEdgeDistances(inner, outer.size).every(distance => distance > -tolerancePx);
+}
+
+/** True when two crops of one image keep the same rect, whatever their orientation. */
+export function hasSameRect({rect: first}: Crop, {rect: second}: Crop): boolean {
+  return (['x', 'y', 'w', 'h'] as const).every(
+    key => Math.abs(first[key] - second[key]) < ROUNDING_TOLERANCE,
   );
-  return overhang < ROUNDING_TOLERANCE;
 }
 
 /** True when two crops of one image give the same picture. */
 export function isSameRegion(first: Crop, second: Crop): boolean {
   return (
     first.quarterTurnCount === second.quarterTurnCount &&
+    first.straightenDegrees === second.straightenDegrees &&
     first.isFlipped === second.isFlipped &&
-    containsCrop(first, second) &&
-    containsCrop(second, first)
+    hasSameRect(first, second)
   );
+}
+
+/** Returns the size, not rounded, of the image whose `region` has `regionSize`. */
+export function computeUncroppedSize(region: Crop, regionSize: Size): Size {
+  'worklet';
+  const {width, height} = rotateSize(regionSize, region.quarterTurnCount);
+  return {width: width / region.rect.w, height: height / region.rect.h};
 }
 
 /** Derives the short edge from the rounded long edge, which keeps the ratio within a pixel. */
@@ -117,15 +105,11 @@ function roundToRatio(size: Size, aspectRatio: number | null): Size {
     : {width: Math.round(height * aspectRatio), height};
 }
 
-/** Returns the whole pixels that `crop` keeps of an upright image of `imageSize`. */
+/** Returns the whole pixels that `crop`, which is not straightened, keeps of an upright image. */
 export function computePixelRect(crop: Crop, imageSize: Size): Rect {
   'worklet';
   const {rect, quarterTurnCount} = crop;
-  const exactSize = {width: rect.w * imageSize.width, height: rect.h * imageSize.height};
-  const outputSize = roundToRatio(
-    rotateSize(exactSize, quarterTurnCount),
-    ASPECT_RATIOS[crop.ratio],
-  );
+  const outputSize = roundToRatio(convertToBox(crop, imageSize).size, ASPECT_RATIOS[crop.ratio]);
   const uprightSize = rotateSize(outputSize, quarterTurnCount);
   const width = clamp(uprightSize.width, 1, imageSize.width);
   const height = clamp(uprightSize.height, 1, imageSize.height);
@@ -140,5 +124,7 @@ export function computePixelRect(crop: Crop, imageSize: Size): Rect {
 /** Returns the pixel size of the result of `crop`. */
 export function computeCroppedSize(crop: Crop, imageSize: Size): Size {
   'worklet';
-  return rotateSize(computePixelRect(crop, imageSize), crop.quarterTurnCount);
+  return crop.straightenDegrees === 0
+    ? rotateSize(computePixelRect(crop, imageSize), crop.quarterTurnCount)
+    : scaleSize(roundToRatio(convertToBox(crop, imageSize).size, ASPECT_RATIOS[crop.ratio]), 1);
 }

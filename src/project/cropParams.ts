@@ -3,9 +3,13 @@ import {CROP_RATIOS} from '../catalog/cropRatios';
 
 export const sizeSchema = z.object({width: z.int().positive(), height: z.int().positive()});
 
+export const MAX_STRAIGHTEN_DEGREES = 45;
+
 /**
- * The image is cut to `rect`, which is normalized to the upright base, then mirrored horizontally
- * if `isFlipped`, then rotated clockwise. `ratio` describes the result.
+ * The image is mirrored horizontally if `isFlipped`, and rotated clockwise by the quarter turns
+ * and `straightenDegrees`. `rect`, normalized to the upright image, is the part that is kept when
+ * `straightenDegrees` is 0. Otherwise the image turns about the centre of `rect`.
+ * `ratio` describes the result.
  */
 export const cropSchema = z.object({
   ratio: z.enum(CROP_RATIOS),
@@ -16,6 +20,7 @@ export const cropSchema = z.object({
     h: z.number().positive(),
   }),
   quarterTurnCount: z.int().min(0).max(3),
+  straightenDegrees: z.number().min(-MAX_STRAIGHTEN_DEGREES).max(MAX_STRAIGHTEN_DEGREES),
   isFlipped: z.boolean(),
 });
 export type Crop = z.infer<typeof cropSchema>;
@@ -24,5 +29,6 @@ export const NO_CROP: Crop = {
   ratio: 'free',
   rect: {x: 0, y: 0, w: 1, h: 1},
   quarterTurnCount: 0,
+  straightenDegrees: 0,
   isFlipped: false,
 };

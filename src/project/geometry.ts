@@ -55,3 +55,9 @@ export function rotatePoint(point: Point, radians: number): Point {
   const sine = Math.sin(radians);
   return {x: point.x * cosine - point.y * sine, y: point.x * sine + point.y * cosine};
 }
+
+export function rotateSize(size: Size, quarterTurnCount: number): Size {
+  'worklet';
+  const {width, height} = size;
+  return quarterTurnCount % 2 === 0 ? {width, height} : {width: height, height: width};
+}

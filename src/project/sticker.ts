@@ -17,7 +17,15 @@ const START_OFFSETS = [0, 0.08, -0.08, 0.16, -0.16];
 
 export function createSticker(stickerId: StickerId, existingCount: number): StickerParams {
   const position = 0.5 + (START_OFFSETS[existingCount % START_OFFSETS.length] ?? 0);
-  return {instanceId: createUuid(), stickerId, x: position, y: position, scale: 1, rotation: 0};
+  return {
+    instanceId: createUuid(),
+    stickerId,
+    anchor: 'output',
+    x: position,
+    y: position,
+    scale: 1,
+    rotation: 0,
+  };
 }
 
 /** Returns the edge of the sticker's square, in the units of `outputSize`. */

@@ -53,7 +53,7 @@ export function getImpliedBorderId(aestheticId: AestheticId | null): BorderChoic
 /** Returns the part of the source photo that shows: the crop, if the base covers it. */
 export function getSourceCrop(images: BaseImages, {resultPath, crop}: EditState): Crop {
   const {sourceRegion} = getBaseImage(images, resultPath);
-  return containsCrop(sourceRegion, crop) ? crop : sourceRegion;
+  return containsCrop(sourceRegion, crop, images.sourceSize) ? crop : sourceRegion;
 }
 
 export function getVisibleEdits(images: BaseImages, state: EditState): VisibleEdits {
@@ -62,7 +62,7 @@ export function getVisibleEdits(images: BaseImages, state: EditState): VisibleEd
   return {
     ...localEdits,
     base,
-    crop: computeRelativeCrop(base.sourceRegion, getSourceCrop(images, state)),
+    crop: computeRelativeCrop(base.sourceRegion, getSourceCrop(images, state), images.sourceSize),
     frame: {...state.frame, borderId: state.frame.borderId ?? getImpliedBorderId(base.aestheticId)},
   };
 }

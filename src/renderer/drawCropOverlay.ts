@@ -1,8 +1,11 @@
-import {ClipOp, type SkCanvas, Skia, type SkPaint, StrokeCap} from '@shopify/react-native-skia';
+import {type SkCanvas, Skia, type SkPaint, StrokeCap} from '@shopify/react-native-skia';
 import type {Rect} from '../project/geometry';
 import {FIXED_COLORS} from '../theme/colors';
 
 const HANDLE_LENGTH = 20;
+const HANDLE_WIDTH = 3.5;
+const THIRDS = [1 / 3, 2 / 3];
+const NINTHS = [1, 2, 4, 5, 7, 8].map(index => index / 9);
 
 /** Draws the part of each horizontal and vertical line at `fractions` that `getSpan` selects. */
 function drawLines(
@@ -21,27 +24,23 @@ function drawLines(
   }
 }
 
-/** Dims `imageRect` outside `cropRect`, and draws the thirds grid and the eight handles. */
-export function drawCropOverlay(canvas: SkCanvas, imageRect: Rect, cropRect: Rect): void {
+/** Draws the outline, the thirds, the fine grid at `fineGridOpacity` and the corner handles. */
+export function drawCropOverlay(canvas: SkCanvas, cropRect: Rect, fineGridOpacity: number): void {
   'worklet';
   const paint = Skia.Paint();
-  paint.setColor(Skia.Color(FIXED_COLORS.scrim));
-  canvas.save();
-  canvas.clipRect(cropRect, ClipOp.Difference, true);
-  canvas.drawRect(imageRect, paint);
-  canvas.restore();
-
   paint.setStrokeWidth(1);
   paint.setColor(Skia.Color(FIXED_COLORS.overlayLine));
-  drawLines(canvas, cropRect, [1 / 3, 2 / 3], paint, length => [0, length]);
+  drawLines(canvas, cropRect, THIRDS, paint, length => [0, length]);
+  paint.setAlphaf(paint.getAlphaf() * fineGridOpacity);
+  drawLines(canvas, cropRect, NINTHS, paint, length => [0, length]);
   paint.setColor(Skia.Color(FIXED_COLORS.overlayText));
   drawLines(canvas, cropRect, [0, 1], paint, length => [0, length]);
 
-  paint.setStrokeWidth(4);
-  paint.setStrokeCap(StrokeCap.Round);
-  for (const position of [0, 0.5, 1]) {
+  paint.setStrokeWidth(HANDLE_WIDTH);
+  paint.setStrokeCap(StrokeCap.Square);
+  for (const position of [0, 1]) {
     drawLines(canvas, cropRect, [0, 1], paint, length => {
-      const handleLength = Math.min(HANDLE_LENGTH, length / 5);
+      const handleLength = Math.min(HANDLE_LENGTH, length / 4);
       const start = position * (length - handleLength);
       return [start, start + handleLength];
     });

@@ -3,12 +3,16 @@ import {
   FilterMode,
   MipmapMode,
   type SkCanvas,
+  Skia,
   type SkImage,
   type SkPaint,
+  type SkShader,
+  TileMode,
 } from '@shopify/react-native-skia';
-import {computePixelRect, rotateSize} from '../project/crop';
 import type {Crop} from '../project/cropParams';
 import type {Rect, Size} from '../project/geometry';
+import {listMatrixValues, type Matrix} from '../project/matrix';
+import {computeCropMatrix} from '../project/photoTransform';
 
 export interface CroppedImage {
   image: SkImage;
@@ -20,6 +24,41 @@ export function getImageSize(image: SkImage): Size {
   return {width: image.width(), height: image.height()};
 }
 
+/** The Catmull-Rom filter, which keeps the detail that linear sampling blurs. */
+const CUBIC_B = 0;
+const CUBIC_C = 0.5;
+
+type Sampling = {filterMode: FilterMode; mipmapMode: MipmapMode} | 'cubic';
+
+function selectSampling(matrix: Matrix, crop: Crop): Sampling {
+  'worklet';
+  const {xAxis, yAxis} = matrix;
+  // Linear and cubic sampling skip pixels below half size. Mipmaps prevent that, at a cost in memory.
+  if (Math.hypot(xAxis.x, xAxis.y) < 0.5) {
+    return {filterMode: FilterMode.Linear, mipmapMode: MipmapMode.Linear};
+  }
+  if (crop.straightenDegrees !== 0) {
+    return 'cubic';
+  }
+  const isUnscaled = Math.hypot(xAxis.x, xAxis.y) === 1 && Math.hypot(yAxis.x, yAxis.y) === 1;
+  return {
+    filterMode: isUnscaled ? FilterMode.Nearest : FilterMode.Linear,
+    mipmapMode: MipmapMode.None,
+  };
+}
+
+/** Returns the photo as `drawPhoto` places it, in the canvas's coordinates. The caller disposes it. */
+export function createPhotoShader({image, crop}: CroppedImage, target: Rect): SkShader {
+  'worklet';
+  const matrix = computeCropMatrix(crop, getImageSize(image), target);
+  const sampling = selectSampling(matrix, crop);
+  const localMatrix = Skia.Matrix(listMatrixValues(matrix));
+  const {Clamp} = TileMode;
+  return sampling === 'cubic'
+    ? image.makeShaderCubic(Clamp, Clamp, CUBIC_B, CUBIC_C, localMatrix)
+    : image.makeShaderOptions(Clamp, Clamp, sampling.filterMode, sampling.mipmapMode, localMatrix);
+}
+
 /** Draws the cropped, flipped and rotated image so that it fills `target`, given in pixels. */
 export function drawPhoto(
   canvas: SkCanvas,
@@ -28,25 +67,16 @@ export function drawPhoto(
   paint: SkPaint | null,
 ): void {
   'worklet';
-  const source = computePixelRect(crop, getImageSize(image));
-  const {width, height} = rotateSize(target, crop.quarterTurnCount);
-  const isUnscaled = width === source.width && height === source.height;
-  // Linear sampling skips pixels below half size. Mipmaps prevent that, at a cost in memory.
-  const needsMipmaps = width < source.width / 2;
-
+  const matrix = computeCropMatrix(crop, getImageSize(image), target);
+  const sampling = selectSampling(matrix, crop);
   // A clip selects the crop, because `drawImageRectOptions` ignores its mipmap mode.
   canvas.save();
   canvas.clipRect(target, ClipOp.Intersect, false);
-  canvas.translate(target.x + target.width / 2, target.y + target.height / 2);
-  canvas.rotate(crop.quarterTurnCount * 90, 0, 0);
-  canvas.scale(((crop.isFlipped ? -1 : 1) * width) / source.width, height / source.height);
-  canvas.drawImageOptions(
-    image,
-    -(source.x + source.width / 2),
-    -(source.y + source.height / 2),
-    isUnscaled ? FilterMode.Nearest : FilterMode.Linear,
-    needsMipmaps ? MipmapMode.Linear : MipmapMode.None,
-    paint,
-  );
+  canvas.concat(listMatrixValues(matrix));
+  if (sampling === 'cubic') {
+    canvas.drawImageCubic(image, 0, 0, CUBIC_B, CUBIC_C, paint);
+  } else {
+    canvas.drawImageOptions(image, 0, 0, sampling.filterMode, sampling.mipmapMode, paint);
+  }
   canvas.restore();
 }

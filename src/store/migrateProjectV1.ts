@@ -4,11 +4,11 @@ import {createDefaultChoice} from '../catalog/aiEdits';
 import {type AiInput, selectAiInput} from '../project/aiInput';
 import type {aiRequestSchema, AiResult} from '../project/aiResult';
 import type {FilterParams} from '../project/colorParams';
-import {composeCrops, isSameRegion, rotateSize} from '../project/crop';
+import {composeCrops, computeUncroppedSize, isSameRegion} from '../project/crop';
 import type {Crop} from '../project/cropParams';
 import {type EditState, getEditState, UNEDITED_STATE} from '../project/editState';
 import {createFrame} from '../project/frameParams';
-import type {Size} from '../project/geometry';
+import {scaleSize, type Size} from '../project/geometry';
 import {getHistoryRevision} from '../project/history';
 import type {Op} from '../project/op';
 import type {PendingJob} from '../project/pendingJob';
@@ -18,10 +18,15 @@ import {formatWallClockTime} from '../project/wallClockTime';
 import type {AiOpV1, OpV1, ProjectV1} from './projectSchemaV1';
 
 type AiRequest = z.infer<typeof aiRequestSchema>;
+type CropV1 = AiOpV1['sourceRegion'];
 type RequestV1 = Pick<
   ProjectV1['pendingJobs'][number],
   'jobId' | 'editId' | 'inputUri' | 'sourceRegion'
 >;
+
+function addStraightenAngle({ratio, rect, quarterTurnCount, isFlipped}: CropV1): Crop {
+  return {ratio, rect, quarterTurnCount, straightenDegrees: 0, isFlipped};
+}
 
 /** `input` is undefined when version 1 did not record what the job started from. */
 function migrateRequest(
@@ -33,7 +38,7 @@ function migrateRequest(
     edit: createDefaultChoice(editId),
     inputPath: inputUri,
     inputBasePath: input?.inputBasePath ?? inputUri,
-    sourceRegion,
+    sourceRegion: addStraightenAngle(sourceRegion),
     aestheticId: isAestheticId(editId) ? editId : (input?.aestheticId ?? null),
   };
 }
@@ -63,16 +68,13 @@ function migrateMergedResult({baseState, createdAt}: ProjectV1): AiResult {
 
 /** Version 1 lost the source's size when the cap merged an AI op. The result then gives its shape. */
 function computeSourceSize({baseSize, sourceRegion}: ProjectV1['baseState']): Size {
-  const {width, height} = rotateSize(baseSize, sourceRegion.quarterTurnCount);
-  return {
-    width: Math.round(width / sourceRegion.rect.w),
-    height: Math.round(height / sourceRegion.rect.h),
-  };
+  return scaleSize(computeUncroppedSize(addStraightenAngle(sourceRegion), baseSize), 1);
 }
 
 /** Version 1 crops are relative to their base. `crop` is undefined for a base that has none. */
-function migrateCrop(sourceRegion: Crop, crop: Crop | undefined): Crop {
-  return crop ? composeCrops(sourceRegion, crop) : sourceRegion;
+function migrateCrop(sourceRegion: CropV1, crop: CropV1 | undefined, sourceSize: Size): Crop {
+  const region = addStraightenAngle(sourceRegion);
+  return crop ? composeCrops(region, addStraightenAngle(crop), sourceSize) : region;
 }
 
 function migrateFilter(filter: ProjectV1['baseState']['filter']): FilterParams {
@@ -83,11 +85,11 @@ function migrateBaseState({baseState, sourceUri}: ProjectV1): EditState {
   const {baseUri, sourceRegion, cropByBaseUri, filter, adjust, frameId, stickers} = baseState;
   return {
     resultPath: baseUri === sourceUri ? null : baseUri,
-    crop: migrateCrop(sourceRegion, cropByBaseUri[baseUri]),
+    crop: migrateCrop(sourceRegion, cropByBaseUri[baseUri], computeSourceSize(baseState)),
     filter: migrateFilter(filter),
     adjust,
     frame: frameId ? createFrame(frameId) : UNEDITED_STATE.frame,
-    stickers,
+    stickers: stickers.map(sticker => ({...sticker, anchor: 'output'})),
   };
 }
 
@@ -96,8 +98,12 @@ function migrateLocalOp(project: Project, op: Exclude<OpV1, AiOpV1>): Op {
     return {...op, params: migrateFilter(op.params)};
   }
   switch (op.kind) {
-    case 'crop':
-      return {...op, params: migrateCrop(getWorkingEdits(project).base.sourceRegion, op.params)};
+    case 'crop': {
+      const {sourceRegion} = getWorkingEdits(project).base;
+      return {...op, params: migrateCrop(sourceRegion, op.params, project.sourceSize)};
+    }
+    case 'sticker':
+      return {...op, params: {...op.params, anchor: 'output'}};
     case 'frame': {
       // A version 1 frame replaced the previous one, whether border or effect.
       const {borderId, effects} = createFrame(op.params.frameId);
@@ -117,7 +123,11 @@ function appendAiOp(project: Project, op: AiOpV1, record: ProjectV1): Project {
     aiResults: [...project.aiResults, migrateResult(op, input)],
     ops: [...project.ops, {id, createdAt, kind, params: {}, resultUri}],
   };
-  const crop = migrateCrop(op.sourceRegion, record.baseState.cropByBaseUri[resultUri]);
+  const crop = migrateCrop(
+    op.sourceRegion,
+    record.baseState.cropByBaseUri[resultUri],
+    project.sourceSize,
+  );
   if (isSameRegion(crop, getSourceCrop(appended, getEditState(appended)))) {
     return appended;
   }

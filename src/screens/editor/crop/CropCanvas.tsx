@@ -1,144 +1,130 @@
 import {Canvas, Picture, type SkImage} from '@shopify/react-native-skia';
 import {type ReactNode, useMemo} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {GestureDetector, usePanGesture} from 'react-native-gesture-handler';
-import {type SharedValue, useDerivedValue, useSharedValue} from 'react-native-reanimated';
-import {scheduleOnRN} from 'react-native-worklets';
-import {computeCroppedSize, convertToOrientedRect, rotateSize} from '../../../project/crop';
-import {type CropHandle, dragCrop, findCropHandle} from '../../../project/cropEditing';
+import {GestureDetector} from 'react-native-gesture-handler';
+import {useDerivedValue} from 'react-native-reanimated';
+import {useLayoutSize} from '../../../hooks/useLayoutSize';
+import {useStableValue} from '../../../hooks/useStableValue';
+import {computeCroppedSize} from '../../../project/crop';
+import {moveCrop, scaleCrop} from '../../../project/cropDragging';
 import {type Crop, NO_CROP} from '../../../project/cropParams';
 import type {Point, Size} from '../../../project/geometry';
-import {createCropOnlyEdits} from '../../../project/visibleEdits';
+import {createCropOnlyEdits, type VisibleEdits} from '../../../project/visibleEdits';
 import {useAppContext} from '../../../providers/AppContextProvider';
 import {drawCropOverlay} from '../../../renderer/drawCropOverlay';
+import {drawUncroppedScene} from '../../../renderer/drawUncroppedScene';
 import {recordPicture} from '../../../renderer/recordPicture';
-import {recordScreenPicture} from '../../../renderer/recordScreenPicture';
-import {createScene} from '../../../renderer/scene';
+import {createScene, type Scene} from '../../../renderer/scene';
 import {formatPixelSize} from '../../../text/formatting';
-import {fitRectWithMargin, PIXEL_RATIO} from '../canvas/canvasLayout';
-import type {EditSession} from '../useEditSession';
+import {PIXEL_RATIO} from '../canvas/canvasLayout';
+import {computeCropLimits, useCropGestures} from './useCropGestures';
+import {type LiveCrop, useLiveCrop} from './useLiveCrop';
 
-/** The largest distance from an edge at which a touch selects it. Also the margin of the image. */
-const HANDLE_HIT_SLOP = 24;
-const MIN_CROP_EDGE = 48;
+/** An accessibility action moves the crop by this fraction of its size, or scales it by as much. */
+const ACTION_STEP = 0.1;
 
-const DRAG_BY_ACTION_LABEL: Record<string, {handle: CropHandle; delta: Point}> = {
-  'Move left': {handle: {x: 0, y: 0}, delta: {x: -0.1, y: 0}},
-  'Move right': {handle: {x: 0, y: 0}, delta: {x: 0.1, y: 0}},
-  'Move up': {handle: {x: 0, y: 0}, delta: {x: 0, y: -0.1}},
-  'Move down': {handle: {x: 0, y: 0}, delta: {x: 0, y: 0.1}},
-  'Make larger': {handle: {x: 1, y: 1}, delta: {x: 0.1, y: 0.1}},
-  'Make smaller': {handle: {x: 1, y: 1}, delta: {x: -0.1, y: -0.1}},
+const STEP_BY_ACTION_LABEL: Record<string, Point & {scale: number}> = {
+  'Move left': {x: -1, y: 0, scale: 0},
+  'Move right': {x: 1, y: 0, scale: 0},
+  'Move up': {x: 0, y: -1, scale: 0},
+  'Move down': {x: 0, y: 1, scale: 0},
+  'Make larger': {x: 0, y: 0, scale: 1},
+  'Make smaller': {x: 0, y: 0, scale: -1},
 };
 
+const ACTIONS = Object.keys(STEP_BY_ACTION_LABEL).map(label => ({name: label, label}));
+
+/** The scene has no frame, so its date and its seed do not show. */
+const SCENE_SOURCE = {capturedAt: '2000-01-01T00:00:00', randomSeed: 0};
+
 interface CropCanvasProps {
-  session: EditSession;
+  /** The base, colours and stickers to show. Its own crop and frame are ignored. */
+  edits: VisibleEdits;
+  /** `edits.base` at any resolution. */
   image: SkImage;
-  viewSize: Size;
+  /** Relative to `edits.base`. */
   crop: Crop;
-  /** `crop` plus the drag in progress. */
-  liveCrop: SharedValue<Crop>;
   onChange: (crop: Crop) => void;
+  /** Shares the gesture in progress with other controls. */
+  liveCrop?: LiveCrop;
 }
 
-/** Shows the whole base in the crop's orientation, under the draggable crop rect. */
-export function CropCanvas({
-  session: {project, edits},
-  image,
-  viewSize,
-  crop,
-  liveCrop,
-  onChange,
-}: CropCanvasProps): ReactNode {
+/** Returns the whole base in the orientation of `crop`, with the stickers that are on it. */
+function useUncroppedScene({edits, image, crop}: CropCanvasProps): Scene {
   const {renderResources} = useAppContext();
-  const {filter, adjust} = edits;
-  const baseSize = edits.base.size;
   const {quarterTurnCount, isFlipped} = crop;
-  const imageRect = useMemo(
-    () => fitRectWithMargin(rotateSize(baseSize, quarterTurnCount), viewSize, HANDLE_HIT_SLOP),
-    [baseSize, quarterTurnCount, viewSize],
+  const uncroppedEdits = useStableValue({
+    ...createCropOnlyEdits(edits.base.size, {...NO_CROP, quarterTurnCount, isFlipped}),
+    base: edits.base,
+    filter: edits.filter,
+    adjust: edits.adjust,
+    stickers: edits.stickers.filter(sticker => sticker.anchor === 'photo'),
+  });
+  return useMemo(
+    () => createScene(uncroppedEdits, image, SCENE_SOURCE, renderResources),
+    [uncroppedEdits, image, renderResources],
   );
-  const minSize = {
-    width: MIN_CROP_EDGE / imageRect.width,
-    height: MIN_CROP_EDGE / imageRect.height,
-  };
+}
 
-  const imagePicture = useMemo(() => {
-    const uncroppedState = createCropOnlyEdits(baseSize, {...NO_CROP, quarterTurnCount, isFlipped});
-    const scene = createScene({...uncroppedState, filter, adjust}, image, project, renderResources);
-    return recordScreenPicture(scene, imageRect, viewSize, PIXEL_RATIO);
-  }, [
-    baseSize,
-    quarterTurnCount,
-    isFlipped,
-    filter,
-    adjust,
-    image,
-    project,
-    renderResources,
-    imageRect,
-    viewSize,
-  ]);
+function MeasuredCropCanvas(props: CropCanvasProps & {viewSize: Size}): ReactNode {
+  const {edits, crop, onChange, viewSize} = props;
+  const imageSize = edits.base.size;
+  const ownLiveCrop = useLiveCrop(crop);
+  const {crop: liveCrop, fineGridOpacity} = props.liveCrop ?? ownLiveCrop;
+  const scene = useUncroppedScene(props);
+  const {gesture, view} = useCropGestures({liveCrop, imageSize, viewSize, onChange});
+  const picture = useDerivedValue(() => {
+    const currentView = view.get();
+    const {straightenDegrees} = liveCrop.get();
+    const gridOpacity = fineGridOpacity.get();
+    return recordPicture(viewSize, canvas => {
+      drawUncroppedScene(canvas, scene, currentView, straightenDegrees, PIXEL_RATIO);
+      drawCropOverlay(canvas, currentView.cropRect, gridOpacity);
+    });
+  });
+  const croppedSize = computeCroppedSize(crop, imageSize);
 
-  const cropRect = useDerivedValue(() => {
-    const {x, y, w, h} = convertToOrientedRect(liveCrop.get().rect, {quarterTurnCount, isFlipped});
-    const {width, height} = imageRect;
-    return {
-      x: imageRect.x + x * width,
-      y: imageRect.y + y * height,
-      width: w * width,
-      height: h * height,
-    };
-  });
-  const overlayPicture = useDerivedValue(() => {
-    const rect = cropRect.get();
-    return recordPicture(viewSize, canvas => drawCropOverlay(canvas, imageRect, rect));
-  });
-
-  const draggedHandle = useSharedValue<CropHandle | null>(null);
-  const pan = usePanGesture({
-    testID: 'crop-pan',
-    minDistance: 0,
-    maxPointers: 1,
-    onBegin: ({x, y}) => draggedHandle.set(findCropHandle({x, y}, cropRect.get(), HANDLE_HIT_SLOP)),
-    onUpdate: ({translationX, translationY}) => {
-      const handle = draggedHandle.get();
-      const delta = {x: translationX / imageRect.width, y: translationY / imageRect.height};
-      if (handle) {
-        liveCrop.set(dragCrop(crop, handle, delta, minSize));
-      }
-    },
-    onDeactivate: () => scheduleOnRN(onChange, liveCrop.get()),
-  });
+  function performAction(label: string): void {
+    const step = STEP_BY_ACTION_LABEL[label];
+    if (step) {
+      const delta = {
+        x: step.x * ACTION_STEP * croppedSize.width,
+        y: step.y * ACTION_STEP * croppedSize.height,
+      };
+      const limits = computeCropLimits(imageSize, view.get().pointsPerPixel);
+      onChange(scaleCrop(moveCrop(crop, delta, imageSize), 1 + step.scale * ACTION_STEP, limits));
+    }
+  }
 
   return (
     <>
       <Canvas colorSpace="srgb" style={StyleSheet.absoluteFill}>
-        <Picture picture={imagePicture} />
-        <Picture picture={overlayPicture} />
+        <Picture picture={picture} />
       </Canvas>
-      <GestureDetector gesture={pan}>
+      <GestureDetector gesture={gesture}>
         <View
           accessible
           role="img"
-          aria-label={`Crop area, ${formatPixelSize(computeCroppedSize(crop, baseSize))}`}
-          accessibilityActions={Object.keys(DRAG_BY_ACTION_LABEL).map(label => ({
-            name: label,
-            label,
-          }))}
-          onAccessibilityAction={({nativeEvent}) => {
-            const drag = DRAG_BY_ACTION_LABEL[nativeEvent.actionName];
-            if (drag) {
-              onChange(dragCrop(crop, drag.handle, drag.delta, minSize));
-            }
-          }}
-          style={styles.gestureArea}
+          aria-label={`Crop area, ${formatPixelSize(croppedSize)}`}
+          accessibilityActions={ACTIONS}
+          onAccessibilityAction={({nativeEvent}) => performAction(nativeEvent.actionName)}
+          style={styles.fill}
         />
       </GestureDetector>
     </>
   );
 }
 
+/** Fills its parent with the photo, zoomed to `crop`, which the user resizes and moves. */
+export function CropCanvas(props: CropCanvasProps): ReactNode {
+  const [viewSize, handleLayout] = useLayoutSize();
+  return (
+    <View testID="crop-area" onLayout={handleLayout} style={styles.fill}>
+      {viewSize && <MeasuredCropCanvas {...props} viewSize={viewSize} />}
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({
-  gestureArea: {flex: 1},
+  fill: {flex: 1},
 });

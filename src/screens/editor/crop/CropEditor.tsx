@@ -1,25 +1,20 @@
 import {useIsFocused} from '@react-navigation/native';
 import type {SkImage} from '@shopify/react-native-skia';
-import isEqual from 'fast-deep-equal';
 import {type ReactNode, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {useDerivedValue, useSharedValue} from 'react-native-reanimated';
 import {AppText} from '../../../components/AppText';
 import {Button} from '../../../components/Button';
-import {IconButton} from '../../../components/IconButton';
-import {LiveText} from '../../../components/LiveText';
 import {useBackButton} from '../../../hooks/useBackButton';
-import {useLayoutSize} from '../../../hooks/useLayoutSize';
-import {composeCrops, computeCroppedSize} from '../../../project/crop';
-import {applyCropRatio, flipCrop, rotateCrop} from '../../../project/cropEditing';
-import {type Crop, NO_CROP} from '../../../project/cropParams';
-import {formatPixelSize} from '../../../text/formatting';
+import {composeCrops, isSameRegion} from '../../../project/crop';
+import {applyCropRatio} from '../../../project/cropEditing';
 import {SIZE, SPACING} from '../../../theme/layout';
 import {Dock} from '../dock/Dock';
 import type {Tool} from '../dock/tools';
 import type {EditSession} from '../useEditSession';
 import {CropCanvas} from './CropCanvas';
+import {CropControls} from './CropControls';
 import {RatioPanel} from './RatioPanel';
+import {useLiveCrop} from './useLiveCrop';
 
 interface CropEditorProps {
   session: EditSession;
@@ -30,23 +25,18 @@ interface CropEditorProps {
 
 /** Edits a local copy of the crop. Done, or choosing another tool, commits it as one op. */
 export function CropEditor({session, image, onExit}: CropEditorProps): ReactNode {
-  const {size: baseSize, sourceRegion} = session.edits.base;
-  const [viewSize, handleLayout] = useLayoutSize();
-  const [crop, setCrop] = useState(session.edits.crop);
-  const liveCrop = useSharedValue(crop);
-  const liveSizeText = useDerivedValue(() =>
-    formatPixelSize(computeCroppedSize(liveCrop.get(), baseSize)),
-  );
+  const {project, edits} = session;
+  const {size: baseSize, sourceRegion} = edits.base;
+  const [crop, setCrop] = useState(edits.crop);
+  const liveCrop = useLiveCrop(crop);
   const isFocused = useIsFocused();
   useBackButton(onExit, isFocused);
 
-  function changeCrop(nextCrop: Crop): void {
-    liveCrop.set(nextCrop);
-    setCrop(nextCrop);
-  }
-
   function commitCrop(nextTool?: Tool): void {
-    session.commitEdit({kind: 'crop', params: composeCrops(sourceRegion, crop)});
+    if (crop.ratio !== edits.crop.ratio || !isSameRegion(crop, edits.crop)) {
+      const params = composeCrops(sourceRegion, crop, project.sourceSize);
+      session.commitEdit({kind: 'crop', params});
+    }
     onExit(nextTool);
   }
 
@@ -69,43 +59,12 @@ export function CropEditor({session, image, onExit}: CropEditorProps): ReactNode
           <Button label="Done" isCompact onPress={commitCrop} />
         </View>
       </View>
-      <View testID="crop-area" onLayout={handleLayout} style={styles.fill}>
-        {viewSize && (
-          <CropCanvas
-            session={session}
-            image={image}
-            viewSize={viewSize}
-            crop={crop}
-            liveCrop={liveCrop}
-            onChange={changeCrop}
-          />
-        )}
-      </View>
-      <View style={styles.toolbar}>
-        <IconButton
-          icon="refresh"
-          label="Rotate"
-          onPress={() => changeCrop(rotateCrop(crop, baseSize))}
-        />
-        <IconButton
-          icon="swap-horizontal"
-          label="Flip"
-          onPress={() => changeCrop(flipCrop(crop))}
-        />
-        <LiveText text={liveSizeText} variant="caption" color="textSecondary" style={styles.fill} />
-        <Button
-          label="Reset"
-          variant="text"
-          isCompact
-          isDisabled={isEqual(crop, NO_CROP)}
-          onPress={() => changeCrop(NO_CROP)}
-          style={styles.resetButton}
-        />
-      </View>
+      <CropCanvas edits={edits} image={image} crop={crop} liveCrop={liveCrop} onChange={setCrop} />
+      <CropControls crop={crop} imageSize={baseSize} liveCrop={liveCrop} onChange={setCrop} />
       <Dock tool="crop" onSelectTool={commitCrop}>
         <RatioPanel
           selectedRatio={crop.ratio}
-          onSelect={ratio => changeCrop(applyCropRatio(crop, ratio, baseSize))}
+          onSelect={ratio => setCrop(applyCropRatio(crop, ratio, baseSize))}
         />
       </Dock>
     </>
@@ -122,12 +81,4 @@ const styles = StyleSheet.create({
   leading: {flex: 1, alignItems: 'flex-start'},
   trailing: {flex: 1, alignItems: 'flex-end'},
   cancelButton: {marginLeft: -10},
-  fill: {flex: 1},
-  toolbar: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    paddingHorizontal: SPACING.md,
-    paddingBottom: SPACING.xs,
-  },
-  resetButton: {minWidth: 2 * SIZE.touchTarget, justifyContent: 'flex-end'},
 });
