@@ -2,6 +2,7 @@ import {type Crop, NO_CROP} from '../../src/project/cropParams';
 import {scaleSize} from '../../src/project/geometry';
 import {createCropOnlyEdits, type VisibleEdits} from '../../src/project/visibleEdits';
 import {drawScene} from '../../src/renderer/drawScene';
+import {disposeFrame} from '../../src/renderer/frames/recordFrame';
 import {loadRenderResources} from '../../src/renderer/renderResources';
 import {createScene, type Scene} from '../../src/renderer/scene';
 import {type Bitmap, convertToImage, renderBitmap} from './pixels';
@@ -28,7 +29,7 @@ export async function createTestScene(photo: Bitmap, options: SceneOptions): Pro
 }
 
 export function disposeScene(scene: Scene): void {
-  scene.frame.picture.dispose();
+  disposeFrame(scene.frame);
   scene.image.dispose();
 }
 

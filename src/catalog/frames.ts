@@ -52,3 +52,27 @@ export const FRAME_NAMES: Record<FrameId, string> = {
   'postage-stamp': 'Postage Stamp',
   'taped-print': 'Taped Print',
 };
+
+export type FrameOption = 'date' | 'caption' | 'amount' | 'shuffle';
+
+export const FRAME_OPTIONS: Record<FrameId, FrameOption[]> = {
+  'instant-film': ['date', 'caption'],
+  'film-strip': ['shuffle'],
+  'booth-strip': ['date', 'caption'],
+  'instant-black': ['date', 'caption'],
+  'medium-format': ['shuffle'],
+  'slide-mount': ['date', 'caption', 'shuffle'],
+  'contact-sheet': ['shuffle'],
+  'super-8': ['shuffle'],
+  'cinema-bars': ['date', 'shuffle'],
+  'gallery-mat': ['date', 'caption', 'shuffle'],
+  'deckle-edge': ['date', 'caption', 'shuffle'],
+  'postage-stamp': ['date', 'shuffle'],
+  'taped-print': ['date', 'caption', 'shuffle'],
+  'date-stamp': ['date'],
+  'light-leak': ['amount', 'shuffle'],
+  'dust-and-scratches': ['amount', 'shuffle'],
+  'film-burn': ['amount', 'shuffle'],
+  vhs: ['date', 'amount', 'shuffle'],
+  camcorder: ['date', 'shuffle'],
+};

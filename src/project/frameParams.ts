@@ -1,7 +1,15 @@
 import {z} from 'zod';
-import {BORDER_IDS, EFFECT_IDS, type EffectId, type FrameId} from '../catalog/frames';
+import {
+  BORDER_IDS,
+  EFFECT_IDS,
+  type EffectId,
+  FRAME_OPTIONS,
+  type FrameId,
+  type FrameOption,
+} from '../catalog/frames';
 
 export const MAX_EFFECT_AMOUNT = 100;
+export const MAX_CAPTION_LENGTH = 40;
 
 const borderChoiceSchema = z.enum([...BORDER_IDS, 'none']);
 export type BorderChoice = z.infer<typeof borderChoiceSchema>;
@@ -32,8 +40,6 @@ export const frameSchema = z.object({
 });
 export type FrameParams = z.infer<typeof frameSchema>;
 
-export type FrameSelection = Pick<FrameParams, 'borderId' | 'effects'>;
-
 export const NO_FRAME: FrameParams = {
   borderId: 'none',
   effects: [],
@@ -53,7 +59,7 @@ export function createFrame(...frameIds: (FrameId | 'none')[]): FrameParams {
 }
 
 /** Returns the border, if there is one, and then the effects. */
-export function listFrameIds({borderId, effects}: FrameSelection): FrameId[] {
+export function listFrameIds({borderId, effects}: FrameParams): FrameId[] {
   const effectIds = effects.map(effect => effect.effectId);
   return borderId === 'none' ? effectIds : [borderId, ...effectIds];
 }
@@ -72,4 +78,23 @@ export function toggleEffect(effects: EffectParams[], toggledId: EffectId): Effe
   return [...effects, {effectId: toggledId, amount: MAX_EFFECT_AMOUNT}].sort(
     (first, second) => EFFECT_IDS.indexOf(first.effectId) - EFFECT_IDS.indexOf(second.effectId),
   );
+}
+
+export function setEffectAmount(
+  effects: EffectParams[],
+  effectId: EffectId,
+  amount: number,
+): EffectParams[] {
+  'worklet';
+  return effects.map(effect => (effect.effectId === effectId ? {effectId, amount} : effect));
+}
+
+/** True when `option` applies to the border or to one of the effects. */
+export function hasFrameOption(frame: FrameParams, option: FrameOption): boolean {
+  return listFrameIds(frame).some(frameId => FRAME_OPTIONS[frameId].includes(option));
+}
+
+/** Returns one line, with accents composed so that the handwriting typeface has their glyphs. */
+export function normalizeCaption(text: string): string {
+  return text.normalize('NFC').replace(/\s+/g, ' ').trim();
 }

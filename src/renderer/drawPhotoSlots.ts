@@ -1,6 +1,7 @@
 import {BlendMode, ClipOp, type SkCanvas, Skia} from '@shopify/react-native-skia';
 import {composeColorMatrix} from './colorMatrix';
 import {drawPhoto} from './drawPhoto';
+import type {PhotoSlot} from './frames/FrameDesign';
 import {convertToPixels, type FrameTransform} from './frames/frameTransform';
 import type {Scene} from './scene';
 
@@ -11,10 +12,15 @@ function maskColorMatrix(colorMatrix: number[], color: string): number[] {
   return colorMatrix.map((value, index) => value * (channels[Math.floor(index / 5)] ?? 1));
 }
 
-export function drawPhotoSlots(canvas: SkCanvas, scene: Scene, transform: FrameTransform): void {
+export function drawPhotoSlots(
+  canvas: SkCanvas,
+  scene: Scene,
+  slots: readonly PhotoSlot[],
+  transform: FrameTransform,
+): void {
   'worklet';
   const colorMatrix = composeColorMatrix(scene.filter, scene.adjust);
-  for (const {rect, clip, fringeColor} of scene.frame.layout.slots) {
+  for (const {rect, clip, fringeColor} of slots) {
     const colorFilter = Skia.ColorFilter.MakeMatrix(
       fringeColor ? maskColorMatrix(colorMatrix, fringeColor) : colorMatrix,
     );

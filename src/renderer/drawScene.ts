@@ -1,21 +1,22 @@
 import {ClipOp, type SkCanvas, Skia} from '@shopify/react-native-skia';
 import {scaleSize} from '../project/geometry';
 import {drawPhotoSlots} from './drawPhotoSlots';
+import {addEffectGrain, drawEffects} from './frames/drawEffects';
 import {computeFrameTransform, type FrameTransform} from './frames/frameTransform';
 import type {Scene} from './scene';
 import {drawStickers} from './stickers/drawStickers';
 
-function drawFrame(canvas: SkCanvas, {frame}: Scene, transform: FrameTransform): void {
+function drawBorder(canvas: SkCanvas, {frame}: Scene, transform: FrameTransform): void {
   'worklet';
   canvas.save();
   canvas.translate(transform.offsetX, transform.offsetY);
   canvas.scale(transform.scaleX, transform.scaleY);
-  canvas.drawPicture(frame.picture);
+  canvas.drawPicture(frame.border);
   canvas.restore();
 }
 
 /**
- * Draws base, crop, filter, adjust, frame and stickers, for the canvas, thumbnails and export
+ * Draws base, crop, filter, adjust, effects, border and stickers, for the canvas, thumbnails and export
  * alike. The output starts at (0, 0) and measures `scaleSize(scene.size, scale)` pixels.
  */
 export function drawScene(canvas: SkCanvas, scene: Scene, scale: number): void {
@@ -28,8 +29,10 @@ export function drawScene(canvas: SkCanvas, scene: Scene, scale: number): void {
   if (backgroundColor) {
     canvas.drawColor(Skia.Color(backgroundColor));
   }
-  drawPhotoSlots(canvas, scene, transform);
-  drawFrame(canvas, scene, transform);
+  const grainedScene = addEffectGrain(scene);
+  drawPhotoSlots(canvas, grainedScene, scene.frame.layout.slots, transform);
+  drawEffects(canvas, grainedScene, transform);
+  drawBorder(canvas, scene, transform);
   drawStickers(canvas, scene, outputSize);
   canvas.restore();
 }

@@ -1,5 +1,6 @@
 import type {SkImage} from '@shopify/react-native-skia';
 import {computeCroppedSize} from '../project/crop';
+import type {EffectParams} from '../project/frameParams';
 import type {Size} from '../project/geometry';
 import type {Project} from '../project/project';
 import type {VisibleEdits} from '../project/visibleEdits';
@@ -16,6 +17,8 @@ export interface Scene extends Omit<VisibleEdits, 'frame'> {
   /** The cropped photo at full resolution, in pixels. */
   photoSize: Size;
   frame: RecordedFrame;
+  /** Apart from `frame`, so that a gesture changes an amount without a new recording. */
+  effects: EffectParams[];
   stickerPictures: StickerPictures;
 }
 
@@ -24,7 +27,7 @@ export function computeSceneSize({base, crop, frame}: VisibleEdits): Size {
   return computeFramedSize(frame.borderId, computeCroppedSize(crop, base.size));
 }
 
-/** The caller disposes `image` and `frame.picture`. */
+/** The caller disposes `image`, and passes `frame` to `disposeFrame`. */
 export function createScene(
   edits: VisibleEdits,
   image: SkImage,
@@ -38,6 +41,7 @@ export function createScene(
     size: computeSceneSize(edits),
     photoSize,
     frame: recordFrame({frame: edits.frame, photoSize, capturedAt, randomSeed}, resources),
+    effects: edits.frame.effects,
     stickerPictures: resources.stickerPictures,
   };
 }

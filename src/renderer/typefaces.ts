@@ -1,8 +1,17 @@
-import {loadData, Skia, type SkTypeface} from '@shopify/react-native-skia';
+import {
+  loadData,
+  type SkData,
+  Skia,
+  type SkTypeface,
+  type SkTypefaceFontProvider,
+} from '@shopify/react-native-skia';
 import handwritingFont from '../assets/fonts/Caveat-SemiBold.ttf';
 import sevenSegmentFont from '../assets/fonts/DSEG7Classic-BoldItalic.ttf';
 import sansSerifFont from '../assets/fonts/SpaceGrotesk-Bold.ttf';
 import monospaceFont from '../assets/fonts/VT323-Regular.ttf';
+import {createLazyRecord} from './lazyRecord';
+
+export const HANDWRITING_FAMILY = 'Handwriting';
 
 /** The typefaces of the small print on frames. */
 export interface Typefaces {
@@ -11,22 +20,39 @@ export interface Typefaces {
   handwriting: SkTypeface;
   /** Has no apostrophe glyph. */
   sevenSegment: SkTypeface;
+  /** Holds `handwriting` as `HANDWRITING_FAMILY`, for Skia's paragraph layout. */
+  fontProvider: SkTypefaceFontProvider;
 }
 
-async function loadTypeface(name: keyof Typefaces, fontAsset: number): Promise<SkTypeface> {
-  const typeface = await loadData(fontAsset, data => Skia.Typeface.MakeFreeTypeFaceFromData(data));
+function decodeTypeface(name: keyof Typefaces, data: SkData | null): SkTypeface {
+  const typeface = data && Skia.Typeface.MakeFreeTypeFaceFromData(data);
   if (!typeface) {
     throw new Error(`the asset of typeface ${name} is not a valid font`);
   }
   return typeface;
 }
 
+function createFontProvider(handwriting: SkTypeface): SkTypefaceFontProvider {
+  const provider = Skia.TypefaceFontProvider.Make();
+  provider.registerFont(handwriting, HANDWRITING_FAMILY);
+  return provider;
+}
+
+/** Reads the font files. Each is decoded when a frame first prints with it. */
 export async function loadTypefaces(): Promise<Typefaces> {
+  const readFont = (fontAsset: number): Promise<SkData | null> => loadData(fontAsset, data => data);
   const [sansSerif, monospace, handwriting, sevenSegment] = await Promise.all([
-    loadTypeface('sansSerif', sansSerifFont),
-    loadTypeface('monospace', monospaceFont),
-    loadTypeface('handwriting', handwritingFont),
-    loadTypeface('sevenSegment', sevenSegmentFont),
+    readFont(sansSerifFont),
+    readFont(monospaceFont),
+    readFont(handwritingFont),
+    readFont(sevenSegmentFont),
   ]);
-  return {sansSerif, monospace, handwriting, sevenSegment};
+  const typefaces: Typefaces = createLazyRecord<Typefaces>({
+    sansSerif: () => decodeTypeface('sansSerif', sansSerif),
+    monospace: () => decodeTypeface('monospace', monospace),
+    handwriting: () => decodeTypeface('handwriting', handwriting),
+    sevenSegment: () => decodeTypeface('sevenSegment', sevenSegment),
+    fontProvider: () => createFontProvider(typefaces.handwriting),
+  });
+  return typefaces;
 }

@@ -3,7 +3,7 @@ import {runInDisposalScope} from './disposalScope';
 import {createPaint, type DrawStyle} from './paint';
 import {drawWithTransform, type Transform} from './shapes';
 
-const ANCHOR_FRACTIONS = {left: 0, center: 0.5, right: 1};
+export const ANCHOR_FRACTIONS = {left: 0, center: 0.5, right: 1};
 
 /** (`x`, `y`) is the point of the baseline that `align` selects. */
 export interface TextStyle extends DrawStyle, Transform {
@@ -13,7 +13,11 @@ export interface TextStyle extends DrawStyle, Transform {
   align?: keyof typeof ANCHOR_FRACTIONS;
 }
 
+/** Draws the app's own lettering, which `typeface` covers. It has no shaping and no fallback. */
 export function drawText(canvas: SkCanvas, text: string, style: TextStyle): void {
+  if (text === '') {
+    return;
+  }
   const {typeface, fontSize, letterSpacing = 0, align = 'left'} = style;
   runInDisposalScope(track => {
     const font = track(Skia.Font(typeface, fontSize));

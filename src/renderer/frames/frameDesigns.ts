@@ -1,44 +1,50 @@
-import type {FrameId} from '../../catalog/frames';
-import {BOOTH_STRIP} from './designs/boothStrip';
-import {CAMCORDER} from './designs/camcorder';
-import {CINEMA_BARS} from './designs/cinemaBars';
-import {CONTACT_SHEET} from './designs/contactSheet';
-import {DATE_STAMP} from './designs/dateStamp';
-import {DECKLE_EDGE} from './designs/deckleEdge';
-import {DUST_AND_SCRATCHES} from './designs/dustAndScratches';
-import {FILM_BURN} from './designs/filmBurn';
-import {FILM_STRIP} from './designs/filmStrip';
-import {GALLERY_MAT} from './designs/galleryMat';
-import {INSTANT_BLACK, INSTANT_FILM} from './designs/instantFilm';
-import {LIGHT_LEAK} from './designs/lightLeak';
-import {MEDIUM_FORMAT} from './designs/mediumFormat';
-import {POSTAGE_STAMP} from './designs/postageStamp';
-import {SLIDE_MOUNT} from './designs/slideMount';
-import {SUPER_8} from './designs/super8';
-import {TAPED_PRINT} from './designs/tapedPrint';
-import {VHS} from './designs/vhs';
-import type {FrameDesign} from './FrameDesign';
-import {computeOverlayLayout} from './parts/layouts';
+import type {EffectId} from '../../catalog/frames';
+import type {BorderChoice} from '../../project/frameParams';
+import {BOOTH_STRIP} from './borders/boothStrip';
+import {CINEMA_BARS} from './borders/cinemaBars';
+import {CONTACT_SHEET} from './borders/contactSheet';
+import {DECKLE_EDGE} from './borders/deckleEdge';
+import {FILM_STRIP} from './borders/filmStrip';
+import {GALLERY_MAT} from './borders/galleryMat';
+import {INSTANT_BLACK, INSTANT_FILM} from './borders/instantFilm';
+import {MEDIUM_FORMAT} from './borders/mediumFormat';
+import {POSTAGE_STAMP} from './borders/postageStamp';
+import {SLIDE_MOUNT} from './borders/slideMount';
+import {SUPER_8} from './borders/super8';
+import {TAPED_PRINT} from './borders/tapedPrint';
+import {CAMCORDER} from './effects/camcorder';
+import {DATE_STAMP} from './effects/dateStamp';
+import {DUST_AND_SCRATCHES} from './effects/dustAndScratches';
+import {FILM_BURN} from './effects/filmBurn';
+import {LIGHT_LEAK} from './effects/lightLeak';
+import {VHS} from './effects/vhs';
+import type {BorderDesign, EffectDesign} from './FrameDesign';
 
-export const FRAME_DESIGNS: Record<FrameId | 'none', FrameDesign> = {
-  none: {computeLayout: computeOverlayLayout, drawFrame: () => {}},
+export const BORDER_DESIGNS: Record<BorderChoice, BorderDesign> = {
+  none: {
+    computeLayout: size => ({size, slots: [{rect: {x: 0, y: 0, ...size}}]}),
+    drawBorder: () => {},
+  },
   'instant-film': INSTANT_FILM,
   'film-strip': FILM_STRIP,
   'booth-strip': BOOTH_STRIP,
-  vhs: VHS,
   'instant-black': INSTANT_BLACK,
   'medium-format': MEDIUM_FORMAT,
   'slide-mount': SLIDE_MOUNT,
   'contact-sheet': CONTACT_SHEET,
   'super-8': SUPER_8,
-  camcorder: CAMCORDER,
-  'date-stamp': DATE_STAMP,
-  'light-leak': LIGHT_LEAK,
-  'dust-and-scratches': DUST_AND_SCRATCHES,
-  'film-burn': FILM_BURN,
   'cinema-bars': CINEMA_BARS,
   'gallery-mat': GALLERY_MAT,
   'deckle-edge': DECKLE_EDGE,
   'postage-stamp': POSTAGE_STAMP,
   'taped-print': TAPED_PRINT,
+};
+
+export const EFFECT_DESIGNS: Record<EffectId, EffectDesign> = {
+  'date-stamp': DATE_STAMP,
+  'light-leak': LIGHT_LEAK,
+  'dust-and-scratches': DUST_AND_SCRATCHES,
+  'film-burn': FILM_BURN,
+  vhs: VHS,
+  camcorder: CAMCORDER,
 };

@@ -5,10 +5,11 @@ import type {LocalEdit} from '../../project/op';
 import type {Project} from '../../project/project';
 import {getVisibleEdits, type VisibleEdits} from '../../project/visibleEdits';
 import {useAppContext} from '../../providers/AppContextProvider';
+import type {Scene} from '../../renderer/scene';
 import {commitEdit} from '../../workflows/projects/editProject';
 
 /** The part of the visible edits that a gesture changes. */
-export type LiveEdits = Pick<VisibleEdits, 'filter' | 'adjust' | 'stickers'>;
+export type LiveEdits = Pick<Scene, 'filter' | 'adjust' | 'effects' | 'stickers'>;
 
 /** What the Editor's canvas and tools share. */
 export interface EditSession {
@@ -31,8 +32,12 @@ export function useEditSession(project: Project): EditSession {
     [sourceUri, sourceSize, aiResults, baseState, ops],
   );
   const {filter, adjust, stickers} = edits;
-  const liveEdits = useSharedValue<LiveEdits>({filter, adjust, stickers});
-  useEffect(() => liveEdits.set({filter, adjust, stickers}), [liveEdits, filter, adjust, stickers]);
+  const {effects} = edits.frame;
+  const liveEdits = useSharedValue<LiveEdits>({filter, adjust, effects, stickers});
+  useEffect(
+    () => liveEdits.set({filter, adjust, effects, stickers}),
+    [liveEdits, filter, adjust, effects, stickers],
+  );
 
   return {
     project,

@@ -4,6 +4,7 @@ import {getSavedEdits, type Project} from '../../project/project';
 import {getPreviewPath, getRenderedFilePath} from '../../project/projectFiles';
 import type {VisibleEdits} from '../../project/visibleEdits';
 import {drawScene} from '../../renderer/drawScene';
+import {disposeFrame} from '../../renderer/frames/recordFrame';
 import {recordPicture} from '../../renderer/recordPicture';
 import {computeSceneSize, createScene} from '../../renderer/scene';
 import type {EncodeRequest, ImageEncoding} from '../../services/imaging';
@@ -37,7 +38,7 @@ export function recordEdits(
   const scale = computeDownscaleFactor(scene.size, sizeLimit);
   const size = scaleSize(scene.size, scale);
   const picture = recordPicture(size, canvas => drawScene(canvas, scene, scale));
-  scene.frame.picture.dispose();
+  disposeFrame(scene.frame);
   return {picture, ...size, encoding};
 }
 

@@ -5,7 +5,7 @@ import {createArrowPath} from '../../drawing/paths';
 import type {GetRandom} from '../../drawing/random';
 import {drawShapes, type RoundedRect} from '../../drawing/shapes';
 import {drawText, type TextStyle} from '../../drawing/text';
-import type {FrameContext} from '../FrameDesign';
+import type {BorderContext} from '../FrameDesign';
 import {getBottom} from './layouts';
 
 /** The width of 35 mm film on each side of the picture. */
@@ -24,7 +24,7 @@ export function createHoleRow(bounds: Rect, y: number): RoundedRect[] {
   return createArray(holeCount, index => ({...HOLE, x: (index + 0.5) * pitch - HOLE.width / 2, y}));
 }
 
-export function createSprocketHoles({bounds, photoRect}: FrameContext): RoundedRect[] {
+export function createSprocketHoles({bounds, photoRect}: BorderContext): RoundedRect[] {
   return [
     ...createHoleRow(bounds, photoRect.y - HOLE_DISTANCE_FROM_PHOTO - HOLE.height),
     ...createHoleRow(bounds, getBottom(photoRect) + HOLE_DISTANCE_FROM_PHOTO),
@@ -52,7 +52,7 @@ function createBarcodePath(x: number, y: number, getRandom: GetRandom): string {
 /** Draws the stock name, frame numbers and barcodes of 35 mm film around a landscape photo. */
 export function drawEdgePrint(
   canvas: SkCanvas,
-  {photoRect, typefaces, getRandom}: FrameContext,
+  {photoRect, typefaces, getRandom}: BorderContext,
   color: string,
 ): void {
   const firstNumber = Math.floor(getRandom(10, 33));

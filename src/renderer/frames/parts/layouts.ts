@@ -36,10 +36,6 @@ export function isPortrait(size: Size): boolean {
   return size.height > size.width;
 }
 
-export function computeOverlayLayout(photoSize: Size): FrameLayout {
-  return {size: photoSize, slots: [{rect: {x: 0, y: 0, ...photoSize}}]};
-}
-
 export function computeBorderLayout(
   photoSize: Size,
   margins: Margins,

@@ -1,10 +1,10 @@
 import type {SkCanvas} from '@shopify/react-native-skia';
 import type {Rect} from '../../../project/geometry';
 import {drawWithTransform, type Transform} from '../../drawing/shapes';
-import type {FrameDesign} from '../FrameDesign';
+import type {BorderDesign} from '../FrameDesign';
 import {getRight, isPortrait} from './layouts';
 
-type DrawFrame = FrameDesign['drawFrame'];
+type DrawBorder = BorderDesign['drawBorder'];
 
 /** The origin is the side's first corner, x runs clockwise along it, and y points inward. */
 interface Side extends Required<Transform> {
@@ -30,7 +30,7 @@ export function drawOnEachSide(canvas: SkCanvas, rect: Rect, draw: (side: Side) 
 }
 
 /** Adapts a drawing for landscape photos to portrait photos, by a clockwise quarter turn. */
-export function createOrientedDrawFunction(drawLandscape: DrawFrame): DrawFrame {
+export function createOrientedDrawFunction(drawLandscape: DrawBorder): DrawBorder {
   return (canvas, context) => {
     const {bounds, photoRect, slotRects} = context;
     if (!isPortrait(photoRect)) {

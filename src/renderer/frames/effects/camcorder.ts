@@ -1,11 +1,10 @@
 import type {SkCanvas} from '@shopify/react-native-skia';
-import {format} from 'date-fns';
 import type {Point} from '../../../project/geometry';
 import {createArray} from '../../drawing/createArray';
 import {createCirclePath} from '../../drawing/paths';
 import {drawShape} from '../../drawing/shapes';
-import type {FrameDesign} from '../FrameDesign';
-import {computeOverlayLayout, getBottom, getRight, outsetRect} from '../parts/layouts';
+import type {EffectDesign} from '../FrameDesign';
+import {getBottom, getRight, outsetRect} from '../parts/layouts';
 import {createTimeCode, drawDisplayShapes, drawDisplayText} from '../parts/onScreenDisplay';
 import {drawOnEachSide} from '../parts/orientation';
 
@@ -34,9 +33,8 @@ function drawAudioMeter(canvas: SkCanvas, {x, y}: Point, litSegmentCount: number
   drawDisplayShapes(canvas, segments);
 }
 
-export const CAMCORDER: FrameDesign = {
-  computeLayout: computeOverlayLayout,
-  drawFrame(canvas, {photoRect, typefaces, createdAt, getRandom}) {
+export const CAMCORDER: EffectDesign = {
+  drawLettering(canvas, {photoRect, typefaces, formatDate, getRandom}) {
     const content = outsetRect(photoRect, -CONTENT_INSET);
     const {x: left, y: top} = content;
     const right = getRight(content);
@@ -65,7 +63,7 @@ export const CAMCORDER: FrameDesign = {
       drawAudioMeter(canvas, {x: left + 38, y}, getRandom(4, 9));
     });
     const style = {typeface, align: 'right', x: right} as const;
-    drawDisplayText(canvas, format(createdAt, 'MMM d yyyy').toUpperCase(), {
+    drawDisplayText(canvas, formatDate('MMM d yyyy').toUpperCase(), {
       ...style,
       fontSize: 58,
       y: bottom - 76,

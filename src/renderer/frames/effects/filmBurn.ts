@@ -6,8 +6,7 @@ import type {Rgba} from '../../drawing/images';
 import {createPolygonPath, createPolylinePath} from '../../drawing/paths';
 import {createNoise, type GetRandom} from '../../drawing/random';
 import {drawShape, drawShapes} from '../../drawing/shapes';
-import type {FrameContext, FrameDesign} from '../FrameDesign';
-import {computeOverlayLayout} from '../parts/layouts';
+import type {EffectContext, EffectDesign} from '../FrameDesign';
 import {drawLightField} from '../parts/lightField';
 
 const CLEAR_FILM_COLOR = '#FFFAEC';
@@ -52,7 +51,7 @@ function drawGlow(canvas: SkCanvas, rect: Rect, getEdgeX: GetEdgeX, getRandom: G
 /** Fills the area to the right of `getEdgeX`, and draws fibres along that edge. */
 function drawClearFilm(
   canvas: SkCanvas,
-  {photoRect, textures, getRandom}: FrameContext,
+  {photoRect, textures, getRandom}: EffectContext,
   getEdgeX: GetEdgeX,
 ): void {
   const getNoise = createNoise(getRandom);
@@ -76,9 +75,8 @@ function drawClearFilm(
   drawShape(canvas, createPolygonPath([...edgePoints, ...corners]), {fill: CLEAR_FILM_COLOR});
 }
 
-export const FILM_BURN: FrameDesign = {
-  computeLayout: computeOverlayLayout,
-  drawFrame(canvas, context) {
+export const FILM_BURN: EffectDesign = {
+  drawMarks(canvas, context) {
     const {photoRect, getRandom} = context;
     const meanEdgeX = photoRect.width * 0.91;
     const getNoise = createNoise(getRandom);

@@ -3,7 +3,7 @@ import type {Rect} from '../../../project/geometry';
 import {createSpeckledFill} from '../../drawing/fills';
 import type {GetRandom} from '../../drawing/random';
 import {drawOutsideRects, drawShapes} from '../../drawing/shapes';
-import type {FrameContext, FrameDesign} from '../FrameDesign';
+import type {BorderContext, BorderDesign} from '../FrameDesign';
 import {createHoleRow, createSprocketHoles, drawEdgePrint, REBATE_WIDTH} from '../parts/film';
 import {
   addMargins,
@@ -48,7 +48,7 @@ function createSelectionPath(rect: Rect, getRandom: GetRandom): string {
   ].join('');
 }
 
-function drawPencilMarks(canvas: SkCanvas, {photoRect, textures, getRandom}: FrameContext): void {
+function drawPencilMarks(canvas: SkCanvas, {photoRect, textures, getRandom}: BorderContext): void {
   const checkMark = `M${getRight(photoRect) - 250} ${getBottom(photoRect) + 190}q34 30 54 76q60-110 176-160`;
   const paths = [createSelectionPath(outsetRect(photoRect, 48), getRandom), checkMark];
   for (const {strokeWidth, coverage} of PENCIL_LAYERS) {
@@ -77,7 +77,7 @@ const drawStrips = createOrientedDrawFunction((canvas, context) => {
   });
 });
 
-export const CONTACT_SHEET: FrameDesign = {
+export const CONTACT_SHEET: BorderDesign = {
   computeLayout(photoSize) {
     const layout = computeOrientedLayout(
       photoSize,
@@ -86,7 +86,7 @@ export const CONTACT_SHEET: FrameDesign = {
     );
     return addNeighborSlots(layout, isPortrait(photoSize) ? 'y' : 'x', FRAME_GAP);
   },
-  drawFrame(canvas, context) {
+  drawBorder(canvas, context) {
     drawStrips(canvas, context);
     drawPencilMarks(canvas, context);
   },

@@ -2,7 +2,7 @@ import type {SkCanvas} from '@shopify/react-native-skia';
 import {createArray} from '../../drawing/createArray';
 import {createLinearGradient, createRadialGradient} from '../../drawing/fills';
 import {drawOutsideRects, drawShape, drawShapes} from '../../drawing/shapes';
-import type {FrameDesign} from '../FrameDesign';
+import type {BorderDesign} from '../FrameDesign';
 import {drawGateCorners} from '../parts/edges';
 import {drawExposedText} from '../parts/film';
 import {
@@ -34,10 +34,10 @@ function drawPerforation(canvas: SkCanvas, centerY: number): void {
   });
 }
 
-export const SUPER_8: FrameDesign = {
+export const SUPER_8: BorderDesign = {
   computeLayout: photoSize =>
     addNeighborSlots(computeBorderLayout(photoSize, MARGINS, FILM_COLOR), 'y', 30),
-  drawFrame(canvas, {bounds, photoRect, slotRects, typefaces, getRandom}) {
+  drawBorder(canvas, {bounds, photoRect, slotRects, typefaces, getRandom}) {
     for (const rect of slotRects) {
       const gate = {...rect, radius: 84};
       drawInnerShadow(canvas, gate, {width: 18, color: FILM_COLOR, opacity: 1});

@@ -1,6 +1,6 @@
 import {createArray} from '../../drawing/createArray';
 import {drawOutsideRects, drawShape, drawShapes} from '../../drawing/shapes';
-import type {FrameDesign} from '../FrameDesign';
+import type {BorderDesign} from '../FrameDesign';
 import {drawGateCorners} from '../parts/edges';
 import {createSprocketHoles, drawEdgePrint, REBATE_WIDTH} from '../parts/film';
 import {computeOrientedLayout} from '../parts/layouts';
@@ -9,10 +9,10 @@ import {drawTexture} from '../parts/surfaces';
 
 const FILM_COLOR = '#0F0907';
 
-export const FILM_STRIP: FrameDesign = {
+export const FILM_STRIP: BorderDesign = {
   computeLayout: photoSize =>
     computeOrientedLayout(photoSize, {top: REBATE_WIDTH, left: 62}, FILM_COLOR),
-  drawFrame: createOrientedDrawFunction((canvas, context) => {
+  drawBorder: createOrientedDrawFunction((canvas, context) => {
     const {bounds, photoRect, textures, getRandom} = context;
     const gate = {...photoRect, radius: 16};
     const holes = createSprocketHoles(context);

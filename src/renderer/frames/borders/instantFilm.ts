@@ -1,5 +1,4 @@
 import type {SkCanvas} from '@shopify/react-native-skia';
-import {format} from 'date-fns';
 import type {Rect} from '../../../project/geometry';
 import {createArray} from '../../drawing/createArray';
 import {
@@ -10,7 +9,8 @@ import {
   type Shape,
 } from '../../drawing/shapes';
 import {drawText} from '../../drawing/text';
-import type {FrameContext, FrameDesign} from '../FrameDesign';
+import type {BorderContext, BorderDesign} from '../FrameDesign';
+import {drawCaption} from '../parts/caption';
 import {computeBorderLayout, getBottom, getRight, outsetRect} from '../parts/layouts';
 import {drawInnerShadow} from '../parts/shadows';
 import {drawShading, drawTexture} from '../parts/surfaces';
@@ -21,6 +21,7 @@ interface CardPalette {
   highlightColor: string;
   shadowColor: string;
   textColor: string;
+  inkColor: string;
 }
 
 const MARGINS = {top: 82, left: 68, bottom: 272};
@@ -53,8 +54,8 @@ function createPods(photoRect: Rect): RoundedRect[] {
   }));
 }
 
-function drawCard(canvas: SkCanvas, context: FrameContext, palette: CardPalette): void {
-  const {bounds, photoRect, typefaces, textures, createdAt} = context;
+function drawCard(canvas: SkCanvas, context: BorderContext, palette: CardPalette): void {
+  const {bounds, photoRect, typefaces, textures, caption, formatDate} = context;
   drawShading(canvas, bounds, palette.topColor, palette.bottomColor);
   drawCreases(canvas, [outsetRect(photoRect, 1.5), outsetRect(bounds, -1)], palette, 1);
   drawCreases(canvas, createPods(photoRect), palette, 0.22);
@@ -66,16 +67,26 @@ function drawCard(canvas: SkCanvas, context: FrameContext, palette: CardPalette)
     fill: palette.textColor,
     y: bounds.height - 38,
   };
-  const dateLabel = format(createdAt, 'd MMM yyyy').toUpperCase();
-  drawText(canvas, 'SAFELIGHT INSTANT', {...style, x: photoRect.x});
+  const dateLabel = formatDate('d MMM yyyy').toUpperCase();
+  if (caption) {
+    drawCaption(canvas, context, {
+      x: bounds.width / 2,
+      y: getBottom(photoRect) + 156,
+      fontSize: 112,
+      maxWidth: photoRect.width - 40,
+      color: palette.inkColor,
+    });
+  } else {
+    drawText(canvas, 'SAFELIGHT INSTANT', {...style, x: photoRect.x});
+  }
   drawText(canvas, dateLabel, {...style, x: getRight(photoRect), align: 'right'});
   drawTexture(canvas, bounds, textures.emboss, 0.05);
 }
 
-function createInstantDesign(palette: CardPalette): FrameDesign {
+function createInstantDesign(palette: CardPalette): BorderDesign {
   return {
     computeLayout: photoSize => computeBorderLayout(photoSize, MARGINS, palette.bottomColor),
-    drawFrame(canvas, context) {
+    drawBorder(canvas, context) {
       drawOutsideRects(canvas, [context.photoRect], () => drawCard(canvas, context, palette));
       drawInnerShadow(canvas, context.photoRect, {width: 11, color: '#1E120A', opacity: 0.42});
     },
@@ -88,6 +99,7 @@ export const INSTANT_FILM = createInstantDesign({
   highlightColor: '#FFFFFF',
   shadowColor: '#CFC5B2',
   textColor: '#B3A893',
+  inkColor: '#2B2622',
 });
 
 export const INSTANT_BLACK = createInstantDesign({
@@ -96,4 +108,5 @@ export const INSTANT_BLACK = createInstantDesign({
   highlightColor: '#48464A',
   shadowColor: '#000000',
   textColor: '#77726E',
+  inkColor: '#F1ECE2',
 });

@@ -1,6 +1,5 @@
-import {format} from 'date-fns';
 import {drawText} from '../../drawing/text';
-import type {FrameDesign} from '../FrameDesign';
+import type {BorderDesign} from '../FrameDesign';
 import {computeBorderLayout} from '../parts/layouts';
 import {createTimeCode} from '../parts/onScreenDisplay';
 
@@ -8,9 +7,9 @@ const BAR_HEIGHT = 180;
 const TEXT_MARGIN = 48;
 
 /** Black bars with the date, a scene and take number, and a time code. */
-export const CINEMA_BARS: FrameDesign = {
+export const CINEMA_BARS: BorderDesign = {
   computeLayout: photoSize => computeBorderLayout(photoSize, {top: BAR_HEIGHT, left: 0}, '#000000'),
-  drawFrame(canvas, {bounds, typefaces, createdAt, getRandom}) {
+  drawBorder(canvas, {bounds, typefaces, formatDate, getRandom}) {
     const style = {typeface: typefaces.sansSerif, fontSize: 21, letterSpacing: 7, fill: '#77726B'};
     const leftStyle = {...style, x: TEXT_MARGIN};
     const rightStyle = {...style, x: bounds.width - TEXT_MARGIN, align: 'right'} as const;
@@ -18,7 +17,7 @@ export const CINEMA_BARS: FrameDesign = {
     const bottomY = bounds.height - TEXT_MARGIN;
     const sceneLabel = `SCENE ${Math.floor(getRandom(1, 60))}  TAKE ${Math.floor(getRandom(1, 10))}`;
     drawText(canvas, 'SAFELIGHT PICTURES', {...leftStyle, y: topY});
-    drawText(canvas, format(createdAt, 'yyyy.MM.dd'), {...rightStyle, y: topY});
+    drawText(canvas, formatDate('yyyy.MM.dd'), {...rightStyle, y: topY});
     drawText(canvas, sceneLabel, {...leftStyle, y: bottomY});
     drawText(canvas, createTimeCode(getRandom), {...rightStyle, y: bottomY});
   },

@@ -1,12 +1,12 @@
 import type {SkCanvas} from '@shopify/react-native-skia';
-import {format} from 'date-fns';
 import type {Point} from '../../../project/geometry';
 import {createArray} from '../../drawing/createArray';
 import {createLinearGradient, createSpeckledFill} from '../../drawing/fills';
 import {createNoise, type GetRandom} from '../../drawing/random';
 import {drawOutsideRects, drawShape} from '../../drawing/shapes';
 import {drawText} from '../../drawing/text';
-import type {FrameDesign} from '../FrameDesign';
+import type {BorderDesign} from '../FrameDesign';
+import {drawCaption} from '../parts/caption';
 import {createProfiledOutline} from '../parts/edges';
 import {computeBorderLayout, getBottom, outsetRect} from '../parts/layouts';
 import {drawOnEachSide} from '../parts/orientation';
@@ -14,6 +14,7 @@ import {drawPaper} from '../parts/paper';
 import {drawTexture} from '../parts/surfaces';
 
 const PAPER_BORDER_WIDTH = 78;
+const CHALK_COLOR = '#F3EFE2';
 const WAVE_LENGTH = 46;
 const POINTS_PER_WAVE = 10;
 
@@ -44,10 +45,12 @@ function drawPhotoCorner(canvas: SkCanvas): void {
   });
 }
 
-export const DECKLE_EDGE: FrameDesign = {
+export const DECKLE_EDGE: BorderDesign = {
   computeLayout: photoSize =>
     computeBorderLayout(photoSize, {top: 168, left: 168, bottom: 268}, '#2F3B35'),
-  drawFrame(canvas, {bounds, photoRect, typefaces, textures, createdAt, getRandom}) {
+  drawBorder(canvas, context) {
+    const {bounds, photoRect, typefaces, textures, caption, formatDate, getRandom} = context;
+    const dateLabel = formatDate('MMMM yyyy');
     const paperRect = outsetRect(photoRect, PAPER_BORDER_WIDTH);
     const outline = createProfiledOutline(paperRect, sideLength =>
       createDeckleProfile(sideLength, getRandom),
@@ -57,7 +60,7 @@ export const DECKLE_EDGE: FrameDesign = {
       drawPaper(canvas, {rect: paperRect, outline, color: '#F6ECD4'});
       drawShape(canvas, outline, {fill: '#DCCBA4', strokeWidth: 2});
       drawShape(canvas, outsetRect(photoRect, 12), {fill: '#D6C49C', strokeWidth: 1.6});
-      drawText(canvas, '· SAFELIGHT ·', {
+      drawText(canvas, caption ? dateLabel.toUpperCase() : '· SAFELIGHT ·', {
         ...centeredStyle,
         typeface: typefaces.sansSerif,
         fontSize: 20,
@@ -66,14 +69,18 @@ export const DECKLE_EDGE: FrameDesign = {
         y: getBottom(photoRect) + 47,
       });
       drawOnEachSide(canvas, paperRect, () => drawPhotoCorner(canvas));
-      drawText(canvas, format(createdAt, 'MMMM yyyy'), {
+      const pageStyle = {
         ...centeredStyle,
-        typeface: typefaces.handwriting,
         fontSize: 92,
-        fill: createSpeckledFill('#F3EFE2', textures.paper, 0.9),
         y: bounds.height - 70,
         rotationDegrees: -1.5,
-      });
+      };
+      if (caption) {
+        drawCaption(canvas, context, {...pageStyle, maxWidth: photoRect.width, color: CHALK_COLOR});
+      } else {
+        const fill = createSpeckledFill(CHALK_COLOR, textures.paper, 0.9);
+        drawText(canvas, dateLabel, {...pageStyle, typeface: typefaces.handwriting, fill});
+      }
       drawTexture(canvas, bounds, textures.paper, 0.13);
     });
   },

@@ -1,13 +1,16 @@
-import {format} from 'date-fns';
+import type {SkCanvas} from '@shopify/react-native-skia';
 import type {Rect} from '../../../project/geometry';
 import {createGlintPath} from '../../drawing/paths';
-import {drawOutsideRects, drawShapes} from '../../drawing/shapes';
+import {drawOutsideRects, drawShapes, drawWithTransform} from '../../drawing/shapes';
 import {drawText} from '../../drawing/text';
-import type {FrameDesign, PhotoSlot} from '../FrameDesign';
+import type {BorderContext, BorderDesign, PhotoSlot} from '../FrameDesign';
+import {drawCaption} from '../parts/caption';
 import {addMargins, computeBorderLayout} from '../parts/layouts';
 import {drawShading, drawTexture} from '../parts/surfaces';
 
 const PAPER_COLOR = '#F6F1E7';
+const INK_COLOR = '#26201C';
+const ACCENT_COLOR = '#B2432D';
 const MARGIN = 72;
 const GAP = 52;
 const FOOTER_HEIGHT = 290;
@@ -26,7 +29,33 @@ function createZoomedSlot(clip: Rect, zoom: number): PhotoSlot {
   return {rect: addMargins(clip, margins), clip};
 }
 
-export const BOOTH_STRIP: FrameDesign = {
+/** A large line and a small line. The origin is the middle of the footer's top edge. */
+function drawFooter(canvas: SkCanvas, context: BorderContext): void {
+  const {bounds, typefaces, caption, formatDate} = context;
+  const dateLabel = formatDate('MMM d, yyyy').toUpperCase();
+  const style = {typeface: typefaces.sansSerif, align: 'center', x: 0} as const;
+  const smallStyle = {...style, fontSize: 29, letterSpacing: 12, fill: ACCENT_COLOR};
+  if (caption) {
+    const maxWidth = bounds.width - 2 * MARGIN;
+    const y = dateLabel ? 152 : 176;
+    drawCaption(canvas, context, {x: 0, y, fontSize: 124, maxWidth, color: INK_COLOR});
+    drawText(canvas, dateLabel, {...smallStyle, y: 236});
+    return;
+  }
+  drawText(canvas, dateLabel || 'SAFELIGHT', {
+    ...style,
+    y: 148,
+    fontSize: 78,
+    letterSpacing: 8,
+    fill: INK_COLOR,
+  });
+  drawText(canvas, dateLabel ? 'SAFELIGHT PHOTO BOOTH' : 'PHOTO BOOTH', {...smallStyle, y: 214});
+  drawShapes(canvas, [createGlintPath(-390, 120, 36), createGlintPath(390, 120, 36)], {
+    fill: ACCENT_COLOR,
+  });
+}
+
+export const BOOTH_STRIP: BorderDesign = {
   computeLayout(photoSize) {
     const {width, height} = photoSize;
     const step =
@@ -52,31 +81,13 @@ export const BOOTH_STRIP: FrameDesign = {
       ],
     };
   },
-  drawFrame(canvas, {bounds, slotRects, typefaces, textures, createdAt}) {
-    const x = bounds.width / 2;
-    const y = bounds.height - FOOTER_HEIGHT;
-    const style = {typeface: typefaces.sansSerif, align: 'center', x} as const;
+  drawBorder(canvas, context) {
+    const {bounds, slotRects, textures} = context;
     drawOutsideRects(canvas, slotRects, () => {
       drawShading(canvas, bounds, '#FFFDF9', PAPER_COLOR);
       drawShapes(canvas, slotRects, {fill: '#1D1815', strokeWidth: 14});
-      drawText(canvas, format(createdAt, 'MMM d, yyyy').toUpperCase(), {
-        ...style,
-        y: y + 148,
-        fontSize: 78,
-        letterSpacing: 8,
-        fill: '#26201C',
-      });
-      drawText(canvas, 'SAFELIGHT PHOTO BOOTH', {
-        ...style,
-        y: y + 214,
-        fontSize: 29,
-        letterSpacing: 12,
-        fill: '#B2432D',
-      });
-      drawShapes(
-        canvas,
-        [createGlintPath(x - 390, y + 120, 36), createGlintPath(x + 390, y + 120, 36)],
-        {fill: '#B2432D'},
+      drawWithTransform(canvas, {x: bounds.width / 2, y: bounds.height - FOOTER_HEIGHT}, () =>
+        drawFooter(canvas, context),
       );
       drawTexture(canvas, bounds, textures.paper, 0.08);
     });

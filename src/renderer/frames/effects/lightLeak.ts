@@ -1,8 +1,7 @@
 import {BlendMode} from '@shopify/react-native-skia';
 import type {Rgba} from '../../drawing/images';
 import {createNoise} from '../../drawing/random';
-import type {FrameDesign} from '../FrameDesign';
-import {computeOverlayLayout} from '../parts/layouts';
+import type {EffectDesign} from '../FrameDesign';
 import {drawLightField} from '../parts/lightField';
 
 const WIDTH_FRACTION = 0.34;
@@ -23,9 +22,9 @@ function convertExposureToColor(exposure: number): Rgba {
   ];
 }
 
-export const LIGHT_LEAK: FrameDesign = {
-  computeLayout: computeOverlayLayout,
-  drawFrame(canvas, {photoRect, getRandom}) {
+export const LIGHT_LEAK: EffectDesign = {
+  blendMode: BlendMode.Screen,
+  drawMarks(canvas, {photoRect, shuffleCount, getRandom}) {
     const amberV = getRandom(0.15, 0.4);
     const redV = getRandom(0.8, 1);
     const streakU = getRandom(0.36, 0.5);
@@ -41,11 +40,14 @@ export const LIGHT_LEAK: FrameDesign = {
       return (amberLeak + redLeak + streak + edgeGlow) * rays * (1 - u ** 2) ** 2;
     };
 
+    const width = photoRect.width * WIDTH_FRACTION;
+    // Each shuffle moves the leak to the other edge.
+    const isAtRight = shuffleCount % 2 === 1;
     drawLightField(canvas, {
-      rect: {...photoRect, width: photoRect.width * WIDTH_FRACTION},
+      rect: {...photoRect, x: isAtRight ? photoRect.width - width : 0, width},
       resolution: RESOLUTION,
       blendMode: BlendMode.Screen,
-      getColor: (u, v) => convertExposureToColor(computeExposure(u, v)),
+      getColor: (u, v) => convertExposureToColor(computeExposure(isAtRight ? 1 - u : u, v)),
     });
   },
 };

@@ -4,7 +4,7 @@ import {createArray} from '../../drawing/createArray';
 import {createArrowPath} from '../../drawing/paths';
 import {createNoise, createRandom, type GetRandom} from '../../drawing/random';
 import {drawOutsideRects, drawShape, drawShapes, drawWithTransform} from '../../drawing/shapes';
-import type {FrameContext, FrameDesign} from '../FrameDesign';
+import type {BorderContext, BorderDesign} from '../FrameDesign';
 import {createProfiledOutline} from '../parts/edges';
 import {drawExposedText} from '../parts/film';
 import {addMargins, computeBorderLayout, getRight, outsetRect} from '../parts/layouts';
@@ -32,7 +32,7 @@ function createRoughOutline(rect: Rect, roughness: number, getRandom: GetRandom)
   });
 }
 
-function drawEdgeMarks(canvas: SkCanvas, {photoRect, typefaces, getRandom}: FrameContext): void {
+function drawEdgeMarks(canvas: SkCanvas, {photoRect, typefaces, getRandom}: BorderContext): void {
   const frameNumber = Math.floor(getRandom(1, 12));
   const style = {
     typeface: typefaces.sansSerif,
@@ -71,14 +71,14 @@ function drawEdgeMarks(canvas: SkCanvas, {photoRect, typefaces, getRandom}: Fram
   drawShapes(canvas, notches, {fill: '#EFE6D6'});
 }
 
-export const MEDIUM_FORMAT: FrameDesign = {
+export const MEDIUM_FORMAT: BorderDesign = {
   computeLayout: photoSize =>
     computeBorderLayout(
       photoSize,
       {top: REBATE.top + PAPER_MARGIN, left: REBATE.left + PAPER_MARGIN},
       '#F7F4EC',
     ),
-  drawFrame(canvas, context) {
+  drawBorder(canvas, context) {
     const {bounds, photoRect, textures, getRandom} = context;
     const rebate = addMargins(photoRect, REBATE);
     const edgeSeed = Math.floor(getRandom(0, 1e6));

@@ -1,17 +1,18 @@
 import type {SkCanvas} from '@shopify/react-native-skia';
-import {format} from 'date-fns';
 import type {Point} from '../../../project/geometry';
 import {createArray} from '../../drawing/createArray';
 import {createPolygonPath} from '../../drawing/paths';
 import type {GetRandom} from '../../drawing/random';
 import {drawOutsideRects, drawShape, drawShapes, drawWithTransform} from '../../drawing/shapes';
 import {drawText} from '../../drawing/text';
-import type {FrameContext, FrameDesign} from '../FrameDesign';
+import type {BorderContext, BorderDesign} from '../FrameDesign';
+import {drawCaption} from '../parts/caption';
 import {computeBorderLayout, getBottom, getRight, outsetRect} from '../parts/layouts';
 import {drawPaper} from '../parts/paper';
 import {drawShading, drawTexture} from '../parts/surfaces';
 
 const PAPER_BORDER_WIDTH = 52;
+const INK_COLOR = '#2A1C14';
 const TAPE_LENGTH = 310;
 const TAPE_WIDTH = 104;
 /** From the print's corner to the tape's centre, on each axis. The tape ends short of the photo. */
@@ -29,7 +30,7 @@ function createTornEnd(direction: number, getRandom: GetRandom): Point[] {
 }
 
 /** Draws translucent crêpe masking tape across a corner. */
-function drawTape(canvas: SkCanvas, center: Point, {textures, getRandom}: FrameContext): void {
+function drawTape(canvas: SkCanvas, center: Point, {textures, getRandom}: BorderContext): void {
   const outline = createPolygonPath([
     ...createTornEnd(1, getRandom),
     ...createTornEnd(-1, getRandom),
@@ -50,43 +51,51 @@ function drawTape(canvas: SkCanvas, center: Point, {textures, getRandom}: FrameC
   });
 }
 
-function drawCaption(
-  canvas: SkCanvas,
-  {bounds, photoRect, typefaces, createdAt}: FrameContext,
-): void {
-  const fill = '#2A1C14';
-  drawWithTransform(
-    canvas,
-    {x: photoRect.x - 10, y: bounds.height - 92, rotationDegrees: -2.5},
-    () => {
-      drawText(canvas, format(createdAt, 'MMM d, yyyy'), {
+/** The caption, or else the underlined date. */
+function drawNote(canvas: SkCanvas, context: BorderContext): void {
+  const {bounds, photoRect, typefaces, caption, formatDate} = context;
+  const origin = {x: photoRect.x - 10, y: bounds.height - 92};
+  const dateLabel = formatDate('MMM d, yyyy');
+  if (caption) {
+    // The tilt and the width keep the caption's end below the print and short of the tape.
+    drawCaption(canvas, context, {
+      ...origin,
+      rotationDegrees: -1,
+      fontSize: 112,
+      maxWidth: photoRect.width - 90,
+      color: INK_COLOR,
+      align: 'left',
+    });
+  } else if (dateLabel) {
+    drawWithTransform(canvas, {...origin, rotationDegrees: -2.5}, () => {
+      drawText(canvas, dateLabel, {
         typeface: typefaces.handwriting,
         fontSize: 112,
-        fill,
+        fill: INK_COLOR,
         x: 0,
         y: 0,
       });
-      drawShape(canvas, 'M6 38Q220 14 470 26Q260 24 6 43Z', {fill});
-    },
-  );
+      drawShape(canvas, 'M6 38Q220 14 470 26Q260 24 6 43Z', {fill: INK_COLOR});
+    });
+  }
 }
 
-export const TAPED_PRINT: FrameDesign = {
+export const TAPED_PRINT: BorderDesign = {
   computeLayout: photoSize =>
     computeBorderLayout(photoSize, {top: 196, left: 196, bottom: 286}, '#BC9363'),
-  drawFrame(canvas, context) {
-    const {bounds, photoRect, typefaces, textures} = context;
+  drawBorder(canvas, context) {
+    const {bounds, photoRect, typefaces, textures, caption, formatDate} = context;
     const paperRect = outsetRect(photoRect, PAPER_BORDER_WIDTH);
     const tapeRect = outsetRect(paperRect, -TAPE_INSET);
     drawOutsideRects(canvas, [paperRect], () => {
       drawShading(canvas, bounds, '#C9A373', '#B88E5E');
-      drawCaption(canvas, context);
+      drawNote(canvas, context);
       drawTexture(canvas, bounds, textures.paper, 0.3);
     });
     drawOutsideRects(canvas, [photoRect], () => {
       drawPaper(canvas, {rect: paperRect, color: '#FDFBF6'});
       drawShape(canvas, paperRect, {fill: '#DDD2BF', strokeWidth: 1.5});
-      drawText(canvas, 'SAFELIGHT', {
+      drawText(canvas, caption ? formatDate('MMM d, yyyy').toUpperCase() : 'SAFELIGHT', {
         typeface: typefaces.sansSerif,
         fontSize: 17,
         letterSpacing: 8,

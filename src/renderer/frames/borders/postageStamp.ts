@@ -1,12 +1,11 @@
 import type {SkCanvas} from '@shopify/react-native-skia';
-import {format} from 'date-fns';
 import type {Point} from '../../../project/geometry';
 import {createArray} from '../../drawing/createArray';
 import {createSpeckledFill} from '../../drawing/fills';
 import {computePolarPoint, createCirclePath} from '../../drawing/paths';
 import {drawOutsideRects, drawShape, drawShapes, drawWithTransform} from '../../drawing/shapes';
 import {drawText} from '../../drawing/text';
-import type {FrameContext, FrameDesign} from '../FrameDesign';
+import type {BorderContext, BorderDesign} from '../FrameDesign';
 import {createProfiledOutline} from '../parts/edges';
 import {addMargins, computeBorderLayout, getBottom, getRight, outsetRect} from '../parts/layouts';
 import {drawPaper} from '../parts/paper';
@@ -34,7 +33,7 @@ function createPerforatedProfile(sideLength: number): Point[] {
 
 function drawEngraving(
   canvas: SkCanvas,
-  {photoRect, typefaces, createdAt, getRandom}: FrameContext,
+  {photoRect, typefaces, formatDate, getRandom}: BorderContext,
 ): void {
   const style = {typeface: typefaces.sansSerif, fill: ENGRAVING_COLOR};
   const y = getBottom(photoRect) + 146;
@@ -56,7 +55,7 @@ function drawEngraving(
     x: photoRect.x + 230,
     y: y - 46,
   });
-  drawText(canvas, `POSTAGE · ${format(createdAt, 'yyyy')}`, {
+  drawText(canvas, `POSTAGE${formatDate(' · yyyy')}`, {
     ...style,
     fontSize: 29,
     letterSpacing: 13.5,
@@ -66,7 +65,7 @@ function drawEngraving(
 }
 
 /** The origin is the centre of the postmark's rings. */
-function drawPostmark(canvas: SkCanvas, {typefaces, textures, createdAt}: FrameContext): void {
+function drawPostmark(canvas: SkCanvas, {typefaces, textures, formatDate}: BorderContext): void {
   const inkStyle = {fill: createSpeckledFill('#171A2E', textures.paper, 0.85), opacity: 0.85};
   const waves = createArray(
     4,
@@ -92,13 +91,18 @@ function drawPostmark(canvas: SkCanvas, {typefaces, textures, createdAt}: FrameC
       rotationDegrees,
     });
   });
-  drawText(canvas, format(createdAt, 'd MMM').toUpperCase(), {...style, fontSize: 40, x: 0, y: -6});
-  drawText(canvas, format(createdAt, 'yyyy'), {...style, fontSize: 40, x: 0, y: 38});
+  drawText(canvas, formatDate('d MMM').toUpperCase() || 'POST', {
+    ...style,
+    fontSize: 40,
+    x: 0,
+    y: -6,
+  });
+  drawText(canvas, formatDate('yyyy') || 'PAID', {...style, fontSize: 40, x: 0, y: 38});
 }
 
-export const POSTAGE_STAMP: FrameDesign = {
+export const POSTAGE_STAMP: BorderDesign = {
   computeLayout: photoSize => computeBorderLayout(photoSize, ENVELOPE_MARGINS, '#7FA3BD'),
-  drawFrame(canvas, context) {
+  drawBorder(canvas, context) {
     const {bounds, photoRect, textures} = context;
     const stamp = addMargins(photoRect, STAMP_MARGINS);
     const postmarkCenter = {

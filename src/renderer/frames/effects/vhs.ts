@@ -1,5 +1,4 @@
 import type {SkCanvas} from '@shopify/react-native-skia';
-import {format} from 'date-fns';
 import type {Rect, Size} from '../../../project/geometry';
 import {createArray} from '../../drawing/createArray';
 import {createLinearGradient} from '../../drawing/fills';
@@ -7,8 +6,7 @@ import {createArrowPath} from '../../drawing/paths';
 import type {GetRandom} from '../../drawing/random';
 import {drawShape, drawShapes} from '../../drawing/shapes';
 import {drawText} from '../../drawing/text';
-import type {FrameContext, FrameDesign, PhotoSlot} from '../FrameDesign';
-import {computeOverlayLayout} from '../parts/layouts';
+import type {EffectContext, EffectDesign} from '../FrameDesign';
 import {drawDisplayShapes, drawDisplayText} from '../parts/onScreenDisplay';
 
 const SCAN_LINE_PITCH = 9;
@@ -18,11 +16,6 @@ const TRACKING_BAND_HEIGHT = 46;
 
 function getTrackingBandY({height}: Size): number {
   return Math.min(height * 0.78, height - 290);
-}
-
-/** Returns a slot that repeats the rows from `y` to `y + height`, moved right by `shift`. */
-function createShiftedSlot(size: Size, y: number, height: number, shift: number): PhotoSlot {
-  return {rect: {...size, x: shift, y: 0}, clip: {x: 0, y, width: size.width, height}};
 }
 
 /** Short bright streaks where the tape lost its signal, densest at the middle of `band`. */
@@ -71,14 +64,14 @@ function drawEdgeTints(canvas: SkCanvas, photoRect: Rect): void {
   );
 }
 
-function drawDisplay(canvas: SkCanvas, {photoRect, typefaces, createdAt}: FrameContext): void {
+function drawDisplay(canvas: SkCanvas, {photoRect, typefaces, formatDate}: EffectContext): void {
   const right = photoRect.width - TEXT_MARGIN;
   const labels = [
     {text: 'PLAY', x: TEXT_MARGIN, y: 148, fontSize: 136},
     {text: 'SP', x: right, y: 148, fontSize: 136, align: 'right'},
-    {text: format(createdAt, 'a h:mm'), x: TEXT_MARGIN, y: photoRect.height - 156, fontSize: 96},
+    {text: formatDate('a h:mm'), x: TEXT_MARGIN, y: photoRect.height - 156, fontSize: 96},
     {
-      text: format(createdAt, 'MMM. dd yyyy').toUpperCase(),
+      text: formatDate('MMM. dd yyyy').toUpperCase(),
       x: TEXT_MARGIN,
       y: photoRect.height - 76,
       fontSize: 96,
@@ -95,25 +88,26 @@ function drawDisplay(canvas: SkCanvas, {photoRect, typefaces, createdAt}: FrameC
   drawDisplayShapes(canvas, [createArrowPath(330, 148, 76)]);
 }
 
-export const VHS: FrameDesign = {
+export const VHS: EffectDesign = {
   // The fringe is limited to bands, because a second pass over the whole photo is too slow.
-  computeLayout(photoSize) {
-    const {size, slots} = computeOverlayLayout(photoSize);
-    const bandY = getTrackingBandY(size);
-    return {
-      size,
-      slots: [
-        ...slots,
-        {...createShiftedSlot(size, bandY, 16, 16), fringeColor: '#FF00FF'},
-        createShiftedSlot(size, bandY + 16, 14, 34),
-        {...createShiftedSlot(size, bandY + 30, 16, -16), fringeColor: '#00FFFF'},
-        createShiftedSlot(size, size.height - 16, 32, 36),
-        {...createShiftedSlot(size, bandY - 36, 36, 7), fringeColor: '#FF00FF'},
-        {...createShiftedSlot(size, bandY + TRACKING_BAND_HEIGHT, 36, -7), fringeColor: '#00FFFF'},
-      ],
-    };
+  listBands(photoSize) {
+    const bandY = getTrackingBandY(photoSize);
+    return [
+      {y: bandY, height: 16, shift: 16, fringeColor: '#FF00FF'},
+      {y: bandY + 16, height: 14, shift: 34},
+      {y: bandY + 30, height: 16, shift: -16, fringeColor: '#00FFFF'},
+      {y: photoSize.height - 16, height: 32, shift: 36},
+      {y: bandY - 36, height: 36, shift: 7, fringeColor: '#FF00FF'},
+      {y: bandY + TRACKING_BAND_HEIGHT, height: 36, shift: -7, fringeColor: '#00FFFF'},
+    ];
   },
-  drawFrame(canvas, context) {
+  drawLettering(canvas, context) {
+    // Camcorder's display takes the same corners, and replaces this one.
+    if (!context.effectIds.includes('camcorder')) {
+      drawDisplay(canvas, context);
+    }
+  },
+  drawMarks(canvas, context) {
     const {photoRect, getRandom} = context;
     const trackingBand = {
       ...photoRect,
@@ -135,7 +129,6 @@ export const VHS: FrameDesign = {
     );
     drawDropouts(canvas, photoRect, 16, getRandom);
     drawEdgeTints(canvas, photoRect);
-    drawDisplay(canvas, context);
     drawShapes(canvas, scanLines, {fill: '#140A3C48'});
   },
 };

@@ -1,11 +1,11 @@
 import type {SkCanvas} from '@shopify/react-native-skia';
-import {format} from 'date-fns';
 import {clamp} from '../../../project/geometry';
 import {createArray} from '../../drawing/createArray';
 import {createLinearGradient} from '../../drawing/fills';
 import {drawOutsideRects, drawShape, drawShapes} from '../../drawing/shapes';
 import {drawText} from '../../drawing/text';
-import type {FrameContext, FrameDesign} from '../FrameDesign';
+import type {BorderContext, BorderDesign} from '../FrameDesign';
+import {drawCaption} from '../parts/caption';
 import {drawBevel} from '../parts/edges';
 import {computeBorderLayout, getBottom, getRight, outsetRect} from '../parts/layouts';
 import {drawOnEachSide} from '../parts/orientation';
@@ -14,9 +14,11 @@ import {drawShading, drawTexture} from '../parts/surfaces';
 const MOLDING_WIDTH = 50;
 const MOLDING_COLOR = '#2A1C15';
 const BEVEL_WIDTH = 14;
+/** The room for the edition number at the left, and for the date at the right. */
+const INSCRIPTION_WIDTH = 200;
 const MARGINS = {top: 230, left: 230, bottom: 262};
 
-function drawMolding(canvas: SkCanvas, {bounds, getRandom}: FrameContext): void {
+function drawMolding(canvas: SkCanvas, {bounds, getRandom}: BorderContext): void {
   drawBevel(canvas, bounds, MOLDING_WIDTH, {
     top: '#3D2A1F',
     right: '#281A13',
@@ -48,10 +50,8 @@ function drawMolding(canvas: SkCanvas, {bounds, getRandom}: FrameContext): void 
   });
 }
 
-function drawInscription(
-  canvas: SkCanvas,
-  {bounds, photoRect, typefaces, createdAt, getRandom}: FrameContext,
-): void {
+function drawInscription(canvas: SkCanvas, context: BorderContext): void {
+  const {bounds, photoRect, typefaces, caption, formatDate, getRandom} = context;
   const y = getBottom(photoRect) + 82;
   const pencilStyle = {
     typeface: typefaces.handwriting,
@@ -61,12 +61,23 @@ function drawInscription(
     rotationDegrees: -1,
   };
   drawText(canvas, `${Math.floor(getRandom(1, 26))} / 25`, {...pencilStyle, x: photoRect.x});
-  drawText(canvas, format(createdAt, 'MMM yyyy'), {
+  drawText(canvas, formatDate('MMM yyyy'), {
     ...pencilStyle,
     x: getRight(photoRect),
     align: 'right',
   });
 
+  if (caption) {
+    drawCaption(canvas, context, {
+      x: bounds.width / 2,
+      y: y + 8,
+      rotationDegrees: -1,
+      fontSize: 80,
+      maxWidth: photoRect.width - 2 * INSCRIPTION_WIDTH,
+      color: '#524D47',
+    });
+    return;
+  }
   const embossStyle = {
     typeface: typefaces.sansSerif,
     fontSize: 24,
@@ -78,9 +89,9 @@ function drawInscription(
   drawText(canvas, 'SAFELIGHT', {...embossStyle, y: y - 4, fill: '#CFC7B6'});
 }
 
-export const GALLERY_MAT: FrameDesign = {
+export const GALLERY_MAT: BorderDesign = {
   computeLayout: photoSize => computeBorderLayout(photoSize, MARGINS, MOLDING_COLOR),
-  drawFrame(canvas, context) {
+  drawBorder(canvas, context) {
     const {bounds, photoRect, textures} = context;
     const mat = outsetRect(bounds, -MOLDING_WIDTH);
     const shadowStops = {0: '#2A1A0C66', 40: '#2A1A0C24', 100: '#2A1A0C00'};

@@ -1,0 +1,26 @@
+import {UTCDate} from '@date-fns/utc';
+import {addYears} from 'date-fns/addYears';
+import type {FrameDate} from './frameParams';
+
+const RETRO_YEAR = 1998;
+
+/** A `UTCDate` has the same fields in every time zone, so no zone shifts the wall-clock time. */
+export function parseWallClockTime(wallClockTime: string): Date {
+  return new UTCDate(`${wallClockTime}Z`);
+}
+
+/** Returns the date that frames print, at the time of day of the capture, or null for "None". */
+export function getPrintedDate(date: FrameDate, capturedAt: string): Date | null {
+  const capturedDate = parseWallClockTime(capturedAt);
+  switch (date.mode) {
+    case 'taken':
+      return capturedDate;
+    case '1998':
+      return addYears(capturedDate, RETRO_YEAR - capturedDate.getFullYear());
+    case 'today':
+    case 'picked':
+      return parseWallClockTime(`${date.day}T${capturedAt.split('T')[1]}`);
+    case 'none':
+      return null;
+  }
+}
