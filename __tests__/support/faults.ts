@@ -39,7 +39,7 @@ export function dropRequests(server: FakeServer, route: string): () => void {
 }
 
 /** Drops the connection after the server has handled each of the next `dropCount` requests. */
-export function dropResponses(server: FakeServer, route: string, dropCount: number): void {
+export function dropResponses(server: FakeServer, route: string, dropCount: number): () => void {
   let responseCount = 0;
   const handler = server.setRoute(route, async (request, id): Promise<unknown> => {
     const response = await handler(request, id);
@@ -49,6 +49,7 @@ export function dropResponses(server: FakeServer, route: string, dropCount: numb
     }
     return response;
   });
+  return () => server.setRoute(route, handler);
 }
 
 /** The server handles each request at once, and its response stays in transit until released. */

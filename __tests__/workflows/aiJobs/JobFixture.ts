@@ -53,10 +53,11 @@ export class JobFixture {
     return new JobFixture(context, new FakeJobApi(context.services.server), projectId);
   }
 
-  /** Needs the fake clock: a kill also ends the timers of the previous launch. */
+  /** Needs the fake clock: a kill also ends the timers and the requests of the previous launch. */
   async relaunchApp(): Promise<JobFixture> {
     await jest.advanceTimersByTimeAsync(0);
     jest.clearAllTimers();
+    this.context.services.sendRequest = () => new Promise(() => {});
     return new JobFixture(await relaunchApp(this.context), this.jobApi, this.projectId);
   }
 
