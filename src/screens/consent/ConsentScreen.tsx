@@ -55,11 +55,8 @@ export function ConsentScreen({route}: ConsentScreenProps): ReactNode {
         </Notice>
       ) : (
         <>
-          <AppText variant="caption" color="textSecondary" align="center" style={styles.footnote}>
-            {'This covers later AI edits too.\nSwitch AI sharing off at any time in Me.'}
-          </AppText>
           {route.params && (
-            <AppText variant="bodyStrong" align="center" style={styles.footnote}>
+            <AppText variant="bodyStrong" align="center" style={styles.cost}>
               {describeEditCost(route.params.edit, route.params.projectIds.length, 'costs')}
             </AppText>
           )}
@@ -96,10 +93,13 @@ export function ConsentScreen({route}: ConsentScreenProps): ReactNode {
           detail="Filters, sliders, frames, stickers and crop send nothing."
         />
       </ListCard>
+      <AppText variant="caption" color="textSecondary" align="center">
+        {'This covers later AI edits too.\nSwitch AI sharing off at any time in Me.'}
+      </AppText>
     </StackPage>
   );
 }
 
 const styles = StyleSheet.create({
-  footnote: {marginBottom: SPACING.sm},
+  cost: {marginBottom: SPACING.sm},
 });

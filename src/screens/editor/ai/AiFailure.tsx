@@ -36,13 +36,13 @@ export function AiFailure({project, failure, onRetry}: AiFailureProps): ReactNod
       <ScrollView role="alert" contentContainerStyle={styles.message}>
         <IconBadge icon="alert-circle" color="error" />
         <View style={styles.text}>
-          <AppText variant="overline" color="textSecondary">
+          <AppText align="center" variant="overline" color="textSecondary">
             {name}
           </AppText>
-          <AppText variant="bannerTitle" role="heading">
+          <AppText align="center" variant="bannerTitle" role="heading">
             {title}
           </AppText>
-          <AppText variant="caption" color="textSecondary">
+          <AppText align="center" variant="caption" color="textSecondary">
             {detail}
           </AppText>
         </View>
@@ -63,8 +63,15 @@ export function AiFailure({project, failure, onRetry}: AiFailureProps): ReactNod
 }
 
 const styles = StyleSheet.create({
-  message: {flexDirection: 'row', gap: SPACING.md, padding: SPACING.xl, paddingTop: SPACING.xxl},
-  text: {flex: 1, gap: SPACING.xs},
+  message: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.xl,
+    paddingVertical: SPACING.md,
+  },
+  text: {alignSelf: 'stretch', gap: SPACING.xs},
   buttons: {
     flexDirection: 'row',
     gap: 10,

@@ -1,4 +1,5 @@
 import type {ReactNode} from 'react';
+import {StyleSheet} from 'react-native';
 import {getChosenEdit} from '../../../catalog/aiEdits';
 import {AppText, SINGLE_LINE} from '../../../components/AppText';
 import {Chip} from '../../../components/Chip';
@@ -38,7 +39,13 @@ export function AiOptions({session, aiEdits, isResultsTab}: AiOptionsProps): Rea
     return (
       <OptionsRow session={session}>
         {isResultsTab && project.aiResults.length === 0 && (
-          <AppText variant="caption" color="textSecondary" {...SINGLE_LINE}>
+          <AppText
+            variant="caption"
+            color="textSecondary"
+            align="center"
+            {...SINGLE_LINE}
+            style={styles.hint}
+          >
             Every result you pay for is kept here.
           </AppText>
         )}
@@ -61,3 +68,7 @@ export function AiOptions({session, aiEdits, isResultsTab}: AiOptionsProps): Rea
     </OptionsRow>
   );
 }
+
+const styles = StyleSheet.create({
+  hint: {flex: 1},
+});

@@ -11,6 +11,7 @@ import {AI_JOB_PHASES, type AiJobRun} from '../../../store/aiJobStore';
 import {AI_JOB_PHASE_NAMES, describeRunPhase} from '../../../text/aiJobText';
 import {formatDuration} from '../../../text/formatting';
 import {RADIUS, SIZE, SPACING} from '../../../theme/layout';
+import {MAX_CONTROL_FONT_SCALE} from '../../../theme/typography';
 import {DockSurface} from '../dock/DockSurface';
 
 interface AiProgressProps {
@@ -34,7 +35,12 @@ export function AiProgress({run, onCancel}: AiProgressProps): ReactNode {
       <View style={styles.content}>
         <View>
           <View style={styles.titleRow}>
-            <AppText variant="heading" role="heading" {...SINGLE_LINE} style={styles.fill}>
+            <AppText
+              variant="heading"
+              role="heading"
+              maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+              style={styles.fill}
+            >
               {title}
             </AppText>
             <AppText role="timer" color="textSecondary" {...SINGLE_LINE} style={styles.timer}>
@@ -71,6 +77,9 @@ export function AiProgress({run, onCancel}: AiProgressProps): ReactNode {
             </View>
           ))}
         </View>
+        <AppText variant="caption" color="textSecondary" align="center" {...SINGLE_LINE}>
+          You can leave. It carries on in Prints.
+        </AppText>
         {run.phase === 'downloading' ? (
           <View style={styles.buttonSpace} />
         ) : (
@@ -90,7 +99,7 @@ const styles = StyleSheet.create({
     paddingBottom: SPACING.md,
   },
   buttonSpace: {height: SIZE.button},
-  titleRow: {flexDirection: 'row', alignItems: 'center', marginBottom: 2},
+  titleRow: {flexDirection: 'row', alignItems: 'flex-start', gap: SPACING.sm, marginBottom: 2},
   timer: {fontVariant: ['tabular-nums']},
   fill: {flex: 1},
   steps: {flexDirection: 'row', gap: 6},

@@ -41,7 +41,7 @@ function getBarAction(
   if (!result) {
     return {
       label: 'Apply',
-      status: `${description} · up to ${UPLOAD_MAX_EDGE_PX}\u00a0px`,
+      status: description,
       cost,
       run: applyEdit,
     };
@@ -63,6 +63,7 @@ export function ApplyBar({project, edit, aiEdits}: ApplyBarProps): ReactNode {
   const {palette} = useTheme();
   const {name} = getChosenEdit(edit);
   const {label, status, cost, run} = getBarAction(project, edit, aiEdits);
+  const sizeLimit = `up to ${UPLOAD_MAX_EDGE_PX} px`;
   useAnnouncement(`${name}. ${status}`);
 
   return (
@@ -71,7 +72,7 @@ export function ApplyBar({project, edit, aiEdits}: ApplyBarProps): ReactNode {
         <AppText variant="buttonSmall" {...SINGLE_LINE}>
           {name}
         </AppText>
-        <AppText variant="label" color="textSecondary" numberOfLines={2} maxFontSizeMultiplier={1}>
+        <AppText variant="footnote" color="textSecondary" {...SINGLE_LINE}>
           {status}
         </AppText>
       </View>
@@ -79,18 +80,31 @@ export function ApplyBar({project, edit, aiEdits}: ApplyBarProps): ReactNode {
         aria-label={
           cost > 0 ? `${label} ${name} for ${formatCount(cost, 'credit')}` : `${label} ${name}`
         }
+        accessibilityHint={cost > 0 ? `The result is ${sizeLimit}` : undefined}
         onPress={() => run(edit)}
         style={[styles.applyButton, {backgroundColor: palette.buttonFill}]}
       >
-        <AppText
-          variant="buttonSmall"
-          color="buttonText"
-          maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
-        >
-          {label}
-        </AppText>
+        <View style={styles.buttonRow}>
+          <AppText
+            variant="buttonSmall"
+            color="buttonText"
+            maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+          >
+            {label}
+          </AppText>
+          {cost > 0 && (
+            <CostLabel
+              cost={cost}
+              variant="buttonSmall"
+              color="buttonText"
+              iconColor="buttonText"
+            />
+          )}
+        </View>
         {cost > 0 && (
-          <CostLabel cost={cost} variant="buttonSmall" color="buttonText" iconColor="buttonText" />
+          <AppText variant="label" color="buttonText" allowFontScaling={false}>
+            {sizeLimit}
+          </AppText>
         )}
       </PressableScale>
       <IconButton
@@ -99,6 +113,7 @@ export function ApplyBar({project, edit, aiEdits}: ApplyBarProps): ReactNode {
         iconSize={18}
         color="textSecondary"
         onPress={() => queueAiEdit(context, project.id, null)}
+        style={styles.removeButton}
       />
     </Card>
   );
@@ -112,12 +127,13 @@ const styles = StyleSheet.create({
     marginHorizontal: SPACING.md,
     paddingLeft: 14,
   },
-  text: {flex: 1, marginRight: SPACING.sm},
+  text: {flex: 1, marginRight: SPACING.xs},
   applyButton: {
-    flexDirection: 'row',
     alignItems: 'center',
-    gap: SPACING.xs,
-    paddingHorizontal: SPACING.md,
+    justifyContent: 'center',
+    paddingHorizontal: 10,
     borderRadius: RADIUS.tile,
   },
+  buttonRow: {flexDirection: 'row', alignItems: 'center', gap: SPACING.xs},
+  removeButton: {marginHorizontal: -2},
 });
