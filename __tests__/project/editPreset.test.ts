@@ -1,17 +1,13 @@
 import type {AestheticId} from '../../src/catalog/aiEditIds';
+import {applyEditPreset} from '../../src/project/applyEditPreset';
 import {NO_ADJUST} from '../../src/project/colorParams';
 import {NO_CROP} from '../../src/project/cropParams';
-import {
-  applyEditPreset,
-  createEditPreset,
-  type EditPreset,
-  getPresetName,
-  isEmptyPreset,
-} from '../../src/project/editPreset';
+import {createEditPreset, type EditPreset, isEmptyPreset} from '../../src/project/editPreset';
 import {type EditState, getEditState} from '../../src/project/editState';
 import {createFrame} from '../../src/project/frameParams';
 import {createProject, type Project} from '../../src/project/project';
 import {getVisibleEdits} from '../../src/project/visibleEdits';
+import {getPresetName} from '../../src/text/presetText';
 import {createStickerParams, LEFT_HALF} from '../support/edits';
 import {createAiResult, createHistory} from './ops';
 
@@ -37,7 +33,7 @@ function duplicateEdits(edits: TestEdits): Project {
     },
     {width: 200, height: 100},
   );
-  return applyEditPreset(project, createPreset(edits));
+  return applyEditPreset(project, {preset: createPreset(edits), name: null});
 }
 
 it('copies the filter, the sliders and the frame, and no sticker', () => {

@@ -1,42 +1,23 @@
-import {useNavigation} from '@react-navigation/native';
+import {findPresetName} from '../project/applyEditPreset';
 import {createEditPreset, isEmptyPreset} from '../project/editPreset';
 import {getSavedEdits} from '../project/project';
-import {getBatchPhase} from '../store/batchStore';
-import {BATCH_MESSAGES} from '../text/errorMessages';
-import {getBatch} from '../workflows/batch/batchState';
-import {closeBatch} from '../workflows/batch/closeBatch';
-import {createBatch} from '../workflows/batch/createBatch';
+import {BATCH_MESSAGES} from '../text/batchText';
 import {showToast} from '../workflows/toasts';
+import {useOpenBatch} from './useOpenBatch';
 import {useWorkflow} from './useWorkflow';
 
-const MAX_PHOTO_COUNT = 30;
-
-/** Returns a function that opens the photo picker, and then the Batch screen with those photos. */
+/** Returns the action "Duplicate look", which opens a batch with the preset of a project. */
 export function useStartBatch(): (sourceProjectId: string) => void {
-  const navigation = useNavigation();
-  // `pop` returns to a Batch screen that is already in the stack, below the Editor.
-  const openBatchScreen = (): void => navigation.navigate('Batch', undefined, {pop: true});
-
-  const {mutate} = useWorkflow(async (context, sourceProjectId: string) => {
-    const currentBatch = getBatch(context);
-    if (currentBatch && getBatchPhase(currentBatch) === 'running') {
-      showToast(context, {tone: 'info', ...BATCH_MESSAGES.already_running});
-      openBatchScreen();
-      return;
-    }
-    const source = await context.stores.projects.getProject(sourceProjectId);
-    const preset = createEditPreset(getSavedEdits(source));
+  const openBatch = useOpenBatch();
+  const startMutation = useWorkflow(async (context, sourceProjectId: string) => {
+    const project = await context.stores.projects.getProject(sourceProjectId);
+    const edits = getSavedEdits(project);
+    const preset = createEditPreset(edits);
     if (isEmptyPreset(preset)) {
       showToast(context, {tone: 'info', ...BATCH_MESSAGES.empty_preset});
-      return;
-    }
-    const photos = await context.services.photoPicker.pickPhotos(MAX_PHOTO_COUNT);
-    if (photos.length > 0) {
-      await closeBatch(context);
-      const creation = createBatch(context, {sourceProjectId, preset}, photos);
-      openBatchScreen();
-      await creation;
+    } else {
+      openBatch({source: {preset, name: findPresetName(project, edits), sourceProjectId}});
     }
   });
-  return sourceProjectId => mutate(sourceProjectId);
+  return sourceProjectId => startMutation.mutate(sourceProjectId);
 }

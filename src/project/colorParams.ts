@@ -3,13 +3,12 @@ import {FILTER_IDS, FILTERS} from '../catalog/filters';
 
 const percentSchema = z.int().min(0).max(100);
 
-/** The defaults apply to the filter of a batch that release 1.0.0 stored, which has no grain. */
 export const filterSchema = z.object({
   filterId: z.enum([...FILTER_IDS, 'none']),
   strength: percentSchema,
-  grain: percentSchema.default(0),
+  grain: percentSchema,
   /** True when the user set `grain`, which another filter then keeps. */
-  isGrainCustom: z.boolean().default(false),
+  isGrainCustom: z.boolean(),
 });
 export type FilterParams = z.infer<typeof filterSchema>;
 export type FilterChoice = FilterParams['filterId'];

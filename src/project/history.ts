@@ -25,14 +25,19 @@ function mergeOldestOp(history: EditHistory): EditHistory {
   return {...history, baseState: mergedOps.reduce(applyOp, history.baseState), ops};
 }
 
+/** Appends `op` and clears `redo`, also when `op` has no visible effect. */
+export function pushOp(history: EditHistory, op: Op): EditHistory {
+  const appended = {...history, ops: [...history.ops, op], redo: []};
+  return appended.ops.length > MAX_OP_COUNT ? mergeOldestOp(appended) : appended;
+}
+
 /** Appends `op` and clears `redo`. Returns `history` unchanged when `op` changes nothing. */
 export function appendOp(history: EditHistory, op: Op): EditHistory {
   const state = getEditState(history);
   if (isEqual(getVisibleEdits(history, state), getVisibleEdits(history, applyOp(state, op)))) {
     return history;
   }
-  const appended = {...history, ops: [...history.ops, op], redo: []};
-  return appended.ops.length > MAX_OP_COUNT ? mergeOldestOp(appended) : appended;
+  return pushOp(history, op);
 }
 
 /** Returns the applied ops and then the undone ops, in the order in which they were made. */

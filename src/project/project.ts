@@ -3,6 +3,7 @@ import {z} from 'zod';
 import {AESTHETIC_IDS} from '../catalog/aiEditIds';
 import {aiEditChoiceSchema, aiResultSchema} from './aiResult';
 import {sizeSchema} from './cropParams';
+import {namedPresetSchema} from './editPreset';
 import {editStateSchema, getEditState, UNEDITED_STATE} from './editState';
 import type {Size} from './geometry';
 import type {EditHistory} from './history';
@@ -41,6 +42,10 @@ export const projectSchema = z.object({
   redo: z.array(opSchema),
   /** The applied history at `savedAt`. Null for a draft. */
   savedVersion: versionSchema.nullable(),
+  /** The `savedAt` of the version that was last written to the gallery. */
+  gallerySavedAt: z.iso.datetime().nullable(),
+  /** The entries of "My looks" that were applied, the latest first. They give the title. */
+  namedPresets: z.array(namedPresetSchema),
   /** Every paid result, oldest first. Only the user removes one. */
   aiResults: z.array(aiResultSchema),
   pendingJobs: z.array(pendingJobSchema),
@@ -71,6 +76,8 @@ export function createProject(source: ProjectSource, sourceSize: Size): Project 
     ops: [],
     redo: [],
     savedVersion: null,
+    gallerySavedAt: null,
+    namedPresets: [],
     pendingJobs: [],
     aiResults: [],
     queuedEdit: null,
@@ -97,6 +104,16 @@ export function saveWorkingVersion(project: Project): Project {
 /** Always false for a draft. */
 export function hasUnsavedChanges(project: Project): boolean {
   return !isEqual(getWorkingEdits(project), getSavedEdits(project));
+}
+
+/** True when the gallery has the picture that the Editor shows. */
+export function isInGallery(project: Project): boolean {
+  const {savedAt, gallerySavedAt} = project;
+  return savedAt !== null && gallerySavedAt === savedAt && !hasUnsavedChanges(project);
+}
+
+export function markInGallery(project: Project): Project {
+  return {...project, gallerySavedAt: project.savedAt};
 }
 
 /** Applies `update` to the history, and keeps `baseUri` and `aestheticId` consistent with it. */

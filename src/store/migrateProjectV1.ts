@@ -77,7 +77,7 @@ function migrateCrop(sourceRegion: CropV1, crop: CropV1 | undefined, sourceSize:
   return crop ? composeCrops(region, addStraightenAngle(crop), sourceSize) : region;
 }
 
-function migrateFilter(filter: ProjectV1['baseState']['filter']): FilterParams {
+export function migrateFilter(filter: ProjectV1['baseState']['filter']): FilterParams {
   return {...filter, grain: 0, isGrainCustom: false};
 }
 
@@ -180,6 +180,8 @@ export function migrateProjectV1(record: ProjectV1): Project {
     savedVersion: null,
     aiResults: baseState.resultPath ? [migrateMergedResult(record)] : [],
     pendingJobs: [],
+    gallerySavedAt: null,
+    namedPresets: [],
     queuedEdit: null,
     jobFailure: null,
   };

@@ -18,18 +18,27 @@ export function parseStoredState<State>(json: string, schema: ZodType<State>): S
 }
 
 /**
- * Loads the state under `key`, or `initialState` when the value is missing or unreadable. A failed
- * read rejects. Zustand's `persist` would continue with the initial state instead, and its next
- * write would replace the stored one.
+ * Returns null when the value under `key` is missing or unreadable. A failed read rejects. Zustand's
+ * `persist` would continue with the initial state instead, and its next write would replace the
+ * stored one.
  */
+export async function readStoredState<State>(
+  storage: KeyValueStorage,
+  key: string,
+  schema: ZodType<State>,
+): Promise<State | null> {
+  const json = await storage.getItem(key);
+  return json === null ? null : parseStoredState(json, schema);
+}
+
+/** Loads the state under `key`, or `initialState` when the value is missing or unreadable. */
 export async function loadPersistedStore<State extends object>(
   storage: KeyValueStorage,
   key: string,
   schema: ZodType<State>,
   initialState: State,
 ): Promise<PersistedStore<State>> {
-  const json = await storage.getItem(key);
-  const state = json === null ? null : parseStoredState(json, schema);
+  const state = await readStoredState(storage, key, schema);
   return createPersistedStore(storage, key, state ?? initialState, initialState);
 }
 

@@ -4,6 +4,7 @@ import {type BalanceCacheStore, loadBalanceCacheStore} from './balanceCacheStore
 import {type BatchStore, loadBatchStore} from './batchStore';
 import {ProjectStore} from './ProjectStore';
 import {createPurchaseStore, type PurchaseStore} from './purchaseStore';
+import {loadSavedPresetStore, type SavedPresetStore} from './savedPresetStore';
 import {loadSessionStore, type SessionStore} from './sessionStore';
 import {loadSettingsStore, type SettingsStore} from './settingsStore';
 import {loadShareOptionsStore, type ShareOptionsStore} from './shareOptionsStore';
@@ -15,6 +16,7 @@ export interface Stores {
   batches: BatchStore;
   projects: ProjectStore;
   purchases: PurchaseStore;
+  savedPresets: SavedPresetStore;
   session: SessionStore;
   settings: SettingsStore;
   shareOptions: ShareOptionsStore;
@@ -23,20 +25,23 @@ export interface Stores {
 
 export async function loadStores(services: Services): Promise<Stores> {
   const storage = services.keyValueStorage;
-  const [balanceCache, batches, projects, session, settings, shareOptions] = await Promise.all([
-    loadBalanceCacheStore(storage),
-    loadBatchStore(storage),
-    ProjectStore.load(services),
-    loadSessionStore(storage),
-    loadSettingsStore(storage),
-    loadShareOptionsStore(storage),
-  ]);
+  const [balanceCache, batches, projects, savedPresets, session, settings, shareOptions] =
+    await Promise.all([
+      loadBalanceCacheStore(storage),
+      loadBatchStore(storage),
+      ProjectStore.load(services),
+      loadSavedPresetStore(storage),
+      loadSessionStore(storage),
+      loadSettingsStore(storage),
+      loadShareOptionsStore(storage),
+    ]);
   return {
     aiJobs: createAiJobStore(),
     balanceCache,
     batches,
     projects,
     purchases: createPurchaseStore(),
+    savedPresets,
     session,
     settings,
     shareOptions,

@@ -1,9 +1,75 @@
-import {type Batch, getBatchPhase, listItemIds} from '../store/batchStore';
+import {
+  type Batch,
+  type BatchItem,
+  getBatchPhase,
+  listItemIds,
+  listOutputIds,
+} from '../project/batch';
+import type {EditPreset} from '../project/editPreset';
+import {describeJobFailure} from './aiJobText';
+import {type ErrorMessage, getMessageForCode} from './errorMessages';
 import {formatCount} from './formatting';
 
 interface BatchText {
   title: string;
   detail: string;
+}
+
+export const BATCH_MESSAGES = {
+  already_running: {
+    title: 'A set is still in progress',
+    detail: 'Let it finish, or cancel the rest, before you start another.',
+  },
+  drafts_kept: {
+    title: 'A set is still in progress',
+    detail: 'Your new shots are waiting in Prints.',
+  },
+  empty_preset: {
+    title: 'No look to duplicate yet',
+    detail: 'Give this photo a look, a filter, an adjustment, a frame or a crop ratio first.',
+  },
+  import_interrupted: {
+    title: 'Not opened',
+    detail: 'Safelight closed before it was done. Your originals are unchanged.',
+  },
+  cancelled: {title: 'Cancelled', detail: 'A cancelled photo costs nothing.'},
+  offline: {title: "You're offline", detail: 'Your set will carry on when you reconnect.'},
+  server_busy: {
+    title: 'The darkroom is busy',
+    detail: 'Your set will carry on by itself in a moment. Waiting costs nothing.',
+  },
+} satisfies Record<string, ErrorMessage>;
+
+/** Why the item has no saved project. Returns null for an item that has not stopped. */
+export function describeItemFailure(
+  {status, failure}: BatchItem,
+  preset: EditPreset,
+): ErrorMessage | null {
+  if (!failure) {
+    return status === 'cancelled' ? BATCH_MESSAGES.cancelled : null;
+  }
+  if (failure.errorCode === 'import_interrupted') {
+    return BATCH_MESSAGES.import_interrupted;
+  }
+  // A `storage_full` can follow the charge, so its message says nothing about credits.
+  const isJobFailure =
+    status === 'failed' && preset.aestheticId && failure.errorCode !== 'storage_full';
+  return isJobFailure ? describeJobFailure(failure) : getMessageForCode(failure.errorCode);
+}
+
+/** "Retry 3 photos · 4 credits". */
+export function formatBatchAction(verb: string, photoCount: number, cost: number): string {
+  return `${verb} ${formatCount(photoCount, 'photo')} · ${cost === 0 ? 'Free' : formatCount(cost, 'credit')}`;
+}
+
+/** "Photo 2", "Photos 2, 5" or "Photos 2–9, 12". */
+export function formatPhotoNumbers(photoNumbers: number[]): string {
+  const starts = photoNumbers.filter(number => !photoNumbers.includes(number - 1));
+  const ends = photoNumbers.filter(number => !photoNumbers.includes(number + 1));
+  const ranges = starts.map((start, index) =>
+    ends[index] === start ? start : `${start}–${ends[index]}`,
+  );
+  return `${photoNumbers.length === 1 ? 'Photo' : 'Photos'} ${ranges.join(', ')}`;
 }
 
 function describePartialResult(succeededCount: number, itemCount: number): BatchText {
@@ -41,4 +107,19 @@ export function describeBatch(batch: Batch): BatchText {
         ? {title: 'Your set is ready', detail: progress}
         : describePartialResult(succeededCount, itemCount);
   }
+}
+
+/** "7 prints with your first · 2 in your gallery". */
+export function describeBatchOutput(batch: Batch, savedCount: number): string {
+  const prints = formatCount(listOutputIds(batch).length, 'print');
+  const contents = batch.sourceProjectId ? `${prints} with your first` : prints;
+  return savedCount > 0 ? `${contents} · ${savedCount} in your gallery` : contents;
+}
+
+/** What closing the batch does to its unfinished photos, of which `captureCount` are camera captures. */
+export function describeBatchClosing(unfinishedCount: number, captureCount: number): string {
+  const subject = `${formatCount(unfinishedCount, 'photo')} ${unfinishedCount === 1 ? "isn't" : "aren't"} finished`;
+  return captureCount > 0
+    ? `${subject}. Your shots stay in Prints as unsaved edits.`
+    : `${subject} and will leave Safelight. Your finished prints and the originals in your gallery stay.`;
 }

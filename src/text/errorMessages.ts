@@ -95,22 +95,6 @@ const API_MESSAGES: Partial<Record<ApiErrorCode, ErrorMessage>> = {
   },
 };
 
-export const BATCH_MESSAGES = {
-  already_running: {
-    title: 'A set is still in progress',
-    detail: 'Let it finish, or cancel the rest, before you start another.',
-  },
-  empty_preset: {
-    title: 'No look to duplicate yet',
-    detail: 'Give this photo a look, a filter, an adjustment, a frame or a crop ratio first.',
-  },
-  import_interrupted: {
-    title: 'Not opened',
-    detail: 'Safelight closed before it was done. Your originals are unchanged.',
-  },
-  offline: {title: "You're offline", detail: 'Your set will carry on when you reconnect.'},
-} satisfies Record<string, ErrorMessage>;
-
 export function getAccountDeletionMessage(error: unknown): ErrorMessage {
   const message = getErrorMessage(error);
   // After any other network error, the request may have reached the server.

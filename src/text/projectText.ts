@@ -1,13 +1,19 @@
 import {getErrorCode} from '../api/getErrorCode';
-import {createEditPreset, getPresetName} from '../project/editPreset';
+import {findPresetName} from '../project/applyEditPreset';
+import {createEditPreset} from '../project/editPreset';
 import {getSavedEdits, type Project} from '../project/project';
 import {formatCount, formatRelativeDate} from './formatting';
+import {getPresetName} from './presetText';
 
 export const DRAFT_TITLE = 'Unsaved edit';
 
 /** `project` is undefined when its record is unreadable. */
 export function getProjectTitle(project: Project | undefined): string {
-  return (project && getPresetName(createEditPreset(getSavedEdits(project)))) ?? 'Print';
+  if (!project) {
+    return 'Print';
+  }
+  const edits = getSavedEdits(project);
+  return findPresetName(project, edits) ?? getPresetName(createEditPreset(edits)) ?? 'Print';
 }
 
 /** Short enough for one line of a cell. The actions sheet shows the full message. */

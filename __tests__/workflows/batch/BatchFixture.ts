@@ -1,8 +1,8 @@
+import {type BatchItemStatus, listItemIds} from '../../../src/project/batch';
 import {NO_ADJUST} from '../../../src/project/colorParams';
 import type {EditPreset} from '../../../src/project/editPreset';
 import {createFrame} from '../../../src/project/frameParams';
 import type {SourcePhoto} from '../../../src/services/imaging';
-import {type BatchItemStatus, listItemIds} from '../../../src/store/batchStore';
 import {getBatch} from '../../../src/workflows/batch/batchState';
 import {createBatch} from '../../../src/workflows/batch/createBatch';
 import {runBatch} from '../../../src/workflows/batch/runBatch';
@@ -24,12 +24,12 @@ export const FREE_PRESET: EditPreset = {
 };
 const AI_PRESET: EditPreset = {...FREE_PRESET, aestheticId: 'movie-still'};
 
-/** Lets real I/O run until `isMet`, and does not advance the fake clock. */
-export async function waitUntil(isMet: () => boolean): Promise<void> {
+/** Lets real I/O run until `predicate`, and does not advance the fake clock. */
+export async function waitUntil(predicate: () => boolean): Promise<void> {
   const deadlineMs = jest.getRealSystemTime() + WAIT_TIMEOUT_MS;
-  while (!isMet()) {
+  while (!predicate()) {
     if (jest.getRealSystemTime() > deadlineMs) {
-      throw new Error(`condition ${isMet} was not met within ${WAIT_TIMEOUT_MS} ms`);
+      throw new Error(`condition ${predicate} was not met within ${WAIT_TIMEOUT_MS} ms`);
     }
     await new Promise<void>(resolve => setImmediate(resolve));
   }
@@ -62,7 +62,7 @@ export class BatchFixture {
   }
 
   importPhotos(photos: SourcePhoto[], preset = AI_PRESET): Promise<void> {
-    return createBatch(this.context, {sourceProjectId: 'source', preset}, photos);
+    return createBatch(this.context, {preset, name: null, sourceProjectId: null}, photos);
   }
 
   async createBatch(photoCount: number, preset?: EditPreset): Promise<void> {

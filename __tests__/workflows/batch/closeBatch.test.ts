@@ -42,7 +42,7 @@ it('leaves no file or project when it is closed during the import', async () => 
   expect(fixture.getTotals().draftCount).toBe(0);
 });
 
-it('frees the space of its photos on a full device', async () => {
+it('frees the space of its photos when every write fails with storage_full', async () => {
   await fixture.createBatch(2);
   setStorageFull(fixture.context.services, true);
 

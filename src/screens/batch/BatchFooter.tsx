@@ -1,20 +1,18 @@
 import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {AESTHETIC_COST} from '../../catalog/aesthetics';
 import {AppText} from '../../components/AppText';
 import {Button} from '../../components/Button';
 import {useBalance} from '../../hooks/queries/useBalance';
 import {useWorkflow} from '../../hooks/useWorkflow';
-import {type Batch, getBatchPhase, listItemIds} from '../../store/batchStore';
+import {type Batch, getBatchPhase, listItemIds} from '../../project/batch';
 import {formatCount} from '../../text/formatting';
 import {SPACING} from '../../theme/layout';
 import {cancelBatch} from '../../workflows/batch/runBatch';
 import {FinishedFooter} from './FinishedFooter';
-import type {BatchActions} from './useBatchActions';
+import {useStartItems} from './useStartItems';
 
 interface BatchFooterProps {
   batch: Batch;
-  actions: BatchActions;
 }
 
 /** A component of its own, so that a free batch never requests the balance. */
@@ -27,33 +25,31 @@ function BalanceText(): ReactNode {
   return `${isStale ? 'You last had' : 'You have'} ${credits}. A failed photo costs nothing.`;
 }
 
-function ReviewFooter({batch, actions}: BatchFooterProps): ReactNode {
-  const projectIds = listItemIds(batch, ['importing', 'imported']);
+function ReviewFooter({batch}: BatchFooterProps): ReactNode {
+  const action = useStartItems(
+    batch.preset,
+    'Apply to',
+    listItemIds(batch, ['importing', 'imported']),
+  );
   const isFree = batch.preset.aestheticId === null;
-  const cost = isFree ? 'Free' : formatCount(projectIds.length * AESTHETIC_COST, 'credit');
   return (
     <>
       <AppText variant="caption" color="textSecondary" align="center">
         {isFree ? 'This look runs on your phone and sends nothing.' : <BalanceText />}
       </AppText>
-      <Button
-        label={`Apply to ${formatCount(projectIds.length, 'photo')} · ${cost}`}
-        isDisabled={getBatchPhase(batch) === 'importing'}
-        isBusy={actions.isChecking}
-        onPress={() => actions.startItems(projectIds)}
-      />
+      <Button {...action} isDisabled={getBatchPhase(batch) === 'importing'} />
     </>
   );
 }
 
 function RunningFooter(): ReactNode {
-  const cancellation = useWorkflow(cancelBatch);
+  const cancelMutation = useWorkflow(cancelBatch);
   return (
     <Button
       label="Cancel the rest"
       variant="secondary"
-      isBusy={cancellation.isPending}
-      onPress={cancellation.mutate}
+      isBusy={cancelMutation.isPending}
+      onPress={cancelMutation.mutate}
     />
   );
 }

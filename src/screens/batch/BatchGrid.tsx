@@ -1,11 +1,12 @@
-import type {ReactNode} from 'react';
+import {type ReactNode, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useSafeAreaFrame} from 'react-native-safe-area-context';
 import {useWorkflow} from '../../hooks/useWorkflow';
-import {type Batch, getBatchPhase, listItemIds} from '../../store/batchStore';
+import {type Batch, getBatchPhase, listItemIds} from '../../project/batch';
 import {SPACING} from '../../theme/layout';
-import {removeItems} from '../../workflows/batch/closeBatch';
+import {removeBatchItems} from '../../workflows/batch/closeBatch';
 import {BatchTile} from './BatchTile';
+import {StoppedItemSheet} from './StoppedItemSheet';
 
 const COLUMN_COUNT = 3;
 const TILE_GAP = SPACING.sm;
@@ -13,11 +14,11 @@ const TILE_ASPECT_RATIO = 4 / 5;
 
 interface BatchGridProps {
   batch: Batch;
-  onRetry: (projectIds: string[]) => void;
 }
 
-export function BatchGrid({batch, onRetry}: BatchGridProps): ReactNode {
-  const removal = useWorkflow(removeItems);
+export function BatchGrid({batch}: BatchGridProps): ReactNode {
+  const removeMutation = useWorkflow(removeBatchItems);
+  const [stoppedProjectId, setStoppedProjectId] = useState<string | null>(null);
   const gridWidth = useSafeAreaFrame().width - 2 * SPACING.xl;
   const width = Math.floor((gridWidth + TILE_GAP) / COLUMN_COUNT - TILE_GAP);
   const canRemove =
@@ -31,10 +32,15 @@ export function BatchGrid({batch, onRetry}: BatchGridProps): ReactNode {
           photoNumber={index + 1}
           size={{width, height: Math.round(width / TILE_ASPECT_RATIO)}}
           hasFrame={batch.preset.frame.borderId !== 'none'}
-          onRetry={() => onRetry([item.projectId])}
-          onRemove={canRemove ? () => removal.mutate([item.projectId]) : undefined}
+          onShowFailure={() => setStoppedProjectId(item.projectId)}
+          onRemove={canRemove ? () => removeMutation.mutate([item.projectId]) : undefined}
         />
       ))}
+      <StoppedItemSheet
+        batch={batch}
+        projectId={stoppedProjectId}
+        onClose={() => setStoppedProjectId(null)}
+      />
     </View>
   );
 }

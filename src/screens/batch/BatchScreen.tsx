@@ -1,47 +1,64 @@
-import {useNavigation} from '@react-navigation/native';
-import {type ReactNode, useEffect} from 'react';
+import {CommonActions, type StaticScreenProps, useNavigation} from '@react-navigation/native';
+import type {ReactNode} from 'react';
 import {useStore} from 'zustand';
+import {Button} from '../../components/Button';
 import {Notice} from '../../components/Notice';
 import {StackPage} from '../../components/StackPage';
 import {useIsOnline} from '../../hooks/useIsOnline';
+import type {BatchRequest} from '../../hooks/useOpenBatch';
+import {type Batch, getBatchPhase, listItemIds, RETRYABLE_STATUSES} from '../../project/batch';
 import {useAppContext} from '../../providers/AppContextProvider';
-import {type Batch, getBatchPhase} from '../../store/batchStore';
-import {BATCH_MESSAGES} from '../../text/errorMessages';
-import {closeBatch} from '../../workflows/batch/closeBatch';
+import {BATCH_MESSAGES} from '../../text/batchText';
 import {BatchFooter} from './BatchFooter';
 import {BatchGrid} from './BatchGrid';
 import {BatchHeader} from './BatchHeader';
+import {CloseBatchSheet} from './CloseBatchSheet';
 import {FailureNotices} from './FailureNotices';
 import {PresetCard} from './PresetCard';
-import {useBatchActions} from './useBatchActions';
+import {useStartItems} from './useStartItems';
 
-function BatchPage({batch}: {batch: Batch}): ReactNode {
-  const context = useAppContext();
-  const navigation = useNavigation();
-  const actions = useBatchActions(batch.preset);
+function PauseNotice({batch}: {batch: Batch}): ReactNode {
   const isOnline = useIsOnline();
-  const isRunning = getBatchPhase(batch) === 'running';
-  const isPaused = isRunning && !isOnline && batch.preset.aestheticId !== null;
-
-  // A running batch continues without its screen, and Prints leads back to it.
-  useEffect(
-    () =>
-      isRunning ? undefined : navigation.addListener('beforeRemove', () => closeBatch(context)),
-    [context, isRunning, navigation],
-  );
-
+  if (!isOnline && batch.preset.aestheticId) {
+    return <Notice tone="info" {...BATCH_MESSAGES.offline} />;
+  }
   return (
-    <StackPage exitButton="close" footer={<BatchFooter batch={batch} actions={actions} />}>
-      <BatchHeader batch={batch} />
-      {isPaused && <Notice tone="info" {...BATCH_MESSAGES.offline} />}
-      <PresetCard batch={batch} />
-      <BatchGrid batch={batch} onRetry={actions.retryItems} />
-      <FailureNotices items={batch.items} />
-    </StackPage>
+    listItemIds(batch, ['delayed']).length > 0 && (
+      <Notice tone="info" {...BATCH_MESSAGES.server_busy} />
+    )
   );
 }
 
-export function BatchScreen(): ReactNode {
+function RetryButton({batch}: {batch: Batch}): ReactNode {
+  const projectIds = listItemIds(batch, RETRYABLE_STATUSES);
+  const action = useStartItems(batch.preset, 'Retry', projectIds);
+  return projectIds.length > 0 && <Button {...action} icon="refresh" variant="secondary" />;
+}
+
+type BatchScreenProps = StaticScreenProps<{nextRequest?: BatchRequest} | undefined>;
+
+export function BatchScreen({route}: BatchScreenProps): ReactNode {
+  const navigation = useNavigation();
   const batch = useStore(useAppContext().stores.batches, state => state.batch);
-  return batch ? <BatchPage batch={batch} /> : <StackPage exitButton="close" />;
+  if (!batch) {
+    return <StackPage exitButton="close" />;
+  }
+  const phase = getBatchPhase(batch);
+  return (
+    <StackPage exitButton="close" footer={<BatchFooter batch={batch} />}>
+      <BatchHeader batch={batch} />
+      {phase === 'running' && <PauseNotice batch={batch} />}
+      <FailureNotices batch={batch} />
+      {phase === 'finished' && <RetryButton batch={batch} />}
+      <PresetCard batch={batch} />
+      <BatchGrid batch={batch} />
+      <CloseBatchSheet
+        batch={batch}
+        nextRequest={route.params?.nextRequest}
+        onRequestHandled={() =>
+          navigation.dispatch(CommonActions.setParams({nextRequest: undefined}))
+        }
+      />
+    </StackPage>
+  );
 }

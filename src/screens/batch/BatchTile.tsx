@@ -7,41 +7,43 @@ import {PressableScale} from '../../components/PressableScale';
 import {ThumbnailImage} from '../../components/ThumbnailImage';
 import {useProject} from '../../hooks/useProject';
 import {useThumbnail} from '../../hooks/useThumbnail';
+import {type BatchItem, type BatchItemStatus, RETRYABLE_STATUSES} from '../../project/batch';
 import type {Size} from '../../project/geometry';
 import {useAppContext} from '../../providers/AppContextProvider';
 import {findForegroundRun} from '../../store/aiJobStore';
-import type {BatchItem, BatchItemStatus} from '../../store/batchStore';
 import {FIXED_COLORS} from '../../theme/colors';
 import {RADIUS} from '../../theme/layout';
-import {STATUS_BADGES, StatusBadge} from './StatusBadge';
+import {getStatusBadge, StatusBadge} from './StatusBadge';
 
-const DIMMED_STATUSES: BatchItemStatus[] = ['queued', 'preparing', 'cancelled'];
+const DIMMED_STATUSES: BatchItemStatus[] = ['queued', 'preparing', 'delayed', 'cancelled'];
 
 interface BatchTileProps {
   item: BatchItem;
   photoNumber: number;
   size: Size;
   hasFrame: boolean;
-  onRetry: () => void;
+  onShowFailure: () => void;
   /** Undefined when the item cannot be removed. */
   onRemove?: () => void;
 }
 
 export function BatchTile({
-  item: {projectId, status},
+  item,
   photoNumber,
   size,
   hasFrame,
-  onRetry,
+  onShowFailure,
   onRemove,
 }: BatchTileProps): ReactNode {
+  const {projectId, status} = item;
   const navigation = useNavigation();
   const {aiJobs} = useAppContext().stores;
   const jobPhase = useStore(aiJobs, state => findForegroundRun(state, projectId)?.phase);
-  const thumbnail = useThumbnail(projectId, useProject(projectId));
-  const badge = STATUS_BADGES[jobPhase ?? status];
+  const entry = useProject(projectId);
+  const thumbnail = useThumbnail(projectId, entry);
+  const badge = getStatusBadge(item, entry.project, jobPhase);
   const label = `Photo ${photoNumber}: ${badge.label}`;
-  const isRetryable = !jobPhase && (status === 'failed' || status === 'cancelled');
+  const isRetryable = !jobPhase && RETRYABLE_STATUSES.includes(status);
   const openEditor = (): void => navigation.navigate('Editor', {projectId});
 
   const content = (
@@ -60,7 +62,7 @@ export function BatchTile({
   return (
     <View role="listitem">
       {isRetryable || status === 'succeeded' ? (
-        <PressableScale aria-label={label} onPress={isRetryable ? onRetry : openEditor}>
+        <PressableScale aria-label={label} onPress={isRetryable ? onShowFailure : openEditor}>
           {content}
         </PressableScale>
       ) : (

@@ -1,35 +1,37 @@
 import type {ReactNode} from 'react';
 import {Notice} from '../../components/Notice';
-import type {BatchItem} from '../../store/batchStore';
-import {BATCH_MESSAGES, type ErrorMessage} from '../../text/errorMessages';
+import type {Batch} from '../../project/batch';
+import {describeItemFailure, formatPhotoNumbers} from '../../text/batchText';
+import type {ErrorMessage} from '../../text/errorMessages';
 
 interface FailureGroup extends ErrorMessage {
+  tone: 'error' | 'info';
   photoNumbers: number[];
 }
 
-function groupFailures(items: BatchItem[]): FailureGroup[] {
+function groupFailures({items, preset}: Batch): FailureGroup[] {
   const groupByTitle = new Map<string, FailureGroup>();
-  items.forEach(({status, errorMessage}, index) => {
-    if (status === 'failed' || status === 'rejected') {
-      const message = errorMessage ?? BATCH_MESSAGES.import_interrupted;
-      const photoNumbers = groupByTitle.get(message.title)?.photoNumbers ?? [];
-      groupByTitle.set(message.title, {...message, photoNumbers: [...photoNumbers, index + 1]});
+  items.forEach((item, index) => {
+    const message = describeItemFailure(item, preset);
+    if (message) {
+      const photoNumbers = [...(groupByTitle.get(message.title)?.photoNumbers ?? []), index + 1];
+      groupByTitle.set(message.title, {
+        ...message,
+        tone: item.failure ? 'error' : 'info',
+        photoNumbers,
+      });
     }
   });
   return [...groupByTitle.values()];
 }
 
-interface FailureNoticesProps {
-  items: BatchItem[];
-}
-
 /** One notice for each cause of failure, with the photos that it affected. */
-export function FailureNotices({items}: FailureNoticesProps): ReactNode {
-  return groupFailures(items).map(({title, detail, photoNumbers}) => (
+export function FailureNotices({batch}: {batch: Batch}): ReactNode {
+  return groupFailures(batch).map(({tone, title, detail, photoNumbers}) => (
     <Notice
       key={title}
-      tone="error"
-      title={`${photoNumbers.length === 1 ? 'Photo' : 'Photos'} ${photoNumbers.join(', ')}: ${title}`}
+      tone={tone}
+      title={`${formatPhotoNumbers(photoNumbers)}: ${title}`}
       detail={detail}
     />
   ));

@@ -1,108 +1,97 @@
 import {useNavigation} from '@react-navigation/native';
-import type {ReactNode} from 'react';
+import {type ReactNode, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {AESTHETIC_COST} from '../../catalog/aesthetics';
 import {AppText} from '../../components/AppText';
 import {BusyOverlay} from '../../components/BusyOverlay';
 import {Button} from '../../components/Button';
 import {Icon} from '../../components/Icon';
+import {ShareSheet} from '../../components/ShareSheet';
 import {useAnnouncement} from '../../hooks/useAnnouncement';
 import {useWorkflow} from '../../hooks/useWorkflow';
-import {type Batch, listItemIds} from '../../store/batchStore';
+import {type Batch, listItemIds, listOutputIds} from '../../project/batch';
+import {isInGallery} from '../../project/project';
+import {describeBatchOutput} from '../../text/batchText';
 import {formatCount} from '../../text/formatting';
 import {saveBatchToGallery} from '../../workflows/batch/saveBatch';
-import {shareProjects} from '../../workflows/projects/shareProjects';
-import type {BatchActions} from './useBatchActions';
-
-/** The cost is an upper bound, because a result that is already paid is only downloaded. */
-function formatRetryLabel({preset}: Batch, photoCount: number): string {
-  const label = `Retry ${formatCount(photoCount, 'photo')}`;
-  return preset.aestheticId
-    ? `${label} · up to ${formatCount(photoCount * AESTHETIC_COST, 'credit')}`
-    : label;
-}
-
+import {useMatchingProjectIds} from './useMatchingProjectIds';
 function SavedMessage({photoCount}: {photoCount: number}): ReactNode {
   const message = `${formatCount(photoCount, 'photo')} saved to your gallery`;
   useAnnouncement(message);
   return (
     <View style={styles.message}>
       <Icon name="checkmark-circle" size={16} color="success" />
-      <AppText variant="captionStrong">{message}</AppText>
+      <AppText variant="captionStrong" style={styles.messageText}>
+        {message}
+      </AppText>
     </View>
   );
 }
 
-interface FinishedFooterProps {
-  batch: Batch;
-  actions: BatchActions;
-}
-
-export function FinishedFooter({batch, actions}: FinishedFooterProps): ReactNode {
-  const navigation = useNavigation();
-  const projectIds = listItemIds(batch, ['succeeded']);
+function OutputButtons({batch}: {batch: Batch}): ReactNode {
+  const [isSharing, setIsSharing] = useState(false);
+  const projectIds = listOutputIds(batch);
   const totalCount = projectIds.length;
-  const savedCount = batch.items.filter(item => item.isInGallery).length;
+  const savedCount = useMatchingProjectIds(projectIds, isInGallery).length;
   const isSaved = savedCount === totalCount;
-  const quantity = totalCount === 1 ? 'photo' : 'all';
-  const retryableIds = listItemIds(batch, ['failed', 'cancelled']);
-  const canRetry = retryableIds.length > 0;
-  const sharing = useWorkflow(shareProjects);
-  const saving = useWorkflow(async context => {
+  const objectLabel = totalCount === 1 ? 'photo' : 'all';
+  const saveMutation = useWorkflow(async context => {
     await saveBatchToGallery(context);
     context.services.haptics.playEffect('success');
   });
 
-  const retryButton = canRetry && (
-    <Button
-      label={formatRetryLabel(batch, retryableIds.length)}
-      icon="refresh"
-      variant={totalCount === 0 ? 'primary' : 'link'}
-      isBusy={actions.isChecking}
-      onPress={() => actions.retryItems(retryableIds)}
-    />
-  );
-
-  if (totalCount === 0) {
-    return (
-      <>
-        {retryButton}
-        <Button label="Done" variant="secondary" onPress={navigation.goBack} />
-      </>
-    );
-  }
   return (
     <>
-      {isSaved && <SavedMessage photoCount={totalCount} />}
+      {isSaved ? (
+        <SavedMessage photoCount={totalCount} />
+      ) : (
+        <AppText variant="caption" color="textSecondary" align="center">
+          {describeBatchOutput(batch, savedCount)}
+        </AppText>
+      )}
       <View style={styles.row}>
         {!isSaved && (
           <Button
-            label={`Save ${quantity}`}
+            label={`Save ${objectLabel}`}
             icon="download-outline"
-            onPress={saving.mutate}
+            onPress={saveMutation.mutate}
             style={styles.fill}
           />
         )}
         <Button
-          label={`Share ${quantity}`}
+          label={`Share ${objectLabel}`}
           icon="share-outline"
           variant={isSaved ? 'primary' : 'secondary'}
-          isBusy={sharing.isPending}
-          onPress={() => sharing.mutate(projectIds)}
+          onPress={() => setIsSharing(true)}
           style={styles.fill}
         />
       </View>
-      {retryButton}
-      {(isSaved || !canRetry) && <Button label="Done" variant="text" onPress={navigation.goBack} />}
-      {saving.isPending && !isSaved && (
+      <ShareSheet
+        projectIds={projectIds}
+        isVisible={isSharing}
+        onClose={() => setIsSharing(false)}
+      />
+      {saveMutation.isPending && !isSaved && (
         <BusyOverlay label={`Saving ${savedCount + 1} of ${totalCount}`} />
       )}
     </>
   );
 }
 
+/** It replaces "Cancel the rest", so none of its buttons spends credits. */
+export function FinishedFooter({batch}: {batch: Batch}): ReactNode {
+  const navigation = useNavigation();
+  const hasOutput = listItemIds(batch, ['succeeded']).length > 0;
+  return (
+    <>
+      {hasOutput && <OutputButtons batch={batch} />}
+      <Button label="Done" variant={hasOutput ? 'text' : 'secondary'} onPress={navigation.goBack} />
+    </>
+  );
+}
+
 const styles = StyleSheet.create({
   message: {flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: 6},
+  messageText: {flexShrink: 1},
   row: {flexDirection: 'row', gap: 10},
   fill: {flex: 1},
 });

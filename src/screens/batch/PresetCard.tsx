@@ -1,38 +1,24 @@
 import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {AESTHETIC_COST} from '../../catalog/aesthetics';
-import {FILTERS} from '../../catalog/filters';
-import {FRAME_NAMES} from '../../catalog/frames';
 import {AppText} from '../../components/AppText';
 import {Card} from '../../components/Card';
 import {CreditPill} from '../../components/CreditPill';
 import {ThumbnailImage} from '../../components/ThumbnailImage';
-import {useProject} from '../../hooks/useProject';
-import {useThumbnail} from '../../hooks/useThumbnail';
-import {ADJUST_KEYS} from '../../project/colorParams';
-import {type EditPreset, getPresetName} from '../../project/editPreset';
-import {listFrameIds} from '../../project/frameParams';
-import type {Batch} from '../../store/batchStore';
-import {formatAdjustment} from '../../text/formatting';
+import {useBatchThumbnail} from '../../hooks/useBatchThumbnail';
+import type {Batch} from '../../project/batch';
+import {getPresetName, listPresetParts} from '../../text/presetText';
 import {SPACING} from '../../theme/layout';
-
-function listLocalEditNames({filter, adjust, frame, cropRatio}: EditPreset): string[] {
-  return [
-    filter.filterId !== 'none' && FILTERS[filter.filterId].name,
-    ...ADJUST_KEYS.map(key => adjust[key] !== 0 && formatAdjustment(key, adjust[key])),
-    ...listFrameIds(frame).map(frameId => FRAME_NAMES[frameId]),
-    cropRatio !== 'free' && `${cropRatio} crop`,
-  ].filter(name => name !== false);
-}
 
 interface PresetCardProps {
   batch: Batch;
 }
 
-export function PresetCard({batch: {sourceProjectId, preset}}: PresetCardProps): ReactNode {
-  const thumbnail = useThumbnail(sourceProjectId, useProject(sourceProjectId));
-  const title = getPresetName(preset) ?? 'Your look';
-  const editNames = listLocalEditNames(preset).filter(name => name !== title);
+export function PresetCard({batch}: PresetCardProps): ReactNode {
+  const {preset} = batch;
+  const thumbnail = useBatchThumbnail(batch);
+  const title = batch.name ?? getPresetName(preset) ?? 'Your look';
+  const editNames = listPresetParts(preset).filter(name => name !== title);
   return (
     <Card style={styles.card}>
       <ThumbnailImage

@@ -2,8 +2,9 @@ import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {AppText, SINGLE_LINE} from '../../components/AppText';
 import {Icon} from '../../components/Icon';
+import type {BatchItem, BatchItemStatus} from '../../project/batch';
+import {hasUnsavedChanges, type Project} from '../../project/project';
 import type {AiJobPhase} from '../../store/aiJobStore';
-import type {BatchItemStatus} from '../../store/batchStore';
 import {AI_JOB_PHASE_NAMES} from '../../text/aiJobText';
 import {type ColorName, FIXED_COLORS} from '../../theme/colors';
 import type {IconName} from '../../theme/icons';
@@ -15,10 +16,11 @@ interface StatusBadgeProps {
   iconColor: ColorName;
 }
 
-export const STATUS_BADGES: Record<BatchItemStatus | AiJobPhase, StatusBadgeProps> = {
+const STATUS_BADGES: Record<BatchItemStatus | AiJobPhase, StatusBadgeProps> = {
   importing: {label: 'Opening', icon: 'image', iconColor: 'overlayText'},
   rejected: {label: 'Skipped', icon: 'alert-circle', iconColor: 'overlayAccent'},
   preparing: {label: 'Waiting', icon: 'time', iconColor: 'overlayText'},
+  delayed: {label: 'Waiting', icon: 'time', iconColor: 'overlayText'},
   imported: {label: 'Ready', icon: 'image', iconColor: 'overlayText'},
   queued: {label: 'Waiting', icon: 'time', iconColor: 'overlayText'},
   running: {
@@ -43,9 +45,35 @@ export const STATUS_BADGES: Record<BatchItemStatus | AiJobPhase, StatusBadgeProp
   },
   cancelling: {label: 'Cancelling', icon: 'close-circle', iconColor: 'overlayText'},
   succeeded: {label: 'Done', icon: 'checkmark-circle', iconColor: 'overlaySuccess'},
-  failed: {label: 'Retry', icon: 'refresh', iconColor: 'overlayAccent'},
-  cancelled: {label: 'Cancelled', icon: 'refresh', iconColor: 'overlayText'},
+  failed: {label: 'Failed', icon: 'alert-circle', iconColor: 'overlayAccent'},
+  cancelled: {label: 'Cancelled', icon: 'close-circle', iconColor: 'overlayText'},
 };
+
+const UNSAVED_BADGE: StatusBadgeProps = {
+  label: 'Unsaved',
+  icon: 'create-outline',
+  iconColor: 'overlayText',
+};
+
+const BADGE_BY_ERROR_CODE: Partial<Record<string, StatusBadgeProps>> = {
+  refused: {label: 'Refused', icon: 'ban', iconColor: 'overlayAccent'},
+  download_failed: {label: 'Download', icon: 'cloud-download', iconColor: 'overlayAccent'},
+  job_timeout: {label: 'Timed out', icon: 'time', iconColor: 'overlayAccent'},
+};
+
+export function getStatusBadge(
+  {status, failure}: BatchItem,
+  project: Project | undefined,
+  jobPhase: AiJobPhase | undefined,
+): StatusBadgeProps {
+  if (jobPhase) {
+    return STATUS_BADGES[jobPhase];
+  }
+  if (status === 'succeeded' && project && hasUnsavedChanges(project)) {
+    return UNSAVED_BADGE;
+  }
+  return (failure && BADGE_BY_ERROR_CODE[failure.errorCode]) ?? STATUS_BADGES[status];
+}
 
 /** Lies over the bottom left corner of a tile. */
 export function StatusBadge({label, icon, iconColor}: StatusBadgeProps): ReactNode {

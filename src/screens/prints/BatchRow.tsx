@@ -4,9 +4,8 @@ import {StyleSheet} from 'react-native';
 import {Card} from '../../components/Card';
 import {Icon} from '../../components/Icon';
 import {PressableScale} from '../../components/PressableScale';
-import {useProject} from '../../hooks/useProject';
-import {useThumbnail} from '../../hooks/useThumbnail';
-import type {Batch} from '../../store/batchStore';
+import {useBatchThumbnail} from '../../hooks/useBatchThumbnail';
+import type {Batch} from '../../project/batch';
 import {describeBatch} from '../../text/batchText';
 import {GRID_GAP, SPACING} from '../../theme/layout';
 import {ThumbnailRow} from './ThumbnailRow';
@@ -18,7 +17,7 @@ interface BatchRowProps {
 /** Leads back to a batch that the user has not closed. */
 export function BatchRow({batch}: BatchRowProps): ReactNode {
   const navigation = useNavigation();
-  const thumbnail = useThumbnail(batch.sourceProjectId, useProject(batch.sourceProjectId));
+  const thumbnail = useBatchThumbnail(batch);
   const {title, detail} = describeBatch(batch);
   return (
     <Card style={styles.card}>

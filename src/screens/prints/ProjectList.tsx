@@ -2,7 +2,7 @@ import {useScrollToTop} from '@react-navigation/native';
 import {FlashList, type FlashListRef} from '@shopify/flash-list';
 import {type ReactNode, useMemo, useRef, useState} from 'react';
 import {StyleSheet} from 'react-native';
-import type {Batch} from '../../store/batchStore';
+import type {Batch} from '../../project/batch';
 import {GRID_GAP, PAGE_MARGIN, SPACING} from '../../theme/layout';
 import {BatchRow} from './BatchRow';
 import {DraftRow} from './DraftRow';

@@ -1,4 +1,4 @@
-import {getBatchPhase} from '../../store/batchStore';
+import {getBatchPhase} from '../../project/batch';
 import type {AppContext} from '../AppContext';
 import {cancelAllJobs} from '../cancelAllJobs';
 import {settleTasks} from '../logError';

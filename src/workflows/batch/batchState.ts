@@ -1,4 +1,10 @@
-import {type Batch, type BatchItem, listItemIds, STARTED_STATUSES} from '../../store/batchStore';
+import {
+  type Batch,
+  type BatchItem,
+  type BatchItemStatus,
+  listItemIds,
+  STARTED_STATUSES,
+} from '../../project/batch';
 import type {AppContext} from '../AppContext';
 import {showErrorToast} from '../toasts';
 
@@ -6,34 +12,45 @@ export function getBatch({stores}: AppContext): Batch | null {
   return stores.batches.getState().batch;
 }
 
-export function findItem(context: AppContext, projectId: string): BatchItem | undefined {
-  return getBatch(context)?.items.find(item => item.projectId === projectId);
+/** Returns undefined for a project that is not in the batch. */
+export function getBatchItemStatus(
+  context: AppContext,
+  projectId: string,
+): BatchItemStatus | undefined {
+  return getBatch(context)?.items.find(item => item.projectId === projectId)?.status;
 }
 
-/** The change takes effect at once. If it cannot be stored, the user is told. Never rejects. */
-export async function updateItems(
+/** The change takes effect at once. A failed write shows a toast. Never rejects. */
+export async function updateBatch(context: AppContext, changes: Partial<Batch>): Promise<void> {
+  const batch = getBatch(context);
+  if (batch) {
+    await context.stores.batches
+      .saveState({batch: {...batch, ...changes}})
+      .catch(error => showErrorToast(context, error));
+  }
+}
+
+export async function setBatchItemStatus(
   context: AppContext,
   projectIds: string[],
-  changes: Partial<BatchItem>,
+  status: BatchItemStatus,
+  failure: BatchItem['failure'] = null,
 ): Promise<void> {
   const batch = getBatch(context);
-  if (!batch || projectIds.length === 0) {
-    return;
+  if (batch && projectIds.length > 0) {
+    const items = batch.items.map(item =>
+      projectIds.includes(item.projectId) ? {...item, status, failure} : item,
+    );
+    await updateBatch(context, {items});
   }
-  const items = batch.items.map(item =>
-    projectIds.includes(item.projectId) ? {...item, ...changes} : item,
-  );
-  await context.stores.batches
-    .saveState({batch: {...batch, items}})
-    .catch(error => showErrorToast(context, error));
 }
 
 /** From this call on, no item starts a job. The caller cancels the jobs that have started. */
 export async function stopBatch(context: AppContext): Promise<void> {
   const batch = getBatch(context);
   await Promise.all([
-    updateItems(context, listItemIds(batch, ['queued']), {status: 'cancelled'}),
-    updateItems(context, listItemIds(batch, STARTED_STATUSES), {status: 'cancelling'}),
+    setBatchItemStatus(context, listItemIds(batch, ['queued']), 'cancelled'),
+    setBatchItemStatus(context, listItemIds(batch, STARTED_STATUSES), 'cancelling'),
   ]);
 }
 

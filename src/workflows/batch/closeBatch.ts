@@ -1,22 +1,26 @@
-import {listItemIds} from '../../store/batchStore';
+import {listItemIds} from '../../project/batch';
+import {getLoadedProject} from '../aiJobs/jobRecords';
 import type {AppContext} from '../AppContext';
 import {logError, settleTasks} from '../logError';
 import {deleteProject} from '../projects/deleteProject';
-import {markProjectSaved} from '../projects/saveProject';
 import {getBatch} from './batchState';
+import {saveItemProject} from './runItem';
 
-/** A paid result is saved and not deleted, so a project with a pending job has to wait for it. */
+/**
+ * A camera capture stays a draft. A library import is deleted unless it has a paid result, so one
+ * with a pending job stays discarded until that job has ended.
+ */
 async function cleanUpProject(context: AppContext, projectId: string): Promise<void> {
   const {batches, projects} = context.stores;
   await projects.loadProjects([projectId]);
-  const {project} = projects.getEntry(projectId).getState();
-  if (project?.pendingJobs.length) {
-    return;
-  }
-  if (project?.aestheticId) {
-    await markProjectSaved(context, projectId);
-  } else {
-    await deleteProject(context, projectId);
+  const project = getLoadedProject(context, projectId);
+  if (project?.sourceType !== 'camera') {
+    if (project?.pendingJobs.length) {
+      return;
+    }
+    await (project?.aiResults.length
+      ? saveItemProject(context, projectId)
+      : deleteProject(context, projectId));
   }
   const discardedProjectIds = batches.getState().discardedProjectIds.filter(id => id !== projectId);
   await batches.saveState({discardedProjectIds});
@@ -37,7 +41,7 @@ export async function cleanUpDiscardedProjects(context: AppContext): Promise<voi
  * Removes items that are not queued or running, and discards the projects of those that have not
  * succeeded. The batch is removed with its last item.
  */
-export async function removeItems(context: AppContext, projectIds: string[]): Promise<void> {
+export async function removeBatchItems(context: AppContext, projectIds: string[]): Promise<void> {
   const {batch, discardedProjectIds} = context.stores.batches.getState();
   if (!batch || projectIds.length === 0) {
     return;
@@ -45,7 +49,7 @@ export async function removeItems(context: AppContext, projectIds: string[]): Pr
   const items = batch.items.filter(item => !projectIds.includes(item.projectId));
   const succeededIds = listItemIds(batch, ['succeeded']);
   const unfinishedIds = projectIds.filter(projectId => !succeededIds.includes(projectId));
-  // A full device must not block the cleanup, which frees space and then writes the state again.
+  // `storage_full` must not block the cleanup, which frees space and then writes the state again.
   await context.stores.batches
     .saveState({
       batch: items.length > 0 ? {...batch, items} : null,
@@ -57,5 +61,5 @@ export async function removeItems(context: AppContext, projectIds: string[]): Pr
 
 /** Closes a batch that is not running. Its saved projects remain. */
 export function closeBatch(context: AppContext): Promise<void> {
-  return removeItems(context, getBatch(context)?.items.map(item => item.projectId) ?? []);
+  return removeBatchItems(context, getBatch(context)?.items.map(item => item.projectId) ?? []);
 }

@@ -1,38 +1,43 @@
 import {v7 as createUuid} from 'uuid';
-import {applyEditPreset, type EditPreset} from '../../project/editPreset';
+import {applyEditPreset} from '../../project/applyEditPreset';
+import {type Batch, type BatchSource, buildBatch} from '../../project/batch';
 import type {SourcePhoto} from '../../services/imaging';
-import type {Batch, BatchItem} from '../../store/batchStore';
-import {getErrorMessage} from '../../text/errorMessages';
+import {getFailureCause} from '../aiJobs/jobRecords';
 import type {AppContext} from '../AppContext';
 import {logError} from '../logError';
 import {deleteProject} from '../projects/deleteProject';
 import {importPhoto} from '../projects/importPhoto';
-import {findItem, updateItems} from './batchState';
+import {getBatchItemStatus, setBatchItemStatus} from './batchState';
 
 async function importItem(
   context: AppContext,
   projectId: string,
   photo: SourcePhoto,
-  preset: EditPreset,
+  source: BatchSource,
 ): Promise<void> {
-  if (!findItem(context, projectId)) {
+  if (!getBatchItemStatus(context, projectId)) {
     await context.services.fileStorage.deleteTemporaryFile(photo.uri);
     return;
   }
   try {
     await importPhoto(context, photo, 'library', projectId);
     await context.stores.projects.updateProject(projectId, project =>
-      applyEditPreset(project, preset),
+      applyEditPreset(project, source),
     );
-    await updateItems(context, [projectId], {status: 'imported'});
+    await setBatchItemStatus(context, [projectId], 'imported');
   } catch (error) {
-    const errorMessage = getErrorMessage(error);
-    await updateItems(context, [projectId], {status: 'rejected', errorMessage});
+    logError(context, error);
+    await setBatchItemStatus(context, [projectId], 'rejected', getFailureCause(error));
   }
   // The batch may have been closed during the import.
-  if (!findItem(context, projectId)) {
+  if (!getBatchItemStatus(context, projectId)) {
     await deleteProject(context, projectId);
   }
+}
+
+/** If this write fails, the batch's next write includes it or reports the cause. */
+function storeBatch(context: AppContext, batch: Batch): Promise<void> {
+  return context.stores.batches.saveState({batch}).catch(error => logError(context, error));
 }
 
 /**
@@ -41,21 +46,22 @@ async function importItem(
  */
 export async function createBatch(
   context: AppContext,
-  source: Omit<Batch, 'items'>,
+  source: BatchSource,
   photos: SourcePhoto[],
 ): Promise<void> {
   const imports = photos.map(photo => ({projectId: createUuid(), photo}));
-  const items = imports.map(({projectId}): BatchItem => ({
-    projectId,
-    status: 'importing',
-    errorMessage: null,
-    isInGallery: false,
-  }));
-  // If this write fails, the first import's write includes it or reports the cause.
-  await context.stores.batches
-    .saveState({batch: {...source, items}})
-    .catch(error => logError(context, error));
+  const projectIds = imports.map(({projectId}) => projectId);
+  await storeBatch(context, buildBatch(source, projectIds, 'importing'));
   for (const {projectId, photo} of imports) {
-    await importItem(context, projectId, photo, source.preset);
+    await importItem(context, projectId, photo, source);
   }
+}
+
+/** Like `createBatch`, for drafts that already have their on-device edits. */
+export function createBatchFromDrafts(
+  context: AppContext,
+  source: BatchSource,
+  draftIds: string[],
+): Promise<void> {
+  return storeBatch(context, buildBatch(source, draftIds, 'imported'));
 }

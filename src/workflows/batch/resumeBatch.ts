@@ -1,30 +1,63 @@
 import {onlineManager} from '@tanstack/react-query';
 import {shallow} from 'zustand/shallow';
+import {type BatchItem, listItemIds, RETRYABLE_STATUSES} from '../../project/batch';
 import type {Unsubscribe} from '../../services/system';
-import {listItemIds} from '../../store/batchStore';
-import type {ProjectEntry} from '../../store/ProjectStore';
+import {getLoadedProject} from '../aiJobs/jobRecords';
 import type {AppContext} from '../AppContext';
 import {logError} from '../logError';
-import {getBatch} from './batchState';
-import {cleanUpDiscardedProjects, removeItems} from './closeBatch';
+import {getBatch, setBatchItemStatus, updateBatch} from './batchState';
+import {cleanUpDiscardedProjects, removeBatchItems} from './closeBatch';
 import {runBatch} from './runBatch';
+import {recoverItem} from './runItem';
+import {migrateGalleryFlags} from './saveBatch';
+
+function isProjectDeleted({stores}: AppContext, projectId: string): boolean {
+  return stores.projects.getEntry(projectId).getState().status === 'deleted';
+}
+
+async function removeMissingSource(context: AppContext): Promise<void> {
+  const sourceProjectId = getBatch(context)?.sourceProjectId;
+  if (sourceProjectId) {
+    await context.stores.projects.loadProjects([sourceProjectId]);
+    if (!getLoadedProject(context, sourceProjectId)) {
+      await updateBatch(context, {sourceProjectId: null});
+    }
+  }
+}
+
+/** A job can end in the background after its item has stopped, with a result or another failure. */
+async function syncStoppedItem(
+  context: AppContext,
+  {projectId, status, failure}: BatchItem,
+): Promise<void> {
+  const project = getLoadedProject(context, projectId);
+  const errorCode = project?.jobFailure?.errorCode;
+  if (project?.aiResults.length) {
+    await recoverItem(context, projectId);
+  } else if (status === 'failed' && errorCode && errorCode !== failure?.errorCode) {
+    await setBatchItemStatus(context, [projectId], 'failed', {errorCode});
+  }
+}
 
 /**
  * Runs the queued items, completes those whose result arrived after they had failed or been
- * cancelled, and removes those whose project the user has deleted.
+ * cancelled, and removes the projects that the user has deleted.
  */
 export async function resumeBatch(context: AppContext): Promise<void> {
-  const {projects} = context.stores;
-  const getEntry = (projectId: string): ProjectEntry => projects.getEntry(projectId).getState();
-  const stoppedIds = listItemIds(getBatch(context), ['failed', 'cancelled']);
-  await projects.loadProjects(stoppedIds);
-  const recoveredIds = stoppedIds.filter(id => getEntry(id).project?.aestheticId);
-  const idleIds = listItemIds(getBatch(context), ['imported', 'succeeded', 'failed', 'cancelled']);
-  const deletedIds = idleIds.filter(id => getEntry(id).status === 'deleted');
+  await context.stores.projects.loadProjects(listItemIds(getBatch(context), RETRYABLE_STATUSES));
+  const items = getBatch(context)?.items ?? [];
+  const stoppedItems = items.filter(item => RETRYABLE_STATUSES.includes(item.status));
+  const idleIds = listItemIds(getBatch(context), ['imported', 'succeeded', ...RETRYABLE_STATUSES]);
   await Promise.all([
-    removeItems(context, deletedIds),
+    removeBatchItems(
+      context,
+      idleIds.filter(id => isProjectDeleted(context, id)),
+    ),
+    removeMissingSource(context),
+    migrateGalleryFlags(context),
     cleanUpDiscardedProjects(context),
-    runBatch(context, recoveredIds),
+    runBatch(context, []),
+    ...stoppedItems.map(item => syncStoppedItem(context, item)),
   ]);
 }
 

@@ -1,102 +1,98 @@
 import {onlineManager} from '@tanstack/react-query';
-import type {AestheticId} from '../../catalog/aiEditIds';
-import {createDefaultChoice} from '../../catalog/aiEdits';
-import type {TemporaryImage} from '../../services/imaging';
-import type {AiJobOutcome} from '../../store/aiJobStore';
-import type {BatchItem} from '../../store/batchStore';
-import {describeJobFailure} from '../../text/aiJobText';
-import {getErrorMessage} from '../../text/errorMessages';
+import {type AiEditChoice, createDefaultChoice} from '../../catalog/aiEdits';
+import {listItemIds, RETRYABLE_STATUSES} from '../../project/batch';
+import {findMatchingResult, selectResult} from '../../project/projectResults';
 import {createJobInput} from '../aiJobs/createJobInput';
+import {dismissJobFailure, getFailureCause} from '../aiJobs/jobRecords';
 import {recoverJob} from '../aiJobs/resumeAiJobs';
-import {runAiJob} from '../aiJobs/runAiJob';
 import type {AppContext} from '../AppContext';
+import {logError} from '../logError';
 import {markProjectSaved} from '../projects/saveProject';
-import {findItem, getBatch, updateItems} from './batchState';
-
-/** Resolves with the outcome of a job that is already paid, or with null when there is none. */
-export async function recoverPaidJob(
-  context: AppContext,
-  projectId: string,
-  aestheticId: AestheticId,
-): Promise<AiJobOutcome | null> {
-  // The background sync may have stored the result before this call.
-  const project = await context.stores.projects.getProject(projectId);
-  return project.aestheticId
-    ? {status: 'succeeded'}
-    : recoverJob(context, project, createDefaultChoice(aestheticId));
-}
-
-/** Resolves with null when the device is offline, which returns the item to the queue. */
-async function runItemJob(
-  context: AppContext,
-  projectId: string,
-  aestheticId: AestheticId,
-  input: TemporaryImage,
-): Promise<AiJobOutcome | null> {
-  if (findItem(context, projectId)?.status === 'preparing') {
-    if (!onlineManager.isOnline()) {
-      await updateItems(context, [projectId], {status: 'queued'});
-      return null;
-    }
-    await updateItems(context, [projectId], {status: 'running'});
-  }
-  const paidOutcome = await recoverPaidJob(context, projectId, aestheticId);
-  if (paidOutcome) {
-    return paidOutcome;
-  }
-  return findItem(context, projectId)?.status === 'running'
-    ? runAiJob(context, projectId, createDefaultChoice(aestheticId), input)
-    : {status: 'cancelled'};
-}
+import {getBatch, getBatchItemStatus, setBatchItemStatus} from './batchState';
+import {type ItemOutcome, runItemJob} from './runItemJob';
 
 /** Only the job holds one of the job slots. The on-device work before and after it does not. */
-async function applyAesthetic(
+async function runAesthetic(
   context: AppContext,
   projectId: string,
-  aestheticId: AestheticId,
-): Promise<AiJobOutcome | null> {
+  edit: AiEditChoice,
+): Promise<ItemOutcome> {
   const {batches, projects} = context.stores;
-  const input = await createJobInput(
-    context,
-    await projects.getProject(projectId),
-    createDefaultChoice(aestheticId),
-  );
+  await dismissJobFailure(context, projectId);
+  const input = await createJobInput(context, await projects.getProject(projectId), edit);
   try {
-    return await batches.enqueueJobTask(() => runItemJob(context, projectId, aestheticId, input));
+    return await batches.enqueueJobTask(() => runItemJob(context, projectId, edit, input));
   } finally {
     await context.services.fileStorage.deleteTemporaryFile(input.uri);
   }
 }
 
-/** Returns the changes to the item, which are empty when it has returned to the queue. */
-async function completeProject(
+/** Continues the job that is already charged, and never starts another. */
+async function recoverAesthetic(
   context: AppContext,
   projectId: string,
-  aestheticId: AestheticId | null,
-): Promise<Partial<BatchItem>> {
-  try {
-    if (aestheticId) {
-      const outcome = await applyAesthetic(context, projectId, aestheticId);
-      if (outcome?.status === 'failed') {
-        return {status: 'failed', errorMessage: describeJobFailure(outcome)};
-      }
-      if (outcome?.status !== 'succeeded') {
-        return outcome ?? {};
-      }
-    }
-    await markProjectSaved(context, projectId);
+  edit: AiEditChoice,
+): Promise<ItemOutcome> {
+  const project = await context.stores.projects.getProject(projectId);
+  if (findMatchingResult(project, edit)) {
     return {status: 'succeeded'};
+  }
+  return recoverJob(context, project, edit) ?? {status: 'cancelled'};
+}
+
+/** Saves the project with its AI result as the base, also when that result arrived late. */
+export async function saveItemProject(context: AppContext, projectId: string): Promise<void> {
+  await context.stores.projects.updateProject(projectId, project => {
+    const result = project.aiResults.at(-1);
+    return result ? selectResult(project, result) : project;
+  });
+  await markProjectSaved(context, projectId);
+}
+
+async function recordItemOutcome(
+  context: AppContext,
+  projectId: string,
+  pendingOutcome: Promise<ItemOutcome>,
+): Promise<void> {
+  try {
+    const outcome = await pendingOutcome;
+    if (outcome.status === 'succeeded') {
+      await saveItemProject(context, projectId);
+    }
+    const failure =
+      outcome.status === 'failed'
+        ? {errorCode: outcome.errorCode, retryAfterSeconds: outcome.retryAfterSeconds}
+        : null;
+    await setBatchItemStatus(context, [projectId], outcome.status, failure);
   } catch (error) {
-    return {status: 'failed', errorMessage: getErrorMessage(error)};
+    logError(context, error);
+    await setBatchItemStatus(context, [projectId], 'failed', getFailureCause(error));
   }
 }
 
 /** Does nothing unless the item is queued. One that needs the server stays queued while offline. */
 export async function runItem(context: AppContext, projectId: string): Promise<void> {
-  const aestheticId = getBatch(context)?.preset.aestheticId ?? null;
-  const canStart = aestheticId === null || onlineManager.isOnline();
-  if (canStart && findItem(context, projectId)?.status === 'queued') {
-    await updateItems(context, [projectId], {status: aestheticId ? 'preparing' : 'running'});
-    await updateItems(context, [projectId], await completeProject(context, projectId, aestheticId));
+  const aestheticId = getBatch(context)?.preset.aestheticId;
+  if (getBatchItemStatus(context, projectId) !== 'queued') {
+    return;
+  }
+  if (!aestheticId) {
+    await setBatchItemStatus(context, [projectId], 'running');
+    await recordItemOutcome(context, projectId, Promise.resolve({status: 'succeeded'}));
+  } else if (onlineManager.isOnline()) {
+    await setBatchItemStatus(context, [projectId], 'preparing');
+    const outcome = runAesthetic(context, projectId, createDefaultChoice(aestheticId));
+    await recordItemOutcome(context, projectId, outcome);
+  }
+}
+
+/** Finishes a failed or cancelled item whose aesthetic is already charged. It spends nothing. */
+export async function recoverItem(context: AppContext, projectId: string): Promise<void> {
+  const batch = getBatch(context);
+  const aestheticId = batch?.preset.aestheticId;
+  if (aestheticId && listItemIds(batch, RETRYABLE_STATUSES).includes(projectId)) {
+    await setBatchItemStatus(context, [projectId], 'running');
+    const outcome = recoverAesthetic(context, projectId, createDefaultChoice(aestheticId));
+    await recordItemOutcome(context, projectId, outcome);
   }
 }

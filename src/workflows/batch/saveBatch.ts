@@ -1,16 +1,38 @@
+import {listOutputIds} from '../../project/batch';
+import {hasUnsavedChanges, isInGallery, markInGallery} from '../../project/project';
 import type {AppContext} from '../AppContext';
-import {saveProject} from '../projects/saveProject';
-import {getBatch, updateItems} from './batchState';
+import {exportProject} from '../images/renderProject';
+import {markProjectSaved} from '../projects/saveProject';
+import {writeToGallery} from '../projects/writeToGallery';
+import {getBatch} from './batchState';
 
-/** Writes each succeeded item to the gallery once. After a rejection, a new call does the rest. */
+/**
+ * Writes the source and each succeeded item to the gallery, unless that version is already there.
+ * After a rejection, a new call does the rest.
+ */
 export async function saveBatchToGallery(context: AppContext): Promise<void> {
-  for (const {projectId, status, isInGallery} of getBatch(context)?.items ?? []) {
-    if (status === 'succeeded' && !isInGallery) {
-      const {galleryError} = await saveProject(context, projectId);
-      if (galleryError) {
-        throw galleryError;
-      }
-      await updateItems(context, [projectId], {isInGallery: true});
+  const batch = getBatch(context);
+  for (const projectId of batch ? listOutputIds(batch) : []) {
+    const project = await context.stores.projects.getProject(projectId);
+    if (project.savedAt === null || hasUnsavedChanges(project)) {
+      await markProjectSaved(context, projectId);
+    } else if (isInGallery(project)) {
+      continue;
     }
+    const {uri} = await exportProject(context, projectId);
+    await writeToGallery(context, projectId, uri);
+  }
+}
+
+/** Moves version 1's gallery flags from the batch to the project records. */
+export async function migrateGalleryFlags({
+  stores: {batches, projects},
+}: AppContext): Promise<void> {
+  const {galleryProjectIds} = batches.getState();
+  if (galleryProjectIds.length > 0) {
+    await projects.loadProjects(galleryProjectIds);
+    const readableIds = galleryProjectIds.filter(id => projects.getEntry(id).getState().project);
+    await Promise.all(readableIds.map(id => projects.updateProject(id, markInGallery)));
+    await batches.saveState({galleryProjectIds: []});
   }
 }

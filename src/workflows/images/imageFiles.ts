@@ -58,6 +58,6 @@ export async function storeTemporaryImage(
   }
 }
 
-export function createDataUri(encoding: ImageEncoding, base64: string): string {
+export function createDataUri(encoding: Pick<ImageEncoding, 'format'>, base64: string): string {
   return `data:image/${encoding.format};base64,${base64}`;
 }

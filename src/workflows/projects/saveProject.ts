@@ -7,6 +7,7 @@ import {
   hasCurrentThumbnail,
   writeThumbnail,
 } from '../images/renderProject';
+import {writeToGallery} from './writeToGallery';
 
 export type SavePhase = 'rendering' | 'writing';
 
@@ -45,7 +46,7 @@ export async function saveProject(
   const image = await exportProject(context, projectId);
   onPhaseChange?.('writing');
   try {
-    await context.services.gallery.saveImage(image.uri);
+    await writeToGallery(context, projectId, image.uri);
     return {image, galleryError: null};
   } catch (galleryError) {
     return {image, galleryError};

@@ -2,6 +2,7 @@ import type {AppContext} from '../AppContext';
 import {exportProject} from '../images/renderProject';
 import {renderShareImage} from '../images/renderShareImage';
 import {processProjects, type ProgressListener, type ProjectFailure} from './processProjects';
+import {writeToGallery} from './writeToGallery';
 
 /**
  * Opens the system's share sheet with each project in the remembered format. Resolves with the
@@ -33,7 +34,7 @@ export async function saveProjectsToGallery(
 ): Promise<ProjectFailure[]> {
   async function saveToGallery(projectId: string): Promise<void> {
     const {uri} = await exportProject(context, projectId);
-    await context.services.gallery.saveImage(uri);
+    await writeToGallery(context, projectId, uri);
   }
   const {failures} = await processProjects(context, projectIds, saveToGallery, onProgress);
   return failures;
