@@ -12,7 +12,8 @@ import {BLUE, decodeBitmap, getQuadrantColors, GREEN, RED, WHITE} from '../../su
 import {CREATE_ROUTE, DOWNLOAD_ROUTE} from '../../support/routes';
 import {BatchFixture, FREE_PRESET, waitUntil} from './BatchFixture';
 
-const JOB_TIMEOUT_MS = 90_000;
+/** The server's deadline, the app's grace period and one poll. */
+const JOB_TIMEOUT_MS = 102_000;
 
 let fixture: BatchFixture;
 
