@@ -16,11 +16,9 @@ import {createOp, type LocalEdit} from './op';
 import {getWorkingEdits, type Project, updateHistory} from './project';
 import {getImpliedBorderId, type VisibleEdits} from './visibleEdits';
 
-/** Returns the largest crop of `cropRatio` within the base, centred on the current crop. */
+/** A preset without a ratio leaves the crop as it is. */
 function computePresetCrop({base, crop}: VisibleEdits, cropRatio: CropRatio): Crop {
-  return cropRatio === 'free' || cropRatio === crop.ratio
-    ? crop
-    : applyCropRatio(crop, cropRatio, base.size);
+  return cropRatio === 'free' ? crop : applyCropRatio(crop, cropRatio, base.size);
 }
 
 /** Returns `edits` with the preset's filter, sliders, frames and ratio. The caption stays. */
@@ -43,7 +41,7 @@ function listChangedEdits(project: Project, preset: EditPreset): LocalEdit[] {
     getImpliedBorderId(preset.aestheticId ?? base.aestheticId);
   const edits: LocalEdit[] = [];
   if (!isEqual(crop, current.crop)) {
-    edits.push({kind: 'crop', params: composeCrops(base.sourceRegion, crop)});
+    edits.push({kind: 'crop', params: composeCrops(base.sourceRegion, crop, project.sourceSize)});
   }
   if (!isEqual(filter, current.filter)) {
     edits.push({kind: 'filter', params: filter});
