@@ -1,11 +1,12 @@
 import type {Queryable} from '../db/pool.js';
 import type {Settings} from '../dependencies.js';
+import {CLAIMABLE_JOB_CONDITION} from './repository.js';
 
 /** Counts the jobs before their deadline, over all processes. */
 export interface QueueState {
   queuedCount: number;
   runningCount: number;
-  /** The age of the oldest queued job, or 0. */
+  /** The age of the oldest job that a worker may still claim, or 0. */
   queueWaitSeconds: number;
 }
 
@@ -24,7 +25,7 @@ const QUEUE_STATE_QUERY = `
   SELECT count(*) FILTER (WHERE status = 'queued')::int AS "queuedCount",
          count(*) FILTER (WHERE status = 'running')::int AS "runningCount",
          COALESCE(
-           extract(epoch FROM now() - min(created_at) FILTER (WHERE status = 'queued')), 0
+           extract(epoch FROM now() - min(created_at) FILTER (WHERE ${CLAIMABLE_JOB_CONDITION})), 0
          )::float AS "queueWaitSeconds"
   FROM ai_jobs WHERE status IN ('queued', 'running') AND deadline_at > now()`;
 

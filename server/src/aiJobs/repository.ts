@@ -98,21 +98,18 @@ export async function deleteOldCancelsWithoutUpload(
   );
 }
 
-/**
- * Moves a queued job to `running`. Succeeds once per job, and only while at least
- * `minTimeLeftShare` of the time from its creation to its deadline is left.
- */
-export async function claimJob(
-  db: Queryable,
-  jobId: string,
-  minTimeLeftShare: number,
-): Promise<ClaimedJob | undefined> {
+/** With less of its deadline left, a job would probably pay for a model call that ends too late. */
+export const CLAIMABLE_JOB_CONDITION = `
+  status = 'queued' AND deadline_at - now() > (deadline_at - created_at) * 2 / 3`;
+
+/** Moves a claimable job to `running`. Succeeds once per job. */
+export async function claimJob(db: Queryable, jobId: string): Promise<ClaimedJob | undefined> {
   const {rows} = await db.query<ClaimedJob>(
     `UPDATE ai_jobs SET status = 'running'
-     WHERE id = $1 AND status = 'queued' AND deadline_at - now() > (deadline_at - created_at) * $2
+     WHERE id = $1 AND ${CLAIMABLE_JOB_CONDITION}
      RETURNING id AS "jobId", edit_id AS "editId", variant_id AS "variantId",
        deadline_at AS deadline, extract(epoch FROM now() - created_at)::float AS "queueWaitSeconds"`,
-    [jobId, minTimeLeftShare],
+    [jobId],
   );
   return rows[0];
 }

@@ -9,8 +9,6 @@ import type {JobError} from './schemas.js';
 import {markJobFailed, markJobSucceeded} from './transitions.js';
 
 const STATUS_POLL_INTERVAL_MS = 500;
-/** With less of its deadline left, a job would probably pay for a call that ends too late. */
-const MIN_TIME_LEFT_SHARE = 2 / 3;
 
 async function createResult(
   {pool, imageModel, metrics}: Dependencies,
@@ -55,7 +53,7 @@ export async function runJob(
   shutdownSignal: AbortSignal,
 ): Promise<void> {
   const {pool, logger, metrics} = dependencies;
-  const job = await claimJob(pool, jobId, MIN_TIME_LEFT_SHARE);
+  const job = await claimJob(pool, jobId);
   if (!job) {
     // If it is still active, it was queued too long or a database error ended an earlier delivery.
     await markJobFailed(dependencies, jobId, 'timeout');

@@ -29,6 +29,16 @@ it('queues a job while the backlog is below a quarter of the capacity', async ({
   expect((await client.postJob()).status).toBe(202);
 });
 
+it('does not count a job that is too old to claim as a backlog', async ({startServer}) => {
+  const server = await startServer({hasWorker: false});
+  const client = await server.createClient({balance: 20});
+  await client.createJob();
+
+  await advanceTime(server.pool, '31 seconds');
+
+  expect((await client.postJob()).status).toBe(202);
+});
+
 it('answers a replay while no worker takes jobs', async ({startServer}) => {
   const server = await startServer({hasWorker: false});
   const client = await server.createClient({balance: 20});

@@ -38,7 +38,7 @@ export interface ModelServer extends Stoppable {
   url: string;
   requests: EditRequest[];
   /** Handlers for the next valid requests, in order. After them, the input image is sent back. */
-  responders: ((response: Response, sendImage: () => void) => void)[];
+  responders: ((response: Response, sendImage: () => void, request: EditRequest) => void)[];
 }
 
 /** A loopback `POST /v1/images/edits` that enforces the protocol's documented limits. */
@@ -64,7 +64,7 @@ export async function startModelServer(): Promise<ModelServer> {
       response.json({data: [{b64_json: data.image.buffer.toString('base64')}]});
     };
     const respond = responders.shift() ?? sendImage;
-    respond(response, sendImage);
+    respond(response, sendImage, data);
   });
 
   const server = await startHttpServer(app, {socketTimeoutMs: 0});
