@@ -9,6 +9,14 @@ it('rasterizes nothing at launch', async () => {
   expect(makeSurface).not.toHaveBeenCalled();
 });
 
+it('compiles no shader at launch', async () => {
+  const compile = jest.spyOn(Skia.RuntimeEffect, 'Make');
+
+  await loadRenderResources();
+
+  expect(compile).not.toHaveBeenCalled();
+});
+
 it('creates a texture once', async () => {
   const {textures} = await loadRenderResources();
 

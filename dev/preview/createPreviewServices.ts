@@ -1,8 +1,7 @@
 import {createAsyncStorage} from '@react-native-async-storage/async-storage';
 import type {Root} from 'react-dom/client';
 import {captureRef} from 'react-native-view-shot';
-import {encodePicture} from '../../src/renderer/encodePicture';
-import type {PictureEncoder, ViewCapture} from '../../src/services/imaging';
+import type {ViewCapture} from '../../src/services/imaging';
 import type {Services} from '../../src/services/Services';
 import type {NetworkStatus} from '../../src/services/system';
 import {FakeBilling} from '../FakeBilling';
@@ -15,6 +14,7 @@ import {CssLinearGradient} from './CssLinearGradient';
 import {assertGalleryAllowed, recordSystemCall} from './deviceState';
 import {PhoneSafeAreaProvider} from './PhoneSafeAreaProvider';
 import {createSamplePhotoPicker} from './samplePhotoPicker';
+import {createWebGlPictureEncoder} from './webGlPictureEncoder';
 
 export interface PreviewServices extends Services {
   billing: FakeBilling;
@@ -27,14 +27,6 @@ const browserNetworkStatus: NetworkStatus = {
     window.addEventListener('offline', () => listener(false), {signal: controller.signal});
     listener(navigator.onLine);
     return () => controller.abort();
-  },
-};
-
-const mainThreadPictureEncoder: PictureEncoder = {
-  async encodePicture(request) {
-    // Encoding blocks this thread, so the browser first gets a turn to paint the progress.
-    await new Promise(resolve => setTimeout(resolve));
-    return encodePicture(request);
   },
 };
 
@@ -73,7 +65,7 @@ export async function createPreviewServices(photoPickerRoot: Root): Promise<Prev
     logger: {logError: error => console.error(error)},
     networkStatus: browserNetworkStatus,
     photoPicker: createSamplePhotoPicker(photoPickerRoot),
-    pictureEncoder: mainThreadPictureEncoder,
+    pictureEncoder: createWebGlPictureEncoder(),
     shareSheet: {
       shareImages: async uris => uris.forEach(uri => downloadImage(uri, 'safelight-share.jpg')),
     },

@@ -1,5 +1,20 @@
-import {ImageFormat, Skia} from '@shopify/react-native-skia';
-import type {EncodeRequest} from '../services/imaging';
+import {ImageFormat, Skia, type SkImage} from '@shopify/react-native-skia';
+import type {EncodeRequest, ImageEncoding} from '../services/imaging';
+
+/** Disposes `image`. Returns the file as base64. */
+export function encodeImage(image: SkImage, encoding: ImageEncoding): string {
+  'worklet';
+  const description = `a ${image.width()} × ${image.height()} image as ${encoding.format}`;
+  const base64 =
+    encoding.format === 'jpeg'
+      ? image.encodeToBase64(ImageFormat.JPEG, encoding.quality)
+      : image.encodeToBase64(ImageFormat.PNG);
+  image.dispose();
+  if (!base64) {
+    throw new Error(`cannot encode ${description}`);
+  }
+  return base64;
+}
 
 /** Rasterizes on a CPU surface, which has no texture size limit. Returns the file as base64. */
 export function encodePicture({picture, width, height, encoding}: EncodeRequest): string {
@@ -13,13 +28,5 @@ export function encodePicture({picture, width, height, encoding}: EncodeRequest)
   }
   const snapshot = surface.makeImageSnapshot();
   surface.dispose();
-  const base64 =
-    encoding.format === 'jpeg'
-      ? snapshot.encodeToBase64(ImageFormat.JPEG, encoding.quality)
-      : snapshot.encodeToBase64(ImageFormat.PNG);
-  snapshot.dispose();
-  if (!base64) {
-    throw new Error(`cannot encode a ${width} × ${height} image as ${encoding.format}`);
-  }
-  return base64;
+  return encodeImage(snapshot, encoding);
 }

@@ -4,6 +4,7 @@ import type {EffectParams} from '../project/frameParams';
 import type {Size} from '../project/geometry';
 import type {Project} from '../project/project';
 import type {VisibleEdits} from '../project/visibleEdits';
+import type {ColorResources} from './color/colorResources';
 import {computeFramedSize, type RecordedFrame, recordFrame} from './frames/recordFrame';
 import type {RenderResources} from './renderResources';
 import type {StickerPictures} from './stickers/stickerPictures';
@@ -19,6 +20,7 @@ export interface Scene extends Omit<VisibleEdits, 'frame'> {
   frame: RecordedFrame;
   /** Apart from `frame`, so that a gesture changes an amount without a new recording. */
   effects: EffectParams[];
+  colorResources: ColorResources;
   stickerPictures: StickerPictures;
 }
 
@@ -42,6 +44,7 @@ export function createScene(
     photoSize,
     frame: recordFrame({frame: edits.frame, photoSize, capturedAt, randomSeed}, resources),
     effects: edits.frame.effects,
+    colorResources: resources.colorResources,
     stickerPictures: resources.stickerPictures,
   };
 }

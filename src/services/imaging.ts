@@ -38,6 +38,8 @@ export interface ImageResizer {
 
 export interface EncodeRequest {
   picture: SkPicture;
+  /** The photo in `picture`, where it can exceed the texture limit of a GPU surface. */
+  sourceSize?: {width: number; height: number};
   width: number;
   height: number;
   encoding: ImageEncoding;

@@ -1,6 +1,8 @@
 import {loadData, Skia, type SkImage, type SkRuntimeEffect} from '@shopify/react-native-skia';
 import {AESTHETICS} from '../../catalog/aesthetics';
 import {AESTHETIC_IDS, type AestheticId} from '../../catalog/aiEditIds';
+import {compileShader} from '../drawing/compileShader';
+import {createLazyRecord} from '../lazyRecord';
 import {AESTHETIC_SHADER_SOURCE} from './aestheticShader';
 
 export interface AestheticResources {
@@ -19,10 +21,9 @@ async function loadLutEntry(aestheticId: AestheticId): Promise<[AestheticId, SkI
 }
 
 export async function loadAestheticResources(): Promise<AestheticResources> {
-  const effect = Skia.RuntimeEffect.Make(AESTHETIC_SHADER_SOURCE);
-  if (!effect) {
-    throw new Error('AESTHETIC_SHADER_SOURCE does not compile');
-  }
   const lutEntries = await Promise.all(AESTHETIC_IDS.map(loadLutEntry));
-  return {effect, luts: Object.fromEntries(lutEntries) as AestheticResources['luts']};
+  return createLazyRecord<AestheticResources>({
+    effect: () => compileShader('AESTHETIC_SHADER_SOURCE', AESTHETIC_SHADER_SOURCE),
+    luts: () => Object.fromEntries(lutEntries) as AestheticResources['luts'],
+  });
 }

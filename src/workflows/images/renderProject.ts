@@ -3,6 +3,7 @@ import {computeDownscaleFactor, scaleSize, type Size, type SizeLimit} from '../.
 import {getSavedEdits, type Project} from '../../project/project';
 import {getPreviewPath, getRenderedFilePath} from '../../project/projectFiles';
 import type {VisibleEdits} from '../../project/visibleEdits';
+import {getImageSize} from '../../renderer/drawPhoto';
 import {drawScene} from '../../renderer/drawScene';
 import {disposeFrame} from '../../renderer/frames/recordFrame';
 import {recordPicture} from '../../renderer/recordPicture';
@@ -39,7 +40,7 @@ export function recordEdits(
   const size = scaleSize(scene.size, scale);
   const picture = recordPicture(size, canvas => drawScene(canvas, scene, scale));
   disposeFrame(scene.frame);
-  return {picture, ...size, encoding};
+  return {picture, ...size, sourceSize: getImageSize(image), encoding};
 }
 
 async function writeRenderedFile(

@@ -1,0 +1,17 @@
+import type {SkImage, SkRuntimeEffect} from '@shopify/react-native-skia';
+import {compileShader} from '../drawing/compileShader';
+import {createLazyRecord} from '../lazyRecord';
+import {GRADE_SHADER_SOURCE} from './gradeShader';
+import {createGrainTile} from './grain';
+
+export interface ColorResources {
+  gradeEffect: SkRuntimeEffect;
+  grainTile: SkImage;
+}
+
+export function createColorResources(): ColorResources {
+  return createLazyRecord<ColorResources>({
+    gradeEffect: () => compileShader('GRADE_SHADER_SOURCE', GRADE_SHADER_SOURCE),
+    grainTile: createGrainTile,
+  });
+}
