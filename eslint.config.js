@@ -32,6 +32,7 @@ const NATIVE_ONLY_LIBRARIES = {
   group: [
     '@bam.tech/react-native-image-resizer',
     '@react-native-camera-roll/*',
+    '@react-native-community/datetimepicker',
     '@react-native-community/netinfo',
     'react-native-fs',
     'react-native-haptic-feedback',

@@ -1,11 +1,12 @@
 import {AppRegistry, NativeModules} from 'react-native';
+import type {Services} from '../../src/services/Services';
 // Loaded here, so that its transformation does not count towards the first test's timeout.
 import '../../App';
-import type {Services} from '../../src/services/Services';
 
 jest.mock('@bam.tech/react-native-image-resizer', () => ({}));
 jest.mock('@react-native-async-storage/async-storage', () => ({createAsyncStorage: () => ({})}));
 jest.mock('@react-native-camera-roll/camera-roll', () => ({}));
+jest.mock('@react-native-community/datetimepicker', () => ({}));
 jest.mock('@react-native-community/netinfo', () => ({configure: () => {}}));
 jest.mock('react-native-fs', () => ({}));
 jest.mock('react-native-get-random-values', () => ({}));

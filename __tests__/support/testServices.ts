@@ -72,6 +72,7 @@ export function createTestServices(previous?: TestServices): TestServices {
     systemSettings: {openAppSettings: jest.fn()},
     viewCapture: {captureView: jest.fn()},
     AdBanner: PlaceholderAdBanner,
+    DatePicker: () => null,
     LinearGradient: () => null,
     SafeAreaProvider,
   };

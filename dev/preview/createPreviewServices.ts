@@ -1,18 +1,19 @@
 import {createAsyncStorage} from '@react-native-async-storage/async-storage';
 import type {Root} from 'react-dom/client';
 import {captureRef} from 'react-native-view-shot';
+import {version} from '../../package.json';
 import type {ViewCapture} from '../../src/services/imaging';
 import type {Services} from '../../src/services/Services';
 import type {NetworkStatus} from '../../src/services/system';
 import {FakeBilling} from '../FakeBilling';
 import {PlaceholderAdBanner} from '../PlaceholderAdBanner';
-import {version} from '../../package.json';
 import {loadBrowserFileStorage} from './browserFileStorage';
 import {previewCamera} from './camera/previewCamera';
 import {canvasImageResizer} from './canvasImageResizer';
 import {CssLinearGradient} from './CssLinearGradient';
 import {assertGalleryAllowed, recordSystemCall} from './deviceState';
 import {PhoneSafeAreaProvider} from './PhoneSafeAreaProvider';
+import {PreviewDatePicker} from './PreviewDatePicker';
 import {createSamplePhotoPicker} from './samplePhotoPicker';
 import {createWebGlPictureEncoder} from './webGlPictureEncoder';
 
@@ -72,6 +73,7 @@ export async function createPreviewServices(photoPickerRoot: Root): Promise<Prev
     systemSettings: {openAppSettings: async () => recordSystemCall('open settings')},
     viewCapture: htmlViewCapture,
     AdBanner: PlaceholderAdBanner,
+    DatePicker: PreviewDatePicker,
     LinearGradient: CssLinearGradient,
     SafeAreaProvider: PhoneSafeAreaProvider,
   };

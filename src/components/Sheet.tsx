@@ -6,6 +6,8 @@ interface SheetProps extends PropsWithChildren {
   /** Names the dialog for screen readers. */
   label: string;
   isVisible: boolean;
+  /** A tool's sheet leaves the photo above it undimmed, and only its handle drags it. */
+  variant?: 'modal' | 'tool';
   onClose: () => void;
 }
 

@@ -57,6 +57,7 @@ function useDismissGesture(
 interface SheetPanelProps extends PropsWithChildren {
   label: string;
   isVisible: boolean;
+  variant?: 'modal' | 'tool';
   onClose: () => void;
   onHidden: () => void;
 }
@@ -65,6 +66,7 @@ interface SheetPanelProps extends PropsWithChildren {
 export function SheetPanel({
   label,
   isVisible,
+  variant = 'modal',
   onClose,
   onHidden,
   children,
@@ -80,6 +82,7 @@ export function SheetPanel({
   const openProgress = useSharedValue(0);
   const dragOffset = useSharedValue(0);
 
+  const isModal = variant === 'modal';
   const scrimPress = useGuardedPress(label, onClose);
   useBackButton(onClose, isVisible);
 
@@ -107,7 +110,7 @@ export function SheetPanel({
   }
 
   const handleDrag = useDismissGesture(dragOffset, onClose, true);
-  const contentDrag = useDismissGesture(dragOffset, onClose, !isScrollable);
+  const contentDrag = useDismissGesture(dragOffset, onClose, isModal && !isScrollable);
 
   const scrimStyle = useAnimatedStyle(() => ({opacity: openProgress.get()}));
   const panelStyle = useAnimatedStyle(() => ({
@@ -125,7 +128,7 @@ export function SheetPanel({
       style={[styles.container, !isVisible && styles.inert]}
     >
       <Animated.View
-        style={[StyleSheet.absoluteFill, {backgroundColor: palette.scrim}, scrimStyle]}
+        style={[StyleSheet.absoluteFill, isModal && {backgroundColor: palette.scrim}, scrimStyle]}
       >
         <Pressable
           role="button"

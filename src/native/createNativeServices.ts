@@ -4,6 +4,7 @@ import type {Services} from '../services/Services';
 import {createBilling} from './billing';
 import {camera} from './camera/camera';
 import {createAdBanner} from './createAdBanner';
+import {DatePicker} from './DatePicker';
 import {fileStorage} from './fileStorage';
 import {gallery} from './gallery';
 import {haptics} from './haptics';
@@ -40,6 +41,7 @@ export function createNativeServices(): Services {
     systemSettings: {openAppSettings: () => Linking.openSettings()},
     viewCapture,
     AdBanner: createAdBanner(adTagUrl),
+    DatePicker,
     LinearGradient,
     SafeAreaProvider,
   };

@@ -1,11 +1,12 @@
 import {UTCDate} from '@date-fns/utc';
 import {addYears} from 'date-fns/addYears';
 import type {FrameDate} from './frameParams';
+import {formatDay} from './wallClockTime';
 
 const RETRO_YEAR = 1998;
 
 /** A `UTCDate` has the same fields in every time zone, so no zone shifts the wall-clock time. */
-export function parseWallClockTime(wallClockTime: string): Date {
+function parseWallClockTime(wallClockTime: string): Date {
   return new UTCDate(`${wallClockTime}Z`);
 }
 
@@ -23,4 +24,14 @@ export function getPrintedDate(date: FrameDate, capturedAt: string): Date | null
     case 'none':
       return null;
   }
+}
+
+/** Returns the day of `getPrintedDate`, as in `2019-07-04`. */
+export function getPrintedDay(date: FrameDate, capturedAt: string): string | null {
+  const printedDate = getPrintedDate(date, capturedAt);
+  return printedDate && formatDay(printedDate);
+}
+
+export function getCapturedDay(capturedAt: string): string {
+  return formatDay(parseWallClockTime(capturedAt));
 }

@@ -5,7 +5,7 @@ import type {FileStorage} from './FileStorage';
 import type {ImageResizer, PhotoPicker, PictureEncoder, ViewCapture} from './imaging';
 import type {KeyValueStorage} from './KeyValueStorage';
 import type {Gallery, Haptics, Logger, NetworkStatus, ShareSheet, SystemSettings} from './system';
-import type {AdBannerProps, LinearGradientProps} from './views';
+import type {AdBannerProps, DatePickerProps, LinearGradientProps} from './views';
 
 /** Everything that the app needs from its platform. An entry point passes it to `<App>`. */
 export interface Services {
@@ -27,6 +27,7 @@ export interface Services {
   systemSettings: SystemSettings;
   viewCapture: ViewCapture;
   AdBanner: ComponentType<AdBannerProps>;
+  DatePicker: ComponentType<DatePickerProps>;
   LinearGradient: ComponentType<LinearGradientProps>;
   SafeAreaProvider: ComponentType<PropsWithChildren>;
 }

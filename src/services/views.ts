@@ -13,3 +13,9 @@ export interface AdBannerProps {
   onLoad: () => void;
   onError: () => void;
 }
+
+/** Fills its parent. Days are calendar days with no zone, as in `2019-07-04`. */
+export interface DatePickerProps {
+  day: string;
+  onChange: (day: string) => void;
+}

@@ -1,7 +1,16 @@
-import {format, parseISO} from 'date-fns';
+import {format} from 'date-fns/format';
+import {parseISO} from 'date-fns/parseISO';
 import isEqual from 'fast-deep-equal';
 import {EFFECT_IDS, FRAME_NAMES} from '../catalog/frames';
 import {type FrameDate, type FrameParams, getEffectAmount} from '../project/frameParams';
+
+export function formatLongDay(day: string): string {
+  return format(parseISO(day), 'd MMMM yyyy');
+}
+
+export function formatShortDay(day: string): string {
+  return format(parseISO(day), 'd MMM ’yy');
+}
 
 function describeBorderChange(previous: FrameParams, {borderId}: FrameParams): string[] {
   if (borderId === previous.borderId) {
@@ -35,7 +44,7 @@ function describeDate(date: FrameDate): string {
       return 'No date';
     case 'today':
     case 'picked':
-      return `Date ${format(parseISO(date.day), 'd MMM yyyy')}`;
+      return `Date ${formatLongDay(date.day)}`;
   }
 }
 

@@ -62,7 +62,7 @@ function drawNote(canvas: SkCanvas, context: BorderContext): void {
       ...origin,
       rotationDegrees: -1,
       fontSize: 112,
-      maxWidth: photoRect.width - 90,
+      maxWidth: photoRect.width - 150,
       color: INK_COLOR,
       align: 'left',
     });

@@ -9,8 +9,9 @@ const DIGIT_WIDTH = FONT_SIZE * 0.816;
 const MARGIN = 78;
 /** The part of the photo's width in which Film Burn would hide the date. */
 const BURN_WIDTH_FRACTION = 0.26;
-/** The height of the bottom lettering of VHS and Camcorder. */
-const DISPLAY_HEIGHT = 236;
+/** The bottom margins that keep the date above the lettering of Camcorder and of VHS. */
+const CAMCORDER_MARGIN = 236;
+const VHS_MARGIN = 156;
 
 /** From the widest halo to the core. The dark red halo keeps the date legible on white. */
 const GLOW_LAYERS: readonly DrawStyle[] = [
@@ -22,11 +23,11 @@ const GLOW_LAYERS: readonly DrawStyle[] = [
 
 /** Returns the distance from the bottom right corner, clear of what other effects draw there. */
 function computeMargins({photoRect, effectIds}: EffectContext): {right: number; bottom: number} {
-  const hasDisplay = effectIds.includes('camcorder') || effectIds.includes('vhs');
-  return {
-    right: effectIds.includes('film-burn') ? photoRect.width * BURN_WIDTH_FRACTION : MARGIN,
-    bottom: hasDisplay ? DISPLAY_HEIGHT : MARGIN,
-  };
+  const right = effectIds.includes('film-burn') ? photoRect.width * BURN_WIDTH_FRACTION : MARGIN;
+  if (effectIds.includes('camcorder')) {
+    return {right, bottom: CAMCORDER_MARGIN};
+  }
+  return {right, bottom: effectIds.includes('vhs') ? VHS_MARGIN : MARGIN};
 }
 
 export const DATE_STAMP: EffectDesign = {

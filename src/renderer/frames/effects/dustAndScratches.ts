@@ -47,10 +47,10 @@ function drawSpecks(canvas: SkCanvas, context: EffectContext): void {
         computePolarPoint(center, radius * getRandom(0.5, 1), (index * 360) / 7),
       );
     }).map(createPolygonPath);
-  drawShapes(canvas, createSpecks(520, 1.4), {fill: DUST_COLOR, opacity: 0.6});
-  drawShapes(canvas, createSpecks(130, 2.6), {fill: DUST_COLOR, opacity: 0.8});
-  drawShapes(canvas, createSpecks(18, 5), {fill: DUST_COLOR, opacity: 0.85});
-  drawShapes(canvas, createSpecks(60, 2.4), {fill: DIRT_COLOR, opacity: 0.55});
+  drawShapes(canvas, createSpecks(620, 1.7), {fill: DUST_COLOR, opacity: 0.6});
+  drawShapes(canvas, createSpecks(190, 3), {fill: DUST_COLOR, opacity: 0.8});
+  drawShapes(canvas, createSpecks(30, 5.5), {fill: DUST_COLOR, opacity: 0.85});
+  drawShapes(canvas, createSpecks(110, 2.8), {fill: DIRT_COLOR, opacity: 0.55});
 }
 
 function drawHairs(canvas: SkCanvas, context: EffectContext): void {
@@ -67,9 +67,9 @@ function drawHairs(canvas: SkCanvas, context: EffectContext): void {
         return point;
       });
     }).map(createPolylinePath);
-  drawShapes(canvas, createHairs(34, 8), {fill: DUST_COLOR, strokeWidth: 1, opacity: 0.7});
-  drawShapes(canvas, createHairs(8, 34), {fill: DUST_COLOR, strokeWidth: 1.2, opacity: 0.75});
-  drawShapes(canvas, createHairs(4, 28), {fill: DIRT_COLOR, strokeWidth: 1, opacity: 0.55});
+  drawShapes(canvas, createHairs(34, 8), {fill: DUST_COLOR, strokeWidth: 1.2, opacity: 0.75});
+  drawShapes(canvas, createHairs(10, 34), {fill: DUST_COLOR, strokeWidth: 1.5, opacity: 0.75});
+  drawShapes(canvas, createHairs(6, 28), {fill: DIRT_COLOR, strokeWidth: 1.2, opacity: 0.55});
 }
 
 /** The scratches alternate between the sides, and each fades in and out along its length. */
@@ -92,7 +92,7 @@ function drawScratches(canvas: SkCanvas, {photoRect, getRandom}: EffectContext):
     const path = `M${x} ${top}q${getRandom(-4, 4)} ${length / 2} ${getRandom(-6, 6)} ${length}`;
     drawShape(canvas, path, {
       fill,
-      strokeWidth: getRandom(0.6, 1.4),
+      strokeWidth: getRandom(0.7, 1.8),
       opacity: getRandom(0.4, 0.75),
     });
   }

@@ -3,11 +3,12 @@ import {AiOptions} from '../ai/AiOptions';
 import {AestheticPanel, RetouchPanel} from '../ai/AiPanels';
 import {ResultsPanel} from '../ai/ResultsPanel';
 import type {AiEdits} from '../ai/useAiEdits';
+import {FrameOptions} from '../frames/FrameOptions';
+import {FramePanel} from '../frames/FramePanel';
 import type {EditSession} from '../useEditSession';
 import {AdjustPanel} from './AdjustPanel';
 import {FilterOptions} from './FilterOptions';
 import {FilterPanel} from './FilterPanel';
-import {FramePanel} from './FramePanel';
 import {OptionsRow} from './OptionsRow';
 import {StickerPanel} from './StickerPanel';
 import {isAiTool, type PanelTool} from './tools';
@@ -46,6 +47,7 @@ export function ToolOptions({tool, session, aiEdits}: ToolPanelProps): ReactNode
   return (
     <OptionsRow session={session}>
       {tool === 'filters' && <FilterOptions session={session} />}
+      {tool === 'frames' && <FrameOptions session={session} />}
     </OptionsRow>
   );
 }

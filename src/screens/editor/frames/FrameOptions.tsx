@@ -1,0 +1,106 @@
+import {type ReactNode, useState} from 'react';
+import {ScrollView, StyleSheet} from 'react-native';
+import {useSafeAreaFrame} from 'react-native-safe-area-context';
+import {FRAME_OPTIONS} from '../../../catalog/frames';
+import {AppText, SINGLE_LINE} from '../../../components/AppText';
+import {Chip, IconChip} from '../../../components/Chip';
+import {type FrameParams, hasFrameOption, listFrameIds} from '../../../project/frameParams';
+import {getPrintedDay} from '../../../project/printedDate';
+import {useAppContext} from '../../../providers/AppContextProvider';
+import {formatLongDay, formatShortDay} from '../../../text/frameText';
+import {SPACING} from '../../../theme/layout';
+import type {EditSession} from '../useEditSession';
+import {AmountSlider} from './AmountSlider';
+import {CaptionButton} from './CaptionButton';
+import {DateOptions} from './DateOptions';
+import {ToolSheet} from './ToolSheet';
+
+/** On a narrower screen, all four options fit only when the date's chip has no text. */
+const MIN_WIDTH_FOR_DATE_TEXT = 360;
+
+interface FrameOptionsProps {
+  session: EditSession;
+}
+
+/** The options that apply to the chosen border and effects. */
+export function FrameOptions({session}: FrameOptionsProps): ReactNode {
+  const {frame} = session.edits;
+  const {capturedAt} = session.project;
+  const {haptics} = useAppContext().services;
+  const [openSheet, setOpenSheet] = useState<'date' | 'amount' | null>(null);
+  const hasDateText = useSafeAreaFrame().width >= MIN_WIDTH_FOR_DATE_TEXT;
+  const printedDay = getPrintedDay(frame.date, capturedAt);
+  const dateLabel = `Date, ${printedDay ? formatLongDay(printedDay) : 'none'}`;
+  const changeFrame = (params: Partial<FrameParams>): void =>
+    session.commitEdit({kind: 'frame', params});
+
+  function shuffleMarks(): void {
+    haptics.playEffect('selection');
+    changeFrame({shuffleCount: frame.shuffleCount + 1});
+  }
+
+  if (listFrameIds(frame).length === 0) {
+    return (
+      <AppText variant="caption" color="textSecondary" {...SINGLE_LINE} style={styles.hint}>
+        Choose one border and any effects
+      </AppText>
+    );
+  }
+  const dateChip = hasDateText ? (
+    <Chip
+      icon="calendar-outline"
+      label={printedDay ? formatShortDay(printedDay) : 'No date'}
+      accessibilityLabel={dateLabel}
+      onPress={() => setOpenSheet('date')}
+    />
+  ) : (
+    <IconChip icon="calendar-outline" label={dateLabel} onPress={() => setOpenSheet('date')} />
+  );
+  return (
+    <>
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        contentContainerStyle={styles.chips}
+      >
+        {hasFrameOption(frame, 'date') && dateChip}
+        {hasFrameOption(frame, 'caption') && (
+          <CaptionButton caption={frame.caption} onChange={caption => changeFrame({caption})} />
+        )}
+        {hasFrameOption(frame, 'amount') && (
+          <IconChip icon="options-outline" label="Amount" onPress={() => setOpenSheet('amount')} />
+        )}
+        {hasFrameOption(frame, 'shuffle') && (
+          <IconChip icon="shuffle" label="Shuffle" onPress={shuffleMarks} />
+        )}
+      </ScrollView>
+      <ToolSheet
+        title="Date on the photo"
+        isVisible={openSheet === 'date'}
+        onClose={() => setOpenSheet(null)}
+      >
+        <DateOptions
+          date={frame.date}
+          capturedAt={capturedAt}
+          onChange={date => changeFrame({date})}
+        />
+      </ToolSheet>
+      <ToolSheet
+        title="Amount"
+        isVisible={openSheet === 'amount'}
+        onClose={() => setOpenSheet(null)}
+      >
+        {frame.effects
+          .filter(({effectId}) => FRAME_OPTIONS[effectId].includes('amount'))
+          .map(effect => (
+            <AmountSlider key={effect.effectId} session={session} effect={effect} />
+          ))}
+      </ToolSheet>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  hint: {flex: 1, paddingLeft: SPACING.xs},
+  chips: {gap: SPACING.sm},
+});
