@@ -3,6 +3,7 @@ import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import {ThemeProvider} from '../providers/ThemeProvider';
 import {AboutScreen} from '../screens/about/AboutScreen';
 import {BatchScreen} from '../screens/batch/BatchScreen';
+import {ReframeScreen} from '../screens/batch/ReframeScreen';
 import {CameraScreen} from '../screens/camera/CameraScreen';
 import {ComparisonScreen} from '../screens/comparison/ComparisonScreen';
 import {ConsentScreen} from '../screens/consent/ConsentScreen';
@@ -34,6 +35,7 @@ export const RootStack = createNativeStackNavigator({
         Camera: CameraScreen,
         Comparison: {screen: ComparisonScreen, options: {gestureEnabled: true}},
         Editor: EditorScreen,
+        Reframe: ReframeScreen,
       },
     },
     Modal: {

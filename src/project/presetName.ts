@@ -11,6 +11,11 @@ export function normalizePresetName(input: string): string {
     .trim();
 }
 
+/** Counts code points, so that an emoji is not two characters. */
+export function countCharacters(name: string): number {
+  return [...name].length;
+}
+
 /** `name` is normalized. Names that differ only in case are duplicates. Returns null for a valid name. */
 export function findPresetNameProblem(
   name: string,
@@ -19,7 +24,7 @@ export function findPresetNameProblem(
   if (name === '') {
     return 'blank';
   }
-  if ([...name].length > MAX_PRESET_NAME_LENGTH) {
+  if (countCharacters(name) > MAX_PRESET_NAME_LENGTH) {
     return 'too_long';
   }
   return otherNames.some(other => other.toLowerCase() === name.toLowerCase()) ? 'duplicate' : null;

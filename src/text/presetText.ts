@@ -1,4 +1,5 @@
 import {AESTHETICS} from '../catalog/aesthetics';
+import type {AestheticId} from '../catalog/aiEditIds';
 import {FILTERS} from '../catalog/filters';
 import {FRAME_NAMES} from '../catalog/frames';
 import {ADJUST_KEYS, getDefaultGrain} from '../project/colorParams';
@@ -24,6 +25,11 @@ export const PRESET_PROBLEM_MESSAGES: Record<PresetProblem, ErrorMessage> = {
     title: `You have ${MAX_SAVED_PRESET_COUNT} looks, the most you can keep`,
     detail: 'Delete one from My looks on the Re-shoot tab, then save this one.',
   },
+};
+
+export const PRESET_SAVED_MESSAGE = {
+  title: 'Added to My looks',
+  detail: 'Find it on the Re-shoot tab, in Filters and in the camera.',
 };
 
 /** Names each part of the preset, as in "Vintage", "Warmth +40" and "4:5 crop". */
@@ -55,4 +61,11 @@ export function getPresetName({aestheticId, filter, frame}: EditPreset): string 
   }
   const [frameId] = listFrameIds(frame);
   return frameId ? FRAME_NAMES[frameId] : null;
+}
+
+export function describeQueuedAesthetic(aestheticId: AestheticId): ErrorMessage {
+  return {
+    title: `${AESTHETICS[aestheticId].name} is waiting in Re-shoot`,
+    detail: 'The free part of this look is on. Nothing is spent until you tap Apply.',
+  };
 }

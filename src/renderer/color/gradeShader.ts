@@ -3,7 +3,7 @@ import type {ColorGrade, Rgb} from '../../catalog/filters';
 import {interpolateRgb} from './colorGrade';
 
 /** Rec. 709. */
-const LUMINANCE_WEIGHTS: Rgb = [0.2126, 0.7152, 0.0722];
+export const LUMINANCE_WEIGHTS: Rgb = [0.2126, 0.7152, 0.0722];
 
 /** SkSL. Both curves increase strictly for any positive parameter, so neither clips. */
 export const GRADE_SHADER_SOURCE = `

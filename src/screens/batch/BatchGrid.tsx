@@ -21,6 +21,7 @@ export function BatchGrid({batch}: BatchGridProps): ReactNode {
   const [stoppedProjectId, setStoppedProjectId] = useState<string | null>(null);
   const gridWidth = useSafeAreaFrame().width - 2 * SPACING.xl;
   const width = Math.floor((gridWidth + TILE_GAP) / COLUMN_COUNT - TILE_GAP);
+  const {frame, cropRatio} = batch.preset;
   const canRemove =
     getBatchPhase(batch) === 'review' && listItemIds(batch, ['imported']).length > 1;
   return (
@@ -31,7 +32,7 @@ export function BatchGrid({batch}: BatchGridProps): ReactNode {
           item={item}
           photoNumber={index + 1}
           size={{width, height: Math.round(width / TILE_ASPECT_RATIO)}}
-          hasFrame={batch.preset.frame.borderId !== 'none'}
+          showsWholePhoto={frame.borderId !== 'none' || cropRatio !== 'free'}
           onShowFailure={() => setStoppedProjectId(item.projectId)}
           onRemove={canRemove ? () => removeMutation.mutate([item.projectId]) : undefined}
         />

@@ -13,6 +13,7 @@ import {BatchFooter} from './BatchFooter';
 import {BatchGrid} from './BatchGrid';
 import {BatchHeader} from './BatchHeader';
 import {CloseBatchSheet} from './CloseBatchSheet';
+import {ExposureRow} from './ExposureRow';
 import {FailureNotices} from './FailureNotices';
 import {PresetCard} from './PresetCard';
 import {useStartItems} from './useStartItems';
@@ -51,6 +52,7 @@ export function BatchScreen({route}: BatchScreenProps): ReactNode {
       <FailureNotices batch={batch} />
       {phase === 'finished' && <RetryButton batch={batch} />}
       <PresetCard batch={batch} />
+      {phase === 'review' && <ExposureRow batch={batch} />}
       <BatchGrid batch={batch} />
       <CloseBatchSheet
         batch={batch}

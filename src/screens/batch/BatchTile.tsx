@@ -7,7 +7,7 @@ import {PressableScale} from '../../components/PressableScale';
 import {ThumbnailImage} from '../../components/ThumbnailImage';
 import {useProject} from '../../hooks/useProject';
 import {useThumbnail} from '../../hooks/useThumbnail';
-import {type BatchItem, type BatchItemStatus, RETRYABLE_STATUSES} from '../../project/batch';
+import type {BatchItem, BatchItemStatus} from '../../project/batch';
 import type {Size} from '../../project/geometry';
 import {useAppContext} from '../../providers/AppContextProvider';
 import {findForegroundRun} from '../../store/aiJobStore';
@@ -21,7 +21,8 @@ interface BatchTileProps {
   item: BatchItem;
   photoNumber: number;
   size: Size;
-  hasFrame: boolean;
+  /** True when filling the tile would hide a border or the crop. */
+  showsWholePhoto: boolean;
   onShowFailure: () => void;
   /** Undefined when the item cannot be removed. */
   onRemove?: () => void;
@@ -31,7 +32,7 @@ export function BatchTile({
   item,
   photoNumber,
   size,
-  hasFrame,
+  showsWholePhoto,
   onShowFailure,
   onRemove,
 }: BatchTileProps): ReactNode {
@@ -43,8 +44,13 @@ export function BatchTile({
   const thumbnail = useThumbnail(projectId, entry);
   const badge = getStatusBadge(item, entry.project, jobPhase);
   const label = `Photo ${photoNumber}: ${badge.label}`;
-  const isRetryable = !jobPhase && RETRYABLE_STATUSES.includes(status);
-  const openEditor = (): void => navigation.navigate('Editor', {projectId});
+  const pressHandlerByStatus: Partial<Record<BatchItemStatus, () => void>> = {
+    imported: () => navigation.navigate('Reframe', {projectId}),
+    succeeded: () => navigation.navigate('Editor', {projectId}),
+    failed: onShowFailure,
+    cancelled: onShowFailure,
+  };
+  const onPress = jobPhase ? undefined : pressHandlerByStatus[status];
 
   const content = (
     <>
@@ -53,16 +59,16 @@ export function BatchTile({
           thumbnail={status === 'importing' ? {status: 'loading'} : thumbnail}
           size={size}
           borderRadius={RADIUS.button}
-          padding={hasFrame ? 6 : undefined}
+          padding={showsWholePhoto ? 6 : undefined}
         />
       </View>
-      {status !== 'imported' && <StatusBadge {...badge} />}
+      <StatusBadge {...badge} />
     </>
   );
   return (
     <View role="listitem">
-      {isRetryable || status === 'succeeded' ? (
-        <PressableScale aria-label={label} onPress={isRetryable ? onShowFailure : openEditor}>
+      {onPress ? (
+        <PressableScale aria-label={label} onPress={onPress}>
           {content}
         </PressableScale>
       ) : (

@@ -21,7 +21,7 @@ const STATUS_BADGES: Record<BatchItemStatus | AiJobPhase, StatusBadgeProps> = {
   rejected: {label: 'Skipped', icon: 'alert-circle', iconColor: 'overlayAccent'},
   preparing: {label: 'Waiting', icon: 'time', iconColor: 'overlayText'},
   delayed: {label: 'Waiting', icon: 'time', iconColor: 'overlayText'},
-  imported: {label: 'Ready', icon: 'image', iconColor: 'overlayText'},
+  imported: {label: 'Reframe', icon: 'crop', iconColor: 'overlayText'},
   queued: {label: 'Waiting', icon: 'time', iconColor: 'overlayText'},
   running: {
     label: AI_JOB_PHASE_NAMES.downloading,

@@ -2,11 +2,11 @@ import {useNavigation} from '@react-navigation/native';
 import type {ReactNode} from 'react';
 import {useStore} from 'zustand';
 import {ListRow} from '../../components/ListRow';
+import {Switch} from '../../components/Switch';
 import {useWorkflow} from '../../hooks/useWorkflow';
 import {useAppContext} from '../../providers/AppContextProvider';
 import {formatDate} from '../../text/formatting';
 import {withdrawAiConsent} from '../../workflows/consent';
-import {Switch} from './Switch';
 
 /** Only the consent screen can switch AI sharing on. */
 export function AiSharingRow(): ReactNode {

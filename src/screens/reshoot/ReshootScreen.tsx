@@ -2,7 +2,7 @@ import {useNavigation, useScrollToTop} from '@react-navigation/native';
 import {type ReactNode, useRef, useState} from 'react';
 import {Image, ScrollView, StyleSheet, View} from 'react-native';
 import logoArtwork from '../../assets/artwork/logo.png';
-import {AESTHETIC_IDS, type AestheticId} from '../../catalog/aiEditIds';
+import {AESTHETIC_IDS} from '../../catalog/aiEditIds';
 import {createDefaultChoice} from '../../catalog/aiEdits';
 import {AppText} from '../../components/AppText';
 import {BalanceChip} from '../../components/BalanceChip';
@@ -12,14 +12,18 @@ import {FadeIn} from '../../components/FadeIn';
 import {FilmBanner} from '../../components/FilmBanner';
 import {Screen} from '../../components/Screen';
 import {useLibraryImport} from '../../hooks/useLibraryImport';
+import {useOpenBatch} from '../../hooks/useOpenBatch';
 import {useTabBarLayout} from '../../hooks/useTabBarLayout';
 import {useToastOffset} from '../../hooks/useToastOffset';
+import {applyEditPreset} from '../../project/applyEditPreset';
 import {useAppContext} from '../../providers/AppContextProvider';
 import {useTheme} from '../../providers/ThemeProvider';
+import type {SavedPreset} from '../../store/savedPresetStore';
 import {GRID_GAP, PAGE_MARGIN, SPACING} from '../../theme/layout';
-import {queueAiEdit} from '../../workflows/projects/editProject';
+import {changeProject, queueAiEdit} from '../../workflows/projects/editProject';
 import {AestheticCard} from './AestheticCard';
-import {SourceSheet} from './SourceSheet';
+import {SavedPresetGrid} from './SavedPresetGrid';
+import {SourceSheet, type StartingPoint} from './SourceSheet';
 
 export function ReshootScreen(): ReactNode {
   const navigation = useNavigation();
@@ -29,15 +33,20 @@ export function ReshootScreen(): ReactNode {
   const {reservedHeight} = useTabBarLayout();
   useToastOffset(reservedHeight);
   const {pickPhoto, isImporting} = useLibraryImport();
-  const [selection, setSelection] = useState<{aestheticId?: AestheticId} | null>(null);
-  const aestheticId = selection?.aestheticId;
+  const openBatch = useOpenBatch();
+  const [selection, setSelection] = useState<StartingPoint | null>(null);
+  const {aestheticId, savedPreset} = selection ?? {};
   const scrollViewRef = useRef<ScrollView>(null);
   useScrollToTop(scrollViewRef);
 
   function openLibrary(): void {
     setSelection(null);
     pickPhoto(projectId => {
-      queueAiEdit(context, projectId, aestheticId ? createDefaultChoice(aestheticId) : null);
+      if (savedPreset) {
+        changeProject(context, projectId, project => applyEditPreset(project, savedPreset));
+      } else if (aestheticId) {
+        queueAiEdit(context, projectId, createDefaultChoice(aestheticId));
+      }
       navigation.navigate('Editor', {projectId});
     });
   }
@@ -45,6 +54,11 @@ export function ReshootScreen(): ReactNode {
   function openCamera(): void {
     setSelection(null);
     navigation.navigate('Camera', {aestheticId});
+  }
+
+  function openPresetBatch({preset, name}: SavedPreset): void {
+    setSelection(null);
+    openBatch({source: {preset, name, sourceProjectId: null}});
   }
 
   return (
@@ -85,6 +99,7 @@ export function ReshootScreen(): ReactNode {
             </FadeIn>
           ))}
         </View>
+        <SavedPresetGrid onSelect={selected => setSelection({savedPreset: selected})} />
       </ScrollView>
       <LinearGradient
         colors={[`${palette.backgroundBottom}00`, palette.backgroundBottom]}
@@ -92,10 +107,10 @@ export function ReshootScreen(): ReactNode {
         style={[styles.bottomFade, {height: reservedHeight + SPACING.md}]}
       />
       <SourceSheet
-        isVisible={selection !== null}
-        aestheticId={aestheticId}
+        startingPoint={selection}
         onChooseLibrary={openLibrary}
         onChooseCamera={openCamera}
+        onChooseBatch={openPresetBatch}
         onClose={() => setSelection(null)}
       />
       {isImporting && <BusyOverlay label="Opening your photo" />}

@@ -1,5 +1,6 @@
 import type {ReactNode} from 'react';
 import {Image, StyleSheet, View} from 'react-native';
+import {useSafeAreaFrame} from 'react-native-safe-area-context';
 import {AESTHETIC_COST, AESTHETICS} from '../../catalog/aesthetics';
 import type {AestheticId} from '../../catalog/aiEditIds';
 import {FILTER_IDS} from '../../catalog/filters';
@@ -14,8 +15,11 @@ import {ListRow} from '../../components/ListRow';
 import {Sheet} from '../../components/Sheet';
 import {useIsShortScreen} from '../../hooks/useIsShortScreen';
 import {ADJUST_KEYS} from '../../project/colorParams';
+import type {SavedPreset} from '../../store/savedPresetStore';
 import {formatCount} from '../../text/formatting';
 import {RADIUS, SPACING} from '../../theme/layout';
+import {PresetHeading} from '../presets/PresetHeading';
+import {SavedPresetImage} from '../presets/SavedPresetImage';
 
 function AestheticSummary({aestheticId}: {aestheticId: AestheticId}): ReactNode {
   const {name, mood, previewAsset} = AESTHETICS[aestheticId];
@@ -68,25 +72,68 @@ function FreeToolsSummary(): ReactNode {
   );
 }
 
+function SavedPresetSummary({savedPreset}: {savedPreset: SavedPreset}): ReactNode {
+  const {name, preset} = savedPreset;
+  const {width, height} = useSafeAreaFrame();
+  const heightFraction = useIsShortScreen() ? 0.24 : 0.34;
+  return (
+    <>
+      <SavedPresetImage
+        savedPreset={savedPreset}
+        size={{width: width - 2 * SPACING.xl, height: height * heightFraction}}
+      />
+      <View style={styles.row}>
+        <View style={styles.fill}>
+          <PresetHeading title={name} preset={preset} />
+        </View>
+        {preset.aestheticId && <CreditPill label={formatCount(AESTHETIC_COST, 'credit')} />}
+      </View>
+    </>
+  );
+}
+
+/** What the photo starts with. Neither field is set for the free tools. */
+export interface StartingPoint {
+  aestheticId?: AestheticId;
+  savedPreset?: SavedPreset;
+}
+
+function StartingPointSummary({aestheticId, savedPreset}: StartingPoint): ReactNode {
+  if (savedPreset) {
+    return <SavedPresetSummary savedPreset={savedPreset} />;
+  }
+  return aestheticId ? <AestheticSummary aestheticId={aestheticId} /> : <FreeToolsSummary />;
+}
+
+function describeSpending({aestheticId, savedPreset}: StartingPoint): string {
+  if (aestheticId ?? savedPreset?.preset.aestheticId) {
+    return 'Nothing is spent until you apply the look.\nResults depend on the photo and the light.';
+  }
+  return savedPreset
+    ? 'This look runs on your phone and sends nothing.'
+    : 'These tools run on your phone and send nothing.';
+}
+
 interface SourceSheetProps {
-  isVisible: boolean;
-  /** Undefined when the user starts with the free tools. */
-  aestheticId: AestheticId | undefined;
+  /** Null while the sheet is closed. */
+  startingPoint: StartingPoint | null;
   onChooseLibrary: () => void;
   onChooseCamera: () => void;
+  onChooseBatch: (savedPreset: SavedPreset) => void;
   onClose: () => void;
 }
 
 export function SourceSheet({
-  isVisible,
-  aestheticId,
+  startingPoint,
   onChooseLibrary,
   onChooseCamera,
+  onChooseBatch,
   onClose,
 }: SourceSheetProps): ReactNode {
+  const savedPreset = startingPoint?.savedPreset;
   return (
-    <Sheet label="Choose a photo" isVisible={isVisible} onClose={onClose}>
-      {aestheticId ? <AestheticSummary aestheticId={aestheticId} /> : <FreeToolsSummary />}
+    <Sheet label="Choose a photo" isVisible={startingPoint !== null} onClose={onClose}>
+      <StartingPointSummary {...startingPoint} />
       <View style={styles.row}>
         <Button label="Library" icon="images" onPress={onChooseLibrary} style={styles.fill} />
         <Button
@@ -97,10 +144,16 @@ export function SourceSheet({
           style={styles.fill}
         />
       </View>
+      {savedPreset && (
+        <Button
+          label="Use on a set of photos"
+          icon="copy-outline"
+          variant="secondary"
+          onPress={() => onChooseBatch(savedPreset)}
+        />
+      )}
       <AppText variant="caption" color="textSecondary" align="center">
-        {aestheticId
-          ? 'Nothing is spent until you apply the look.\nResults depend on the photo and the light.'
-          : 'These tools run on your phone and send nothing.'}
+        {describeSpending({...startingPoint})}
       </AppText>
     </Sheet>
   );

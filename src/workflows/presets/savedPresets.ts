@@ -32,14 +32,11 @@ async function storeSavedPresets(context: AppContext, savedPresets: SavedPreset[
 }
 
 /** Returns the reason why `preset` cannot be saved under any name, or null. */
-export function findSaveProblem(
-  preset: EditPreset,
-  savedPresets: SavedPreset[],
-): PresetProblem | null {
+export function findSaveProblem(context: AppContext, preset: EditPreset): PresetProblem | null {
   if (isEmptyPreset(preset)) {
     return 'empty_preset';
   }
-  return savedPresets.length >= MAX_SAVED_PRESET_COUNT ? 'limit_reached' : null;
+  return listSavedPresets(context).length >= MAX_SAVED_PRESET_COUNT ? 'limit_reached' : null;
 }
 
 /** Stores the preset of the project's saved version, with a thumbnail that outlives the project. */
@@ -54,7 +51,7 @@ export async function savePreset(
   const name = normalizePresetName(nameInput);
   const otherPresets = listSavedPresets(context);
   const problem =
-    findSaveProblem(preset, otherPresets) ??
+    findSaveProblem(context, preset) ??
     findPresetNameProblem(
       name,
       otherPresets.map(other => other.name),

@@ -1,6 +1,6 @@
-import type {SkImage} from '@shopify/react-native-skia';
-import {useEffect, useMemo, useState} from 'react';
+import {useMemo, useState} from 'react';
 import {useStableValue} from '../../../hooks/useStableValue';
+import {type ImageLoad, useStoredImage} from '../../../hooks/useStoredImage';
 import {findResult} from '../../../project/aiResult';
 import {getEditState, UNEDITED_STATE} from '../../../project/editState';
 import type {Project} from '../../../project/project';
@@ -9,7 +9,6 @@ import {getSourceCrop, getVisibleEdits} from '../../../project/visibleEdits';
 import {useAppContext} from '../../../providers/AppContextProvider';
 import {createScene, type Scene} from '../../../renderer/scene';
 import {getResultName} from '../../../text/aiJobText';
-import {loadImage} from '../../../workflows/images/imageFiles';
 import type {Approximation} from '../../../workflows/images/renderApproximation';
 import type {EditSession} from '../useEditSession';
 
@@ -24,31 +23,6 @@ export interface Scenes {
   comparedName: string;
   /** The last scene of the base image before this one, which fades out. */
   previous: Scene | null;
-}
-
-interface ImageLoad {
-  path: string;
-  image?: SkImage;
-  error?: unknown;
-}
-
-/** Returns null while `path` is loading, and for a null `path`. */
-function useStoredImage(path: string | null): ImageLoad | null {
-  const context = useAppContext();
-  const [load, setLoad] = useState<ImageLoad | null>(null);
-  useEffect(() => {
-    let isCurrent = true;
-    if (path) {
-      loadImage(context, context.services.fileStorage.getUri(path)).then(
-        image => isCurrent && setLoad({path, image}),
-        error => isCurrent && setLoad({path, error}),
-      );
-    }
-    return () => {
-      isCurrent = false;
-    };
-  }, [context, path]);
-  return load?.path === path ? load : null;
 }
 
 /** Shares `source`, the load of the source photo's preview, when that is the image at `path`. */

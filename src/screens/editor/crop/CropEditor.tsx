@@ -1,18 +1,15 @@
 import {useIsFocused} from '@react-navigation/native';
 import type {SkImage} from '@shopify/react-native-skia';
 import {type ReactNode, useState} from 'react';
-import {StyleSheet, View} from 'react-native';
-import {AppText} from '../../../components/AppText';
-import {Button} from '../../../components/Button';
 import {useBackButton} from '../../../hooks/useBackButton';
 import {composeCrops, isSameRegion} from '../../../project/crop';
 import {applyCropRatio} from '../../../project/cropEditing';
-import {SIZE, SPACING} from '../../../theme/layout';
 import {Dock} from '../dock/Dock';
 import type {Tool} from '../dock/tools';
 import type {EditSession} from '../useEditSession';
 import {CropCanvas} from './CropCanvas';
 import {CropControls} from './CropControls';
+import {CropHeader} from './CropHeader';
 import {RatioPanel} from './RatioPanel';
 import {useLiveCrop} from './useLiveCrop';
 
@@ -42,23 +39,7 @@ export function CropEditor({session, image, onExit}: CropEditorProps): ReactNode
 
   return (
     <>
-      <View style={styles.header}>
-        <View style={styles.leading}>
-          <Button
-            label="Cancel"
-            variant="text"
-            isCompact
-            onPress={onExit}
-            style={styles.cancelButton}
-          />
-        </View>
-        <AppText variant="subheading" role="heading">
-          Crop
-        </AppText>
-        <View style={styles.trailing}>
-          <Button label="Done" isCompact onPress={commitCrop} />
-        </View>
-      </View>
+      <CropHeader title="Crop" onCancel={onExit} onDone={commitCrop} />
       <CropCanvas edits={edits} image={image} crop={crop} liveCrop={liveCrop} onChange={setCrop} />
       <CropControls crop={crop} imageSize={baseSize} liveCrop={liveCrop} onChange={setCrop} />
       <Dock tool="crop" onSelectTool={commitCrop}>
@@ -70,15 +51,3 @@ export function CropEditor({session, image, onExit}: CropEditorProps): ReactNode
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  header: {
-    height: SIZE.button,
-    flexDirection: 'row',
-    alignItems: 'center',
-    paddingHorizontal: SPACING.md,
-  },
-  leading: {flex: 1, alignItems: 'flex-start'},
-  trailing: {flex: 1, alignItems: 'flex-end'},
-  cancelButton: {marginLeft: -10},
-});

@@ -1,11 +1,11 @@
 import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import Animated, {useAnimatedStyle, withTiming} from 'react-native-reanimated';
-import {PressableScale} from '../../components/PressableScale';
-import {useAppContext} from '../../providers/AppContextProvider';
-import {useTheme} from '../../providers/ThemeProvider';
-import {RADIUS} from '../../theme/layout';
-import {MOTION} from '../../theme/motion';
+import {useAppContext} from '../providers/AppContextProvider';
+import {useTheme} from '../providers/ThemeProvider';
+import {RADIUS} from '../theme/layout';
+import {MOTION} from '../theme/motion';
+import {PressableScale} from './PressableScale';
 
 const THUMB_SIZE = 26;
 const THUMB_TRAVEL = 20;
