@@ -1,3 +1,4 @@
+import type {FailureCause} from '../project/pendingJob';
 import {DeviceError, type DeviceErrorCode} from '../services/DeviceError';
 import {AiJobError, type AiJobErrorCode} from './AiJobError';
 import {ApiError, type ApiErrorCode, NetworkError, type NetworkErrorCode} from './errors';
@@ -13,4 +14,9 @@ export function getErrorCode(error: unknown): ErrorCode {
     error instanceof ApiError ||
     error instanceof AiJobError;
   return hasCode ? error.code : 'unexpected';
+}
+
+export function getFailureCause(error: unknown): FailureCause {
+  const retryAfterSeconds = error instanceof ApiError ? error.retryAfterSeconds : undefined;
+  return {errorCode: getErrorCode(error), retryAfterSeconds};
 }

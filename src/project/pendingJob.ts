@@ -29,7 +29,7 @@ export type JobFailure = z.infer<typeof jobFailureSchema>;
 export type FailureCause = Pick<JobFailure, 'errorCode' | 'retryAfterSeconds'>;
 
 export type JobEvent =
-  | {type: 'succeeded' | 'cancelRefused'; resultUrl: string}
+  | {type: 'succeeded'; resultUrl: string}
   | {type: 'resultStored'; path: string; size: Size}
   /** The user cancels without a `cause`. The app cancels with one. */
   | {type: 'cancelRequested'; cause?: FailureCause}
@@ -44,9 +44,7 @@ export function transitionJob(job: PendingJob, event: JobEvent): PendingJob | nu
         ? {...job, status: 'downloading', resultUrl: event.resultUrl}
         : job;
     case 'cancelRequested':
-      return job.status === 'running' ? {...job, status: 'cancelling', revision: null} : job;
-    case 'cancelRefused':
-      return {...job, status: 'downloading', resultUrl: event.resultUrl};
+      return job.status === 'running' ? {...job, status: 'cancelling'} : job;
     case 'resultStored':
       return {...job, status: 'confirming'};
     case 'ended':

@@ -1,6 +1,6 @@
-import {showCancellationToast} from './aiJobs/cancelAiJobs';
 import type {AppContext} from './AppContext';
 import {cancelAllJobs} from './cancelAllJobs';
+import {showCancellationToast} from './toasts';
 
 /** A consent that cannot be stored does not take effect. */
 export async function grantAiConsent({stores}: AppContext): Promise<void> {

@@ -1,3 +1,4 @@
+import {onlineManager} from '@tanstack/react-query';
 import type {Toast} from '../store/toastStore';
 import {getErrorMessage} from '../text/errorMessages';
 import type {AppContext} from './AppContext';
@@ -33,4 +34,11 @@ export function dismissErrorToast(context: AppContext): void {
   if (context.stores.toasts.getState().toast?.tone === 'error') {
     dismissToast(context);
   }
+}
+
+export function showCancellationToast(context: AppContext): void {
+  const detail = onlineManager.isOnline()
+    ? 'Your photo is unchanged and your credits come back.'
+    : 'Your photo is unchanged. Your credits come back when you reconnect.';
+  showToast(context, {tone: 'info', title: 'Edit cancelled', detail});
 }

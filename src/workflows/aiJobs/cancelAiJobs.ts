@@ -1,7 +1,5 @@
-import {onlineManager} from '@tanstack/react-query';
 import type {AppContext} from '../AppContext';
-import {showToast} from '../toasts';
-import {dispatchJobEvent, loadPendingJobs} from './jobRecords';
+import {dispatchJobEvent, getLoadedProject} from './jobRecords';
 import {resumeJob} from './resumeAiJobs';
 
 /**
@@ -9,9 +7,9 @@ import {resumeJob} from './resumeAiJobs';
  * once, and resolves after one attempt to send it. The background sync repeats a failed attempt.
  */
 export async function cancelProjectJobs(context: AppContext, projectId: string): Promise<void> {
-  const jobs = (await loadPendingJobs(context, projectId)).filter(
-    job => job.status !== 'downloading',
-  );
+  await context.stores.projects.loadProjects([projectId]);
+  const pendingJobs = getLoadedProject(context, projectId)?.pendingJobs ?? [];
+  const jobs = pendingJobs.filter(job => job.status !== 'downloading');
   const {runs, updateRun} = context.stores.aiJobs.getState();
   const projectRuns = runs.filter(run => run.projectId === projectId);
   const writes = jobs.map(({jobId}) =>
@@ -26,11 +24,4 @@ export async function cancelProjectJobs(context: AppContext, projectId: string):
     ...projectRuns.map(run => run.outcome),
     ...jobs.map(job => resumeJob(context, projectId, job)),
   ]);
-}
-
-export function showCancellationToast(context: AppContext): void {
-  const detail = onlineManager.isOnline()
-    ? 'Your photo is unchanged and your credits come back.'
-    : 'Your photo is unchanged. Your credits come back when you reconnect.';
-  showToast(context, {tone: 'info', title: 'Edit cancelled', detail});
 }

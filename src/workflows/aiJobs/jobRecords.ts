@@ -1,6 +1,4 @@
-import {ApiError} from '../../api/errors';
-import {getErrorCode} from '../../api/getErrorCode';
-import type {FailureCause, JobEvent, PendingJob} from '../../project/pendingJob';
+import type {JobEvent} from '../../project/pendingJob';
 import type {Project} from '../../project/project';
 import {applyJobEvent} from '../../project/projectJobs';
 import type {AiJobRun} from '../../store/aiJobStore';
@@ -9,17 +7,12 @@ import {logError} from '../logError';
 
 export type JobReference = Pick<AiJobRun, 'projectId' | 'jobId'>;
 
+/** What the steps of a job know of their run. */
+export type JobTask = JobReference & {signal: AbortSignal};
+
 /** Returns undefined for a project that is deleted, unreadable or not in memory. */
 export function getLoadedProject({stores}: AppContext, projectId: string): Project | undefined {
   return stores.projects.getEntry(projectId).getState().project;
-}
-
-export async function loadPendingJobs(
-  context: AppContext,
-  projectId: string,
-): Promise<PendingJob[]> {
-  await context.stores.projects.loadProjects([projectId]);
-  return getLoadedProject(context, projectId)?.pendingJobs ?? [];
 }
 
 /**
@@ -48,9 +41,4 @@ export function dismissJobFailure(context: AppContext, projectId: string): Promi
   return updateJobRecord(context, projectId, project =>
     project.jobFailure ? {...project, jobFailure: null} : project,
   );
-}
-
-export function getFailureCause(error: unknown): FailureCause {
-  const retryAfterSeconds = error instanceof ApiError ? error.retryAfterSeconds : undefined;
-  return {errorCode: getErrorCode(error), retryAfterSeconds};
 }

@@ -5,6 +5,7 @@ import type {JobEvent} from '../../project/pendingJob';
 import {findRun} from '../../store/aiJobStore';
 import type {AppContext} from '../AppContext';
 import {logError} from '../logError';
+import type {JobTask} from './jobRecords';
 
 const POLL_INTERVAL_MS = 2_000;
 /** Applies until the server has reported the job's own deadline. */
@@ -15,12 +16,11 @@ const DEADLINE_GRACE_MS = 10_000;
 function waitForNextPoll(signal: AbortSignal): Promise<void> {
   return new Promise(resolve => {
     const endWait = (): void => {
-      clearTimeout(timer);
       signal.removeEventListener('abort', endWait);
       resolve();
     };
-    const timer = setTimeout(endWait, POLL_INTERVAL_MS);
     signal.addEventListener('abort', endWait);
+    setTimeout(endWait, POLL_INTERVAL_MS);
   });
 }
 
@@ -30,18 +30,12 @@ export function getFinalEvent({status, error, resultUrl}: AiJob): JobEvent {
     return {type: 'succeeded', resultUrl};
   }
   const failureCode = error === 'timeout' ? 'job_timeout' : (error ?? 'unknown_job');
-  return {
-    type: 'ended',
-    cause: {errorCode: status === 'succeeded' ? 'sent_result_expired' : failureCode},
-  };
+  const errorCode = status === 'succeeded' ? 'sent_result_expired' : failureCode;
+  return {type: 'ended', cause: {errorCode}};
 }
 
 /** Polls until the job ends or its deadline passes. A background run stops at its first failed poll. */
-export async function pollJob(
-  context: AppContext,
-  jobId: string,
-  signal: AbortSignal,
-): Promise<JobEvent> {
+export async function pollJob(context: AppContext, {jobId, signal}: JobTask): Promise<JobEvent> {
   const {aiJobs} = context.stores;
   const defaultDeadlineMs = Date.now() + DEFAULT_TIME_LEFT_MS;
   let serverDeadlineMs: number | undefined;
@@ -62,18 +56,20 @@ export async function pollJob(
     } catch (error) {
       if (hasApiErrorCode(error, 'not_found')) {
         // The upload may still be in transit. The cancellation keeps it from being charged.
-        return {type: 'cancelRequested', cause: {errorCode: 'unknown_job'}};
+        const errorCode = serverDeadlineMs ? 'owner_changed' : 'unknown_job';
+        return {type: 'cancelRequested', cause: {errorCode}};
+      }
+      if (signal.aborted) {
+        break;
       }
       logError(context, error);
       const isOverdue = Date.now() >= (serverDeadlineMs ?? defaultDeadlineMs);
-      if (!signal.aborted && (isOverdue || !findRun(aiJobs.getState(), jobId)?.isForeground)) {
+      if (isOverdue || !findRun(aiJobs.getState(), jobId)?.isForeground) {
         throw new AiJobError('connection_lost', jobId);
       }
       aiJobs.getState().updateRun(jobId, {isWaitingForConnection: true});
     }
-    if (!signal.aborted) {
-      await waitForNextPoll(signal);
-    }
+    await waitForNextPoll(signal);
   }
   return {type: 'cancelRequested'};
 }

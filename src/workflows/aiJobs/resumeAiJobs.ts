@@ -4,7 +4,7 @@ import type {Project} from '../../project/project';
 import {findRecoverableJob} from '../../project/projectJobs';
 import {type AiJobOutcome, findRun} from '../../store/aiJobStore';
 import type {AppContext} from '../AppContext';
-import {dismissJobFailure, getLoadedProject, loadPendingJobs} from './jobRecords';
+import {dismissJobFailure, getLoadedProject} from './jobRecords';
 import {settleJob} from './settleJob';
 import {trackRun} from './trackRun';
 
@@ -12,20 +12,11 @@ import {trackRun} from './trackRun';
 export function resumeJob(
   context: AppContext,
   projectId: string,
-  {jobId, edit, startedAt}: PendingJob,
+  job: PendingJob,
 ): Promise<AiJobOutcome> {
-  const run = {
-    projectId,
-    jobId,
-    edit,
-    startedAt,
-    phase: 'processing',
-    isForeground: false,
-  } as const;
-  return (
-    findRun(context.stores.aiJobs.getState(), jobId)?.outcome ??
-    trackRun(context, run, signal => settleJob(context, run, signal))
-  );
+  const run = {...job, projectId, phase: 'processing', isForeground: false} as const;
+  const currentRun = findRun(context.stores.aiJobs.getState(), job.jobId);
+  return currentRun?.outcome ?? trackRun(context, run, task => settleJob(context, task));
 }
 
 /**
@@ -48,23 +39,20 @@ export function recoverJob(
 }
 
 /** Resumes each pending job whose backoff has elapsed by `nowMs`. By default that is every job. */
-export async function resumePendingJobs(
-  context: AppContext,
-  nowMs: number = Infinity,
-): Promise<void> {
+export async function resumePendingJobs(context: AppContext, nowMs = Infinity): Promise<void> {
   const {aiJobs, projects} = context.stores;
+  const projectIds = projects.index.getState().idsWithPendingJobs;
+  await projects.loadProjects(projectIds);
   const outcomes: Promise<AiJobOutcome>[] = [];
-  for (const projectId of projects.index.getState().idsWithPendingJobs) {
-    for (const job of await loadPendingJobs(context, projectId)) {
+  for (const project of projectIds.flatMap(id => getLoadedProject(context, id) ?? [])) {
+    for (const job of project.pendingJobs) {
       const backoff = aiJobs.getState().backoffByJobId.get(job.jobId);
-      if (findRun(aiJobs.getState(), job.jobId) || (backoff && backoff.retryAtMs > nowMs)) {
-        continue;
+      if (!findRun(aiJobs.getState(), job.jobId) && (backoff?.retryAtMs ?? 0) <= nowMs) {
+        outcomes.push(resumeJob(context, project.id, job));
+        // A job that a kill interrupted shows its progress again. A retry shows none.
+        const isRetry = backoff || project.jobFailure?.jobId === job.jobId;
+        aiJobs.getState().updateRun(job.jobId, {isForeground: !isRetry && isAwaitingResult(job)});
       }
-      outcomes.push(resumeJob(context, projectId, job));
-      // A job that a kill interrupted shows its progress again. A retry shows none.
-      const hasFailed =
-        backoff || getLoadedProject(context, projectId)?.jobFailure?.jobId === job.jobId;
-      aiJobs.getState().updateRun(job.jobId, {isForeground: !hasFailed && isAwaitingResult(job)});
     }
   }
   await Promise.all(outcomes);

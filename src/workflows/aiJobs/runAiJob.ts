@@ -14,7 +14,7 @@ import {refreshCredits} from '../balance';
 import {storeTemporaryImage} from '../images/imageFiles';
 import {logError} from '../logError';
 import {createJobInput} from './createJobInput';
-import {dismissJobFailure, dispatchJobEvent, getLoadedProject} from './jobRecords';
+import {dismissJobFailure, dispatchJobEvent, getLoadedProject, type JobTask} from './jobRecords';
 import {recoverJob, resumeJob} from './resumeAiJobs';
 import {settleJob} from './settleJob';
 import {trackRun} from './trackRun';
@@ -23,35 +23,29 @@ import {trackRun} from './trackRun';
 const INCONCLUSIVE_CODES: ApiErrorCode[] = ['internal_error', 'database_unavailable'];
 
 /** A cancelled job holds its credits until the server hears of the cancellation. */
-async function sendEarlierCancellations(
+async function sendCancellations(
   context: AppContext,
   project: Project,
-  job: PendingJob,
+  edit: AiEditChoice,
 ): Promise<void> {
-  for (const earlierJob of project.pendingJobs) {
-    if (earlierJob.status === 'cancelling' && isEqual(earlierJob.edit, job.edit)) {
-      await resumeJob(context, project.id, earlierJob);
-      if (findPendingJob(getLoadedProject(context, project.id), earlierJob.jobId)) {
-        throw new AiJobError('cancellation_unsent', earlierJob.jobId);
+  for (const job of project.pendingJobs) {
+    if (job.status === 'cancelling' && isEqual(job.edit, edit)) {
+      await resumeJob(context, project.id, job);
+      if (findPendingJob(getLoadedProject(context, project.id), job.jobId)) {
+        throw new AiJobError('cancellation_unsent', job.jobId);
       }
     }
   }
 }
 
-function assertCanUpload({stores}: AppContext, jobId: string, signal: AbortSignal): void {
-  if (signal.aborted) {
-    throw new AiJobError('unknown_job', jobId);
-  }
-  if (!stores.settings.getState().aiConsent) {
-    throw new AiJobError('consent_required', jobId);
-  }
-  if (!onlineManager.isOnline()) {
-    throw new NetworkError('offline', `job ${jobId} was not sent because the device is offline`);
-  }
-}
-
 /** Rejects only when the server has no job. After a lost response, the first poll finds out. */
 async function uploadJob(context: AppContext, job: PendingJob, signal: AbortSignal): Promise<void> {
+  if (signal.aborted || !context.stores.settings.getState().aiConsent) {
+    throw new AiJobError(signal.aborted ? 'unknown_job' : 'consent_required', job.jobId);
+  }
+  if (!onlineManager.isOnline()) {
+    throw new NetworkError('offline', `job ${job.jobId} needs a connection`);
+  }
   try {
     await context.api.createJob({...job, expectedCost: getChosenEdit(job.edit).cost}, signal);
     context.stores.aiJobs.getState().updateRun(job.jobId, {phase: 'processing'});
@@ -64,23 +58,15 @@ async function uploadJob(context: AppContext, job: PendingJob, signal: AbortSign
 }
 
 /** Persists the job and then uploads its image. No other function sends an image. */
-async function submitJob(
-  context: AppContext,
-  projectId: string,
-  job: PendingJob,
-  input: TemporaryImage,
-  signal: AbortSignal,
-): Promise<void> {
+async function submitJob(context: AppContext, task: JobTask, job: PendingJob): Promise<void> {
   try {
-    await storeTemporaryImage(context, input, job.inputPath);
-    await context.stores.projects.updateProject(projectId, project => ({
+    await context.stores.projects.updateProject(task.projectId, project => ({
       ...project,
       pendingJobs: [...project.pendingJobs, job],
     }));
-    assertCanUpload(context, job.jobId, signal);
-    await uploadJob(context, job, signal);
+    await uploadJob(context, job, task.signal);
   } catch (error) {
-    await dispatchJobEvent(context, {projectId, jobId: job.jobId}, {type: 'ended'});
+    await dispatchJobEvent(context, task, {type: 'ended'});
     // The store deletes only the files of a record that it has written.
     await context.services.fileStorage.deletePath(job.inputPath);
     throw error;
@@ -108,12 +94,13 @@ export async function runAiJob(
   const identity = {jobId: createRandomUuid(), edit, startedAt: new Date().toISOString()};
   const job = createPendingJob(project, identity);
   const run = {...identity, projectId, phase: 'uploading', isForeground: true} as const;
-  return trackRun(context, run, async signal => {
+  return trackRun(context, run, async task => {
     await dismissJobFailure(context, projectId);
-    await sendEarlierCancellations(context, project, job);
+    await sendCancellations(context, project, edit);
     const input = preparedInput ?? (await createJobInput(context, project, edit));
-    await submitJob(context, projectId, job, input, signal);
+    await storeTemporaryImage(context, input, job.inputPath);
+    await submitJob(context, task, job);
     refreshCredits(context);
-    await settleJob(context, run, signal);
+    await settleJob(context, task);
   });
 }

@@ -8,28 +8,22 @@ import {getImageSize} from '../../renderer/drawPhoto';
 import type {AppContext} from '../AppContext';
 import {runWithImage} from '../images/imageFiles';
 import {logError} from '../logError';
-import {dispatchJobEvent, getLoadedProject, type JobReference} from './jobRecords';
+import {dispatchJobEvent, getLoadedProject, type JobTask} from './jobRecords';
 import {getFinalEvent, pollJob} from './pollJob';
 
-async function downloadResult(
-  context: AppContext,
-  {projectId, jobId}: JobReference,
-  resultUrl: string,
-): Promise<JobEvent> {
+async function downloadResult(context: AppContext, task: JobTask, url: string): Promise<JobEvent> {
+  const {projectId, jobId} = task;
+  const {fileStorage} = context.services;
   const path = getResultPath(projectId, jobId);
   try {
-    const statusCode = await context.api.downloadJobResult(resultUrl, path);
+    const statusCode = await context.api.downloadJobResult(url, path);
     if (!getLoadedProject(context, projectId)) {
       // The project was deleted meanwhile. The server refunds the unconfirmed result.
-      await context.services.fileStorage.deletePath(getProjectDirectory(projectId));
+      await fileStorage.deletePath(getProjectDirectory(projectId));
       return {type: 'ended'};
     }
     if (statusCode === 200) {
-      const size = await runWithImage(
-        context,
-        context.services.fileStorage.getUri(path),
-        getImageSize,
-      );
+      const size = await runWithImage(context, fileStorage.getUri(path), getImageSize);
       return {type: 'resultStored', path, size};
     }
     const job = await context.api.getJob(jobId);
@@ -48,61 +42,41 @@ async function downloadResult(
   throw new AiJobError('download_failed', jobId);
 }
 
-/** The server refuses only when the result was requested before. */
-async function sendCancellation({api}: AppContext, jobId: string): Promise<JobEvent> {
-  const {resultUrl} = await api.cancelJob(jobId);
-  return resultUrl ? {type: 'cancelRefused', resultUrl} : {type: 'ended'};
-}
-
-/** The confirmation makes the charge final, so the record with the result is written first. */
-async function sendConfirmation(
-  {api, stores}: AppContext,
-  {projectId, jobId}: JobReference,
-): Promise<JobEvent> {
-  await stores.projects.writeChanges(projectId);
-  await api.confirmJobResult(jobId);
+/** The server refunds the job of an earlier owner, for which it answers `not_found`, on expiry. */
+async function sendLastRequest(request: Promise<unknown>): Promise<JobEvent> {
+  await request.catch(error => {
+    if (!hasApiErrorCode(error, 'not_found')) {
+      throw error;
+    }
+  });
   return {type: 'ended'};
 }
 
-/** The job of an earlier owner needs no further request: the server refunds it when it expires. */
-function endForeignJob(error: unknown): JobEvent {
-  if (hasApiErrorCode(error, 'not_found')) {
-    return {type: 'ended'};
-  }
-  throw error;
-}
-
-function runStep(
-  context: AppContext,
-  reference: JobReference,
-  job: PendingJob,
-  signal: AbortSignal,
-): Promise<JobEvent> {
-  const {updateRun} = context.stores.aiJobs.getState();
+async function runStep(context: AppContext, task: JobTask, job: PendingJob): Promise<JobEvent> {
+  const {api, stores} = context;
+  const {updateRun} = stores.aiJobs.getState();
   switch (job.status) {
     case 'running':
-      return pollJob(context, job.jobId, signal);
+      return pollJob(context, task);
     case 'downloading':
       updateRun(job.jobId, {phase: 'downloading', isWaitingForConnection: false});
-      return downloadResult(context, reference, job.resultUrl);
+      return downloadResult(context, task, job.resultUrl);
     case 'cancelling':
       updateRun(job.jobId, {isForeground: false});
-      return sendCancellation(context, job.jobId).catch(endForeignJob);
+      return sendLastRequest(api.cancelJob(job.jobId));
     case 'confirming':
       updateRun(job.jobId, {isForeground: false});
-      return sendConfirmation(context, reference).catch(endForeignJob);
+      // The confirmation makes the charge final, so the record with the result is written first.
+      await stores.projects.writeChanges(task.projectId);
+      return sendLastRequest(api.confirmJobResult(job.jobId));
   }
 }
 
 /** Runs the step of each status until the job has ended. After a rejection the job stays pending. */
-export async function settleJob(
-  context: AppContext,
-  reference: JobReference,
-  signal: AbortSignal,
-): Promise<void> {
-  const job = findPendingJob(getLoadedProject(context, reference.projectId), reference.jobId);
+export async function settleJob(context: AppContext, task: JobTask): Promise<void> {
+  const job = findPendingJob(getLoadedProject(context, task.projectId), task.jobId);
   if (job) {
-    await dispatchJobEvent(context, reference, await runStep(context, reference, job, signal));
-    await settleJob(context, reference, signal);
+    await dispatchJobEvent(context, task, await runStep(context, task, job));
+    await settleJob(context, task);
   }
 }

@@ -1,8 +1,8 @@
 import {v7 as createUuid} from 'uuid';
+import {getFailureCause} from '../../api/getErrorCode';
 import {applyEditPreset} from '../../project/applyEditPreset';
 import {type Batch, type BatchSource, buildBatch} from '../../project/batch';
 import type {SourcePhoto} from '../../services/imaging';
-import {getFailureCause} from '../aiJobs/jobRecords';
 import type {AppContext} from '../AppContext';
 import {logError} from '../logError';
 import {deleteProject} from '../projects/deleteProject';

@@ -1,9 +1,10 @@
 import {onlineManager} from '@tanstack/react-query';
+import {getFailureCause} from '../../api/getErrorCode';
 import {type AiEditChoice, createDefaultChoice} from '../../catalog/aiEdits';
 import {listItemIds, RETRYABLE_STATUSES} from '../../project/batch';
 import {findMatchingResult, selectResult} from '../../project/projectResults';
 import {createJobInput} from '../aiJobs/createJobInput';
-import {dismissJobFailure, getFailureCause} from '../aiJobs/jobRecords';
+import {dismissJobFailure} from '../aiJobs/jobRecords';
 import {recoverJob} from '../aiJobs/resumeAiJobs';
 import type {AppContext} from '../AppContext';
 import {logError} from '../logError';

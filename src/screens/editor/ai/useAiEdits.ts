@@ -8,11 +8,12 @@ import {findRecoverableJob} from '../../../project/projectJobs';
 import {findMatchingResult} from '../../../project/projectResults';
 import {useAppContext} from '../../../providers/AppContextProvider';
 import {type AiJobRun, findForegroundRun} from '../../../store/aiJobStore';
-import {cancelProjectJobs, showCancellationToast} from '../../../workflows/aiJobs/cancelAiJobs';
+import {cancelProjectJobs} from '../../../workflows/aiJobs/cancelAiJobs';
 import {runAiJob} from '../../../workflows/aiJobs/runAiJob';
 import {logError} from '../../../workflows/logError';
 import {queueAiEdit} from '../../../workflows/projects/editProject';
 import {selectProjectResult} from '../../../workflows/projects/selectProjectResult';
+import {showCancellationToast} from '../../../workflows/toasts';
 
 export interface AiEdits {
   run: AiJobRun | undefined;
