@@ -1,6 +1,6 @@
 import {createFrame} from '../src/project/frameParams';
 import type {Size} from '../src/project/geometry';
-import {getRenderedFilePath} from '../src/project/projectFiles';
+import {getThumbnailPath} from '../src/project/projectFiles';
 import type {AppDriver} from './support/AppDriver';
 import {expect, test} from './support/fixtures';
 import {createPlainPhoto} from './support/images';
@@ -23,7 +23,7 @@ async function seedManyProjects(app: AppDriver, projectCount: number): Promise<v
       frame: createFrame(index === 0 ? 'vhs' : 'none'),
     } as const;
     const project = createSavedProject(SOURCE_SIZE, edits, new Date(startMs + index));
-    return {...project, thumbnailUri: getRenderedFilePath(project, 'thumbnail')};
+    return {...project, thumbnailUri: getThumbnailPath(project)};
   });
   const thumbnail = await createBase64Jpeg(THUMBNAIL_SIZE);
   await seedStorage(app, {

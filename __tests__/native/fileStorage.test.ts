@@ -17,6 +17,12 @@ describe('reading', () => {
     expect(fileStorage.getUri(PATH)).toBe(URI);
   });
 
+  it('resolves a path in the cache against the caches directory', () => {
+    expect(fileStorage.getUri('cache/1/export.jpg')).toBe(
+      'file:///cache/cache/1/export.jpg',
+    );
+  });
+
   it('gives an upload part the type that Android requires', async () => {
     expect(await fileStorage.createUploadPart(PATH)).toEqual({
       uri: URI,

@@ -41,6 +41,38 @@ it('offers the system settings when the gallery refuses the save', async () => {
   expect(systemSettings.openAppSettings).toHaveBeenCalledTimes(1);
 });
 
+it('saves to the gallery from the Saved sheet once access is granted', async () => {
+  const {gallery} = await renderEditor();
+  gallery.saveImage.mockRejectedValueOnce(new DeviceError('gallery_permission_denied', 'denied'));
+  await pressButton('Save');
+
+  await pressButton('Save to gallery');
+
+  expect(await screen.findByText('In your gallery and in Prints')).toBeOnTheScreen();
+  expect(gallery.saveImage).toHaveBeenCalledTimes(2);
+});
+
+it('says on Save that edits are not stored when their record could not be written', async () => {
+  const {fileStorage, keyValueStorage} = await renderEditor();
+  fileStorage.isFull = true;
+  keyValueStorage.isFull = true;
+  await pressButton('Sepia');
+
+  await pressButton('Save');
+
+  expect(await screen.findByText(/^Your latest edits aren't stored/)).toBeOnTheScreen();
+});
+
+it('reports no unstored edits when only a file could not be written', async () => {
+  const {fileStorage} = await renderEditor();
+  await pressButton('Sepia');
+  fileStorage.isFull = true;
+
+  await pressButton('Save');
+
+  expect(await screen.findByText(/Your saved prints are safe/)).toBeOnTheScreen();
+});
+
 it('keeps an edit on screen when storage is full', async () => {
   const {keyValueStorage} = await renderEditor();
   keyValueStorage.isFull = true;

@@ -2,7 +2,7 @@ import {fireEvent, screen, waitFor} from '@testing-library/react-native';
 import {v7 as createUuid} from 'uuid';
 import {TAB_ROLE} from '../../src/components/tabRole';
 import {createFrame} from '../../src/project/frameParams';
-import {getRenderedFilePath} from '../../src/project/projectFiles';
+import {getThumbnailPath} from '../../src/project/projectFiles';
 import {commitEdit} from '../../src/workflows/projects/editProject';
 import {SEPIA_EDIT} from '../support/edits';
 import {decodeBitmap} from '../support/pixels';
@@ -81,7 +81,7 @@ it('renders a new thumbnail for a saved project that was edited again', async ()
   const projectId = await createSavedProject(context);
   await commitEdit(context, projectId, SEPIA_EDIT);
   const project = await context.stores.projects.getProject(projectId);
-  const uri = context.services.fileStorage.getUri(getRenderedFilePath(project, 'thumbnail'));
+  const uri = context.services.fileStorage.getUri(getThumbnailPath(project));
 
   await renderPrintsTab(context.services);
 

@@ -29,19 +29,21 @@ export type TestServices = Services & {[Name in MockedServiceName]: jest.Mocked<
   server: FakeServer;
 };
 
-/** Like Android's resizer, this makes transparent pixels black in a JPEG. */
 function createSharpResizer(fileStorage: MemoryFileStorage): ImageResizer {
   return {
-    async resizeImage(source, maxEdgePx, encoding) {
-      const {data, info} = await sharp(Buffer.from(fileStorage.getBytes(source.uri)))
-        .autoOrient()
-        .resize(maxEdgePx, maxEdgePx, {fit: 'inside', withoutEnlargement: true})
-        .toFormat(encoding.format, encoding.format === 'jpeg' ? {quality: encoding.quality} : {})
-        .toBuffer({resolveWithObject: true})
-        .catch(error => {
-          throw new DeviceError('unsupported_image', String(error));
-        });
-      return {uri: fileStorage.createTemporaryFile(data), width: info.width, height: info.height};
+    async resizeImage(source, maxEdgePx, quality) {
+      const file = Buffer.from(fileStorage.getBytes(source.uri));
+      try {
+        const {data, info} = await sharp(file)
+          .autoOrient()
+          .resize(maxEdgePx, maxEdgePx, {fit: 'inside', withoutEnlargement: true})
+          .flatten({background: 'white'})
+          .jpeg({quality})
+          .toBuffer({resolveWithObject: true});
+        return {uri: fileStorage.createTemporaryFile(data), width: info.width, height: info.height};
+      } catch (error) {
+        throw new DeviceError('unsupported_image', String(error));
+      }
     },
   };
 }

@@ -1,6 +1,6 @@
 import {Skia} from '@shopify/react-native-skia';
 import {DeviceError} from '../../src/services/DeviceError';
-import type {FileStorage} from '../../src/services/FileStorage';
+import {type FileStorage, isCachePath} from '../../src/services/FileStorage';
 import {assertStorageAvailable} from './deviceState';
 
 /** What `getUri` returns for a path with no file. */
@@ -27,7 +27,10 @@ function releaseUri(uri: string): void {
   URL.revokeObjectURL(uri);
 }
 
-/** Keeps files in the browser's Cache Storage, which survives a reload. URIs are object URLs. */
+/**
+ * Keeps documents in the browser's Cache Storage, which survives a reload, and cached files in
+ * memory. URIs are object URLs.
+ */
 export async function loadBrowserFileStorage(): Promise<FileStorage> {
   const cache = await caches.open('documents');
   const uriByPath = new Map<string, string>();
@@ -43,7 +46,9 @@ export async function loadBrowserFileStorage(): Promise<FileStorage> {
 
   async function writeBlob(path: string, blob: Blob): Promise<void> {
     assertStorageAvailable();
-    await cache.put(`/${path}`, new Response(blob));
+    if (!isCachePath(path)) {
+      await cache.put(`/${path}`, new Response(blob));
+    }
     releaseUri(getUri(path));
     uriByPath.set(path, createTemporaryFile(blob));
   }

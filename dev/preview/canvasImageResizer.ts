@@ -5,7 +5,7 @@ import {createTemporaryFile, getBlob} from './browserFileStorage';
 
 /** The browser applies the orientation tag and the colour profile when it decodes. */
 export const canvasImageResizer: ImageResizer = {
-  async resizeImage(source, maxEdgePx, encoding) {
+  async resizeImage(source, maxEdgePx, quality) {
     const bitmap = await createImageBitmap(getBlob(source.uri)).catch(error => {
       throw new DeviceError('unsupported_image', `cannot decode uri ${source.uri}: ${error}`);
     });
@@ -13,13 +13,12 @@ export const canvasImageResizer: ImageResizer = {
     const canvas = new OffscreenCanvas(width, height);
     // `willReadFrequently` selects the CPU canvas, which has no texture size limit.
     const canvasContext = canvas.getContext('2d', {willReadFrequently: true})!;
+    canvasContext.fillStyle = 'white';
+    canvasContext.fillRect(0, 0, width, height);
     canvasContext.imageSmoothingQuality = 'high';
     canvasContext.drawImage(bitmap, 0, 0, width, height);
     bitmap.close();
-    const blob = await canvas.convertToBlob({
-      type: `image/${encoding.format}`,
-      quality: encoding.format === 'jpeg' ? encoding.quality / 100 : undefined,
-    });
+    const blob = await canvas.convertToBlob({type: 'image/jpeg', quality: quality / 100});
     return {uri: createTemporaryFile(blob), width, height};
   },
 };

@@ -3,6 +3,7 @@ import type {Root} from 'react-dom/client';
 import {captureRef} from 'react-native-view-shot';
 import {version} from '../../package.json';
 import type {ViewCapture} from '../../src/services/imaging';
+import type {KeyValueStorage} from '../../src/services/KeyValueStorage';
 import type {Services} from '../../src/services/Services';
 import type {NetworkStatus} from '../../src/services/system';
 import {FakeBilling} from '../FakeBilling';
@@ -11,7 +12,7 @@ import {loadBrowserFileStorage} from './browserFileStorage';
 import {previewCamera} from './camera/previewCamera';
 import {canvasImageResizer} from './canvasImageResizer';
 import {CssLinearGradient} from './CssLinearGradient';
-import {assertGalleryAllowed, recordSystemCall} from './deviceState';
+import {assertGalleryAllowed, assertStorageAvailable, recordSystemCall} from './deviceState';
 import {PhoneSafeAreaProvider} from './PhoneSafeAreaProvider';
 import {PreviewDatePicker} from './PreviewDatePicker';
 import {createSamplePhotoPicker} from './samplePhotoPicker';
@@ -41,6 +42,21 @@ const htmlViewCapture: ViewCapture = {
   },
 };
 
+/** Refuses writes while the dev menu says that storage is full. */
+function addStorageLimit(storage: KeyValueStorage): KeyValueStorage {
+  return {
+    getItem: key => storage.getItem(key),
+    getMany: keys => storage.getMany(keys),
+    getAllKeys: () => storage.getAllKeys(),
+    async setItem(key, value) {
+      assertStorageAvailable();
+      await storage.setItem(key, value);
+    },
+    removeItem: key => storage.removeItem(key),
+    removeMany: keys => storage.removeMany(keys),
+  };
+}
+
 function downloadImage(uri: string, fileName: string): void {
   Object.assign(document.createElement('a'), {href: uri, download: fileName}).click();
 }
@@ -62,7 +78,7 @@ export async function createPreviewServices(photoPickerRoot: Root): Promise<Prev
     },
     haptics: {playEffect: effect => recordSystemCall(`haptic ${effect}`)},
     imageResizer: canvasImageResizer,
-    keyValueStorage,
+    keyValueStorage: addStorageLimit(keyValueStorage),
     logger: {logError: error => console.error(error)},
     networkStatus: browserNetworkStatus,
     photoPicker: createSamplePhotoPicker(photoPickerRoot),

@@ -2,7 +2,7 @@ import {Skia} from '@shopify/react-native-skia';
 import pLimit from 'p-limit';
 import {v4 as createUuid} from 'uuid';
 import {DeviceError} from '../services/DeviceError';
-import type {FileStorage} from '../services/FileStorage';
+import {type FileStorage, isCachePath} from '../services/FileStorage';
 import {deleteIfPresent, throwWriteError, toAbsolutePath, toFileUri} from './files';
 import * as fs from 'react-native-fs';
 
@@ -12,7 +12,7 @@ const READ_TIMEOUT_MS = 30_000;
 const serializeReplacement = pLimit(1);
 
 function resolvePath(path: string): string {
-  return `${fs.DocumentDirectoryPath}/${path}`;
+  return `${isCachePath(path) ? fs.CachesDirectoryPath : fs.DocumentDirectoryPath}/${path}`;
 }
 
 function getUri(path: string): string {
@@ -81,7 +81,7 @@ export const fileStorage: FileStorage = {
     const {size} = await fs.stat(absolutePath);
     // On Android, `read` rejects for an empty file. Its `ascii` encoding keeps all eight bits.
     const header = size === 0 ? '' : await fs.read(absolutePath, byteCount, 0, 'ascii');
-    return Uint8Array.from(header, character => character.charCodeAt(0));
+    return new Uint8Array(header.length).map((_byte, index) => header.charCodeAt(index));
   },
 
   writeFile: (path, base64) =>

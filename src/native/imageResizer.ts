@@ -7,16 +7,16 @@ const ROTATION_DEGREES = 0;
 const DEFAULT_OUTPUT_DIRECTORY = null;
 const KEEPS_METADATA = false;
 
-/** The sRGB output and the bounded memory use depend on the library's patch in `patches/`. */
+/** The sRGB output, the white background and the memory bound need the patch in `patches/`. */
 export const imageResizer: ImageResizer = {
-  async resizeImage(source, maxEdgePx, encoding) {
+  async resizeImage(source, maxEdgePx, quality) {
     try {
       const {uri, width, height} = await NativeImageResizer.createResizedImage(
         source.uri,
         maxEdgePx,
         maxEdgePx,
-        encoding.format === 'jpeg' ? 'JPEG' : 'PNG',
-        encoding.format === 'jpeg' ? encoding.quality : 100,
+        'JPEG',
+        quality,
         ROTATION_DEGREES,
         DEFAULT_OUTPUT_DIRECTORY,
         KEEPS_METADATA,

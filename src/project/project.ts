@@ -30,12 +30,14 @@ export const projectSchema = z.object({
   randomSeed: z.int(),
   sourceUri: z.string(),
   sourceSize: sizeSchema,
+  /** True when the imported photo exceeded `SOURCE_SIZE_LIMIT`. */
+  isSourceDownscaled: z.boolean(),
   /** The source at 2048 px or less. Equals `sourceUri` when the source is that small. */
   previewUri: z.string(),
   baseUri: z.string(),
   aestheticId: z.enum(AESTHETIC_IDS).nullable(),
   thumbnailUri: z.string(),
-  /** The latest full-resolution export. */
+  /** The latest full-size export, in the cache. Its file may be gone. */
   savedUri: z.string().nullable(),
   baseState: editStateSchema,
   ops: z.array(opSchema),
@@ -63,6 +65,7 @@ export function createProject(source: ProjectSource, sourceSize: Size): Project 
   return {
     ...source,
     sourceSize,
+    isSourceDownscaled: false,
     schemaVersion: 2,
     createdAt,
     updatedAt: createdAt,

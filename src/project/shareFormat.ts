@@ -14,7 +14,7 @@ export const shareOptionsSchema = z.object({
 });
 export type ShareOptions = z.infer<typeof shareOptionsSchema>;
 
-export const DEFAULT_SHARE_OPTIONS: ShareOptions = {format: 'full', background: 'paper'};
+export const FULL_SIZE_OPTIONS: ShareOptions = {format: 'full', background: 'paper'};
 
 const CANVAS_RATIOS = {post: {width: 4, height: 5}, story: {width: 9, height: 16}};
 const MAX_CANVAS_WIDTH_PX = 2160;

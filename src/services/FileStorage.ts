@@ -1,5 +1,12 @@
 import type {SkData} from '@shopify/react-native-skia';
 
+/** The system may delete the files under this path while the app is not using them. */
+export const CACHE_DIRECTORY = 'cache';
+
+export function isCachePath(path: string): boolean {
+  return path.startsWith(`${CACHE_DIRECTORY}/`);
+}
+
 /** A file as `FormData.append` accepts it. */
 export type UploadPart = Blob | {uri: string; name: string; type: string};
 
@@ -12,7 +19,8 @@ export interface DownloadRequest {
 
 /**
  * A `path` is relative to the documents directory, which iOS moves on update, so only paths are
- * stored. A `uri` is absolute and valid until the app exits.
+ * stored. One in `CACHE_DIRECTORY` is relative to the caches directory, which has no backup.
+ * A `uri` is absolute and valid until the app exits.
  *
  * A write creates parent directories, replaces an existing file, and leaves no partial file when
  * it fails. It rejects with the DeviceError `storage_full` when the device has no free space.

@@ -26,14 +26,11 @@ export interface PhotoPicker {
 
 export interface ImageResizer {
   /**
-   * Writes an upright sRGB copy with no metadata and a long edge of at most `maxEdgePx`. Never
-   * upscales. Rejects with the DeviceError `unsupported_image` or `storage_full`.
+   * Decodes any format that the platform knows, and writes an upright sRGB JPEG with no metadata,
+   * white in place of transparency, and a long edge of at most `maxEdgePx`. Never upscales.
+   * Rejects with the DeviceError `unsupported_image` or `storage_full`.
    */
-  resizeImage(
-    source: TemporaryImage,
-    maxEdgePx: number,
-    encoding: ImageEncoding,
-  ): Promise<TemporaryImage>;
+  resizeImage(source: TemporaryImage, maxEdgePx: number, quality: number): Promise<TemporaryImage>;
 }
 
 export interface EncodeRequest {
@@ -51,6 +48,6 @@ export interface PictureEncoder {
 }
 
 export interface ViewCapture {
-  /** Returns the URI of a temporary JPEG at the view's pixel size. */
+  /** Returns the URI of a temporary JPEG at the view's pixel size, whatever scales its parent. */
   captureView(viewRef: RefObject<View | null>): Promise<string>;
 }

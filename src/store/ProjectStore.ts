@@ -1,3 +1,4 @@
+import isEqual from 'fast-deep-equal';
 import pLimit from 'p-limit';
 import {createStore, type StoreApi} from 'zustand';
 import {shallow} from 'zustand/shallow';
@@ -120,6 +121,13 @@ export class ProjectStore {
       await this.writeProject(update(this.getLoadedProject(id)));
       this.updateEntry(id, update);
     });
+  }
+
+  /** True while a change to any project is only in memory. */
+  hasUnwrittenChanges(): boolean {
+    return [...this.storedRecordById].some(
+      ([id, record]) => !isEqual(this.getEntry(id).getState().project, record),
+    );
   }
 
   /** Resolves once the record holds every change that is in memory. */

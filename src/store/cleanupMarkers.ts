@@ -1,4 +1,4 @@
-import {getProjectDirectory} from '../project/projectFiles';
+import {getProjectCacheDirectory, getProjectDirectory} from '../project/projectFiles';
 import type {Services} from '../services/Services';
 import {KEY_PREFIXES, listIds} from './projectRecords';
 
@@ -15,6 +15,7 @@ export function removeCleanupMarker({keyValueStorage}: Storage, id: string): Pro
 /** Keeps the marker when the deletion fails, so that the next launch repeats it. */
 export async function deleteProjectFiles(storage: Storage, id: string): Promise<void> {
   await storage.fileStorage.deletePath(getProjectDirectory(id));
+  await storage.fileStorage.deletePath(getProjectCacheDirectory(id));
   await removeCleanupMarker(storage, id);
 }
 

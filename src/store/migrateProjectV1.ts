@@ -174,6 +174,7 @@ export function migrateProjectV1(record: ProjectV1): Project {
     // Version 1 printed `createdAt` in the phone's time zone.
     capturedAt: formatWallClockTime(new Date(record.createdAt)),
     sourceSize: computeSourceSize(record.baseState),
+    isSourceDownscaled: false,
     baseState,
     ops: [],
     redo: [],

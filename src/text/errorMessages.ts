@@ -15,10 +15,14 @@ const FALLBACK_MESSAGE: ErrorMessage = {
   detail: 'Nothing was lost. Please try again.',
 };
 
+/** Replaces the detail of a failed write while the only copy of an edit is in memory. */
+export const UNSTORED_EDITS_DETAIL =
+  "Your latest edits aren't stored, and will be lost if Safelight closes. Free up some space, then come back.";
+
 const DEVICE_MESSAGES: Record<DeviceErrorCode, ErrorMessage> = {
   unsupported_image: {
     title: 'Unsupported image',
-    detail: "This file can't be read. Try a JPEG, HEIC, PNG, WebP or GIF.",
+    detail: "This phone can't read the file as a photo. Try another one.",
   },
   photo_too_large: {
     title: 'This photo is too large',
@@ -26,7 +30,7 @@ const DEVICE_MESSAGES: Record<DeviceErrorCode, ErrorMessage> = {
   },
   storage_full: {
     title: 'Your storage is full',
-    detail: 'Free up some space, then try again. Your edits are still here.',
+    detail: 'Free up some space, then try again. Your saved prints are safe.',
   },
   file_missing: {
     title: 'The photo file is missing',
@@ -43,7 +47,7 @@ const DEVICE_MESSAGES: Record<DeviceErrorCode, ErrorMessage> = {
   },
   gallery_permission_denied: {
     title: "Safelight can't add to your gallery",
-    detail: 'Allow photo access in Settings, then save again.',
+    detail: 'Allow photo access in Settings, then try again.',
     needsSettings: true,
   },
   capture_failed: {

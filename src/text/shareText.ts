@@ -1,4 +1,5 @@
 import type {ShareBackground, ShareFormat} from '../project/shareFormat';
+import type {ReductionCause} from '../renderer/exportSize';
 
 export const SHARE_FORMAT_NAMES: Record<ShareFormat, string> = {
   full: 'Full size',
@@ -35,3 +36,10 @@ export function formatFailureTitle(
   }
   return `${failureCount} of ${totalCount} prints ${failureCount === 1 ? "wasn't" : "weren't"} ${participle}`;
 }
+
+export const REDUCTION_REASONS: Record<ReductionCause, string> = {
+  importLimit: 'Reduced on import to fit 25 MP and 16,384 px.',
+  aiResult: 'AI results are about 2,048 px on the long side.',
+  crop: 'Cropped from your original.',
+  exportLimit: 'Reduced to fit 40 MP with its border.',
+};

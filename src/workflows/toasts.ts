@@ -1,6 +1,7 @@
 import {onlineManager} from '@tanstack/react-query';
+import {getErrorCode} from '../api/getErrorCode';
 import type {Toast} from '../store/toastStore';
-import {getErrorMessage} from '../text/errorMessages';
+import {getErrorMessage, UNSTORED_EDITS_DETAIL} from '../text/errorMessages';
 import type {AppContext} from './AppContext';
 import {logError} from './logError';
 
@@ -14,6 +15,8 @@ export function showToast({services, stores}: AppContext, toast: Toast): void {
 export function showErrorToast(context: AppContext, error: unknown): void {
   logError(context, error);
   const {title, detail, needsSettings} = getErrorMessage(error);
+  const hasUnstoredEdits =
+    getErrorCode(error) === 'storage_full' && context.stores.projects.hasUnwrittenChanges();
   const settingsAction = {
     label: 'Open settings',
     onPress: () => context.services.systemSettings.openAppSettings(),
@@ -21,7 +24,7 @@ export function showErrorToast(context: AppContext, error: unknown): void {
   showToast(context, {
     tone: 'error',
     title,
-    detail,
+    detail: hasUnstoredEdits ? UNSTORED_EDITS_DETAIL : detail,
     action: needsSettings ? settingsAction : undefined,
   });
 }

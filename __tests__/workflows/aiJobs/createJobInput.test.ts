@@ -68,7 +68,7 @@ describe('an upload', () => {
 
     const metadata = await sharp(fixture.jobApi.uploads[0]!.image).metadata();
     expect(metadata).toMatchObject({format: 'jpeg', width: 2048, height: 128});
-    expect(resizeImage.mock.lastCall?.[2]).toEqual({format: 'jpeg', quality: 85});
+    expect(resizeImage.mock.lastCall?.[2]).toBe(85);
   });
 
   it('is never upscaled', async () => {

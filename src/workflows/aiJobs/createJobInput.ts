@@ -10,7 +10,7 @@ import type {AppContext} from '../AppContext';
 import {encodeDrawing, runWithImage} from '../images/imageFiles';
 
 export const UPLOAD_MAX_EDGE_PX = 2048;
-const UPLOAD_ENCODING: ImageEncoding = {format: 'jpeg', quality: 85};
+const UPLOAD_QUALITY = 85;
 const INTERMEDIATE_ENCODING: ImageEncoding = {format: 'jpeg', quality: 97};
 
 /**
@@ -38,7 +38,7 @@ export function createJobInput(
       return {...size, uri: fileStorage.getUri(intermediatePath)};
     });
     try {
-      return await imageResizer.resizeImage(cropped, UPLOAD_MAX_EDGE_PX, UPLOAD_ENCODING);
+      return await imageResizer.resizeImage(cropped, UPLOAD_MAX_EDGE_PX, UPLOAD_QUALITY);
     } finally {
       await fileStorage.deletePath(intermediatePath);
     }

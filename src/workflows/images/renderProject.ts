@@ -1,15 +1,24 @@
 import type {SkImage} from '@shopify/react-native-skia';
 import {computeDownscaleFactor, scaleSize, type Size, type SizeLimit} from '../../project/geometry';
 import {getSavedEdits, type Project} from '../../project/project';
-import {getPreviewPath, getRenderedFilePath} from '../../project/projectFiles';
+import {
+  getExportDirectory,
+  getExportPath,
+  getPreviewPath,
+  getThumbnailPath,
+} from '../../project/projectFiles';
+import {FULL_SIZE_OPTIONS, type ShareOptions} from '../../project/shareFormat';
+import {EXPORT_SIZE_LIMIT} from '../../project/sizeLimits';
 import type {VisibleEdits} from '../../project/visibleEdits';
 import {getImageSize} from '../../renderer/drawPhoto';
 import {drawScene} from '../../renderer/drawScene';
+import {computeExportSize} from '../../renderer/exportSize';
 import {disposeFrame} from '../../renderer/frames/recordFrame';
 import {recordPicture} from '../../renderer/recordPicture';
-import {computeSceneSize, createScene} from '../../renderer/scene';
+import {createScene} from '../../renderer/scene';
 import type {EncodeRequest, ImageEncoding} from '../../services/imaging';
 import type {AppContext} from '../AppContext';
+import {insertCaptureDate} from './captureDate';
 import {runWithImage} from './imageFiles';
 
 interface OutputFormat {
@@ -17,10 +26,7 @@ interface OutputFormat {
   encoding: ImageEncoding;
 }
 
-const EXPORT_FORMAT: OutputFormat = {
-  sizeLimit: {maxPixelCount: 32_000_000},
-  encoding: {format: 'jpeg', quality: 95},
-};
+export const EXPORT_ENCODING: ImageEncoding = {format: 'jpeg', quality: 95};
 
 const THUMBNAIL_FORMAT: OutputFormat = {
   sizeLimit: {maxEdgePx: 640},
@@ -43,30 +49,39 @@ export function recordEdits(
   return {picture, ...size, sourceSize: getImageSize(image), encoding};
 }
 
-async function writeRenderedFile(
+/**
+ * Records the saved edits over the file at `inputPath`. The picture then holds the only reference
+ * to that image, so the encoder can free it early.
+ */
+export function recordSavedEdits(
   context: AppContext,
   project: Project,
-  paths: {input: string; output: string},
+  inputPath: string,
   format: OutputFormat,
-): Promise<void> {
-  const {fileStorage, pictureEncoder} = context.services;
-  // Afterwards the picture holds the only reference to the image, so the encoder can free it early.
-  const request = await runWithImage(context, fileStorage.getUri(paths.input), image =>
+): Promise<EncodeRequest> {
+  return runWithImage(context, context.services.fileStorage.getUri(inputPath), image =>
     recordEdits(context, project, getSavedEdits(project), image, format),
   );
-  await fileStorage.writeFile(paths.output, await pictureEncoder.encodePicture(request));
 }
 
 export function hasCurrentThumbnail(project: Project): boolean {
-  return project.thumbnailUri === getRenderedFilePath(project, 'thumbnail');
+  return project.thumbnailUri === getThumbnailPath(project);
 }
 
 /** Renders the thumbnail of `project` and returns its path. Call it inside an image task. */
 export async function writeThumbnail(context: AppContext, project: Project): Promise<string> {
-  const input = getPreviewPath(project, getSavedEdits(project).base.path);
-  const output = getRenderedFilePath(project, 'thumbnail');
-  await writeRenderedFile(context, project, {input, output}, THUMBNAIL_FORMAT);
-  return output;
+  const {fileStorage, pictureEncoder} = context.services;
+  const inputPath = getPreviewPath(project, getSavedEdits(project).base.path);
+  const request = await recordSavedEdits(context, project, inputPath, THUMBNAIL_FORMAT);
+  const path = getThumbnailPath(project);
+  await fileStorage.writeFile(path, await pictureEncoder.encodePicture(request));
+  return path;
+}
+
+/** Clears an outdated `savedUri`, such as that of version 1. The store then deletes its file. */
+function dropOutdatedExport(project: Project): Project {
+  const isCurrent = project.savedUri === getExportPath(project, FULL_SIZE_OPTIONS);
+  return isCurrent ? project : {...project, savedUri: null};
 }
 
 /** Renders the thumbnail unless it already shows `getSavedEdits(project)`. */
@@ -76,29 +91,50 @@ export function refreshThumbnail(context: AppContext, projectId: string): Promis
     const project = await projects.getProject(projectId);
     if (!hasCurrentThumbnail(project)) {
       const thumbnailUri = await writeThumbnail(context, project);
-      await projects.updateProject(projectId, latest => ({...latest, thumbnailUri}));
+      await projects.updateProject(projectId, latest =>
+        dropOutdatedExport({...latest, thumbnailUri}),
+      );
     }
   });
+}
+
+/**
+ * Returns the path of an export in the cache. A missing one is rendered from `recordExport`, and
+ * replaces the project's earlier export in that format. Call it inside an image task.
+ */
+export async function cacheExport(
+  context: AppContext,
+  project: Project,
+  options: ShareOptions,
+  recordExport: () => Promise<EncodeRequest>,
+): Promise<string> {
+  const {fileStorage, pictureEncoder} = context.services;
+  const path = getExportPath(project, options);
+  if (!(await fileStorage.hasFile(path))) {
+    const base64 = await pictureEncoder.encodePicture(await recordExport());
+    await fileStorage.deletePath(getExportDirectory(project.id, options.format));
+    await fileStorage.writeFile(path, insertCaptureDate(base64, project.capturedAt));
+  }
+  return path;
 }
 
 export interface ExportedImage extends Size {
   uri: string;
 }
 
-/** Returns `getSavedEdits(project)` at full resolution, and renders it only when needed. */
+/** Returns `getSavedEdits(project)` at full size, and renders it only when needed. */
 export function exportProject(context: AppContext, projectId: string): Promise<ExportedImage> {
-  const {fileStorage} = context.services;
   const {projects} = context.stores;
   return context.enqueueImageTask(async () => {
     const project = await projects.getProject(projectId);
-    const savedUri = getRenderedFilePath(project, 'export');
-    if (!(await fileStorage.hasFile(savedUri))) {
-      const paths = {input: getSavedEdits(project).base.path, output: savedUri};
-      await writeRenderedFile(context, project, paths, EXPORT_FORMAT);
+    const edits = getSavedEdits(project);
+    const format = {sizeLimit: EXPORT_SIZE_LIMIT, encoding: EXPORT_ENCODING};
+    const savedUri = await cacheExport(context, project, FULL_SIZE_OPTIONS, () =>
+      recordSavedEdits(context, project, edits.base.path, format),
+    );
+    if (savedUri !== project.savedUri) {
+      await projects.updateProject(projectId, latest => ({...latest, savedUri}));
     }
-    await projects.updateProject(projectId, latest => ({...latest, savedUri}));
-    const fullSize = computeSceneSize(getSavedEdits(project));
-    const size = scaleSize(fullSize, computeDownscaleFactor(fullSize, EXPORT_FORMAT.sizeLimit));
-    return {...size, uri: fileStorage.getUri(savedUri)};
+    return {...computeExportSize(edits), uri: context.services.fileStorage.getUri(savedUri)};
   });
 }

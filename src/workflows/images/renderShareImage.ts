@@ -1,21 +1,19 @@
 import {Skia, type SkImage} from '@shopify/react-native-skia';
 import type {Size} from '../../project/geometry';
 import {getSavedEdits, type Project} from '../../project/project';
-import {getProjectFilePath} from '../../project/projectFiles';
 import {computeShareLayout, type ShareOptions} from '../../project/shareFormat';
 import {BACKGROUND_COLORS, drawBackdrop, drawShareImage} from '../../renderer/drawShareImage';
+import {computeExportSize} from '../../renderer/exportSize';
 import {recordPicture} from '../../renderer/recordPicture';
 import {computeSceneSize} from '../../renderer/scene';
 import type {EncodeRequest, ImageEncoding} from '../../services/imaging';
 import type {AppContext} from '../AppContext';
-import {computeExportSize} from './exportSize';
 import {createDataUri, decodeImage, encodeDrawing, runWithImage} from './imageFiles';
 import {prepareThumbnail} from './prepareThumbnail';
-import {exportProject, recordEdits} from './renderProject';
+import {cacheExport, EXPORT_ENCODING, exportProject, recordSavedEdits} from './renderProject';
 
 const BACKDROP_SIZE = {width: 144, height: 256};
 const BACKDROP_ENCODING: ImageEncoding = {format: 'png'};
-const SHARE_ENCODING: ImageEncoding = {format: 'jpeg', quality: 95};
 
 /** Blurs the project's thumbnail, which the caller has prepared. Returns base64. */
 function encodeBackdrop(context: AppContext, project: Project): Promise<string> {
@@ -59,10 +57,10 @@ async function recordShareImage(
     background === 'blur'
       ? decodeImage(Skia.Data.fromBase64(await encodeBackdrop(context, project)), 'the backdrop')
       : BACKGROUND_COLORS[background];
-  const baseUri = context.services.fileStorage.getUri(edits.base.path);
-  const scene = await runWithImage(context, baseUri, image =>
-    recordEdits(context, project, edits, image, {sizeLimit, encoding: SHARE_ENCODING}),
-  );
+  const scene = await recordSavedEdits(context, project, edits.base.path, {
+    sizeLimit,
+    encoding: EXPORT_ENCODING,
+  });
   const picture = recordPicture(layout.canvasSize, canvas =>
     drawShareImage(canvas, layout, scene.picture, fill),
   );
@@ -70,7 +68,7 @@ async function recordShareImage(
   if (typeof fill !== 'string') {
     fill.dispose();
   }
-  return {picture, ...layout.canvasSize, encoding: SHARE_ENCODING};
+  return {picture, ...layout.canvasSize, encoding: EXPORT_ENCODING};
 }
 
 /** Returns the URI of the project's image in the format that `options` describes. */
@@ -82,13 +80,14 @@ export async function renderShareImage(
   if (options.format === 'full') {
     return (await exportProject(context, projectId)).uri;
   }
-  const {fileStorage, pictureEncoder} = context.services;
-  await prepareThumbnail(context, projectId);
+  if (options.background === 'blur') {
+    await prepareThumbnail(context, projectId);
+  }
   return context.enqueueImageTask(async () => {
     const project = await context.stores.projects.getProject(projectId);
-    const path = getProjectFilePath(projectId, 'share');
-    const request = await recordShareImage(context, project, options);
-    await fileStorage.writeFile(path, await pictureEncoder.encodePicture(request));
-    return fileStorage.getUri(path);
+    const path = await cacheExport(context, project, options, () =>
+      recordShareImage(context, project, options),
+    );
+    return context.services.fileStorage.getUri(path);
   });
 }

@@ -1,29 +1,21 @@
-import {Skia} from '@shopify/react-native-skia';
 import {v7 as createUuid} from 'uuid';
 import {computeDownscaleFactor, scaleSize, type Size} from '../../project/geometry';
 import {createProject, type Project} from '../../project/project';
 import {getProjectFilePath} from '../../project/projectFiles';
+import {INPUT_LIMIT, SOURCE_SIZE_LIMIT} from '../../project/sizeLimits';
 import {formatWallClockTime} from '../../project/wallClockTime';
 import {DeviceError} from '../../services/DeviceError';
-import type {ImageEncoding, SourcePhoto, TemporaryImage} from '../../services/imaging';
+import type {SourcePhoto} from '../../services/imaging';
 import type {AppContext} from '../AppContext';
-import {encodeDrawing, runWithImage, storeTemporaryImage} from '../images/imageFiles';
+import {readCaptureDate} from '../images/captureDate';
+import {storeTemporaryImage} from '../images/imageFiles';
 
-const MAX_INPUT_PIXEL_COUNT = 250_000_000;
-const MAX_INPUT_BYTE_COUNT = 100_000_000;
-const SOURCE_SIZE_LIMIT = {maxEdgePx: 8192, maxPixelCount: 25_000_000};
-const SOURCE_ENCODING: ImageEncoding = {format: 'jpeg', quality: 97};
+const SOURCE_QUALITY = 97;
 const PREVIEW_MAX_EDGE_PX = 2048;
-const PREVIEW_ENCODING: ImageEncoding = {format: 'jpeg', quality: 92};
-
-const SIGNATURE_BYTE_COUNT = 12;
-/** JPEG and HEIC. */
-const OPAQUE_FORMAT_SIGNATURE = /^(\xff\xd8\xff|.{4}ftyp)/s;
-/** PNG, GIF and WebP. */
-const ALPHA_FORMAT_SIGNATURE = /^(\x89PNG|GIF8|RIFF.{4}WEBP)/s;
+const PREVIEW_QUALITY = 92;
 
 function assertWithinInputLimits({width, height, byteCount}: SourcePhoto): void {
-  if (width * height > MAX_INPUT_PIXEL_COUNT || byteCount > MAX_INPUT_BYTE_COUNT) {
+  if (width * height > INPUT_LIMIT.maxPixelCount || byteCount > INPUT_LIMIT.maxByteCount) {
     throw new DeviceError(
       'photo_too_large',
       `size ${width} × ${height} or byteCount ${byteCount} exceeds the import limit`,
@@ -31,50 +23,23 @@ function assertWithinInputLimits({width, height, byteCount}: SourcePhoto): void 
   }
 }
 
-/** Reads the format from the file's content. Rejects when the format is not supported. */
-async function canHaveAlpha({services}: AppContext, uri: string): Promise<boolean> {
-  const header = await services.fileStorage.readFileHeader(uri, SIGNATURE_BYTE_COUNT);
-  const signature = String.fromCharCode(...header);
-  const isAlphaFormat = ALPHA_FORMAT_SIGNATURE.test(signature);
-  if (!isAlphaFormat && !OPAQUE_FORMAT_SIGNATURE.test(signature)) {
-    throw new DeviceError('unsupported_image', `uri ${uri} has no known image signature`);
-  }
-  return isAlphaFormat;
+function exceedsSourceLimit(photo: SourcePhoto): boolean {
+  return computeDownscaleFactor(photo, SOURCE_SIZE_LIMIT) < 1;
 }
 
 function computeSourceMaxEdge(photo: SourcePhoto): number {
-  const factor = computeDownscaleFactor(photo, SOURCE_SIZE_LIMIT);
-  const {width, height} = scaleSize(photo, factor);
-  return factor < 1 ? Math.max(width, height) : SOURCE_SIZE_LIMIT.maxEdgePx;
-}
-
-/** Android's resizer would make transparent pixels black in a JPEG. */
-async function storeFlattenedImage(
-  context: AppContext,
-  png: TemporaryImage,
-  outputPath: string,
-): Promise<void> {
-  const {fileStorage} = context.services;
-  try {
-    const base64 = await runWithImage(context, png.uri, image =>
-      encodeDrawing(context, png, SOURCE_ENCODING, canvas => {
-        canvas.drawColor(Skia.Color('white'));
-        canvas.drawImage(image, 0, 0);
-      }),
-    );
-    await fileStorage.writeFile(outputPath, base64);
-  } finally {
-    await fileStorage.deleteTemporaryFile(png.uri);
-  }
+  const {width, height} = scaleSize(photo, computeDownscaleFactor(photo, SOURCE_SIZE_LIMIT));
+  return exceedsSourceLimit(photo) ? Math.max(width, height) : SOURCE_SIZE_LIMIT.maxEdgePx;
 }
 
 async function writeSource(context: AppContext, photo: SourcePhoto, path: string): Promise<Size> {
   const {imageResizer} = context.services;
-  const needsFlattening = await canHaveAlpha(context, photo.uri);
-  const encoding: ImageEncoding = needsFlattening ? {format: 'png'} : SOURCE_ENCODING;
-  const upright = await imageResizer.resizeImage(photo, computeSourceMaxEdge(photo), encoding);
-  const storeImage = needsFlattening ? storeFlattenedImage : storeTemporaryImage;
-  await storeImage(context, upright, path);
+  const upright = await imageResizer.resizeImage(
+    photo,
+    computeSourceMaxEdge(photo),
+    SOURCE_QUALITY,
+  );
+  await storeTemporaryImage(context, upright, path);
   return {width: upright.width, height: upright.height};
 }
 
@@ -90,7 +55,7 @@ async function writePreview(
   }
   const {fileStorage, imageResizer} = context.services;
   const source = {...sourceSize, uri: fileStorage.getUri(sourcePath)};
-  const preview = await imageResizer.resizeImage(source, PREVIEW_MAX_EDGE_PX, PREVIEW_ENCODING);
+  const preview = await imageResizer.resizeImage(source, PREVIEW_MAX_EDGE_PX, PREVIEW_QUALITY);
   const previewPath = getProjectFilePath(projectId, 'preview');
   await storeTemporaryImage(context, preview, previewPath);
   return previewPath;
@@ -107,14 +72,17 @@ export async function importPhoto(
   id: string = createUuid(),
 ): Promise<Project> {
   const {fileStorage} = context.services;
+  // For a camera shot this is the time of the shutter, however long the queue is.
+  const importedAt = formatWallClockTime(new Date());
   try {
     assertWithinInputLimits(photo);
     const writeFiles = async (): Promise<Project> => {
       const sourceUri = getProjectFilePath(id, 'source');
       const sourceSize = await writeSource(context, photo, sourceUri);
       const previewUri = await writePreview(context, id, sourceUri, sourceSize);
-      const capturedAt = formatWallClockTime(new Date());
-      return createProject({id, sourceType, capturedAt, sourceUri, previewUri}, sourceSize);
+      const takenAt = sourceType === 'library' ? await readCaptureDate(context, photo) : null;
+      const source = {id, sourceType, capturedAt: takenAt ?? importedAt, sourceUri, previewUri};
+      return {...createProject(source, sourceSize), isSourceDownscaled: exceedsSourceLimit(photo)};
     };
     return await context.stores.projects.addProject(id, () => context.enqueueImageTask(writeFiles));
   } finally {

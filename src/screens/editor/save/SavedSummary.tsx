@@ -1,35 +1,17 @@
 import type {ReactNode} from 'react';
-import {Image, StyleSheet, View} from 'react-native';
-import {useSafeAreaFrame} from 'react-native-safe-area-context';
+import {StyleSheet, View} from 'react-native';
 import {AppText} from '../../../components/AppText';
 import {Button} from '../../../components/Button';
 import {ListCard} from '../../../components/Card';
 import {ListRow} from '../../../components/ListRow';
-import {Notice} from '../../../components/Notice';
+import {ShareControls} from '../../../components/share/ShareControls';
 import {useAnnouncement} from '../../../hooks/useAnnouncement';
 import {useWorkflow} from '../../../hooks/useWorkflow';
-import {fitRect} from '../../../project/geometry';
 import type {Project} from '../../../project/project';
-import {useAppContext} from '../../../providers/AppContextProvider';
-import {getErrorMessage} from '../../../text/errorMessages';
-import {formatPixelSize} from '../../../text/formatting';
-import {SPACING} from '../../../theme/layout';
-import type {SaveResult} from '../../../workflows/projects/saveProject';
-import {shareProjects} from '../../../workflows/projects/shareProjects';
-
-const THUMBNAIL_MAX_WIDTH = 280;
-
-function GalleryErrorNotice({error}: {error: unknown}): ReactNode {
-  const {systemSettings} = useAppContext().services;
-  const {title, detail, needsSettings} = getErrorMessage(error);
-  return (
-    <Notice tone="error" title={title} detail={detail}>
-      {needsSettings && (
-        <Button label="Open settings" isCompact onPress={() => systemSettings.openAppSettings()} />
-      )}
-    </Notice>
-  );
-}
+import {listReductionCauses} from '../../../renderer/exportSize';
+import {REDUCTION_REASONS} from '../../../text/shareText';
+import {saveProject, type SaveResult} from '../../../workflows/projects/saveProject';
+import {GalleryErrorNotice} from './GalleryErrorNotice';
 
 interface SavedSummaryProps {
   project: Project;
@@ -41,52 +23,55 @@ interface SavedSummaryProps {
 
 export function SavedSummary({
   project,
-  result: {image, galleryError},
+  result,
   onCompare,
   onStartBatch,
   onDone,
 }: SavedSummaryProps): ReactNode {
-  const {fileStorage} = useAppContext().services;
-  const share = useWorkflow(shareProjects);
-  const thumbnailMaxHeight = useSafeAreaFrame().height * (galleryError ? 0.15 : 0.29);
-  const {width, height} = fitRect(image, {width: THUMBNAIL_MAX_WIDTH, height: thumbnailMaxHeight});
+  const retry = useWorkflow(async context => {
+    const retryResult = await saveProject(context, project.id);
+    context.services.haptics.playEffect(retryResult.galleryError ? 'error' : 'success');
+    return retryResult;
+  });
+  const {galleryError} = retry.data ?? result;
+  const sizeNote = listReductionCauses(project)
+    .map(cause => REDUCTION_REASONS[cause])
+    .join(' ');
   const title = galleryError ? 'Saved to Prints' : 'Saved';
   const destination = galleryError ? 'Not in your gallery yet' : 'In your gallery and in Prints';
   useAnnouncement(`${title}. ${destination}`);
 
   return (
     <>
-      <Image
-        source={{uri: fileStorage.getUri(project.thumbnailUri)}}
-        style={[styles.thumbnail, {width, height}]}
-      />
       <View style={styles.caption}>
         <AppText variant="heading" role="heading" align="center">
           {title}
         </AppText>
-        <AppText color="textSecondary" align="center">
+        <AppText variant="caption" color="textSecondary" align="center">
           {destination}
         </AppText>
-        <AppText variant="caption" color="textSecondary" align="center">
-          {formatPixelSize(image)}
-        </AppText>
+        {sizeNote !== '' && (
+          <AppText variant="caption" color="textSecondary" align="center">
+            {sizeNote}
+          </AppText>
+        )}
       </View>
-      {galleryError !== null && <GalleryErrorNotice error={galleryError} />}
-      <Button
-        label="Share"
-        variant={galleryError ? 'secondary' : 'primary'}
-        icon="share-outline"
-        isBusy={share.isPending}
-        onPress={() => share.mutate([project.id])}
+      {galleryError !== null && (
+        <GalleryErrorNotice error={galleryError} isSaving={retry.isPending} onSave={retry.mutate} />
+      )}
+      <ShareControls
+        projectIds={[project.id]}
+        previewHeightFraction={galleryError ? 0.12 : 0.27}
+        isSecondary={galleryError !== null}
       />
       <ListCard>
-        <ListRow icon="contrast" title="Share before and after" hasChevron onPress={onCompare} />
         <ListRow
           icon="copy-outline"
           title="Duplicate look to other photos"
           hasChevron
           onPress={onStartBatch}
         />
+        <ListRow icon="contrast" title="Share before and after" hasChevron onPress={onCompare} />
       </ListCard>
       <Button label="Done" variant="text" onPress={onDone} />
     </>
@@ -94,6 +79,5 @@ export function SavedSummary({
 }
 
 const styles = StyleSheet.create({
-  thumbnail: {alignSelf: 'center', marginVertical: SPACING.md, transform: [{rotate: '-2.5deg'}]},
-  caption: {gap: 2, marginBottom: SPACING.xs},
+  caption: {gap: 2},
 });
