@@ -92,7 +92,7 @@ test('a double tap undoes the zoom of a pinch', async ({app, editor, page}) => {
   await editor.expectCanvasHash(unzoomedHash);
 });
 
-test('the before-and-after card is captured at its size on screen', async ({app}) => {
+test('the before-and-after card is 1440 px wide on a screen of 390 px', async ({app}) => {
   await app.openEditor();
   await app.tapButton('Sepia');
   await app.tapAndReceiveImage('Save');
@@ -100,5 +100,5 @@ test('the before-and-after card is captured at its size on screen', async ({app}
 
   const [width] = await getPixelSize(await app.tapAndReceiveImage('Save to gallery'));
 
-  expect(width).toBe(350);
+  expect(width).toBe(1440);
 });

@@ -18,9 +18,7 @@ describe('reading', () => {
   });
 
   it('resolves a path in the cache against the caches directory', () => {
-    expect(fileStorage.getUri('cache/1/export.jpg')).toBe(
-      'file:///cache/cache/1/export.jpg',
-    );
+    expect(fileStorage.getUri('cache/1/export.jpg')).toBe('file:///cache/cache/1/export.jpg');
   });
 
   it('gives an upload part the type that Android requires', async () => {

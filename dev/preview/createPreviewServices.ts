@@ -1,8 +1,6 @@
 import {createAsyncStorage} from '@react-native-async-storage/async-storage';
 import type {Root} from 'react-dom/client';
-import {captureRef} from 'react-native-view-shot';
 import {version} from '../../package.json';
-import type {ViewCapture} from '../../src/services/imaging';
 import type {KeyValueStorage} from '../../src/services/KeyValueStorage';
 import type {Services} from '../../src/services/Services';
 import type {NetworkStatus} from '../../src/services/system';
@@ -13,6 +11,7 @@ import {previewCamera} from './camera/previewCamera';
 import {canvasImageResizer} from './canvasImageResizer';
 import {CssLinearGradient} from './CssLinearGradient';
 import {assertGalleryAllowed, assertStorageAvailable, recordSystemCall} from './deviceState';
+import {htmlViewCapture} from './htmlViewCapture';
 import {PhoneSafeAreaProvider} from './PhoneSafeAreaProvider';
 import {PreviewDatePicker} from './PreviewDatePicker';
 import {createSamplePhotoPicker} from './samplePhotoPicker';
@@ -29,16 +28,6 @@ const browserNetworkStatus: NetworkStatus = {
     window.addEventListener('offline', () => listener(false), {signal: controller.signal});
     listener(navigator.onLine);
     return () => controller.abort();
-  },
-};
-
-const htmlViewCapture: ViewCapture = {
-  captureView(viewRef) {
-    // The library's web build clones the whole page, and cannot clone the Editor's WebGL canvas.
-    document
-      .querySelectorAll('canvas')
-      .forEach(canvas => canvas.setAttribute('data-html2canvas-ignore', ''));
-    return captureRef(viewRef, {format: 'jpg', result: 'data-uri'});
   },
 };
 

@@ -1,15 +1,27 @@
 import type {ReactNode, Ref} from 'react';
-import {Image, StyleSheet, View} from 'react-native';
-import {useSafeAreaFrame} from 'react-native-safe-area-context';
+import {Image, PixelRatio, StyleSheet, Text, View, type ViewStyle} from 'react-native';
 import glowArtwork from '../../assets/artwork/glow.jpg';
 import logoArtwork from '../../assets/artwork/logo.png';
-import {AppText} from '../../components/AppText';
+import {fitRect, type Rect, type Size} from '../../project/geometry';
 import {FIXED_COLORS} from '../../theme/colors';
-import {SPACING} from '../../theme/layout';
+import {FONT_FAMILIES} from '../../theme/typography';
 import type {Comparison} from '../../workflows/images/renderPreviews';
-import {computeComparisonLayout} from './comparisonLayout';
+import {BEFORE_BORDER, CARD_WIDTH, computeComparisonLayout, LABEL_HEIGHT} from './comparisonLayout';
 
+const OUTPUT_WIDTH_PX = 1440;
+/** Points in one card unit. A capture has the view's pixels, so the view has the file's size. */
+const UNIT = OUTPUT_WIDTH_PX / PixelRatio.get() / CARD_WIDTH;
 const PERFORATION_COUNT = 18;
+
+function getRectStyle({x, y, width, height}: Rect): ViewStyle {
+  return {
+    position: 'absolute',
+    left: x * UNIT,
+    top: y * UNIT,
+    width: width * UNIT,
+    height: height * UNIT,
+  };
+}
 
 function PerforationRow(): ReactNode {
   return (
@@ -23,93 +35,98 @@ function PerforationRow(): ReactNode {
 
 interface ComparisonCardProps {
   comparison: Comparison;
+  /** The area in which the card is shown. It does not affect the capture. */
+  bounds: Size;
   ref: Ref<View>;
 }
 
-/** The view that is captured. It is about 4:5, and shorter for a wide photo. */
-export function ComparisonCard({comparison: {before, after}, ref}: ComparisonCardProps): ReactNode {
-  const cardWidth = useSafeAreaFrame().width - 2 * SPACING.xl;
-  const layout = computeComparisonLayout(before, after, cardWidth);
+/** The view that is captured, inside a parent that scales it to `bounds`. */
+export function ComparisonCard({
+  comparison: {before, after},
+  bounds,
+  ref,
+}: ComparisonCardProps): ReactNode {
+  const {cardSize, beforeRect, afterRect, brandRect} = computeComparisonLayout(before, after);
+  const size = {width: cardSize.width * UNIT, height: cardSize.height * UNIT};
+  const scale = fitRect(size, bounds).width / size.width;
+  const offset = {left: (bounds.width - size.width) / 2, top: (bounds.height - size.height) / 2};
+  const afterLabelRect = {
+    x: 0,
+    y: afterRect.y + afterRect.height,
+    width: afterRect.x + afterRect.width,
+    height: LABEL_HEIGHT,
+  };
   return (
-    <View
-      ref={ref}
-      collapsable={false}
-      accessible
-      role="img"
-      aria-label="Before and after"
-      style={styles.card}
-    >
-      <Image source={glowArtwork} resizeMode="stretch" fadeDuration={0} style={styles.glow} />
-      <PerforationRow />
-      <View style={[styles.collage, layout.collageSize]}>
-        <View style={styles.after}>
-          <Image source={{uri: after.uri}} fadeDuration={0} style={layout.afterSize} />
+    <View style={[styles.scaler, offset, {transform: [{scale}]}]}>
+      <View
+        ref={ref}
+        collapsable={false}
+        accessible
+        role="img"
+        aria-label="Before and after"
+        style={[styles.card, size]}
+      >
+        <Image source={glowArtwork} resizeMode="stretch" fadeDuration={0} style={styles.glow} />
+        <PerforationRow />
+        <View style={[getRectStyle(beforeRect), styles.before]}>
+          <Image source={{uri: before.uri}} fadeDuration={0} style={styles.photo} />
+          <Text allowFontScaling={false} style={[styles.label, styles.beforeLabel]}>
+            Before
+          </Text>
         </View>
-        <View style={[styles.before, {padding: layout.beforeBorderWidth}]}>
-          <Image source={{uri: before.uri}} fadeDuration={0} style={layout.beforeSize} />
-          <View style={[styles.beforeLabel, {height: layout.beforeLabelHeight}]}>
-            <AppText variant="overline" color="paperText" allowFontScaling={false}>
-              Before
-            </AppText>
-          </View>
+        <View style={[getRectStyle(afterRect), styles.after]}>
+          <Image source={{uri: after.uri}} fadeDuration={0} style={styles.photo} />
         </View>
+        <View style={getRectStyle(afterLabelRect)}>
+          <Text allowFontScaling={false} style={[styles.label, styles.afterLabel]}>
+            After
+          </Text>
+        </View>
+        <View style={[getRectStyle(brandRect), styles.brand]}>
+          <Image source={logoArtwork} fadeDuration={0} style={styles.logo} />
+          <Text allowFontScaling={false} style={styles.brandName}>
+            Safelight
+          </Text>
+        </View>
+        <PerforationRow />
       </View>
-      <View style={[styles.caption, {width: layout.collageSize.width}]}>
-        <Image source={logoArtwork} fadeDuration={0} style={styles.logo} />
-        <AppText
-          variant="cardTitle"
-          color="overlayText"
-          allowFontScaling={false}
-          style={styles.brandName}
-        >
-          Safelight
-        </AppText>
-        <AppText variant="overline" color="overlayCreditIcon" allowFontScaling={false}>
-          After
-        </AppText>
-      </View>
-      <PerforationRow />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  card: {alignItems: 'center', backgroundColor: FIXED_COLORS.filmBase, overflow: 'hidden'},
+  scaler: {position: 'absolute'},
+  card: {justifyContent: 'space-between', backgroundColor: FIXED_COLORS.filmBase},
   glow: {position: 'absolute', width: '100%', height: '100%', opacity: 0.65},
-  perforationRow: {
-    alignSelf: 'stretch',
-    flexDirection: 'row',
-    justifyContent: 'space-around',
-    marginVertical: 6,
+  perforationRow: {flexDirection: 'row', justifyContent: 'space-around', marginVertical: 6 * UNIT},
+  perforation: {
+    width: 9 * UNIT,
+    height: 6 * UNIT,
+    borderRadius: 1.5 * UNIT,
+    backgroundColor: FIXED_COLORS.overlayLine,
   },
-  perforation: {width: 9, height: 6, borderRadius: 1.5, backgroundColor: FIXED_COLORS.overlayLine},
-  collage: {marginTop: SPACING.md},
-  after: {
-    position: 'absolute',
-    right: 0,
-    bottom: 0,
-    borderWidth: 1,
-    borderColor: FIXED_COLORS.overlayLine,
-    boxShadow: `0 4px 16px ${FIXED_COLORS.scrim}`,
-  },
+  photo: {flex: 1, width: '100%'},
   before: {
-    position: 'absolute',
-    top: 0,
-    left: 0,
-    alignItems: 'center',
+    padding: BEFORE_BORDER * UNIT,
     paddingBottom: 0,
     backgroundColor: FIXED_COLORS.paper,
-    boxShadow: `0 3px 10px ${FIXED_COLORS.scrim}`,
-    transform: [{rotate: '-3deg'}],
+    transform: [{rotate: '-2deg'}],
   },
-  beforeLabel: {justifyContent: 'center'},
-  caption: {
-    minWidth: '50%',
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.xs,
-    marginTop: SPACING.sm,
+  after: {borderWidth: UNIT / 2, borderColor: FIXED_COLORS.overlayLine},
+  label: {
+    fontFamily: FONT_FAMILIES.semiBold,
+    fontSize: 10 * UNIT,
+    lineHeight: LABEL_HEIGHT * UNIT,
+    letterSpacing: 0.9 * UNIT,
+    textTransform: 'uppercase',
   },
-  logo: {width: 22, height: 22},
-  brandName: {flex: 1},
+  beforeLabel: {color: FIXED_COLORS.paperText, textAlign: 'center'},
+  afterLabel: {color: FIXED_COLORS.overlayCreditIcon, textAlign: 'right'},
+  brand: {alignItems: 'center', justifyContent: 'center', gap: 2 * UNIT},
+  logo: {width: 28 * UNIT, height: 28 * UNIT},
+  brandName: {
+    fontFamily: FONT_FAMILIES.heading,
+    fontSize: 15 * UNIT,
+    color: FIXED_COLORS.overlayText,
+  },
 });

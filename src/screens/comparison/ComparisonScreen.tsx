@@ -7,6 +7,7 @@ import {ErrorState} from '../../components/ErrorState';
 import {PageHeading} from '../../components/PageHeading';
 import {Pulse} from '../../components/Pulse';
 import {StackPage} from '../../components/StackPage';
+import {useLayoutSize} from '../../hooks/useLayoutSize';
 import {useWorkflow} from '../../hooks/useWorkflow';
 import {useAppContext} from '../../providers/AppContextProvider';
 import type {Services} from '../../services/Services';
@@ -36,6 +37,7 @@ export function ComparisonScreen({route}: ComparisonScreenProps): ReactNode {
   const context = useAppContext();
   const {services, stores} = context;
   const cardRef = useRef<View>(null);
+  const [cardBounds, handleCardAreaLayout] = useLayoutSize();
   const comparison = useQuery({
     queryKey: ['comparison', projectId],
     queryFn: async () => renderComparison(context, await stores.projects.getProject(projectId)),
@@ -50,12 +52,13 @@ export function ComparisonScreen({route}: ComparisonScreenProps): ReactNode {
     showToast(context, {tone: 'success', title: 'Saved to your gallery'});
   });
 
+  const isCardVisible = comparison.isSuccess && cardBounds !== null;
   const footer = (
     <View style={styles.footer}>
       <Button
         label="Share"
         icon="share-outline"
-        isDisabled={!comparison.data}
+        isDisabled={!isCardVisible}
         isBusy={share.isPending}
         onPress={share.mutate}
       />
@@ -63,7 +66,7 @@ export function ComparisonScreen({route}: ComparisonScreenProps): ReactNode {
         label="Save to gallery"
         icon="download-outline"
         variant="secondary"
-        isDisabled={!comparison.data}
+        isDisabled={!isCardVisible}
         isBusy={save.isPending}
         onPress={save.mutate}
       />
@@ -72,21 +75,23 @@ export function ComparisonScreen({route}: ComparisonScreenProps): ReactNode {
   return (
     <StackPage exitButton="back" footer={footer}>
       <PageHeading title="Before and after" />
-      <View style={styles.cardArea}>
+      <View onLayout={handleCardAreaLayout} style={styles.cardArea}>
         {comparison.isPending && <Pulse style={styles.skeleton} />}
         {comparison.isError && (
           <ErrorState error={comparison.error}>
             <Button label="Retry" onPress={comparison.refetch} />
           </ErrorState>
         )}
-        {comparison.data && <ComparisonCard ref={cardRef} comparison={comparison.data} />}
+        {isCardVisible && (
+          <ComparisonCard ref={cardRef} comparison={comparison.data} bounds={cardBounds} />
+        )}
       </View>
     </StackPage>
   );
 }
 
 const styles = StyleSheet.create({
-  cardArea: {flexGrow: 1, justifyContent: 'center'},
-  skeleton: {aspectRatio: 4 / 5},
+  cardArea: {flexGrow: 1, minHeight: 240, justifyContent: 'center', overflow: 'hidden'},
+  skeleton: {flex: 1},
   footer: {gap: SPACING.sm},
 });
