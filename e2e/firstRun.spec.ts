@@ -31,7 +31,7 @@ test('a new user applies an aesthetic, saves, and reopens the project with its h
   await app.root.getByTestId('project-cell').click();
   await app.tapButton('History');
 
-  await expect(app.root.getByRole('dialog', {name: 'History'})).toHaveText(
+  await expect(app.root.getByTestId('history-list')).toHaveText(
     /Warmth \+40Current.*Sepia.*Movie Still/,
   );
 });

@@ -4,7 +4,7 @@ import {pressButton, selectTab} from '../support/renderApp';
 import {listStoredProjects, renderEditor} from '../support/renderEditor';
 import {createTestServices} from '../support/testServices';
 
-it('jumps to a step of the history sheet', async () => {
+it('jumps to a step of the history', async () => {
   const services = await renderEditor();
   await pressButton('Sepia');
   await selectTab('Stickers');

@@ -1,24 +1,28 @@
-import {fireEvent, screen, waitFor} from '@testing-library/react-native';
+import {focusManager} from '@tanstack/react-query';
+import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
 import {v7 as createUuid} from 'uuid';
 import {TAB_ROLE} from '../../src/components/tabRole';
 import {createFrame} from '../../src/project/frameParams';
-import {getThumbnailPath} from '../../src/project/projectFiles';
 import {commitEdit} from '../../src/workflows/projects/editProject';
+import {markProjectSaved} from '../../src/workflows/projects/saveProject';
 import {SEPIA_EDIT} from '../support/edits';
 import {decodeBitmap} from '../support/pixels';
-import {pressAndWaitForText, renderPrintsTab} from '../support/printsTab';
+import {
+  installNoonClock,
+  listCellLabels,
+  pressAndWaitForText,
+  renderPrintsTab,
+} from '../support/printsTab';
+import {pressButton} from '../support/renderApp';
 import {createTestContext, importTestPhoto, type TestContext} from '../support/testContext';
 import {createSavedProject} from '../support/testProjects';
 
 let context: TestContext;
 
+installNoonClock();
 beforeEach(async () => {
   context = await createTestContext();
 });
-
-async function listCellLabels(): Promise<string[]> {
-  return (await screen.findAllByTestId('project-cell')).map(cell => cell.props.accessibilityLabel);
-}
 
 it('leads from the empty state to the Re-shoot tab', async () => {
   await renderPrintsTab(context.services);
@@ -77,15 +81,56 @@ it('decodes no photo for a project whose thumbnail is current', async () => {
   expect(readFile).not.toHaveBeenCalled();
 });
 
-it('renders a new thumbnail for a saved project that was edited again', async () => {
-  const projectId = await createSavedProject(context);
-  await commitEdit(context, projectId, SEPIA_EDIT);
-  const project = await context.stores.projects.getProject(projectId);
-  const uri = context.services.fileStorage.getUri(getThumbnailPath(project));
+describe('a saved project that was edited again', () => {
+  let savedThumbnailUri: string;
 
+  beforeEach(async () => {
+    const project = await context.stores.projects.getProject(await createSavedProject(context));
+    savedThumbnailUri = context.services.fileStorage.getUri(project.thumbnailUri);
+    await commitEdit(context, project.id, SEPIA_EDIT);
+    await renderPrintsTab(context.services);
+  });
+
+  it('keeps its title and shows "Unsaved changes"', async () => {
+    expect(await listCellLabels()).toEqual(['Print. Today. Unsaved changes']);
+  });
+
+  it('keeps its thumbnail', async () => {
+    expect(await screen.findByTestId('thumbnail')).toHaveProp('source', {uri: savedThumbnailUri});
+  });
+
+  it('loses its changes after Discard changes and its confirmation', async () => {
+    await pressAndWaitForText(['Actions for Print', /^Discard changes/], 'Discard your changes?');
+
+    await pressButton('Discard changes');
+
+    expect(await listCellLabels()).toEqual(['Print. Today']);
+  });
+});
+
+it('lists a three-day-old draft first and dates it today after its save', async () => {
+  jest.setSystemTime(new Date(2027, 0, 6, 12));
+  const draftId = await importTestPhoto(context);
+  jest.setSystemTime(new Date(2027, 0, 8, 12));
+  await createSavedProject(context, SEPIA_EDIT);
+  jest.setSystemTime(new Date(2027, 0, 9, 12));
+
+  await markProjectSaved(context, draftId);
   await renderPrintsTab(context.services);
 
-  await waitFor(() => expect(screen.getByTestId('thumbnail')).toHaveProp('source', {uri}));
+  expect(await listCellLabels()).toEqual(['Print. Today', 'Sepia. Yesterday']);
+});
+
+it('dates a print yesterday when the app returns after midnight', async () => {
+  await createSavedProject(context);
+  await renderPrintsTab(context.services);
+  await screen.findByText('Today');
+  await act(async () => focusManager.setFocused(false));
+
+  jest.setSystemTime(new Date(2027, 0, 10, 0, 1));
+  await act(async () => focusManager.setFocused(true));
+
+  expect(await listCellLabels()).toEqual(['Print. Yesterday']);
 });
 
 it('renders a thumbnail again when its file is missing', async () => {
@@ -104,7 +149,8 @@ it('shares the full-size image from the long-press actions', async () => {
   await renderPrintsTab(context.services);
 
   fireEvent(await screen.findByTestId('project-cell'), 'longPress');
-  fireEvent.press(await screen.findByRole('button', {name: 'Share'}));
+  await pressButton('Share');
+  await pressButton('Share photo');
 
   await waitFor(() => expect(shareSheet.shareImages).toHaveBeenCalledTimes(1));
   const [uri] = shareSheet.shareImages.mock.calls[0]![0];

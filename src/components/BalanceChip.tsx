@@ -6,8 +6,12 @@ import {describeBalance, formatBalance} from '../text/balanceText';
 import {CreditPill} from './CreditPill';
 import {PressableScale} from './PressableScale';
 
+interface BalanceChipProps {
+  isCompact?: boolean;
+}
+
 /** Shows the balance and opens the credit store. */
-export function BalanceChip(): ReactNode {
+export function BalanceChip({isCompact}: BalanceChipProps): ReactNode {
   const navigation = useNavigation();
   const {balance, isStale} = useBalance();
   return (
@@ -17,11 +21,11 @@ export function BalanceChip(): ReactNode {
       onPress={() => navigation.navigate('CreditStore')}
       style={styles.chip}
     >
-      <CreditPill label={formatBalance(balance)} isStale={isStale} />
+      <CreditPill label={formatBalance(balance)} isStale={isStale} isCompact={isCompact} />
     </PressableScale>
   );
 }
 
 const styles = StyleSheet.create({
-  chip: {justifyContent: 'center'},
+  chip: {flexShrink: 1, justifyContent: 'center'},
 });

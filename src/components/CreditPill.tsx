@@ -9,21 +9,29 @@ import {Icon} from './Icon';
 interface CreditPillProps {
   label: string;
   isStale?: boolean;
+  isCompact?: boolean;
 }
 
 /** A cost or a balance. */
-export function CreditPill({label, isStale = false}: CreditPillProps): ReactNode {
+export function CreditPill({
+  label,
+  isStale = false,
+  isCompact = false,
+}: CreditPillProps): ReactNode {
   return (
-    <Card style={styles.pill}>
+    <Card style={[styles.pill, isCompact && styles.compact]}>
       <Icon
         name={isStale ? 'cloud-offline' : 'sparkles'}
-        size={16}
+        size={isCompact ? 14 : 16}
         color={isStale ? 'textSecondary' : 'creditIcon'}
       />
       <AppText
         variant="buttonSmall"
         color={isStale ? 'textSecondary' : 'textPrimary'}
+        numberOfLines={1}
+        adjustsFontSizeToFit
         maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+        style={styles.label}
       >
         {label}
       </AppText>
@@ -40,4 +48,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.md,
     borderRadius: RADIUS.pill,
   },
+  compact: {gap: 3, paddingHorizontal: SPACING.sm},
+  label: {flexShrink: 1},
 });

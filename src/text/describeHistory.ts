@@ -5,6 +5,7 @@ import {ADJUST_KEYS, type AdjustParams, type FilterParams} from '../project/colo
 import {getEditState} from '../project/editState';
 import {type EditHistory, listAllOps} from '../project/history';
 import {isAiOp, type Op} from '../project/op';
+import {hasMergedOps} from '../project/revert';
 import {getVisibleEdits, type VisibleEdits} from '../project/visibleEdits';
 import type {IconName} from '../theme/icons';
 import {getResultName} from './aiJobText';
@@ -63,7 +64,9 @@ function describeOp(op: Op, previousEdits: VisibleEdits, result: AiResult | unde
 export function describeHistory(history: EditHistory): HistoryItem[] {
   const ops = listAllOps(history);
   return [
-    {icon: 'image', title: 'Starting point'},
+    hasMergedOps(history)
+      ? {icon: 'layers', title: 'Earlier edits'}
+      : {icon: 'image', title: 'Starting point'},
     ...ops.map((op, index) => ({
       icon: ICON_BY_KIND[op.kind],
       title: describeOp(

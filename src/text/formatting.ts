@@ -1,4 +1,4 @@
-import {format, isThisYear, isToday, isYesterday} from 'date-fns';
+import {differenceInCalendarDays, format, isThisYear} from 'date-fns';
 import {ADJUST_NAMES} from '../catalog/adjustments';
 import type {AdjustKey} from '../project/colorParams';
 import type {Size} from '../project/geometry';
@@ -13,11 +13,9 @@ export function formatDate(isoDate: string): string {
   return format(isoDate, isThisYear(isoDate) ? 'd MMM' : 'd MMM yyyy');
 }
 
-export function formatRelativeDate(isoDate: string): string {
-  if (isToday(isoDate)) {
-    return 'Today';
-  }
-  return isYesterday(isoDate) ? 'Yesterday' : formatDate(isoDate);
+export function formatRelativeDate(isoDate: string, today: Date = new Date()): string {
+  const ageDays = differenceInCalendarDays(today, isoDate);
+  return ['Today', 'Yesterday'][ageDays] ?? formatDate(isoDate);
 }
 
 /** "0:24". */

@@ -1,6 +1,7 @@
 import {getErrorCode} from '../api/getErrorCode';
 import {findPresetName} from '../project/applyEditPreset';
 import {createEditPreset} from '../project/editPreset';
+import {isAwaitingResult} from '../project/pendingJob';
 import {getSavedEdits, type Project} from '../project/project';
 import {formatCount, formatRelativeDate} from './formatting';
 import {getPresetName} from './presetText';
@@ -21,9 +22,32 @@ export function getUnreadableLabel(error: unknown): string {
   return getErrorCode(error) === 'file_missing' ? 'Photo file missing' : "Can't be opened";
 }
 
+/** The day of a print's latest save, or of a draft's latest edit. */
+export function formatProjectDate({savedAt, updatedAt}: Project, today?: Date): string {
+  return formatRelativeDate(savedAt ?? updatedAt, today);
+}
+
+/** "Today · 3 edits", of the version that Prints shows. */
+export function describeProject(project: Project, today?: Date): string {
+  const date = formatProjectDate(project, today);
+  const opCount = (project.savedVersion ?? project).ops.length;
+  return opCount > 0 ? `${date} · ${formatCount(opCount, 'edit')}` : date;
+}
+
 /** `project` is undefined while its record loads. */
-export function describeDraft(project: Project | undefined): string {
-  return project?.ops.length
-    ? `${formatRelativeDate(project.updatedAt)} · ${formatCount(project.ops.length, 'edit')}`
-    : 'Pick up where you left off';
+export function describeDraft(project: Project | undefined, today: Date): string {
+  return project?.ops.length ? describeProject(project, today) : 'Pick up where you left off';
+}
+
+/** Says what a deletion of `projects` loses. An unreadable project is undefined. */
+export function describeDeletion(projects: (Project | undefined)[]): string {
+  const resultCount = projects.flatMap(project => project?.aiResults ?? []).length;
+  const jobs = projects.flatMap(project => project?.pendingJobs ?? []);
+  return [
+    resultCount > 0 && `You also lose ${formatCount(resultCount, 'paid result')}.`,
+    jobs.some(isAwaitingResult) && 'The AI edit in progress is cancelled and refunded.',
+    "This can't be undone. The photos in your gallery stay as they are.",
+  ]
+    .filter(Boolean)
+    .join(' ');
 }

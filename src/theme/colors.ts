@@ -25,6 +25,7 @@ export const FIXED_COLORS = {
   overlayAccent: '#F08F6C',
   overlayCreditIcon: '#F2B15C',
   overlaySuccess: '#7FD39A',
+  overlayError: '#FF9C8F',
 };
 
 export const LIGHT_PALETTE = {

@@ -17,6 +17,7 @@ import {Dock} from './dock/Dock';
 import {ToolOptions, ToolPanel} from './dock/ToolPanel';
 import {getInitialTool, isAiTool, type Tool} from './dock/tools';
 import {EditorHeader} from './EditorHeader';
+import {HistoryPanel} from './history/HistoryPanel';
 import {ProjectErrorState} from './ProjectErrorState';
 import {useEditSession} from './useEditSession';
 
@@ -48,12 +49,14 @@ export function Editor({project}: EditorProps): ReactNode {
   const aiEdits = useAiEdits(project);
   const [panelTool, setPanelTool] = useState(() => getInitialTool(project));
   const [isCropping, setIsCropping] = useState(false);
+  const [isHistoryOpen, setIsHistoryOpen] = useState(false);
   const isProcessing = aiEdits.run !== undefined;
-  const previewedEdit = project.jobFailure ? null : getPreviewedEdit(project, panelTool);
+  const previewedEdit =
+    project.jobFailure || isHistoryOpen ? null : getPreviewedEdit(project, panelTool);
   const approximation = useApproximation(project, previewedEdit);
   const {scenes, error} = useScenes(session, {
     approximation,
-    comparesResults: panelTool === 'results',
+    comparesResults: panelTool === 'results' && !isHistoryOpen,
   });
   useSeenResult(project);
 
@@ -68,6 +71,9 @@ export function Editor({project}: EditorProps): ReactNode {
   function renderControls(): ReactNode {
     if (aiEdits.run) {
       return <AiProgress run={aiEdits.run} onCancel={aiEdits.cancelEdit} />;
+    }
+    if (isHistoryOpen) {
+      return <HistoryPanel project={project} onClose={() => setIsHistoryOpen(false)} />;
     }
     if (project.jobFailure) {
       return (
@@ -112,6 +118,8 @@ export function Editor({project}: EditorProps): ReactNode {
       <EditorHeader
         project={project}
         isDisabled={isProcessing}
+        isHistoryOpen={isHistoryOpen}
+        onToggleHistory={() => setIsHistoryOpen(!isHistoryOpen)}
         previewedEdit={
           previewedEdit
             ? {edit: previewedEdit, onApply: () => aiEdits.applyEdit(previewedEdit)}

@@ -1,27 +1,43 @@
 import {useNavigation} from '@react-navigation/native';
 import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
+import {useSafeAreaFrame} from 'react-native-safe-area-context';
 import {BalanceChip} from '../../components/BalanceChip';
 import {IconButton} from '../../components/IconButton';
 import {type EditHistory, redoNextOp, undoLastOp} from '../../project/history';
-import type {Project} from '../../project/project';
+import {hasUnsavedChanges, type Project} from '../../project/project';
+import {canRevertToOriginal} from '../../project/revert';
 import {useAppContext} from '../../providers/AppContextProvider';
 import {SIZE, SPACING} from '../../theme/layout';
 import {changeHistory} from '../../workflows/projects/editProject';
 import type {PreviewedEdit} from './ai/UnappliedEditSheet';
-import {HistoryButton} from './history/HistoryButton';
 import {SaveButton} from './save/SaveButton';
+
+/** Below this width, the balance and Save fit beside the four icons only with less padding. */
+const MIN_REGULAR_WIDTH = 375;
 
 interface EditorHeaderProps {
   project: Project;
   /** Disables everything that changes or saves the project. */
   isDisabled: boolean;
   previewedEdit?: PreviewedEdit;
+  isHistoryOpen?: boolean;
+  /** Without it, the History button is disabled. */
+  onToggleHistory?: () => void;
 }
 
-export function EditorHeader({project, isDisabled, previewedEdit}: EditorHeaderProps): ReactNode {
+export function EditorHeader({
+  project,
+  isDisabled,
+  previewedEdit,
+  isHistoryOpen = false,
+  onToggleHistory,
+}: EditorHeaderProps): ReactNode {
   const context = useAppContext();
   const navigation = useNavigation();
+  const isNarrow = useSafeAreaFrame().width < MIN_REGULAR_WIDTH;
+  const hasHistory =
+    project.redo.length > 0 || canRevertToOriginal(project) || hasUnsavedChanges(project);
 
   function stepHistory(step: (history: EditHistory) => EditHistory): void {
     context.services.haptics.playEffect('selection');
@@ -29,7 +45,7 @@ export function EditorHeader({project, isDisabled, previewedEdit}: EditorHeaderP
   }
 
   return (
-    <View style={styles.header}>
+    <View style={[styles.header, isNarrow && styles.narrowHeader]}>
       <IconButton icon="chevron-back" label="Back" onPress={() => navigation.goBack()} />
       <IconButton
         icon="arrow-undo-outline"
@@ -43,10 +59,22 @@ export function EditorHeader({project, isDisabled, previewedEdit}: EditorHeaderP
         disabled={isDisabled || project.redo.length === 0}
         onPress={() => stepHistory(redoNextOp)}
       />
-      <HistoryButton project={project} isDisabled={isDisabled} />
-      <View style={styles.trailing}>
-        <BalanceChip />
-        <SaveButton previewedEdit={previewedEdit} project={project} isDisabled={isDisabled} />
+      <IconButton
+        icon={isHistoryOpen ? 'time' : 'time-outline'}
+        label="History"
+        color={isHistoryOpen ? 'accent' : undefined}
+        aria-expanded={isHistoryOpen}
+        disabled={isDisabled || !onToggleHistory || !(hasHistory || isHistoryOpen)}
+        onPress={onToggleHistory}
+      />
+      <View style={[styles.trailing, isNarrow && styles.narrowTrailing]}>
+        <BalanceChip isCompact={isNarrow} />
+        <SaveButton
+          previewedEdit={previewedEdit}
+          project={project}
+          isDisabled={isDisabled}
+          style={isNarrow && styles.narrowSaveButton}
+        />
       </View>
     </View>
   );
@@ -61,4 +89,7 @@ const styles = StyleSheet.create({
     paddingRight: SPACING.md,
   },
   trailing: {flex: 1, flexDirection: 'row', justifyContent: 'flex-end', gap: SPACING.sm},
+  narrowHeader: {paddingLeft: 0, paddingRight: SPACING.sm},
+  narrowTrailing: {gap: 6},
+  narrowSaveButton: {minWidth: 58, paddingHorizontal: SPACING.sm},
 });

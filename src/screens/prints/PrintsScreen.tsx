@@ -1,16 +1,17 @@
 import {type ReactNode, useMemo, useState} from 'react';
-import {StyleSheet, View} from 'react-native';
 import {useStore} from 'zustand';
 import {AdSlot} from '../../components/AdSlot';
-import {AppText} from '../../components/AppText';
 import {Screen} from '../../components/Screen';
 import {useAppContext} from '../../providers/AppContextProvider';
 import {isBatchProject} from '../../store/batchStore';
-import {formatCount} from '../../text/formatting';
-import {PAGE_MARGIN, SIZE, SPACING} from '../../theme/layout';
 import {EmptyState} from './EmptyState';
+import {PrintsHeader} from './PrintsHeader';
 import {ProjectActions} from './ProjectActions';
 import {ProjectList} from './ProjectList';
+import {SelectionBar} from './SelectionBar';
+import {useProjectSelection} from './useProjectSelection';
+
+const NO_IDS: string[] = [];
 
 interface ActionsState {
   projectId: string;
@@ -29,6 +30,7 @@ export function PrintsScreen(): ReactNode {
   );
   const isEmpty = savedIds.length + draftIds.length === 0 && !batchState.batch;
   const [actions, setActions] = useState<ActionsState | null>(null);
+  const [selection, setSelectedIds] = useProjectSelection();
 
   function showActions(projectId: string): void {
     setActions({projectId, isDraft: draftIds.includes(projectId), isVisible: true});
@@ -36,27 +38,27 @@ export function PrintsScreen(): ReactNode {
 
   return (
     <Screen>
-      <View style={styles.header}>
-        <AppText variant="title" role="heading">
-          Prints
-        </AppText>
-        {savedIds.length > 0 && (
-          <AppText variant="caption" color="textSecondary">
-            {formatCount(savedIds.length, 'print')}
-          </AppText>
-        )}
-      </View>
+      <PrintsHeader
+        savedCount={savedIds.length}
+        selectedCount={selection?.projectIds.length}
+        onToggleSelection={() => setSelectedIds(selection ? null : [])}
+      />
       {isEmpty ? (
         <EmptyState />
       ) : (
         <ProjectList
-          batch={batchState.batch}
-          draftIds={draftIds}
+          batch={selection ? null : batchState.batch}
+          draftIds={selection ? NO_IDS : draftIds}
+          selection={selection}
           savedIds={savedIds}
           onShowActions={showActions}
         />
       )}
-      <AdSlot />
+      {selection ? (
+        <SelectionBar projectIds={selection.projectIds} onSelect={setSelectedIds} />
+      ) : (
+        <AdSlot />
+      )}
       {actions && (
         <ProjectActions
           key={actions.projectId}
@@ -67,14 +69,3 @@ export function PrintsScreen(): ReactNode {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  header: {
-    minHeight: SIZE.touchTarget,
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    marginVertical: SPACING.xs,
-    paddingHorizontal: PAGE_MARGIN,
-  },
-});

@@ -2,22 +2,25 @@ import {type ReactNode, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {AppText} from '../../components/AppText';
 import {ListCard} from '../../components/Card';
-import {ConfirmSheet} from '../../components/ConfirmSheet';
 import {ListRow} from '../../components/ListRow';
 import {Notice} from '../../components/Notice';
+import {RevertSheet} from '../../components/RevertSheet';
+import {ShareSheet} from '../../components/ShareSheet';
 import {Sheet} from '../../components/Sheet';
 import {ThumbnailImage} from '../../components/ThumbnailImage';
 import {useProject} from '../../hooks/useProject';
 import {useStartBatch} from '../../hooks/useStartBatch';
 import {type Thumbnail, useThumbnail} from '../../hooks/useThumbnail';
 import {useWorkflow} from '../../hooks/useWorkflow';
-import type {Project} from '../../project/project';
+import {hasUnsavedChanges, type Project} from '../../project/project';
+import {useAppContext} from '../../providers/AppContextProvider';
+import {describeJobFailure} from '../../text/aiJobText';
 import {getErrorMessage} from '../../text/errorMessages';
-import {formatCount, formatRelativeDate} from '../../text/formatting';
-import {DRAFT_TITLE, getProjectTitle} from '../../text/projectText';
+import {describeProject, DRAFT_TITLE, getProjectTitle} from '../../text/projectText';
 import {RADIUS, SPACING} from '../../theme/layout';
+import {dismissJobFailure} from '../../workflows/aiJobs/jobRecords';
 import {deleteProject} from '../../workflows/projects/deleteProject';
-import {shareProjects} from '../../workflows/projects/shareProjects';
+import {DeleteSheet} from './DeleteSheet';
 
 interface ProjectSummaryProps {
   project: Project;
@@ -38,8 +41,7 @@ function ProjectSummary({project, thumbnail}: ProjectSummaryProps): ReactNode {
           {project.savedAt ? getProjectTitle(project) : DRAFT_TITLE}
         </AppText>
         <AppText variant="caption" color="textSecondary">
-          {formatRelativeDate(project.createdAt)}
-          {project.ops.length > 0 && ` · ${formatCount(project.ops.length, 'edit')}`}
+          {describeProject(project)}
         </AppText>
       </View>
     </View>
@@ -53,21 +55,21 @@ interface ProjectActionsProps {
   onClose: () => void;
 }
 
-/** The sheet of a project's actions, and the confirmation of its deletion. */
+/** The sheet of a project's actions, and the sheets that they open. */
 export function ProjectActions({
   projectId,
   isDraft,
   isVisible,
   onClose,
 }: ProjectActionsProps): ReactNode {
+  const context = useAppContext();
   const entry = useProject(projectId);
+  const {project} = entry;
   const thumbnail = useThumbnail(projectId, entry);
   const startBatch = useStartBatch();
-  const sharing = useWorkflow(shareProjects);
-  const deletion = useWorkflow(deleteProject);
-  const [isConfirmingDeletion, setIsConfirmingDeletion] = useState(false);
-  const closeConfirmation = (): void => setIsConfirmingDeletion(false);
-  const noun = isDraft ? 'edit' : 'print';
+  const deleteMutation = useWorkflow(deleteProject);
+  const [nextSheet, setNextSheet] = useState<'share' | 'discard' | 'delete' | null>(null);
+  const closeNextSheet = (): void => setNextSheet(null);
 
   function runSheetAction(action: () => void): void {
     onClose();
@@ -81,13 +83,19 @@ export function ProjectActions({
           <Notice tone="error" {...getErrorMessage(thumbnail.error)} />
         ) : (
           <>
-            {entry.project && <ProjectSummary project={entry.project} thumbnail={thumbnail} />}
+            {project && <ProjectSummary project={project} thumbnail={thumbnail} />}
+            {project?.jobFailure && (
+              <Notice
+                tone="error"
+                {...describeJobFailure(project.jobFailure)}
+                onDismiss={() => dismissJobFailure(context, projectId)}
+              />
+            )}
             <ListCard>
               <ListRow
                 icon="share-outline"
                 title="Share"
-                isBusy={sharing.isPending}
-                onPress={() => sharing.mutate([projectId], {onSettled: onClose})}
+                onPress={() => runSheetAction(() => setNextSheet('share'))}
               />
               <ListRow
                 icon="copy-outline"
@@ -98,24 +106,42 @@ export function ProjectActions({
           </>
         )}
         <ListCard>
+          {project && hasUnsavedChanges(project) && (
+            <ListRow
+              icon="arrow-undo-outline"
+              title="Discard changes"
+              detail="Go back to the print as you saved it"
+              onPress={() => runSheetAction(() => setNextSheet('discard'))}
+            />
+          )}
           <ListRow
             icon="trash-outline"
             title="Delete"
             isDestructive
-            onPress={() => runSheetAction(() => setIsConfirmingDeletion(true))}
+            onPress={() => runSheetAction(() => setNextSheet('delete'))}
           />
         </ListCard>
       </Sheet>
-      <ConfirmSheet
-        isVisible={isConfirmingDeletion}
-        icon="trash"
-        title={`Delete this ${noun}?`}
-        message="This can't be undone. The photos in your gallery stay as they are."
-        confirmLabel={`Delete ${noun}`}
-        cancelLabel="Keep it"
-        isBusy={deletion.isPending}
-        onConfirm={() => deletion.mutate(projectId, {onSettled: closeConfirmation})}
-        onClose={closeConfirmation}
+      <ShareSheet
+        projectIds={[projectId]}
+        isVisible={nextSheet === 'share'}
+        onClose={closeNextSheet}
+      />
+      {project && (
+        <RevertSheet
+          project={project}
+          kind="discard"
+          isVisible={nextSheet === 'discard'}
+          onClose={closeNextSheet}
+        />
+      )}
+      <DeleteSheet
+        projectIds={[projectId]}
+        noun={isDraft ? 'edit' : 'print'}
+        isVisible={nextSheet === 'delete'}
+        isBusy={deleteMutation.isPending}
+        onConfirm={() => deleteMutation.mutate(projectId, {onSettled: closeNextSheet})}
+        onClose={closeNextSheet}
       />
     </>
   );

@@ -2,30 +2,39 @@ import {useNavigation} from '@react-navigation/native';
 import type {PropsWithChildren, ReactNode} from 'react';
 import type {StyleProp, ViewStyle} from 'react-native';
 import {IconButton} from '../../components/IconButton';
-import {PressableScale} from '../../components/PressableScale';
+import {PressableScale, type PressableScaleProps} from '../../components/PressableScale';
 import {useAppContext} from '../../providers/AppContextProvider';
+import type {ProjectSelection} from './useProjectSelection';
 
 export interface ProjectItemProps {
   projectId: string;
   pageIds: string[];
+  today: Date;
   onShowActions: (projectId: string) => void;
 }
 
-interface ProjectButtonProps extends PropsWithChildren, Omit<ProjectItemProps, 'pageIds'> {
+interface ProjectButtonProps
+  extends PropsWithChildren, Pick<ProjectItemProps, 'projectId' | 'onShowActions'> {
   title: string;
-  detail: string;
+  /** What the screen reader says. */
+  label: string;
   isUnreadable: boolean;
+  selection?: ProjectSelection | null;
   testID: string;
   style?: StyleProp<ViewStyle>;
   actionsButtonStyle?: StyleProp<ViewStyle>;
 }
 
-/** Opens a project in the Editor. A long-press, or the button beside it, shows its actions. */
+/**
+ * Opens a project in the Editor. A long-press, or the button beside it, shows its actions. With a
+ * `selection` it is a check box.
+ */
 export function ProjectButton({
   projectId,
   title,
-  detail,
+  label,
   isUnreadable,
+  selection,
   actionsButtonStyle,
   onShowActions,
   children,
@@ -39,24 +48,31 @@ export function ProjectButton({
     onShowActions(projectId);
   }
 
+  const modeProps: Partial<PressableScaleProps> = selection
+    ? {
+        role: 'checkbox',
+        'aria-checked': selection.projectIds.includes(projectId),
+        onPress: () => selection.toggleProject(projectId),
+      }
+    : {
+        onPress: isUnreadable ? showActions : () => navigation.navigate('Editor', {projectId}),
+        onLongPress: showActions,
+      };
   return (
     <>
-      <PressableScale
-        {...pressableProps}
-        aria-label={`${title}. ${detail}`}
-        onPress={isUnreadable ? showActions : () => navigation.navigate('Editor', {projectId})}
-        onLongPress={showActions}
-      >
+      <PressableScale {...pressableProps} {...modeProps} aria-label={label}>
         {children}
       </PressableScale>
-      <IconButton
-        icon="ellipsis-horizontal"
-        label={`Actions for ${title}`}
-        iconSize={18}
-        color="textSecondary"
-        onPress={showActions}
-        style={actionsButtonStyle}
-      />
+      {!selection && (
+        <IconButton
+          icon="ellipsis-horizontal"
+          label={`Actions for ${title}`}
+          iconSize={18}
+          color="textSecondary"
+          onPress={showActions}
+          style={actionsButtonStyle}
+        />
+      )}
     </>
   );
 }

@@ -1,4 +1,4 @@
-import type {ReactNode} from 'react';
+import {type ReactNode, useMemo} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useSafeAreaFrame} from 'react-native-safe-area-context';
 import {AppText} from '../../components/AppText';
@@ -6,23 +6,42 @@ import {Pulse} from '../../components/Pulse';
 import {ThumbnailImage} from '../../components/ThumbnailImage';
 import {useProject} from '../../hooks/useProject';
 import {useThumbnail} from '../../hooks/useThumbnail';
-import {formatRelativeDate} from '../../text/formatting';
-import {getProjectTitle, getUnreadableLabel} from '../../text/projectText';
+import {hasUnsavedChanges} from '../../project/project';
+import {formatProjectDate, getProjectTitle, getUnreadableLabel} from '../../text/projectText';
 import {GRID_GAP, PAGE_MARGIN, RADIUS, SPACING} from '../../theme/layout';
 import {ProjectButton, type ProjectItemProps} from './ProjectButton';
+import {SelectionMark} from './SelectionMark';
+import {StatusBadges, UNSAVED_CHANGES_LABEL} from './StatusBadges';
+import {useJobStatus} from './useJobStatus';
+import type {ProjectSelection} from './useProjectSelection';
 
 export const COLUMN_COUNT = 2;
 const TILE_ASPECT_RATIO = 0.93;
 
-export function ProjectCell({projectId, pageIds, onShowActions}: ProjectItemProps): ReactNode {
+interface ProjectCellProps extends ProjectItemProps {
+  /** Null outside selection mode. */
+  selection: ProjectSelection | null;
+}
+
+export function ProjectCell({
+  projectId,
+  pageIds,
+  today,
+  selection,
+  onShowActions,
+}: ProjectCellProps): ReactNode {
   const entry = useProject(projectId, pageIds);
+  const {project} = entry;
   const thumbnail = useThumbnail(projectId, entry);
+  const jobStatus = useJobStatus(project);
+  const isChanged = useMemo(() => project !== undefined && hasUnsavedChanges(project), [project]);
   const width = (useSafeAreaFrame().width - 2 * PAGE_MARGIN + GRID_GAP) / COLUMN_COUNT - GRID_GAP;
   const isUnreadable = thumbnail.status === 'unreadable';
-  const title = getProjectTitle(entry.project);
+  const isSelected = selection?.projectIds.includes(projectId) ?? false;
+  const title = getProjectTitle(project);
   const detail = isUnreadable
     ? getUnreadableLabel(thumbnail.error)
-    : entry.project && formatRelativeDate(entry.project.savedAt ?? entry.project.updatedAt);
+    : project && formatProjectDate(project, today);
   const tile = (
     <ThumbnailImage
       thumbnail={thumbnail}
@@ -41,18 +60,29 @@ export function ProjectCell({projectId, pageIds, onShowActions}: ProjectItemProp
       </View>
     );
   }
+
+  const label = [title, detail, jobStatus?.label, isChanged && UNSAVED_CHANGES_LABEL]
+    .filter(Boolean)
+    .join('. ');
   return (
     <View style={styles.cell}>
       <ProjectButton
         testID="project-cell"
         projectId={projectId}
         title={title}
-        detail={detail}
+        label={label}
         isUnreadable={isUnreadable}
+        selection={selection}
         onShowActions={onShowActions}
         actionsButtonStyle={styles.actionsButton}
       >
-        {tile}
+        <View>
+          {tile}
+          {(jobStatus || isChanged) && (
+            <StatusBadges jobStatus={jobStatus} isChanged={isChanged} tileWidth={width} />
+          )}
+          {selection && <SelectionMark isSelected={isSelected} />}
+        </View>
         <AppText variant="captionStrong" numberOfLines={1} style={styles.title}>
           {title}
         </AppText>

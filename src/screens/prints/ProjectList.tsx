@@ -2,12 +2,15 @@ import {useScrollToTop} from '@react-navigation/native';
 import {FlashList, type FlashListRef} from '@shopify/flash-list';
 import {type ReactNode, useMemo, useRef, useState} from 'react';
 import {StyleSheet} from 'react-native';
+import {useTabBarLayout} from '../../hooks/useTabBarLayout';
+import {useToday} from '../../hooks/useToday';
 import type {Batch} from '../../project/batch';
 import {GRID_GAP, PAGE_MARGIN, SPACING} from '../../theme/layout';
 import {BatchRow} from './BatchRow';
 import {DraftRow} from './DraftRow';
 import {DraftsHeader} from './DraftsHeader';
 import {COLUMN_COUNT, ProjectCell} from './ProjectCell';
+import type {ProjectSelection} from './useProjectSelection';
 
 const COLLAPSED_DRAFT_COUNT = 2;
 /** These two bound the mounted cells, and so the decoded thumbnails. */
@@ -25,6 +28,7 @@ interface ProjectListProps {
   batch: Batch | null;
   draftIds: string[];
   savedIds: string[];
+  selection: ProjectSelection | null;
   onShowActions: (projectId: string) => void;
 }
 
@@ -33,10 +37,13 @@ export function ProjectList({
   batch,
   draftIds,
   savedIds,
+  selection,
   onShowActions,
 }: ProjectListProps): ReactNode {
   const listRef = useRef<FlashListRef<string>>(null);
   useScrollToTop(listRef);
+  const today = useToday();
+  const {reservedHeight} = useTabBarLayout();
   const [isExpanded, setIsExpanded] = useState(false);
   const isCollapsible = draftIds.length > COLLAPSED_DRAFT_COUNT;
   const draftRowCount = isCollapsible && !isExpanded ? COLLAPSED_DRAFT_COUNT : draftIds.length;
@@ -60,9 +67,13 @@ export function ProjectList({
         layout.span = isDraftIndex(index) ? COLUMN_COUNT : 1;
       }}
       renderItem={({item, index}) => {
-        const Item = isDraftIndex(index) ? DraftRow : ProjectCell;
         const pageIds = getPageIds(projectIds, index);
-        return <Item projectId={item} pageIds={pageIds} onShowActions={onShowActions} />;
+        const itemProps = {projectId: item, pageIds, today, onShowActions};
+        return isDraftIndex(index) ? (
+          <DraftRow {...itemProps} />
+        ) : (
+          <ProjectCell {...itemProps} selection={selection} />
+        );
       }}
       ListHeaderComponent={
         <>
@@ -78,7 +89,7 @@ export function ProjectList({
       }
       // By default a new first item would be inserted above the visible area.
       maintainVisibleContentPosition={{disabled: true}}
-      contentContainerStyle={styles.content}
+      contentContainerStyle={[styles.content, selection && {paddingBottom: reservedHeight}]}
     />
   );
 }

@@ -1,5 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import {type ReactNode, useState} from 'react';
+import type {StyleProp, ViewStyle} from 'react-native';
 import {BusyOverlay} from '../../../components/BusyOverlay';
 import {Button} from '../../../components/Button';
 import {Sheet} from '../../../components/Sheet';
@@ -19,10 +20,16 @@ interface SaveButtonProps {
   project: Project;
   isDisabled: boolean;
   previewedEdit?: PreviewedEdit;
+  style?: StyleProp<ViewStyle>;
 }
 
 /** Saves the project, shows the progress, and then opens the Saved sheet. */
-export function SaveButton({project, isDisabled, previewedEdit}: SaveButtonProps): ReactNode {
+export function SaveButton({
+  project,
+  isDisabled,
+  previewedEdit,
+  style,
+}: SaveButtonProps): ReactNode {
   const navigation = useNavigation();
   const startBatch = useStartBatch();
   const [isAsking, setIsAsking] = useState(false);
@@ -38,6 +45,7 @@ export function SaveButton({project, isDisabled, previewedEdit}: SaveButtonProps
       <Button
         label="Save"
         isCompact
+        style={style}
         isDisabled={isDisabled || save.isPending}
         onPress={previewedEdit ? () => setIsAsking(true) : save.mutate}
       />

@@ -1,0 +1,34 @@
+import {getChosenEdit} from '../catalog/aiEdits';
+import type {Project} from '../project/project';
+import type {AiJobRun} from '../store/aiJobStore';
+import {describeJobFailure, describeRunPhase, getResultName} from './aiJobText';
+
+/** What Prints shows about an AI edit of a project. */
+export interface JobStatus {
+  kind: 'running' | 'failed' | 'newResult';
+  editName: string;
+  label: string;
+  /** Set while the job runs. */
+  startedAt?: string;
+}
+
+/** Returns the first that applies of the run, the failure and the newest unseen result. */
+export function getJobStatus(project: Project, run: AiJobRun | undefined): JobStatus | null {
+  if (run) {
+    const {edit, startedAt} = run;
+    return {
+      kind: 'running',
+      editName: getChosenEdit(edit).name,
+      label: describeRunPhase(run),
+      startedAt,
+    };
+  }
+  if (project.jobFailure) {
+    const editName = getChosenEdit(project.jobFailure.edit).name;
+    return {kind: 'failed', editName, label: describeJobFailure(project.jobFailure).title};
+  }
+  const newResult = project.aiResults.filter(result => result.isNew).at(-1);
+  return newResult
+    ? {kind: 'newResult', editName: getResultName(newResult), label: 'New result'}
+    : null;
+}
