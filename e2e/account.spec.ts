@@ -1,6 +1,11 @@
 import {AppDriver} from './support/AppDriver';
 import {expect, test} from './support/fixtures';
-import {completeSignIn, openSignIn} from './support/signIn';
+import {
+  completeSignIn,
+  openSignIn,
+  requestDeletionCode,
+  submitDeletionCode,
+} from './support/signIn';
 
 async function expectBannerBalance(app: AppDriver, creditCount: number): Promise<void> {
   await expect(app.root.getByRole('group', {name: /^Your balance/})).toHaveAccessibleName(
@@ -26,7 +31,7 @@ test('acceptance 10: deleting the account signs out, and the server no longer fi
   expect(await getLookupStatus()).toBe(404);
 });
 
-test('credits bought anonymously survive a reinstall after sign-in', async ({
+test('credits bought anonymously persist across a reinstall after sign-in', async ({
   app,
   server,
   browser,
@@ -65,4 +70,36 @@ test('credits bought while signed out join the account at the next sign-in', asy
   await completeSignIn(app, server, 'second-merge@example.com');
 
   await expectBannerBalance(app, 80);
+});
+
+test('the web page deletes an account by emailed code', async ({app, page, server, request}) => {
+  await openSignIn(app);
+  const token = await completeSignIn(app, server, 'r&d@example.com');
+
+  await requestDeletionCode(page, 'R&D@example.com');
+  await submitDeletionCode(page, await server.getSignInCode());
+
+  await expect(page.getByRole('heading', {name: 'Account deleted'})).toBeVisible();
+  const headers = {Authorization: `Bearer ${token}`};
+  expect((await request.get('/api/account', {headers})).status()).toBe(404);
+});
+
+test('a pack approved after a change of account goes to its buyer', async ({app, page, server}) => {
+  await openSignIn(app);
+  await completeSignIn(app, server, 'buyer@example.com');
+  await app.setDevSetting('Purchase outcome', 'pending');
+  await app.tapButton('Buy credits');
+  await app.tapButton(/^Buy 60 credits/);
+  await app.tapButton('Close');
+  await app.tapButton('Sign out');
+  await expect(app.getText("You're signed out")).toBeVisible();
+  await app.dismissToast();
+
+  await page.getByRole('button', {name: 'Approve pending purchases'}).dispatchEvent('click');
+
+  await expect(app.getText('60 credits went to their buyer')).toBeVisible();
+  await app.dismissToast();
+  await openSignIn(app);
+  await completeSignIn(app, server, 'buyer@example.com');
+  await expectBannerBalance(app, 60);
 });

@@ -2,7 +2,9 @@ import {expect, test} from './support/fixtures';
 
 const PURCHASE_URL = '**/credits/purchase';
 
-test('acceptance 9: the 60-credit pack adds 60 credits, which survive a restart', async ({app}) => {
+test('acceptance 9: the 60-credit pack adds 60 credits, which persist after a restart', async ({
+  app,
+}) => {
   await app.expectBalance(0);
 
   await app.buyCredits(60);
