@@ -34,3 +34,15 @@ test.describe('with a receipt that does not reach the server', () => {
     await app.expectBalance(60);
   });
 });
+
+test('the purchase toast in Me is below the balance and every heading', async ({app}) => {
+  await app.selectTabs('Me');
+  await app.tapButton('Buy credits');
+  await app.tapButton(/^Buy 60 credits/);
+  await expect(app.getText('60 credits added')).toBeVisible();
+
+  const toastBox = await app.root.getByRole('alert').boundingBox();
+  const lastHeadingBox = await app.getText('Account').boundingBox();
+
+  expect(toastBox!.y).toBeGreaterThan(lastHeadingBox!.y + lastHeadingBox!.height);
+});

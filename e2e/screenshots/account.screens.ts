@@ -46,9 +46,9 @@ test('Me and the store with unfinished purchases', async ({app, page}) => {
   await page.unroute('**/credits/purchase');
   await app.tapButton('Restore purchases');
   await expect(app.getText('60 credits added')).toBeVisible();
+  await app.root.getByRole('heading', {name: 'Me', exact: true}).scrollIntoViewIfNeeded();
   await captureScreen(app, 'me-credits-added');
   await page.setViewportSize(SMALL_VIEWPORT);
-  await app.getText('Your balance').scrollIntoViewIfNeeded();
   await captureScreen(app, 'me-credits-added');
 });
 

@@ -120,6 +120,9 @@ input {
   background: var(--surface);
   color: var(--text-primary);
 }
+input:focus-visible {
+  outline-offset: -1px;
+}
 input[aria-invalid='true'] {
   border-color: var(--error);
 }

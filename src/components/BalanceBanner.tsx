@@ -30,18 +30,24 @@ export function BalanceBanner({children}: PropsWithChildren): ReactNode {
             {label}
           </AppText>
         </View>
-        <View style={[styles.amountRow, isStale && styles.stale]}>
-          <AppText
-            variant="display"
-            color="overlayText"
-            maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
-          >
-            {formatBalance(balance)}
+        {balance === null && isStale ? (
+          <AppText variant="heading" color="overlayTextSecondary" style={styles.unknown}>
+            Unknown
           </AppText>
-          <AppText variant="subheading" color="overlayTextSecondary">
-            {balance === 1 ? 'credit' : 'credits'}
-          </AppText>
-        </View>
+        ) : (
+          <View style={[styles.amountRow, isStale && styles.stale]}>
+            <AppText
+              variant="display"
+              color="overlayText"
+              maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+            >
+              {formatBalance(balance)}
+            </AppText>
+            <AppText variant="subheading" color="overlayTextSecondary">
+              {balance === 1 ? 'credit' : 'credits'}
+            </AppText>
+          </View>
+        )}
       </View>
       {children}
     </FilmBanner>
@@ -57,5 +63,6 @@ const styles = StyleSheet.create({
     alignItems: 'baseline',
     columnGap: SPACING.sm,
   },
+  unknown: {paddingVertical: SPACING.md},
   stale: {opacity: 0.7},
 });

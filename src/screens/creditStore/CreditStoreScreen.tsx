@@ -40,12 +40,13 @@ export function CreditStoreScreen({route}: StaticScreenProps<CreditStoreParams>)
     setSelectedPackId(packId);
   }
 
+  // One notice is all that fits in the footer of a small phone.
+  const [footerNotice, ...otherNotices] = checkout.notices;
   const footer = (
     <View style={styles.footer}>
-      {checkout.notices.map(notice => (
-        <Notice key={notice.title} {...notice} />
-      ))}
-      {checkout.notices.length === 0 && (
+      {footerNotice ? (
+        <Notice {...footerNotice} />
+      ) : (
         <AppText variant="caption" color="textSecondary" align="center">
           Pay once. No subscription. Credits never expire.
         </AppText>
@@ -57,6 +58,9 @@ export function CreditStoreScreen({route}: StaticScreenProps<CreditStoreParams>)
   return (
     <StackPage exitButton="close" footer={footer}>
       <StoreHeader subject={route.params} />
+      {otherNotices.map(notice => (
+        <Notice key={notice.title} {...notice} />
+      ))}
       {loadError ? (
         <ErrorState error={loadError}>
           {isOnline && <Button label="Retry" isBusy={isFetching} onPress={refetch} />}

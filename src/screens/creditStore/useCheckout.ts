@@ -21,7 +21,7 @@ export interface Checkout {
   canRetry: boolean;
   restorePurchases: () => void;
   isRestoring: boolean;
-  /** The unfinished purchases, and why the latest purchase or restore has added no credits. */
+  /** Why the latest purchase or restore has added no credits, and then the unfinished purchases. */
   notices: Toast[];
 }
 
@@ -85,6 +85,6 @@ export function useCheckout(): Checkout {
     canRetry: purchases.uncreditedPurchases.length > 0,
     restorePurchases: () => restoreMutation.mutate(),
     isRestoring: restoreMutation.isPending,
-    notices: outcomeNotice ? [...unfinishedNotices, outcomeNotice] : unfinishedNotices,
+    notices: outcomeNotice ? [outcomeNotice, ...unfinishedNotices] : unfinishedNotices,
   };
 }
