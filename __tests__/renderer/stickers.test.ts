@@ -1,8 +1,17 @@
 import {STICKER_IDS, type StickerId} from '../../src/catalog/stickers';
 import {createFrame} from '../../src/project/frameParams';
 import {createStickerParams} from '../support/edits';
-import {type Bitmap, BLUE, createBitmap, getPixel, type Pixel, WHITE} from '../support/pixels';
-import {renderScene} from '../support/scenes';
+import {
+  type Bitmap,
+  BLUE,
+  countGreenPixels,
+  createBitmap,
+  getPixel,
+  GREEN,
+  type Pixel,
+  WHITE,
+} from '../support/pixels';
+import {renderScene, type SceneOptions} from '../support/scenes';
 
 const EDGE_PX = 120;
 const photo = createBitmap({width: EDGE_PX, height: EDGE_PX}, () => BLUE);
@@ -98,5 +107,46 @@ describe('render order', () => {
     const heartOnly = await renderScene(photo, {stickers: [heart]});
 
     expect(getPixel(stacked, 60, 60)).toEqual(getPixel(heartOnly, 60, 60));
+  });
+});
+
+describe('a sticker on the photo', () => {
+  const photoWithFace = createBitmap({width: 160, height: 120}, (x, y) =>
+    Math.hypot(x - 56, y - 42) < 10 ? GREEN : BLUE,
+  );
+  const smiley = createStickerParams({stickerId: 'smiley', anchor: 'photo', x: 0.35, y: 0.35});
+
+  it.each<[string, SceneOptions]>([
+    ['a flip', {crop: {isFlipped: true}}],
+    ['a 1:1 crop', {crop: {ratio: '1:1', rect: {x: 0.25, y: 0, w: 0.75, h: 1}}}],
+    ['Slide Mount', {frame: createFrame('slide-mount')}],
+    ['the three copies of Booth Strip', {frame: createFrame('booth-strip')}],
+  ])('still covers a face after %s', async (_edit, options) => {
+    const uncovered = await renderScene(photoWithFace, options);
+
+    const covered = await renderScene(photoWithFace, {...options, stickers: [smiley]});
+
+    expect(countGreenPixels(uncovered)).toBeGreaterThan(200);
+    expect(countGreenPixels(covered)).toBe(0);
+  });
+
+  it.each([
+    ['overlaps the border while its centre shows', 0.34, true],
+    ['is clipped to the photo when its centre is cropped away', 0.36, false],
+  ])('%s', async (_title, cropLeft, expectedOverlap) => {
+    const options = {
+      crop: {rect: {x: cropLeft, y: 0, w: 0.6, h: 1}},
+      frame: createFrame('instant-film'),
+    };
+    const plain = await renderScene(photoWithFace, options);
+
+    const output = await renderScene(photoWithFace, {...options, stickers: [smiley]});
+
+    const hasChangedColumn = (x: number): boolean =>
+      getColumn(output, x).join() !== getColumn(plain, x).join();
+    expect({photo: hasChangedColumn(10), border: hasChangedColumn(2)}).toEqual({
+      photo: true,
+      border: expectedOverlap,
+    });
   });
 });

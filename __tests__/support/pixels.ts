@@ -88,3 +88,10 @@ export function computeMeanDifference(first: Bitmap, second: Bitmap): number {
   }
   return total / (first.width * first.height * 3);
 }
+
+export function countGreenPixels({pixels}: Bitmap): number {
+  return pixels.filter(
+    (red, index) =>
+      index % 4 === 0 && red < 60 && pixels[index + 1]! > 180 && pixels[index + 2]! < 60,
+  ).length;
+}

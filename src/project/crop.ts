@@ -69,9 +69,9 @@ export function containsCrop(region: Crop, crop: Crop, imageSize: Size): boolean
 }
 
 /** True when two crops of one image keep the same rect, whatever their orientation. */
-export function hasSameRect({rect: first}: Crop, {rect: second}: Crop): boolean {
+export function hasSameRect({rect: first}: Crop, {rect: second}: Crop, tolerance: number): boolean {
   return (['x', 'y', 'w', 'h'] as const).every(
-    key => Math.abs(first[key] - second[key]) < ROUNDING_TOLERANCE,
+    key => Math.abs(first[key] - second[key]) < tolerance,
   );
 }
 
@@ -81,7 +81,7 @@ export function isSameRegion(first: Crop, second: Crop): boolean {
     first.quarterTurnCount === second.quarterTurnCount &&
     first.straightenDegrees === second.straightenDegrees &&
     first.isFlipped === second.isFlipped &&
-    hasSameRect(first, second)
+    hasSameRect(first, second, ROUNDING_TOLERANCE)
   );
 }
 

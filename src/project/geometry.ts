@@ -61,3 +61,12 @@ export function rotateSize(size: Size, quarterTurnCount: number): Size {
   const {width, height} = size;
   return quarterTurnCount % 2 === 0 ? {width, height} : {width: height, height: width};
 }
+
+/** Returns 0 for a point inside `rect`. */
+export function computeDistanceToRect(point: Point, {x, y, width, height}: Rect): number {
+  'worklet';
+  return Math.hypot(
+    point.x - clamp(point.x, x, x + width),
+    point.y - clamp(point.y, y, y + height),
+  );
+}

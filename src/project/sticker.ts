@@ -1,5 +1,3 @@
-import {v7 as createUuid} from 'uuid';
-import type {StickerId} from '../catalog/stickers';
 import {clamp, type Point, type Rect, rotatePoint, type Size} from './geometry';
 import type {StickerParams} from './stickerParams';
 
@@ -7,31 +5,25 @@ export const MAX_STICKER_COUNT = 50;
 
 const MIN_SCALE = 0.2;
 const MAX_SCALE = 5;
-/** A sticker's edge at scale 1, as a fraction of the output's short edge. */
+/** A sticker's edge at scale 1, as a fraction of the short edge of its anchor. */
 const EDGE_FRACTION = 0.3;
 const CENTER_SNAP_DISTANCE = 0.018;
 const ANGLE_SNAP_DISTANCE_RADIANS = 0.07;
 const RIGHT_ANGLE_RADIANS = Math.PI / 2;
-/** Successive stickers start at these offsets from the centre, so that none hides the last. */
-const START_OFFSETS = [0, 0.08, -0.08, 0.16, -0.16];
 
-export function createSticker(stickerId: StickerId, existingCount: number): StickerParams {
-  const position = 0.5 + (START_OFFSETS[existingCount % START_OFFSETS.length] ?? 0);
-  return {
-    instanceId: createUuid(),
-    stickerId,
-    anchor: 'output',
-    x: position,
-    y: position,
-    scale: 1,
-    rotation: 0,
-  };
+/** Returns the edge of the sticker's square, in the units of `anchorSize`. */
+export function computeStickerEdge(
+  {scale}: Pick<StickerParams, 'scale'>,
+  anchorSize: Size,
+): number {
+  'worklet';
+  return scale * EDGE_FRACTION * Math.min(anchorSize.width, anchorSize.height);
 }
 
-/** Returns the edge of the sticker's square, in the units of `outputSize`. */
-export function computeStickerEdge(sticker: StickerParams, outputSize: Size): number {
+/** Returns the sticker's centre, in the units of `anchorSize`. */
+export function computeStickerCenter({x, y}: Point, anchorSize: Size): Point {
   'worklet';
-  return sticker.scale * EDGE_FRACTION * Math.min(outputSize.width, outputSize.height);
+  return {x: x * anchorSize.width, y: y * anchorSize.height};
 }
 
 function snapValue(value: number, target: number, maxDistance: number): number {
@@ -39,15 +31,18 @@ function snapValue(value: number, target: number, maxDistance: number): number {
   return Math.abs(value - target) <= maxDistance ? target : value;
 }
 
-/** Limits the position and the scale, and snaps to the centre lines and to right angles. */
-export function constrainSticker(sticker: StickerParams): StickerParams {
+/**
+ * Limits the position and the scale, and snaps to the centre lines and to right angles. A crop can
+ * take the scale past its limits, so `startScale`, the scale before the gesture, is always allowed.
+ */
+export function constrainSticker(sticker: StickerParams, startScale: number): StickerParams {
   'worklet';
   const rightAngle = Math.round(sticker.rotation / RIGHT_ANGLE_RADIANS) * RIGHT_ANGLE_RADIANS;
   return {
     ...sticker,
     x: snapValue(clamp(sticker.x, 0, 1), 0.5, CENTER_SNAP_DISTANCE),
     y: snapValue(clamp(sticker.y, 0, 1), 0.5, CENTER_SNAP_DISTANCE),
-    scale: clamp(sticker.scale, MIN_SCALE, MAX_SCALE),
+    scale: clamp(sticker.scale, Math.min(MIN_SCALE, startScale), Math.max(MAX_SCALE, startScale)),
     rotation: snapValue(sticker.rotation, rightAngle, ANGLE_SNAP_DISTANCE_RADIANS),
   };
 }
@@ -59,7 +54,7 @@ export function hasEnteredSnap(previous: StickerParams, next: StickerParams): bo
   return (
     (next.x === 0.5 && previous.x !== 0.5) ||
     (next.y === 0.5 && previous.y !== 0.5) ||
-    (isRightAngle && previous.rotation !== next.rotation)
+    (isRightAngle && Math.abs(previous.rotation - next.rotation) > 1e-9)
   );
 }
 
@@ -75,44 +70,16 @@ export function computeStickerRect(sticker: StickerParams, outputRect: Rect): Re
   };
 }
 
-/** Returns the vector from the sticker's centre to its own bottom right corner. */
-export function computeCornerOffset(sticker: StickerParams, outputSize: Size): Point {
-  'worklet';
-  const halfEdge = computeStickerEdge(sticker, outputSize) / 2;
-  return rotatePoint({x: halfEdge, y: halfEdge}, sticker.rotation);
-}
-
-/** Scales and rotates the sticker about its centre, so that its corner moves by `delta`. */
-export function dragStickerCorner(
+/** True when `point` is on the sticker's square, which counts as at least `minEdge` wide. */
+export function isPointOnSticker(
   sticker: StickerParams,
-  delta: Point,
-  outputSize: Size,
-): StickerParams {
-  'worklet';
-  const start = computeCornerOffset(sticker, outputSize);
-  const end = {x: start.x + delta.x, y: start.y + delta.y};
-  return {
-    ...sticker,
-    scale: (sticker.scale * Math.hypot(end.x, end.y)) / Math.hypot(start.x, start.y),
-    rotation: sticker.rotation + (Math.atan2(end.y, end.x) - Math.atan2(start.y, start.x)),
-  };
-}
-
-/** Returns the topmost sticker at `point`. A sticker counts as at least `minEdge` wide. */
-export function findStickerAt(
-  stickers: readonly StickerParams[],
   point: Point,
   outputSize: Size,
   minEdge: number,
-): StickerParams | undefined {
+): boolean {
   'worklet';
-  return [...stickers].reverse().find(sticker => {
-    const offset = {
-      x: point.x - sticker.x * outputSize.width,
-      y: point.y - sticker.y * outputSize.height,
-    };
-    const localPoint = rotatePoint(offset, -sticker.rotation);
-    const halfEdge = Math.max(computeStickerEdge(sticker, outputSize), minEdge) / 2;
-    return Math.abs(localPoint.x) <= halfEdge && Math.abs(localPoint.y) <= halfEdge;
-  });
+  const center = computeStickerCenter(sticker, outputSize);
+  const offset = rotatePoint({x: point.x - center.x, y: point.y - center.y}, -sticker.rotation);
+  const halfEdge = Math.max(computeStickerEdge(sticker, outputSize), minEdge) / 2;
+  return Math.abs(offset.x) <= halfEdge && Math.abs(offset.y) <= halfEdge;
 }

@@ -33,6 +33,6 @@ export function drawScene(canvas: SkCanvas, scene: Scene, scale: number): void {
   drawPhotoSlots(canvas, grainedScene, scene.frame.layout.slots, transform);
   drawEffects(canvas, grainedScene, transform);
   drawBorder(canvas, scene, transform);
-  drawStickers(canvas, scene, outputSize);
+  drawStickers(canvas, scene, outputSize, transform);
   canvas.restore();
 }

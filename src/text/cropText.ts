@@ -1,8 +1,12 @@
-import isEqual from 'fast-deep-equal';
-import {hasSameRect} from '../project/crop';
+import {computeRelativeCrop, hasSameRect, isSameRegion} from '../project/crop';
 import {flipCrop, rotateCrop, straightenCrop} from '../project/cropEditing';
 import {type Crop, NO_CROP} from '../project/cropParams';
 import type {Size} from '../project/geometry';
+import {computeScaledSourceSize} from '../project/photoTransform';
+import type {VisibleEdits} from '../project/visibleEdits';
+
+/** The rounded size of an AI result moves a crop by less than this fraction of the image. */
+const RECT_TOLERANCE = 0.002;
 
 /** "2.4°", "−0.5°" or "0°". */
 export function formatDegrees(degrees: number): string {
@@ -16,8 +20,8 @@ function describeRotation(quarterTurnCount: number): string {
 }
 
 /** Names the steps from `previous` to `next`, crops of one image: "Flip, straighten 2.4°". */
-export function describeCropChange(previous: Crop, next: Crop, imageSize: Size): string {
-  if (isEqual(next, NO_CROP) && !isEqual(previous, NO_CROP)) {
+function describeCropChange(previous: Crop, next: Crop, imageSize: Size): string {
+  if (next.ratio === 'free' && isSameRegion(next, NO_CROP)) {
     return 'Reset crop';
   }
   const names: string[] = [];
@@ -38,8 +42,19 @@ export function describeCropChange(previous: Crop, next: Crop, imageSize: Size):
     crop = straightenCrop(crop, next.straightenDegrees, imageSize);
   }
   // What the steps above do not explain is a change of the crop itself.
-  if (names.length === 0 || crop.ratio !== next.ratio || !hasSameRect(crop, next)) {
+  if (names.length === 0 || crop.ratio !== next.ratio || !hasSameRect(crop, next, RECT_TOLERANCE)) {
     names.push(next.ratio === 'free' ? 'crop' : `crop to ${next.ratio}`);
   }
   return names.join(', ').replace(/^./, letter => letter.toUpperCase());
+}
+
+/** Names `sourceCrop`, a crop of the source photo, by what the user changed on the base. */
+export function describeCropOp(sourceCrop: Crop, previousEdits: VisibleEdits): string {
+  const {base, crop} = previousEdits;
+  const sourceSize = computeScaledSourceSize(previousEdits);
+  return describeCropChange(
+    crop,
+    computeRelativeCrop(base.sourceRegion, sourceCrop, sourceSize),
+    base.size,
+  );
 }

@@ -9,6 +9,7 @@ import {hasMergedOps} from '../project/revert';
 import {getVisibleEdits, type VisibleEdits} from '../project/visibleEdits';
 import type {IconName} from '../theme/icons';
 import {getResultName} from './aiJobText';
+import {describeCropOp} from './cropText';
 import {formatAdjustment} from './formatting';
 import {describeFrameChange} from './frameText';
 
@@ -56,7 +57,7 @@ function describeOp(op: Op, previousEdits: VisibleEdits, result: AiResult | unde
     case 'sticker':
       return `${STICKER_VERBS[op.params.action]} ${STICKER_NAMES[op.params.stickerId]}`;
     case 'crop':
-      return op.params.ratio === 'free' ? 'Crop' : `Crop to ${op.params.ratio}`;
+      return describeCropOp(op.params, previousEdits);
   }
 }
 

@@ -158,6 +158,16 @@ describe('cropped-out content', () => {
     expect(await listUploadLevels()).toEqual([40, 160]);
   });
 
+  it('is in no pixel of a straightened upload', async () => {
+    // The corners of this crop are about 4 px from the other quadrants.
+    await cropBase({rect: {x: 0.05, y: 0.135, w: 0.4, h: 0.23}, straightenDegrees: 20});
+
+    await fixture.runJob();
+
+    expect(await decodeLastUpload()).toMatchObject({width: 51, height: 22});
+    expect(await listUploadLevels()).toEqual([40]);
+  });
+
   it('stays out when the crop precedes the aesthetic that is replaced', async () => {
     await cropBase({rect: LEFT_HALF});
     await fixture.runJob('movie-still');

@@ -50,7 +50,7 @@ function computePixelsPerUnit({width, height}: Size): number {
   );
 }
 
-function computeFrameLayout(borderId: BorderChoice, photoSize: Size): FrameLayout {
+export function computeFrameLayout(borderId: BorderChoice, photoSize: Size): FrameLayout {
   const pixelsPerUnit = computePixelsPerUnit(photoSize);
   return BORDER_DESIGNS[borderId].computeLayout({
     width: photoSize.width / pixelsPerUnit,

@@ -4,6 +4,7 @@ import {GestureDetector, useSimultaneousGestures} from 'react-native-gesture-han
 import {useDerivedValue, useSharedValue} from 'react-native-reanimated';
 import {Pulse} from '../../../components/Pulse';
 import type {Size} from '../../../project/geometry';
+import {createStickerLayout} from '../../../project/stickerLayout';
 import {computeZoomedRect, NO_ZOOM} from '../../../project/zoom';
 import type {EditSession} from '../useEditSession';
 import {CanvasLabel} from './CanvasLabel';
@@ -42,7 +43,11 @@ export function InteractiveScene({
   const outputRect = useDerivedValue(() => computeZoomedRect(unzoomedRect, zoom.get()));
   useEffect(() => zoom.set(NO_ZOOM), [zoom, unzoomedRect, isProcessing]);
 
-  const stickerTransform = useStickerTransform(session);
+  const stickerLayout = useMemo(
+    () => createStickerLayout(scenes.edited, scenes.edited.frame.layout),
+    [scenes.edited],
+  );
+  const stickerTransform = useStickerTransform(session, stickerLayout);
   const gesture = useSimultaneousGestures(
     useStickerGestures(session, stickerTransform, outputRect),
     useViewingGestures({
@@ -84,7 +89,11 @@ export function InteractiveScene({
               style={styles.gestureArea}
             />
           </GestureDetector>
-          <StickerAccessibilityTargets session={session} unzoomedRect={unzoomedRect} />
+          <StickerAccessibilityTargets
+            session={session}
+            layout={stickerLayout}
+            unzoomedRect={unzoomedRect}
+          />
           <CanvasLabel
             isComparing={isComparing}
             comparedName={scenes.comparedName}

@@ -3,6 +3,7 @@ import {StyleSheet, View} from 'react-native';
 import {STICKER_NAMES} from '../../../catalog/stickers';
 import type {Rect} from '../../../project/geometry';
 import {computeStickerRect, constrainSticker} from '../../../project/sticker';
+import {anchorSticker, listStickerCopies, type StickerLayout} from '../../../project/stickerLayout';
 import type {StickerParams} from '../../../project/stickerParams';
 import type {EditSession} from '../useEditSession';
 import {convertToPosition} from './canvasLayout';
@@ -25,25 +26,26 @@ const ACTIONS = [...Object.keys(TRANSFORM_BY_LABEL), 'Remove'].map(label => ({na
 
 interface StickerAccessibilityTargetsProps {
   session: EditSession;
+  layout: StickerLayout;
   unzoomedRect: Rect;
 }
 
 /** An invisible element over each sticker, whose actions replace the gestures for screen readers. */
 export function StickerAccessibilityTargets({
   session: {edits, commitEdit},
+  layout,
   unzoomedRect,
 }: StickerAccessibilityTargetsProps): ReactNode {
-  function performAction(sticker: StickerParams, label: string): void {
-    const transform = TRANSFORM_BY_LABEL[label];
-    commitEdit({
-      kind: 'sticker',
-      params: transform
-        ? {...constrainSticker({...sticker, ...transform(sticker)}), action: 'transform'}
-        : {...sticker, action: 'remove'},
-    });
+  function performAction(shown: StickerParams, label: string): void {
+    const changes = TRANSFORM_BY_LABEL[label]?.(shown);
+    const sticker = anchorSticker(constrainSticker({...shown, ...changes}, shown.scale), layout);
+    commitEdit({kind: 'sticker', params: {...sticker, action: changes ? 'transform' : 'remove'}});
   }
 
-  return edits.stickers.map(sticker => (
+  const firstCopies = edits.stickers.flatMap(sticker =>
+    listStickerCopies(sticker, layout).slice(0, 1),
+  );
+  return firstCopies.map(({sticker}) => (
     <View
       key={sticker.instanceId}
       accessible

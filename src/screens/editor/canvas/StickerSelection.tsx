@@ -9,16 +9,22 @@ import Animated, {
 } from 'react-native-reanimated';
 import {Icon} from '../../../components/Icon';
 import {PressableScale} from '../../../components/PressableScale';
-import {clamp, type Rect, type Size} from '../../../project/geometry';
-import {computeCornerOffset, computeStickerRect, dragStickerCorner} from '../../../project/sticker';
+import type {Point, Rect, Size} from '../../../project/geometry';
+import {computeStickerRect} from '../../../project/sticker';
+import {
+  computeHandleOffsets,
+  dragResizeHandle,
+  type HandleOffsets,
+} from '../../../project/stickerHandles';
 import type {StickerParams} from '../../../project/stickerParams';
 import {FIXED_COLORS} from '../../../theme/colors';
 import {RADIUS, SIZE} from '../../../theme/layout';
 import type {EditSession} from '../useEditSession';
-import {convertToPosition} from './canvasLayout';
 import type {StickerTransform} from './useStickerTransform';
 
 const HANDLE_SIZE = SIZE.touchTarget;
+/** Puts the corners of the outline under the knobs. */
+const OUTLINE_MARGIN = 14;
 
 interface StickerSelectionProps {
   session: EditSession;
@@ -26,6 +32,61 @@ interface StickerSelectionProps {
   outputRect: DerivedValue<Rect>;
   viewSize: Size;
   isHidden: DerivedValue<boolean>;
+}
+
+/** The selected sticker as the view shows it, in points. */
+interface SelectionLayout {
+  sticker: StickerParams;
+  center: Point;
+  outlineEdge: number;
+  handleOffsets: HandleOffsets;
+}
+
+function computeSelectionLayout(
+  sticker: StickerParams,
+  outputRect: Rect,
+  viewSize: Size,
+): SelectionLayout {
+  'worklet';
+  const {x, y, width} = computeStickerRect(sticker, outputRect);
+  return {
+    sticker,
+    center: {x: x + width / 2, y: y + width / 2},
+    outlineEdge: Math.max(width, HANDLE_SIZE) + 2 * OUTLINE_MARGIN,
+    handleOffsets: computeHandleOffsets(sticker, outputRect, viewSize, HANDLE_SIZE),
+  };
+}
+
+function computeHandleStyle(
+  selection: SelectionLayout | null,
+  handle: keyof HandleOffsets,
+): ViewStyle {
+  'worklet';
+  if (!selection) {
+    return {display: 'none'};
+  }
+  const {center, handleOffsets} = selection;
+  return {
+    display: 'flex',
+    left: center.x + handleOffsets[handle].x - HANDLE_SIZE / 2,
+    top: center.y + handleOffsets[handle].y - HANDLE_SIZE / 2,
+  };
+}
+
+function computeOutlineStyle(selection: SelectionLayout | null): ViewStyle {
+  'worklet';
+  if (!selection) {
+    return {display: 'none'};
+  }
+  const {sticker, center, outlineEdge} = selection;
+  return {
+    display: 'flex',
+    left: center.x - outlineEdge / 2,
+    top: center.y - outlineEdge / 2,
+    width: outlineEdge,
+    height: outlineEdge,
+    transform: [{rotate: `${sticker.rotation}rad`}],
+  };
 }
 
 /** The outline of the selected sticker, its remove handle, and its resize-and-rotate handle. */
@@ -37,70 +98,41 @@ export function StickerSelection({
   isHidden,
 }: StickerSelectionProps): ReactNode {
   const {selectedSticker, beginTransform, updateTransform, endTransform} = transform;
-  const stickerAtDragStart = useSharedValue<StickerParams | undefined>(undefined);
+  const selection = useDerivedValue(() => {
+    const sticker = selectedSticker.get();
+    return sticker && !isHidden.get()
+      ? computeSelectionLayout(sticker, outputRect.get(), viewSize)
+      : null;
+  });
+  const outlineStyle = useAnimatedStyle(() => computeOutlineStyle(selection.get()));
+  const removeHandleStyle = useAnimatedStyle(() => computeHandleStyle(selection.get(), 'remove'));
+  const cornerHandleStyle = useAnimatedStyle(() => computeHandleStyle(selection.get(), 'resize'));
 
+  const startSelection = useSharedValue<SelectionLayout | null>(null);
   const cornerDrag = usePanGesture({
     minDistance: 0,
     onBegin: () => {
-      const sticker = selectedSticker.get();
-      stickerAtDragStart.set(sticker);
-      if (sticker) {
-        beginTransform(sticker);
+      const start = selection.get();
+      startSelection.set(start);
+      if (start) {
+        beginTransform(start.sticker);
       }
     },
     onUpdate: ({translationX, translationY}) => {
-      const sticker = stickerAtDragStart.get();
-      if (sticker) {
+      const start = startSelection.get();
+      if (start) {
+        const delta = {x: translationX, y: translationY};
         updateTransform(
-          dragStickerCorner(sticker, {x: translationX, y: translationY}, outputRect.get()),
+          dragResizeHandle(start.sticker, start.handleOffsets.resize, delta, outputRect.get()),
         );
       }
     },
     onFinalize: () => endTransform(),
   });
 
-  /** `direction` is 1 for the bottom right corner and -1 for the top left. A handle stays in view. */
-  const computeHandleStyle = (
-    sticker: StickerParams | undefined,
-    rect: Rect,
-    direction: number,
-  ): ViewStyle => {
-    'worklet';
-    if (!sticker) {
-      return {display: 'none'};
-    }
-    const corner = computeCornerOffset(sticker, rect);
-    const x = rect.x + sticker.x * rect.width + direction * corner.x - HANDLE_SIZE / 2;
-    const y = rect.y + sticker.y * rect.height + direction * corner.y - HANDLE_SIZE / 2;
-    return {
-      display: 'flex',
-      left: clamp(x, 0, viewSize.width - HANDLE_SIZE),
-      top: clamp(y, 0, viewSize.height - HANDLE_SIZE),
-    };
-  };
-  const visibleSticker = useDerivedValue(() =>
-    isHidden.get() ? undefined : selectedSticker.get(),
-  );
-  const removeHandleStyle = useAnimatedStyle(() =>
-    computeHandleStyle(visibleSticker.get(), outputRect.get(), -1),
-  );
-  const cornerHandleStyle = useAnimatedStyle(() =>
-    computeHandleStyle(visibleSticker.get(), outputRect.get(), 1),
-  );
-  const outlineStyle = useAnimatedStyle((): ViewStyle => {
-    const sticker = visibleSticker.get();
-    if (!sticker) {
-      return {display: 'none'};
-    }
-    return {
-      ...convertToPosition(computeStickerRect(sticker, outputRect.get())),
-      display: 'flex',
-      transform: [{rotate: `${sticker.rotation}rad`}],
-    };
-  });
-
   function removeSticker(): void {
-    const sticker = selectedSticker.get();
+    const instanceId = session.selectedStickerId.get();
+    const sticker = session.edits.stickers.find(other => other.instanceId === instanceId);
     if (sticker) {
       session.commitEdit({kind: 'sticker', params: {...sticker, action: 'remove'}});
     }

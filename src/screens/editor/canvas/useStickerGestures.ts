@@ -8,7 +8,7 @@ import {
 } from 'react-native-gesture-handler';
 import type {DerivedValue} from 'react-native-reanimated';
 import type {Point, Rect} from '../../../project/geometry';
-import {findStickerAt} from '../../../project/sticker';
+import {findStickerAt} from '../../../project/stickerLayout';
 import type {StickerParams} from '../../../project/stickerParams';
 import {SIZE} from '../../../theme/layout';
 import type {EditSession} from '../useEditSession';
@@ -21,6 +21,7 @@ const TOUCH_SLOP = 4;
 export function useStickerGestures(
   {liveEdits, selectedStickerId}: EditSession,
   {
+    layout,
     selectedSticker,
     draggedSticker,
     beginTransform,
@@ -32,8 +33,9 @@ export function useStickerGestures(
   const findTouchedSticker = ({x, y}: Point): StickerParams | undefined => {
     'worklet';
     const rect = outputRect.get();
-    const point = {x: x - rect.x, y: y - rect.y};
-    return findStickerAt(liveEdits.get().stickers, point, rect, SIZE.touchTarget);
+    const unitsPerPoint = layout.outputSize.width / rect.width;
+    const point = {x: (x - rect.x) * unitsPerPoint, y: (y - rect.y) * unitsPerPoint};
+    return findStickerAt(liveEdits.get().stickers, layout, point, SIZE.touchTarget * unitsPerPoint);
   };
 
   // Two fingers rarely fit on a small sticker, so they act on the selected one from anywhere.

@@ -2,8 +2,10 @@ import type {ReactNode} from 'react';
 import {STICKER_IDS, STICKER_NAMES, type StickerId} from '../../../catalog/stickers';
 import {Tile} from '../../../components/Tile';
 import {TileStrip} from '../../../components/TileStrip';
-import {createSticker, MAX_STICKER_COUNT} from '../../../project/sticker';
+import {createSticker} from '../../../project/createSticker';
+import {MAX_STICKER_COUNT} from '../../../project/sticker';
 import {useAppContext} from '../../../providers/AppContextProvider';
+import {computeStickerLayout} from '../../../renderer/stickers/computeStickerLayout';
 import {showToast} from '../../../workflows/toasts';
 import type {EditSession} from '../useEditSession';
 import {TileImage} from './TileImage';
@@ -28,7 +30,7 @@ export function StickerPanel({
       });
       return;
     }
-    const sticker = createSticker(stickerId, edits.stickers.length);
+    const sticker = createSticker(stickerId, edits.stickers, computeStickerLayout(edits));
     commitEdit({kind: 'sticker', params: {...sticker, action: 'add'}});
     selectedStickerId.set(sticker.instanceId);
   }
