@@ -8,6 +8,7 @@ import {dragFinger, getPointIn, performTouchGesture} from './support/touch';
 
 /** A square photo's edge on the canvas of a 390 pt screen. */
 const PHOTO_EDGE = 366;
+const STICKER_EDGE = 0.3 * PHOTO_EDGE;
 
 /** `x`, `y` and `size` are fractions of the image's edge. */
 interface HeartGeometry {
@@ -42,6 +43,10 @@ async function measureHeart(image: Buffer): Promise<HeartGeometry> {
   };
 }
 
+function getHeartCenter(app: AppDriver): Promise<Point> {
+  return getPointIn(app.root.getByRole('img', {name: 'Heart sticker'}));
+}
+
 async function measureHeartOnCanvas(app: AppDriver): Promise<HeartGeometry> {
   const {x, y} = await getPointIn(app.getCanvas());
   const clip = {
@@ -55,9 +60,10 @@ async function measureHeartOnCanvas(app: AppDriver): Promise<HeartGeometry> {
   return measureHeart(await takeStableScreenshot(app.page, clip));
 }
 
-test.beforeEach(async ({app, editor}) => {
+test.beforeEach(async ({app, editor, page}) => {
   await app.openEditor(await createPlainPhoto(1000, 1000, 'navy'));
   await editor.applyFreeEdit('Stickers', 'Heart');
+  await dragFinger(page, await getHeartCenter(app), await getPointIn(app.getCanvas()));
   await expect(app.getButton('Remove sticker')).toBeVisible();
 });
 
@@ -93,11 +99,11 @@ test('acceptance 12: the saved image has the sticker where two fingers left it',
 });
 
 test('the corner handle resizes and rotates with one finger', async ({app, page}) => {
-  const center = await getPointIn(app.getCanvas());
+  const center = await getHeartCenter(app);
   const corner = await getPointIn(app.root.getByTestId('sticker-corner-handle'));
-  const cornerOffset = corner.x - center.x;
+  const doubledOffset = corner.x - center.x + STICKER_EDGE / 2;
 
-  await dragFinger(page, corner, {x: center.x - 2 * cornerOffset, y: center.y + 2 * cornerOffset});
+  await dragFinger(page, corner, {x: center.x - doubledOffset, y: center.y + doubledOffset});
 
   const transformed = await measureHeartOnCanvas(app);
   await app.tapButton('Undo');
@@ -114,4 +120,21 @@ test('the remove handle removes only the selected sticker', async ({app}) => {
   await expect(app.root.getByRole('img', {name: / sticker$/})).toHaveAccessibleName(
     'Heart sticker',
   );
+});
+
+test('the smallest sticker moves when its centre is dragged', async ({app, page}) => {
+  const center = await getHeartCenter(app);
+  await dragFinger(page, await getPointIn(app.root.getByTestId('sticker-corner-handle')), {
+    x: center.x + 20,
+    y: center.y + 20,
+  });
+  const initial = await measureHeartOnCanvas(app);
+  await page.touchscreen.tap(center.x, center.y);
+  await expect(app.getButton('Remove sticker')).toBeVisible();
+
+  await dragFinger(page, center, {x: center.x + 100, y: center.y});
+
+  const moved = await measureHeartOnCanvas(app);
+  expect(moved.x - initial.x).toBeGreaterThan(0.2);
+  expect(moved.size).toBeCloseTo(initial.size, 2);
 });

@@ -38,13 +38,11 @@ test('Stickers, the Saved sheet and the before-and-after card', async ({app, edi
   await app.tapButton('Golden Hour');
   await editor.applyFreeEdit('Frames', 'Instant Film');
   await editor.applyFreeEdit('Stickers', 'Sparkles');
-  const canvas = app.getCanvas();
-  await dragFinger(page, await getPointIn(canvas), await getPointIn(canvas, 0.8, 0.2));
   await app.tapButton('Heart');
   await dragFinger(
     page,
-    await getPointIn(canvas, 0.58, 0.58),
-    await getPointIn(canvas, 0.24, 0.76),
+    await getPointIn(app.root.getByRole('img', {name: 'Heart sticker'})),
+    await getPointIn(app.getCanvas(), 0.3, 0.7),
   );
   await captureScreen(app, 'editor-stickers');
   await app.tapAndReceiveImage('Save');

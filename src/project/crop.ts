@@ -9,7 +9,7 @@ import {
   roundOffError,
 } from './cropBox';
 import {type Crop, MAX_STRAIGHTEN_DEGREES, NO_CROP} from './cropParams';
-import {clamp, type Rect, rotateSize, scaleSize, type Size} from './geometry';
+import {clamp, fitRect, type Rect, rotateSize, scaleSize, type Size} from './geometry';
 import {invertMatrix, transformPoint} from './matrix';
 
 /** Far below one pixel of the largest photo, and far above floating-point error. */
@@ -105,11 +105,25 @@ function roundToRatio(size: Size, aspectRatio: number | null): Size {
     : {width: Math.round(height * aspectRatio), height};
 }
 
+/** Shortens the long edge when the short edge exceeds `maxSize`, as an AI result's rounding can cause. */
+function limitSizeAtRatio(size: Size, maxSize: Size, aspectRatio: number | null): Size {
+  'worklet';
+  const fits = size.width <= maxSize.width && size.height <= maxSize.height;
+  return fits || aspectRatio === null
+    ? size
+    : scaleSize(fitRect({width: aspectRatio, height: 1}, maxSize), 1);
+}
+
 /** Returns the whole pixels that `crop`, which is not straightened, keeps of an upright image. */
 export function computePixelRect(crop: Crop, imageSize: Size): Rect {
   'worklet';
   const {rect, quarterTurnCount} = crop;
-  const outputSize = roundToRatio(convertToBox(crop, imageSize).size, ASPECT_RATIOS[crop.ratio]);
+  const aspectRatio = ASPECT_RATIOS[crop.ratio];
+  const outputSize = limitSizeAtRatio(
+    roundToRatio(convertToBox(crop, imageSize).size, aspectRatio),
+    rotateSize(imageSize, quarterTurnCount),
+    aspectRatio,
+  );
   const uprightSize = rotateSize(outputSize, quarterTurnCount);
   const width = clamp(uprightSize.width, 1, imageSize.width);
   const height = clamp(uprightSize.height, 1, imageSize.height);

@@ -8,25 +8,33 @@ export interface HandleOffsets {
   resize: Point;
 }
 
-const TOP_LEFT = {x: -1, y: -1};
-const TOP_RIGHT = {x: 1, y: -1};
-const BOTTOM_LEFT = {x: -1, y: 1};
-const BOTTOM_RIGHT = {x: 1, y: 1};
-const REMOVE_CORNERS = [TOP_LEFT, TOP_RIGHT, BOTTOM_LEFT, BOTTOM_RIGHT];
-const RESIZE_CORNERS = [BOTTOM_RIGHT, BOTTOM_LEFT, TOP_RIGHT, TOP_LEFT];
+/** The resize handle prefers the first, bottom right. The remove handle tries their opposites. */
+const CORNERS = [
+  {x: 1, y: 1},
+  {x: -1, y: 1},
+  {x: 1, y: -1},
+  {x: -1, y: -1},
+];
 
 function computeMaxCoordinate({x, y}: Point): number {
   'worklet';
   return Math.max(Math.abs(x), Math.abs(y));
 }
 
+/** Returns the width of the upright square around a square of `edge` at `rotation`. */
+function computeBoundingEdge(edge: number, rotation: number): number {
+  'worklet';
+  return edge * (Math.abs(Math.cos(rotation)) + Math.abs(Math.sin(rotation)));
+}
+
 /** Returns how deep a square of `handleEdge` at `offset` reaches into a rotated square of `edge`. */
 function computeOverlap(offset: Point, handleEdge: number, edge: number, rotation: number): number {
   'worklet';
-  const spread = Math.abs(Math.cos(rotation)) + Math.abs(Math.sin(rotation));
-  const viewOverlap = (handleEdge + edge * spread) / 2 - computeMaxCoordinate(offset);
+  const viewOverlap =
+    (handleEdge + computeBoundingEdge(edge, rotation)) / 2 - computeMaxCoordinate(offset);
   const stickerOverlap =
-    (handleEdge * spread + edge) / 2 - computeMaxCoordinate(rotatePoint(offset, -rotation));
+    (computeBoundingEdge(handleEdge, rotation) + edge) / 2 -
+    computeMaxCoordinate(rotatePoint(offset, -rotation));
   return Math.max(Math.round(Math.min(viewOverlap, stickerOverlap)), 0);
 }
 
@@ -41,31 +49,35 @@ export function computeHandleOffsets(
   handleEdge: number,
 ): HandleOffsets {
   'worklet';
+  const {rotation} = sticker;
   const {x, y, width} = computeStickerRect(sticker, outputRect);
   const center = {x: x + width / 2, y: y + width / 2};
   const edge = Math.max(width, handleEdge);
-  const distance = (edge + handleEdge) / 2;
   const margin = handleEdge / 2;
 
-  const computeOffset = (corner: Point): Point => {
-    const offset = rotatePoint({x: corner.x * distance, y: corner.y * distance}, sticker.rotation);
-    return {
-      x: clamp(center.x + offset.x, margin, viewSize.width - margin) - center.x,
-      y: clamp(center.y + offset.y, margin, viewSize.height - margin) - center.y,
-    };
-  };
-  const computeCornerOverlap = (corner: Point): number =>
-    computeOverlap(computeOffset(corner), handleEdge, edge, sticker.rotation);
-  const selectCorner = (corners: Point[]): Point =>
-    corners.reduce((best, corner) =>
-      computeCornerOverlap(corner) < computeCornerOverlap(best) ? corner : best,
-    );
+  const listCornerOffsets = (distance: number, radians: number): Point[] =>
+    CORNERS.map(corner => {
+      const offset = rotatePoint({x: corner.x * distance, y: corner.y * distance}, radians);
+      return {
+        x: clamp(center.x + offset.x, margin, viewSize.width - margin) - center.x,
+        y: clamp(center.y + offset.y, margin, viewSize.height - margin) - center.y,
+      };
+    });
+  // In a corner of the view, only the corners of the sticker's upright bounds leave room for both.
+  const listOffsets = (sign: number): Point[] => [
+    ...listCornerOffsets(sign * (edge / 2 + margin), rotation),
+    ...listCornerOffsets(sign * (computeBoundingEdge(edge, rotation) / 2 + handleEdge), 0),
+  ];
 
-  const resizeCorner = selectCorner(RESIZE_CORNERS);
-  const removeCorner = selectCorner(
-    REMOVE_CORNERS.filter(corner => corner.x !== resizeCorner.x || corner.y !== resizeCorner.y),
+  const removeOffsets = listOffsets(-1);
+  const pairs = listOffsets(1).flatMap(resize => removeOffsets.map(remove => ({remove, resize})));
+  const overlaps = pairs.map(
+    ({remove, resize}) =>
+      computeOverlap(remove, handleEdge, edge, rotation) +
+      computeOverlap(resize, handleEdge, edge, rotation) +
+      computeOverlap({x: remove.x - resize.x, y: remove.y - resize.y}, handleEdge, handleEdge, 0),
   );
-  return {remove: computeOffset(removeCorner), resize: computeOffset(resizeCorner)};
+  return pairs[overlaps.indexOf(Math.min(...overlaps))]!;
 }
 
 /** Scales and rotates the sticker about its centre, so that the handle at `offset` moves by `delta`. */
