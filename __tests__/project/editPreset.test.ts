@@ -74,6 +74,21 @@ it("copies the removal of Summer Instant's border", () => {
   expect(getEditState(project).frame.borderId).toBe('none');
 });
 
+it('queues the aesthetic', () => {
+  expect(duplicateEdits({aestheticId: 'movie-still'}).queuedEdit).toEqual({
+    editId: 'movie-still',
+    variantId: null,
+  });
+});
+
+it('appends to the ops of an edited project, and replaces its sliders', () => {
+  const preset = createPreset({filter: SEPIA});
+
+  const project = applyEditPreset(duplicateEdits({adjust: WARM}), {preset, name: null});
+
+  expect(project.ops.map(op => op.params)).toEqual([WARM, SEPIA, NO_ADJUST]);
+});
+
 it.each<[TestEdits, string | null]>([
   [{aestheticId: 'movie-still', filter: SEPIA, frame: createFrame('vhs')}, 'Movie Still'],
   [{filter: SEPIA, frame: createFrame('vhs')}, 'Sepia'],

@@ -7,9 +7,12 @@ import {grantAiConsent} from '../../src/workflows/consent';
 import {markProjectSaved} from '../../src/workflows/projects/saveProject';
 import {createWarmthEdit, SEPIA_EDIT} from '../support/edits';
 import {FakeJobApi} from '../support/FakeJobApi';
+import {dropRequests} from '../support/faults';
 import {createSourcePhotos} from '../support/photoFiles';
 import {pressAndWaitForText, renderPrintsTab} from '../support/printsTab';
-import {createTestContext, type TestContext} from '../support/testContext';
+import {pressButton, selectTab} from '../support/renderApp';
+import {DOWNLOAD_ROUTE} from '../support/routes';
+import {createTestContext, readStoredIndex, type TestContext} from '../support/testContext';
 import {createSavedProject} from '../support/testProjects';
 
 const DUPLICATE_BUTTONS = [/^Actions for /, 'Duplicate look to other photos'];
@@ -63,13 +66,30 @@ describe('without an aesthetic', () => {
     await waitFor(() => expect(context.services.fileStorage.fileByPath.size).toBe(2));
   });
 
-  it('shares all photos in one share sheet', async () => {
+  it('shares the source and all photos in one share sheet', async () => {
     const {shareImages} = context.services.shareSheet;
     await openReview(2);
 
-    await pressAndWaitForText(['Apply to 2 photos · Free', 'Share all'], '2 of 2 done');
+    await pressAndWaitForText(
+      ['Apply to 2 photos · Free', 'Share all', 'Share 3 photos'],
+      '2 of 2 done',
+    );
 
-    await waitFor(() => expect(shareImages.mock.calls.map(([uris]) => uris.length)).toEqual([2]));
+    await waitFor(() => expect(shareImages.mock.calls.map(([uris]) => uris.length)).toEqual([3]));
+  });
+
+  it('offers Save all again after a saved photo is edited', async () => {
+    await openReview(1);
+    await pressAndWaitForText(
+      ['Apply to 1 photo · Free', 'Save all'],
+      '2 photos saved to your gallery',
+    );
+
+    await pressButton('Photo 1: Done');
+    await selectTab('Finish');
+    await pressAndWaitForText(['Vintage', 'Back'], 'Unsaved');
+
+    expect(screen.getByRole('button', {name: 'Save all'})).toBeOnTheScreen();
   });
 
   it('writes only the remaining photos when Save all is repeated after a failure', async () => {
@@ -81,9 +101,9 @@ describe('without an aesthetic', () => {
     await pressAndWaitForText(['Apply to 2 photos · Free', 'Save all'], 'Your storage is full');
     saveImage.mockClear();
 
-    await pressAndWaitForText(['Save all'], '2 photos saved to your gallery');
+    await pressAndWaitForText(['Save all'], '3 photos saved to your gallery');
 
-    expect(saveImage).toHaveBeenCalledTimes(1);
+    expect(saveImage).toHaveBeenCalledTimes(2);
   });
 });
 
@@ -124,14 +144,74 @@ describe('with an aesthetic and 4 credits', () => {
     expect(screen.getByText('1 photo ready for this look')).toBeOnTheScreen();
   });
 
-  it('retries a failed photo from its tile', async () => {
+  it('retries a failed photo for the price on its button', async () => {
     jobApi.queueOutcomes('error');
     await openReview(1);
     await pressAndWaitForText(['Apply to 1 photo · 2 credits'], "Photo 1: That edit didn't work");
 
-    await pressAndWaitForText(['Photo 1: Retry'], '1 of 1 done');
+    await pressAndWaitForText(['Retry 1 photo · 2 credits'], '1 of 1 done');
 
     expect(context.services.server.balance).toBe(2);
+  });
+
+  it("spends nothing on a tap on a failed photo's tile", async () => {
+    jobApi.queueOutcomes('error');
+    await openReview(1);
+
+    await pressAndWaitForText(
+      ['Apply to 1 photo · 2 credits', 'Photo 1: Failed'],
+      "That edit didn't work",
+    );
+
+    expect(context.services.server.balance).toBe(4);
+  });
+
+  it('labels a refused photo and a failed one differently', async () => {
+    jobApi.queueOutcomes('refused', 'error');
+    await openReview(2);
+
+    await pressAndWaitForText(['Apply to 2 photos · 4 credits'], 'No prints were made');
+
+    expect(screen.getByRole('button', {name: /^Photo \d: Refused$/})).toBeOnTheScreen();
+    expect(screen.getByRole('button', {name: /^Photo \d: Failed$/})).toBeOnTheScreen();
+  });
+
+  it('prices a retry as free when only the downloads failed', async () => {
+    dropRequests(context.services.server, DOWNLOAD_ROUTE);
+    await openReview(2);
+
+    await pressAndWaitForText(['Apply to 2 photos · 4 credits'], 'No prints were made');
+
+    expect(screen.getByRole('button', {name: 'Retry 2 photos · Free'})).toBeOnTheScreen();
+  });
+
+  describe('and a failed photo', () => {
+    beforeEach(async () => {
+      jobApi.queueOutcomes('error');
+      await openReview(1);
+      await pressAndWaitForText(['Apply to 1 photo · 2 credits'], 'No prints were made');
+    });
+
+    it('keeps the photo when the user declines to close the batch', async () => {
+      await pressAndWaitForText(['Close', 'Keep this set'], 'No prints were made');
+
+      expect((await readStoredIndex(context)).draftIds).toHaveLength(1);
+    });
+
+    it('deletes the photo when the user confirms', async () => {
+      await pressAndWaitForText(['Close', 'Close set'], '1 print');
+
+      await waitFor(async () => expect((await readStoredIndex(context)).draftIds).toEqual([]));
+    });
+
+    it('asks before another batch replaces it', async () => {
+      await screen.unmountAsync();
+      await renderPrintsTab(context.services);
+
+      await pressAndWaitForText(DUPLICATE_BUTTONS, 'Close this set and start another?');
+
+      expect(context.services.photoPicker.pickPhotos).toHaveBeenCalledTimes(1);
+    });
   });
 
   it('counts the prints of a partly successful batch', async () => {
@@ -140,7 +220,7 @@ describe('with an aesthetic and 4 credits', () => {
 
     await pressAndWaitForText(['Apply to 2 photos · 4 credits'], '1 print is ready');
 
-    expect(screen.getByRole('button', {name: 'Save photo'})).toBeOnTheScreen();
+    expect(screen.getByText("1 of 2 photos wasn't edited")).toBeOnTheScreen();
   });
 
   it('leads back to the running batch instead of starting another', async () => {

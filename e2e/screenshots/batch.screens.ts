@@ -27,6 +27,9 @@ test('Batch with an aesthetic', async ({app, context, page, server}) => {
   await prints.createBatch('35mm Golden Hour', await createSamplePhotos());
   await waitForThumbnails(app, 6);
   await captureScreen(app, 'batch-review');
+  await app.tapButton('Photo 4: Reframe');
+  await captureScreen(app, 'batch-reframe');
+  await app.tapButton('Cancel');
 
   await server.queueModelOutcomes('success', 'error', 'hang', 'hang', 'hang');
   await app.tapButton(/^Apply to /);
@@ -44,17 +47,27 @@ test('Batch with an aesthetic', async ({app, context, page, server}) => {
   }
 
   await app.tapButton('Cancel the rest');
-  await expect(app.getButton('Save photo')).toBeVisible();
+  await expect(app.getButton('Save all')).toBeVisible();
   await captureScreen(app, 'batch-cancelled');
+  await app.tapButton(/^Photo \d: Failed$/);
+  await captureScreen(app, 'batch-failed-photo');
+  await app.tapButton('Remove from the set');
+  await app.tapButton('Done');
+  await captureScreen(app, 'batch-close');
 });
 
 test('Batch in which every photo fails', async ({app, page, server}) => {
-  await page.setViewportSize(OTHER_VIEWPORTS[0]!);
+  await page.setViewportSize({width: 320, height: 568});
   const prints = new PrintsDriver(app);
   await prints.seedProjects({photoName: 'street', edits: {aestheticId: '35mm-golden-hour'}});
   await prints.buyCredits();
   await prints.createBatch('35mm Golden Hour', (await createSamplePhotos()).slice(0, 2));
-  await server.queueModelOutcomes('error', 'error');
+  await server.queueModelOutcomes('refused', 'error');
+  await waitForThumbnails(app, 2);
+  await captureScreen(app, 'batch-review');
+  await app.tapButton('Photo 1: Reframe');
+  await captureScreen(app, 'batch-reframe');
+  await app.tapButton('Done');
   await app.tapButton(/^Apply to /);
   await app.tapButton('Allow');
   await expect(app.getText('No prints were made')).toBeVisible();
@@ -76,11 +89,14 @@ test('Free batch', async ({app, page}) => {
   ]);
   await waitForThumbnails(app, 5);
   await captureScreen(app, 'batch-review-free');
+  await app.root.getByRole('switch', {name: 'Even out light'}).click();
+  await expect(app.root.getByRole('switch', {name: 'Even out light'})).toBeChecked();
+  await captureScreen(app, 'batch-even-light');
   await app.tapButton(/^Apply to /);
   await expect(app.getButton('Save all')).toBeVisible();
   await captureScreen(app, 'batch-finished');
   await page.emulateMedia({colorScheme: 'dark'});
   await app.tapButton('Save all');
-  await expect(app.getText('5 photos saved to your gallery')).toBeVisible();
+  await expect(app.getText('6 photos saved to your gallery')).toBeVisible();
   await captureScreen(app, 'batch-saved-dark');
 });

@@ -2,7 +2,7 @@ import {AESTHETICS} from '../catalog/aesthetics';
 import type {AestheticId} from '../catalog/aiEditIds';
 import {FILTERS} from '../catalog/filters';
 import {FRAME_NAMES} from '../catalog/frames';
-import {ADJUST_KEYS, getDefaultGrain} from '../project/colorParams';
+import {ADJUST_KEYS} from '../project/colorParams';
 import type {EditPreset} from '../project/editPreset';
 import {listFrameIds} from '../project/frameParams';
 import {MAX_PRESET_NAME_LENGTH, MAX_SAVED_PRESET_COUNT} from '../project/presetName';
@@ -43,8 +43,7 @@ export function listPresetParts({
   return [
     aestheticId !== null && AESTHETICS[aestheticId].name,
     filter.filterId !== 'none' && FILTERS[filter.filterId].name,
-    filter.grain !== getDefaultGrain(filter.filterId) &&
-      (filter.grain === 0 ? 'No grain' : `Grain ${filter.grain}`),
+    filter.isGrainCustom && `Grain ${filter.grain}`,
     ...ADJUST_KEYS.map(key => adjust[key] !== 0 && formatAdjustment(key, adjust[key])),
     ...listFrameIds(frame).map(frameId => FRAME_NAMES[frameId]),
     cropRatio !== 'free' && `${cropRatio} crop`,

@@ -1,11 +1,14 @@
+import {isBatchProject} from '../../../src/store/batchStore';
 import {resumePendingJobs} from '../../../src/workflows/aiJobs/resumeAiJobs';
-import {closeBatch} from '../../../src/workflows/batch/closeBatch';
+import {closeBatch, removeBatchItems} from '../../../src/workflows/batch/closeBatch';
+import {createBatchFromDrafts} from '../../../src/workflows/batch/createBatch';
 import {resumeBatch} from '../../../src/workflows/batch/resumeBatch';
 import {cancelBatch} from '../../../src/workflows/batch/runBatch';
+import {importPhoto} from '../../../src/workflows/projects/importPhoto';
 import {dropRequests, installFakeClock, setStorageFull} from '../../support/faults';
 import {createSourcePhotos} from '../../support/photoFiles';
 import {CANCEL_ROUTE, DOWNLOAD_ROUTE} from '../../support/routes';
-import {BatchFixture, waitUntil} from './BatchFixture';
+import {BatchFixture, FREE_PRESET, waitUntil} from './BatchFixture';
 
 let fixture: BatchFixture;
 
@@ -73,4 +76,37 @@ it('deletes a cancelled project once its cancellation has reached the server', a
   await relaunchAndSettleJobs();
 
   expect(fixture.getTotals()).toEqual({balance: 20, savedCount: 0, draftCount: 0});
+});
+
+describe('with camera captures', () => {
+  let draftIds: string[];
+
+  beforeEach(async () => {
+    const {context} = fixture;
+    const photos = await createSourcePhotos(context.services, 2);
+    const drafts = await Promise.all(photos.map(photo => importPhoto(context, photo, 'camera')));
+    draftIds = drafts.map(draft => draft.id);
+    await createBatchFromDrafts(
+      context,
+      {preset: FREE_PRESET, name: null, sourceProjectId: null},
+      draftIds,
+    );
+  });
+
+  function listVisibleDraftIds(): string[] {
+    const {batches, projects} = fixture.context.stores;
+    return projects.index.getState().draftIds.filter(id => !isBatchProject(batches.getState(), id));
+  }
+
+  it('keeps each as a draft when the batch is closed', async () => {
+    await closeBatch(fixture.context);
+
+    expect(listVisibleDraftIds()).toHaveLength(2);
+  });
+
+  it('keeps a removed one as a draft', async () => {
+    await removeBatchItems(fixture.context, [draftIds[0]!]);
+
+    expect(listVisibleDraftIds()).toEqual([draftIds[0]]);
+  });
 });

@@ -1,10 +1,13 @@
 import {onlineManager} from '@tanstack/react-query';
+import {NO_CROP} from '../../../src/project/cropParams';
 import {endInvalidSession} from '../../../src/workflows/account/endInvalidSession';
 import {signOut} from '../../../src/workflows/account/signOut';
 import {getBatch} from '../../../src/workflows/batch/batchState';
+import {reframeItem} from '../../../src/workflows/batch/matchExposure';
 import {cancelBatch, runBatch} from '../../../src/workflows/batch/runBatch';
 import {recoverItem} from '../../../src/workflows/batch/runItem';
 import {withdrawAiConsent} from '../../../src/workflows/consent';
+import {LEFT_HALF} from '../../support/edits';
 import {createErrorResponse} from '../../support/FakeServer';
 import {dropRequests, installFakeClock, setStorageFull} from '../../support/faults';
 import {createSourcePhoto, createSourcePhotos} from '../../support/photoFiles';
@@ -66,6 +69,19 @@ it('uploads the centred crop without the filter', async () => {
   const upload = await decodeBitmap(fixture.jobApi.uploads[0]!.image);
   expect([upload.width, upload.height]).toEqual([80, 80]);
   expect(getQuadrantColors(upload)).toEqual([RED, GREEN, BLUE, WHITE]);
+});
+
+it('uploads the crop of a reframed item', async () => {
+  await fixture.createBatch(1);
+  await reframeItem(fixture.context, fixture.listItemIds('imported')[0]!, {
+    ...NO_CROP,
+    rect: LEFT_HALF,
+  });
+
+  await fixture.runItems();
+
+  const upload = await decodeBitmap(fixture.jobApi.uploads[0]!.image);
+  expect(getQuadrantColors(upload)).toEqual([RED, RED, BLUE, BLUE]);
 });
 
 it('runs three jobs at a time', async () => {
