@@ -16,6 +16,7 @@ import {PresetNameForm} from './PresetNameForm';
 interface SavePresetSheet {
   /** Shows the sheet, or a toast when no name could make the preset savable. */
   openSheet: () => void;
+  isVisible: boolean;
   sheet: ReactNode;
 }
 
@@ -59,5 +60,5 @@ export function useSavePresetSheet(project: Project | undefined): SavePresetShee
       )}
     </Sheet>
   );
-  return {openSheet, sheet};
+  return {openSheet, isVisible: preset !== null, sheet};
 }

@@ -20,6 +20,7 @@ import {describeProject, DRAFT_TITLE, getProjectTitle} from '../../text/projectT
 import {RADIUS, SPACING} from '../../theme/layout';
 import {dismissJobFailure} from '../../workflows/aiJobs/jobRecords';
 import {deleteProject} from '../../workflows/projects/deleteProject';
+import {useSavePresetSheet} from '../presets/useSavePresetSheet';
 import {DeleteSheet} from './DeleteSheet';
 
 interface ProjectSummaryProps {
@@ -67,6 +68,7 @@ export function ProjectActions({
   const {project} = entry;
   const thumbnail = useThumbnail(projectId, entry);
   const startBatch = useStartBatch();
+  const savePresetSheet = useSavePresetSheet(project);
   const deleteMutation = useWorkflow(deleteProject);
   const [nextSheet, setNextSheet] = useState<'share' | 'discard' | 'delete' | null>(null);
   const closeNextSheet = (): void => setNextSheet(null);
@@ -98,6 +100,11 @@ export function ProjectActions({
                 onPress={() => runSheetAction(() => setNextSheet('share'))}
               />
               <ListRow
+                icon="bookmark-outline"
+                title="Save this look"
+                onPress={() => runSheetAction(savePresetSheet.openSheet)}
+              />
+              <ListRow
                 icon="copy-outline"
                 title="Duplicate look to other photos"
                 onPress={() => runSheetAction(() => startBatch(projectId))}
@@ -122,6 +129,7 @@ export function ProjectActions({
           />
         </ListCard>
       </Sheet>
+      {savePresetSheet.sheet}
       <ShareSheet
         projectIds={[projectId]}
         isVisible={nextSheet === 'share'}

@@ -1,10 +1,11 @@
 import type {ReactNode} from 'react';
 import {FILTER_IDS, FILTERS} from '../../../catalog/filters';
 import {Tile} from '../../../components/Tile';
-import {TileStrip} from '../../../components/TileStrip';
+import {TileStrip, TileStripHeading} from '../../../components/TileStrip';
 import {type FilterParams, NO_FILTER} from '../../../project/colorParams';
 import type {EditSession} from '../useEditSession';
 import {TileImage} from './TileImage';
+import {useSavedPresetTiles} from './useSavedPresetTiles';
 import {useEditTiles} from './useTiles';
 
 const CHOICES: FilterParams[] = [
@@ -24,8 +25,16 @@ export function FilterPanel({session}: FilterPanelProps): ReactNode {
   const selectedIndex = CHOICES.findIndex(
     ({filterId}) => filterId === session.edits.filter.filterId,
   );
+  const presets = useSavedPresetTiles(session);
+  const hasPresets = presets.tiles.length > 0;
+  // With no filter chosen, the strip stays at its start, where the presets are.
+  const filterTileIndex =
+    hasPresets && selectedIndex === 0 ? -1 : presets.tiles.length + selectedIndex;
   return (
-    <TileStrip selectedIndex={selectedIndex}>
+    <TileStrip selectedIndex={presets.selectedIndex >= 0 ? presets.selectedIndex : filterTileIndex}>
+      {hasPresets && <TileStripHeading title="My looks" />}
+      {presets.tiles}
+      {hasPresets && <TileStripHeading title="Filters" />}
       {CHOICES.map((filter, index) => (
         <Tile
           key={filter.filterId}

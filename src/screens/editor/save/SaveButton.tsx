@@ -8,6 +8,7 @@ import {useStartBatch} from '../../../hooks/useStartBatch';
 import {useWorkflow} from '../../../hooks/useWorkflow';
 import type {Project} from '../../../project/project';
 import {type SavePhase, saveProject} from '../../../workflows/projects/saveProject';
+import {useSavePresetSheet} from '../../presets/useSavePresetSheet';
 import {type PreviewedEdit, UnappliedEditSheet} from '../ai/UnappliedEditSheet';
 import {SavedSummary} from './SavedSummary';
 
@@ -32,6 +33,7 @@ export function SaveButton({
 }: SaveButtonProps): ReactNode {
   const navigation = useNavigation();
   const startBatch = useStartBatch();
+  const savePresetSheet = useSavePresetSheet(project);
   const [isAsking, setIsAsking] = useState(false);
   const [phase, setPhase] = useState<SavePhase>('rendering');
   const save = useWorkflow(async context => {
@@ -58,7 +60,11 @@ export function SaveButton({
         />
       )}
       {save.isPending && <BusyOverlay label={PHASE_LABELS[phase]} />}
-      <Sheet label="Saved" isVisible={save.isSuccess} onClose={save.reset}>
+      <Sheet
+        label="Saved"
+        isVisible={save.isSuccess && !savePresetSheet.isVisible}
+        onClose={save.reset}
+      >
         {save.data && (
           <SavedSummary
             project={project}
@@ -67,6 +73,7 @@ export function SaveButton({
               save.reset();
               navigation.navigate('Comparison', {projectId: project.id});
             }}
+            onSavePreset={savePresetSheet.openSheet}
             onStartBatch={() => {
               save.reset();
               startBatch(project.id);
@@ -75,6 +82,7 @@ export function SaveButton({
           />
         )}
       </Sheet>
+      {savePresetSheet.sheet}
     </>
   );
 }

@@ -17,6 +17,7 @@ interface SavedSummaryProps {
   project: Project;
   result: SaveResult;
   onCompare: () => void;
+  onSavePreset: () => void;
   onStartBatch: () => void;
   onDone: () => void;
 }
@@ -25,6 +26,7 @@ export function SavedSummary({
   project,
   result,
   onCompare,
+  onSavePreset,
   onStartBatch,
   onDone,
 }: SavedSummaryProps): ReactNode {
@@ -65,6 +67,7 @@ export function SavedSummary({
         isSecondary={galleryError !== null}
       />
       <ListCard>
+        <ListRow icon="bookmark" title="Save this look" hasChevron onPress={onSavePreset} />
         <ListRow
           icon="copy-outline"
           title="Duplicate look to other photos"
