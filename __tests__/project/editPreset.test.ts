@@ -36,6 +36,14 @@ function duplicateEdits(edits: TestEdits): Project {
   return applyEditPreset(project, {preset: createPreset(edits), name: null});
 }
 
+it("copies the frames' options, and no caption", () => {
+  const frame = {...createFrame('instant-film'), date: {mode: '1998'}, caption: 'Lisbon'} as const;
+
+  const project = duplicateEdits({frame});
+
+  expect(getEditState(project).frame).toMatchObject({date: {mode: '1998'}, caption: ''});
+});
+
 it('copies the filter, the sliders and the frame, and no sticker', () => {
   const edits = {filter: SEPIA, adjust: WARM, frame: createFrame('vhs')} as const;
 

@@ -17,6 +17,14 @@ it('compiles no shader at launch', async () => {
   expect(compile).not.toHaveBeenCalled();
 });
 
+it('decodes no typeface at launch', async () => {
+  const decodeTypeface = jest.spyOn(Skia.Typeface, 'MakeFreeTypeFaceFromData');
+
+  await loadRenderResources();
+
+  expect(decodeTypeface).not.toHaveBeenCalled();
+});
+
 it('creates a texture once', async () => {
   const {textures} = await loadRenderResources();
 

@@ -28,6 +28,14 @@ async function openWarmthSlider(): Promise<void> {
   await fireLayout(screen.getByRole('adjustable'), SLIDER_WIDTH, 44);
 }
 
+async function openAmountSlider(): Promise<void> {
+  await selectTab('Frames');
+  await pressButton('Light Leak');
+  await waitUntilIdle();
+  await pressButton('Amount');
+  await fireLayout(screen.getByRole('adjustable'), SLIDER_WIDTH, 44);
+}
+
 async function addSticker(): Promise<void> {
   await selectTab('Stickers');
   await pressButton('Heart');
@@ -67,6 +75,26 @@ it.each([
     expect([onRender, decode, write].map(spy => spy.mock.calls.length)).toEqual([0, 0, 0]);
   },
 );
+
+it('redraws during an Amount drag with no render or write', async () => {
+  await openAmountSlider();
+  onRender.mockClear();
+  const redraw = jest.spyOn(Skia, 'PictureRecorder').mockClear();
+  const write = jest.spyOn(services.keyValueStorage, 'setItem');
+
+  await beginDrag('Light Leak amount-pan', {x: 213, y: 22}, {x: -120, y: 0});
+
+  expect(redraw).toHaveBeenCalled();
+  expect([onRender, write].map(spy => spy.mock.calls.length)).toEqual([0, 0]);
+});
+
+it('commits one op when an Amount drag ends', async () => {
+  await openAmountSlider();
+
+  await performDrag('Light Leak amount-pan', {x: 213, y: 22}, {x: -120, y: 0});
+
+  expect(listOpParams().slice(1)).toEqual([{effects: [{effectId: 'light-leak', amount: 40}]}]);
+});
 
 it('commits one op when a slider drag ends', async () => {
   await openWarmthSlider();

@@ -15,7 +15,10 @@ interface TextFieldProps extends Omit<TextInputProps, 'style'> {
   isInvalid?: boolean;
 }
 
-/** A labelled single-line input. */
+/**
+ * A labelled single-line input. In a `Sheet`, pass `defaultValue` unless the text's state is inside the
+ * sheet too: a `value` from outside arrives one render late, which moves the caret.
+ */
 export function TextField({
   label,
   hint,

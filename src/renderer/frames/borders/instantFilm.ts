@@ -73,7 +73,7 @@ function drawCard(canvas: SkCanvas, context: BorderContext, palette: CardPalette
       x: bounds.width / 2,
       y: getBottom(photoRect) + 156,
       fontSize: 112,
-      maxWidth: photoRect.width - 40,
+      maxWidth: photoRect.width - 80,
       color: palette.inkColor,
     });
   } else {

@@ -7,8 +7,8 @@ import type {BorderContext} from '../FrameDesign';
 
 /** Wider than any caption, so that it never wraps. */
 const LAYOUT_WIDTH = 100_000;
-/** Matches text whose first letter is in the Hebrew or Arabic blocks. */
-const RIGHT_TO_LEFT_PATTERN = /^[^A-Za-z]*[\u0590-\u08FF]/;
+/** Matches text that starts in the Hebrew or Arabic blocks, after any number. */
+const RIGHT_TO_LEFT_PATTERN = /^[\s\d]*[\u0590-\u08FF]/;
 
 /** (`x`, `y`) is the point of the baseline that `align` selects. */
 interface CaptionStyle extends Transform {

@@ -39,7 +39,7 @@ export function CaptionButton({caption, onChange}: CaptionButtonProps): ReactNod
           label="Caption"
           hint={`${text.length} / ${MAX_CAPTION_LENGTH}`}
           placeholder="last day in Lisbon"
-          value={text}
+          defaultValue={caption}
           maxLength={MAX_CAPTION_LENGTH}
           autoFocus
           enterKeyHint="done"

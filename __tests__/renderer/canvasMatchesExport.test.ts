@@ -20,3 +20,11 @@ it.each(STICKER_IDS)('exports the %s sticker as the canvas shows it', async stic
     stickers: [createStickerParams({stickerId, x: 0.4, scale: 3, rotation: 0.5})],
   });
 });
+
+it('exports a captioned border over a half-strength effect as the canvas shows it', async () => {
+  const effects = [{effectId: 'light-leak', amount: 50} as const];
+
+  await expectCanvasToMatchExport({
+    frame: {...createFrame('instant-film'), effects, caption: 'Lisbon'},
+  });
+});

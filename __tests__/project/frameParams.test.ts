@@ -1,0 +1,27 @@
+import {
+  createFrame,
+  normalizeCaption,
+  setEffectAmount,
+  toggleEffect,
+} from '../../src/project/frameParams';
+
+it('keeps effects in catalogue order, whatever the order of the taps', () => {
+  const effects = toggleEffect(toggleEffect([], 'vhs'), 'light-leak');
+
+  expect(effects.map(effect => effect.effectId)).toEqual(['light-leak', 'vhs']);
+});
+
+it('removes an effect that is toggled again, and keeps the amount of another', () => {
+  const effects = setEffectAmount(createFrame('light-leak', 'vhs').effects, 'vhs', 40);
+
+  expect(toggleEffect(effects, 'light-leak')).toEqual([{effectId: 'vhs', amount: 40}]);
+});
+
+it.each([
+  ['  last day\nin  Lisbon ', 'last day in Lisbon'],
+  ['Cafe\u0301', 'Caf\u00E9'],
+  ['東京 👩‍👩‍👧', '東京 👩‍👩‍👧'],
+  ['   ', ''],
+])('normalizes the caption %j', (text, expected) => {
+  expect(normalizeCaption(text)).toBe(expected);
+});
