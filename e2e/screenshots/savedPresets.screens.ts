@@ -8,7 +8,7 @@ import {createSamplePhoto, PrintsDriver} from '../support/PrintsDriver';
 async function savePreset(app: AppDriver, projectTitle: string, name: string): Promise<void> {
   await app.tapButton(`Actions for ${projectTitle}`);
   await app.tapButton('Save this look');
-  await app.page.getByLabel('Name').fill(name);
+  await app.page.getByRole('textbox', {name: 'Name'}).fill(name);
   await captureScreen(app, 'look-save');
   await app.tapButton('Save look');
   await app.dismissToast();
@@ -49,7 +49,7 @@ for (const [viewport, colorScheme] of [
     await app.tapButton('Actions for the look Lisbon');
     await captureScreen(app, 'look-actions');
     await app.tapButton('Rename');
-    await page.getByLabel('Name').fill('  ');
+    await page.getByRole('textbox', {name: 'Name'}).fill('  ');
     await app.tapButton('Save name');
     await expect(page.getByText(/^Give this look a name/)).toBeVisible();
     await captureScreen(app, 'look-rename-error');
