@@ -68,8 +68,13 @@ test('Batch in which every photo fails', async ({app, page, server}) => {
   await app.tapButton('Photo 1: Reframe');
   await captureScreen(app, 'batch-reframe');
   await app.tapButton('Done');
+  const error = {code: 'server_busy', message: 'the queue is full', retryAfterSeconds: 3};
+  await page.route('**/ai/jobs', route => route.fulfill({status: 503, json: {error}}));
   await app.tapButton(/^Apply to /);
   await app.tapButton('Allow');
+  await expect(app.getText('The darkroom is busy')).toBeVisible();
+  await captureScreen(app, 'batch-busy');
+  await page.unroute('**/ai/jobs');
   await expect(app.getText('No prints were made')).toBeVisible();
   await captureScreen(app, 'batch-failed');
 });

@@ -11,6 +11,7 @@ async function savePreset(app: AppDriver, projectTitle: string, name: string): P
   await app.page.getByRole('textbox', {name: 'Name'}).fill(name);
   await captureScreen(app, 'look-save');
   await app.tapButton('Save look');
+  await expect(app.getText('Added to My looks')).toBeVisible();
   await app.dismissToast();
 }
 
@@ -61,5 +62,12 @@ for (const [viewport, colorScheme] of [
     await app.choosePhoto(await createSamplePhoto('coffee'));
     await expect(app.getButton('My look Lisbon').locator('img')).toBeAttached();
     await captureScreen(app, 'editor-my-looks');
+
+    await app.tapButton('Save');
+    await app.tapButton('Save this look');
+    await page.getByRole('textbox', {name: 'Name'}).fill('Porto');
+    await app.tapButton('Save look');
+    await expect(app.getText('Added to My looks')).toBeVisible();
+    await captureScreen(app, 'look-saved');
   });
 }

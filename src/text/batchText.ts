@@ -109,11 +109,11 @@ export function describeBatch(batch: Batch): BatchText {
   }
 }
 
-/** "7 prints with your first · 2 in your gallery". */
+/** What "Save all" and "Share all" take, of which `savedCount` are already in the gallery. */
 export function describeBatchOutput(batch: Batch, savedCount: number): string {
   const prints = formatCount(listOutputIds(batch).length, 'print');
-  const contents = batch.sourceProjectId ? `${prints} with your first` : prints;
-  return savedCount > 0 ? `${contents} · ${savedCount} in your gallery` : contents;
+  const contents = batch.sourceProjectId ? `${prints}, counting the one you started from` : prints;
+  return savedCount > 0 ? `${contents}.\n${savedCount} already in your gallery.` : contents;
 }
 
 /** What closing the batch does to its unfinished photos, of which `captureCount` are camera captures. */
@@ -121,5 +121,5 @@ export function describeBatchClosing(unfinishedCount: number, captureCount: numb
   const subject = `${formatCount(unfinishedCount, 'photo')} ${unfinishedCount === 1 ? "isn't" : "aren't"} finished`;
   return captureCount > 0
     ? `${subject}. Your shots stay in Prints as unsaved edits.`
-    : `${subject} and will leave Safelight. Your finished prints and the originals in your gallery stay.`;
+    : `${subject} and will be discarded. Your finished prints and the originals in your gallery stay.`;
 }

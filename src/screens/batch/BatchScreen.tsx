@@ -1,6 +1,7 @@
 import {CommonActions, type StaticScreenProps, useNavigation} from '@react-navigation/native';
 import type {ReactNode} from 'react';
 import {useStore} from 'zustand';
+import {AppText} from '../../components/AppText';
 import {Button} from '../../components/Button';
 import {Notice} from '../../components/Notice';
 import {StackPage} from '../../components/StackPage';
@@ -51,9 +52,15 @@ export function BatchScreen({route}: BatchScreenProps): ReactNode {
       {phase === 'running' && <PauseNotice batch={batch} />}
       <FailureNotices batch={batch} />
       {phase === 'finished' && <RetryButton batch={batch} />}
-      <PresetCard batch={batch} />
+      {phase !== 'finished' && <PresetCard batch={batch} />}
       {phase === 'review' && <ExposureRow batch={batch} />}
+      {phase === 'review' && (
+        <AppText variant="caption" color="textSecondary">
+          Tap a photo to reframe it.
+        </AppText>
+      )}
       <BatchGrid batch={batch} />
+      {phase === 'finished' && <PresetCard batch={batch} />}
       <CloseBatchSheet
         batch={batch}
         nextRequest={route.params?.nextRequest}

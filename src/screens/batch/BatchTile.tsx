@@ -62,7 +62,7 @@ export function BatchTile({
           padding={showsWholePhoto ? 6 : undefined}
         />
       </View>
-      <StatusBadge {...badge} />
+      {status !== 'imported' && <StatusBadge {...badge} />}
     </>
   );
   return (

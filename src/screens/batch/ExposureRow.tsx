@@ -15,7 +15,7 @@ export function ExposureRow({batch}: {batch: Batch}): ReactNode {
       <ListRow
         icon="sunny"
         title="Even out light"
-        detail={batch.sourceProjectId ? 'Match your first print' : 'Match each other'}
+        detail={batch.sourceProjectId ? 'As bright as your print' : 'All equally bright'}
         accessory={
           <Switch
             label="Even out light"

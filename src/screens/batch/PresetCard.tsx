@@ -1,5 +1,6 @@
 import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
+import {useSafeAreaFrame} from 'react-native-safe-area-context';
 import {AESTHETIC_COST} from '../../catalog/aesthetics';
 import {AppText} from '../../components/AppText';
 import {Card} from '../../components/Card';
@@ -10,6 +11,8 @@ import type {Batch} from '../../project/batch';
 import {getPresetName, listPresetParts} from '../../text/presetText';
 import {SPACING} from '../../theme/layout';
 
+const MIN_WIDTH_FOR_COST = 360;
+
 interface PresetCardProps {
   batch: Batch;
 }
@@ -17,6 +20,8 @@ interface PresetCardProps {
 export function PresetCard({batch}: PresetCardProps): ReactNode {
   const {preset} = batch;
   const thumbnail = useBatchThumbnail(batch);
+  // The button below always shows the total cost.
+  const hasRoomForCost = useSafeAreaFrame().width >= MIN_WIDTH_FOR_COST;
   const title = batch.name ?? getPresetName(preset) ?? 'Your look';
   const editNames = listPresetParts(preset).filter(name => name !== title);
   return (
@@ -35,7 +40,7 @@ export function PresetCard({batch}: PresetCardProps): ReactNode {
           </AppText>
         )}
       </View>
-      {preset.aestheticId && <CreditPill label={`${AESTHETIC_COST} each`} />}
+      {preset.aestheticId && hasRoomForCost && <CreditPill label={`${AESTHETIC_COST} each`} />}
     </Card>
   );
 }

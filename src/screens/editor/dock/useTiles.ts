@@ -30,8 +30,8 @@ export function useEditTiles(
   variants: Partial<VisibleEdits>[],
 ): string[] {
   const context = useAppContext();
-  return useTiles([edits.base.path, edits.crop, variants], () =>
-    renderEditTiles(context, project, variants),
+  return useTiles([edits.base.path, edits.crop, variants], async () =>
+    variants.length > 0 ? renderEditTiles(context, project, variants) : [],
   );
 }
 
