@@ -36,6 +36,20 @@ async function openAmountSlider(): Promise<void> {
   await fireLayout(screen.getByRole('adjustable'), SLIDER_WIDTH, 44);
 }
 
+/** The slider has two points per step, with 0 at x = 13. */
+async function openFilterSlider(name: 'Strength' | 'Grain'): Promise<void> {
+  await pressButton('Vintage');
+  await selectTab(name);
+  await fireLayout(screen.getByRole('adjustable'), SLIDER_WIDTH, 44);
+}
+
+function tapSlider(name: string, x: number): void {
+  const gesture = createGestureController(`${name}-tap`);
+  gesture.begin({x, y: 22});
+  gesture.activate({x, y: 22});
+  gesture.end();
+}
+
 async function addSticker(): Promise<void> {
   await selectTab('Stickers');
   await pressButton('Heart');
@@ -58,6 +72,8 @@ it.each([
   ['slider', openWarmthSlider, 'Warmth-pan', {x: 113, y: 22}],
   ['sticker', addSticker, 'sticker-pan', FIRST_STICKER_CENTER],
   ['straighten', openCrop, 'straighten-pan', {x: 100, y: 20}],
+  ['Strength', () => openFilterSlider('Strength'), 'Strength-pan', {x: 100, y: 22}],
+  ['Grain', () => openFilterSlider('Grain'), 'Grain-pan', {x: 100, y: 22}],
   ['crop', openCrop, 'crop-pan', {x: 24, y: 24}],
 ])(
   'redraws during a %s drag with no render, decode or write',
@@ -118,7 +134,60 @@ it('resets a slider on a double tap', async () => {
   await openWarmthSlider();
   await performDrag('Warmth-pan', {x: 113, y: 22}, {x: 40, y: 0});
 
-  await performDrag('Warmth-double-tap', {x: 20, y: 22}, {x: 0, y: 0});
+  await act(async () => {
+    tapSlider('Warmth', 153);
+    tapSlider('Warmth', 153);
+  });
 
-  expect(screen.getByRole('adjustable')).toHaveAccessibilityValue({now: 0});
+  expect(listOpParams()).toMatchObject([{warmth: 40}, {warmth: 0}]);
+});
+
+it('gives a tap to the slider that was tapped, when another tab is selected at once', async () => {
+  await selectTab('Adjust');
+  await fireLayout(screen.getByRole('adjustable'), SLIDER_WIDTH, 44);
+
+  await act(async () => tapSlider('Exposure', 173));
+  await selectTab('Warmth');
+
+  expect(listOpParams()).toEqual([{exposure: 60, warmth: 0, contrast: 0, saturation: 0}]);
+});
+
+describe('Strength and Grain', () => {
+  it('commits one op when a Strength drag ends', async () => {
+    await openFilterSlider('Strength');
+
+    await performDrag('Strength-pan', {x: 213, y: 22}, {x: -80, y: 0});
+
+    expect(listOpParams()).toMatchObject([{strength: 100}, {filterId: 'vintage', strength: 60}]);
+  });
+
+  it("sets each filter's default grain", async () => {
+    await pressButton('Vintage');
+    await pressButton('Noir B&W');
+
+    expect(listOpParams()).toMatchObject([{grain: 45}, {grain: 50}]);
+  });
+
+  it('keeps the grain that the user set when the filter changes', async () => {
+    await openFilterSlider('Grain');
+    await performDrag('Grain-pan', {x: 103, y: 22}, {x: 70, y: 0});
+
+    await pressButton('Noir B&W');
+
+    expect(listOpParams().at(-1)).toMatchObject({filterId: 'noir', grain: 80});
+  });
+
+  it('offers only Grain without a filter', async () => {
+    expect(screen.getByRole('adjustable', {name: 'Grain'})).toHaveAccessibilityValue({now: 0});
+    expect(screen.queryByRole('tab', {name: 'Strength'})).toBeNull();
+  });
+
+  it('names a grain change in History', async () => {
+    await openFilterSlider('Grain');
+    await performDrag('Grain-pan', {x: 103, y: 22}, {x: 70, y: 0});
+
+    await pressButton('History');
+
+    expect(await screen.findByText('Grain 80')).toBeOnTheScreen();
+  });
 });

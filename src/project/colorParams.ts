@@ -32,6 +32,7 @@ export function selectFilter(current: FilterParams, filterId: FilterChoice): Fil
   return current.isGrainCustom ? {...current, filterId, strength: 100} : createFilter(filterId);
 }
 
+/** A value other than the filter's default is custom. */
 export function setGrain(filter: FilterParams, grain: number): FilterParams {
   return {...filter, grain, isGrainCustom: grain !== getDefaultGrain(filter.filterId)};
 }

@@ -30,7 +30,11 @@ const ICON_BY_KIND: Record<Op['kind'], IconName> = {
 
 const STICKER_VERBS = {add: 'Added', transform: 'Moved', remove: 'Removed'};
 
-function describeFilter({filterId, strength}: FilterParams): string {
+function describeFilterChange(previous: FilterParams, next: FilterParams): string {
+  const {filterId, strength, grain} = next;
+  if (filterId === previous.filterId && grain !== previous.grain) {
+    return `Grain ${grain}`;
+  }
   if (filterId === 'none') {
     return 'No filter';
   }
@@ -49,7 +53,7 @@ function describeOp(op: Op, previousEdits: VisibleEdits, result: AiResult | unde
     case 'ai_retouch':
       return getResultName(result);
     case 'filter':
-      return describeFilter(op.params);
+      return describeFilterChange(previousEdits.filter, op.params);
     case 'adjust':
       return describeAdjustChange(previousEdits.adjust, op.params);
     case 'frame':

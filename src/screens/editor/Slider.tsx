@@ -21,10 +21,11 @@ import {RADIUS, SIZE} from '../../theme/layout';
 const MAX_VALUE = 100;
 const ZERO_SNAP_DISTANCE = 3;
 const ACCESSIBILITY_STEP = 10;
+const DOUBLE_TAP_INTERVAL_MS = 350;
 const THUMB_SIZE = 26;
 const TICK_COUNT = 21;
 
-interface SliderProps {
+export interface SliderProps {
   label: string;
   /** With -100, the slider has ticks and fills from its centre. */
   minValue: -100 | 0;
@@ -37,6 +38,7 @@ interface SliderProps {
   onCommit: (value: number) => void;
 }
 
+/** A drag moves the thumb, and so does a tap beside it. */
 export function Slider({
   label,
   minValue,
@@ -51,10 +53,15 @@ export function Slider({
   const [size, handleLayout] = useLayoutSize();
   const pointsPerStep = size ? (size.width - THUMB_SIZE) / (MAX_VALUE - minValue) : 0;
   const touchedValue = useSharedValue(value);
+  const previousTapAtMs = useSharedValue(0);
 
+  const getValueAt = (x: number): number => {
+    'worklet';
+    return clamp(minValue + (x - THUMB_SIZE / 2) / pointsPerStep, minValue, MAX_VALUE);
+  };
   const previewAt = (x: number): void => {
     'worklet';
-    const exactValue = clamp(minValue + (x - THUMB_SIZE / 2) / pointsPerStep, minValue, MAX_VALUE);
+    const exactValue = getValueAt(x);
     const nextValue = Math.abs(exactValue) <= ZERO_SNAP_DISTANCE ? 0 : Math.round(exactValue);
     if (nextValue === 0 && touchedValue.get() !== 0) {
       scheduleOnRN(playEffect, 'selection');
@@ -70,19 +77,22 @@ export function Slider({
     onActivate: ({x}) => previewAt(x),
     onDeactivate: () => scheduleOnRN(onCommit, touchedValue.get()),
   });
-  const doubleTap = useTapGesture({
-    testID: `${label}-double-tap`,
-    numberOfTaps: 2,
-    maxDelay: 250,
-    onActivate: () => scheduleOnRN(onCommit, defaultValue),
-  });
+  // A separate double-tap gesture would delay each tap, until the slider may show another value.
   const tap = useTapGesture({
+    testID: `${label}-tap`,
     onActivate: ({x}) => {
-      previewAt(x);
-      scheduleOnRN(onCommit, touchedValue.get());
+      const nowMs = Date.now();
+      const isDoubleTap = nowMs - previousTapAtMs.get() < DOUBLE_TAP_INTERVAL_MS;
+      previousTapAtMs.set(nowMs);
+      if (isDoubleTap) {
+        scheduleOnRN(onCommit, defaultValue);
+      } else if (Math.abs(getValueAt(x) - liveValue.get()) * pointsPerStep > THUMB_SIZE / 2) {
+        previewAt(x);
+        scheduleOnRN(onCommit, touchedValue.get());
+      }
     },
   });
-  const gesture = useExclusiveGestures(pan, doubleTap, tap);
+  const gesture = useExclusiveGestures(pan, tap);
 
   const fillStyle = useAnimatedStyle(() => ({
     left: THUMB_SIZE / 2 + (Math.min(liveValue.get(), 0) - minValue) * pointsPerStep,

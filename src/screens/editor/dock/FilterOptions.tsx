@@ -1,69 +1,107 @@
-import type {ReactNode} from 'react';
+import {type ReactNode, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useDerivedValue} from 'react-native-reanimated';
 import {AppText} from '../../../components/AppText';
-import {LiveText} from '../../../components/LiveText';
-import {FIXED_COLORS} from '../../../theme/colors';
+import {PressableScale} from '../../../components/PressableScale';
+import {TAB_ROLE} from '../../../components/tabRole';
+import {getDefaultGrain, setGrain} from '../../../project/colorParams';
+import {useTheme} from '../../../providers/ThemeProvider';
 import {RADIUS, SPACING} from '../../../theme/layout';
 import {MAX_CONTROL_FONT_SCALE} from '../../../theme/typography';
-import {Slider} from '../Slider';
+import {SliderPill} from '../SliderPill';
 import type {EditSession} from '../useEditSession';
+
+type OptionKey = 'strength' | 'grain';
+
+const OPTION_NAMES: Record<OptionKey, string> = {strength: 'Strength', grain: 'Grain'};
+
+interface OptionTabProps {
+  label: string;
+  isSelected: boolean;
+  onPress: () => void;
+}
+
+function OptionTab({label, isSelected, onPress}: OptionTabProps): ReactNode {
+  const {palette} = useTheme();
+  return (
+    <PressableScale
+      role={TAB_ROLE}
+      aria-label={label}
+      aria-selected={isSelected}
+      onPress={onPress}
+      style={styles.tab}
+    >
+      <View style={[styles.tabFill, isSelected && {backgroundColor: palette.tileSurface}]}>
+        <AppText
+          variant="captionStrong"
+          color={isSelected ? 'textPrimary' : 'textSecondary'}
+          maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+        >
+          {label}
+        </AppText>
+      </View>
+    </PressableScale>
+  );
+}
 
 interface FilterOptionsProps {
   session: EditSession;
 }
 
+/** One slider for Strength or Grain. Without a filter, only Grain applies. */
 export function FilterOptions({
   session: {edits, liveEdits, commitEdit},
 }: FilterOptionsProps): ReactNode {
-  const liveStrength = useDerivedValue(() => liveEdits.get().filter.strength);
-  const liveText = useDerivedValue(() => String(liveStrength.get()));
-  const previewStrength = (strength: number): void => {
+  const {filter} = edits;
+  const [selectedKey, setSelectedKey] = useState<OptionKey>('strength');
+  const hasFilter = filter.filterId !== 'none';
+  const optionKeys: OptionKey[] = hasFilter ? ['strength', 'grain'] : ['grain'];
+  const activeKey = hasFilter ? selectedKey : 'grain';
+  const liveValue = useDerivedValue(() => liveEdits.get().filter[activeKey]);
+
+  const previewValue = (value: number): void => {
     'worklet';
     const previous = liveEdits.get();
-    liveEdits.set({...previous, filter: {...previous.filter, strength}});
+    const nextFilter = {...previous.filter};
+    nextFilter[activeKey] = value;
+    liveEdits.set({...previous, filter: nextFilter});
   };
 
-  if (edits.filter.filterId === 'none') {
-    return null;
+  function commitValue(value: number): void {
+    const params = activeKey === 'grain' ? setGrain(filter, value) : {...filter, strength: value};
+    commitEdit({kind: 'filter', params});
   }
+
   return (
-    <View style={styles.pill}>
-      <AppText
-        variant="footnote"
-        color="overlayText"
-        maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
-        aria-hidden
-      >
-        Strength
-      </AppText>
-      <View style={styles.slider}>
-        <Slider
-          label="Strength"
-          minValue={0}
-          defaultValue={100}
-          value={edits.filter.strength}
-          liveValue={liveStrength}
-          onPreview={previewStrength}
-          onCommit={strength => commitEdit({kind: 'filter', params: {...edits.filter, strength}})}
-        />
+    <SliderPill
+      label={OPTION_NAMES[activeKey]}
+      defaultValue={activeKey === 'grain' ? getDefaultGrain(filter.filterId) : 100}
+      value={filter[activeKey]}
+      liveValue={liveValue}
+      onPreview={previewValue}
+      onCommit={commitValue}
+    >
+      <View role="tablist" style={styles.tabs}>
+        {optionKeys.map(key => (
+          <OptionTab
+            key={key}
+            label={OPTION_NAMES[key]}
+            isSelected={key === activeKey}
+            onPress={() => setSelectedKey(key)}
+          />
+        ))}
       </View>
-      <LiveText text={liveText} variant="captionStrong" color="overlayText" style={styles.value} />
-    </View>
+    </SliderPill>
   );
 }
 
 const styles = StyleSheet.create({
-  pill: {
-    flex: 1,
-    flexDirection: 'row',
-    alignItems: 'center',
-    paddingLeft: SPACING.lg,
-    paddingRight: SPACING.sm,
+  tabs: {flexDirection: 'row', marginRight: SPACING.xs},
+  tab: {justifyContent: 'center'},
+  tabFill: {
+    minHeight: 36,
+    justifyContent: 'center',
+    paddingHorizontal: 10,
     borderRadius: RADIUS.pill,
-    backgroundColor: FIXED_COLORS.overlayFill,
-    boxShadow: `inset 0 0 0 1px ${FIXED_COLORS.overlayBorder}`,
   },
-  slider: {flex: 1},
-  value: {width: 36},
 });

@@ -2,16 +2,13 @@ import type {ReactNode} from 'react';
 import {FILTER_IDS, FILTERS} from '../../../catalog/filters';
 import {Tile} from '../../../components/Tile';
 import {TileStrip, TileStripHeading} from '../../../components/TileStrip';
-import {type FilterParams, NO_FILTER} from '../../../project/colorParams';
+import {createFilter, NO_FILTER, selectFilter} from '../../../project/colorParams';
 import type {EditSession} from '../useEditSession';
 import {TileImage} from './TileImage';
 import {useSavedPresetTiles} from './useSavedPresetTiles';
 import {useEditTiles} from './useTiles';
 
-const CHOICES: FilterParams[] = [
-  NO_FILTER,
-  ...FILTER_IDS.map(filterId => ({...NO_FILTER, filterId})),
-];
+const CHOICES = [NO_FILTER, ...FILTER_IDS.map(createFilter)];
 
 interface FilterPanelProps {
   session: EditSession;
@@ -43,7 +40,7 @@ export function FilterPanel({session}: FilterPanelProps): ReactNode {
           onPress={() =>
             session.commitEdit({
               kind: 'filter',
-              params: index === selectedIndex ? session.edits.filter : filter,
+              params: selectFilter(session.edits.filter, filter.filterId),
             })
           }
         >
