@@ -15,7 +15,8 @@ module.exports = {
     '<rootDir>/__tests__/support/setUpSkiaGradients.ts',
   ],
   transform: {
-    'src/assets/(fonts|luts)/.+\\.(ttf|png)$': '<rootDir>/__tests__/support/assetTransformer.js',
+    'src/assets/(fonts|luts|samples)/.+\\.(ttf|png|jpg)$':
+      '<rootDir>/__tests__/support/assetTransformer.js',
   },
   transformIgnorePatterns: [
     'node_modules/(?!(react-native[^/]*|@react-native[^/]*|@react-navigation|@shopify|uuid|p-limit|yocto-queue|plist)/)',

@@ -60,3 +60,18 @@ test('a pinch on the viewfinder zooms the camera', async ({app, page}) => {
     /^[2-6]/,
   );
 });
+
+test('a roll is in Prints after a kill', async ({app}) => {
+  await openCamera(app);
+  await app.tapButton('Noir B&W');
+  await app.root.getByRole('switch', {name: 'Roll'}).click();
+  for (const count of [1, 2]) {
+    await app.tapButton('Take photo');
+    await expect(app.getText(`Roll · ${count}`)).toBeVisible();
+  }
+
+  await app.launch();
+  await app.selectTabs('Prints');
+
+  await expect(app.getText('Noir B&W')).toHaveCount(2);
+});

@@ -1,11 +1,15 @@
 import {Skia} from '@shopify/react-native-skia';
 import type {CameraOrientation, Frame} from 'react-native-vision-camera';
 import {renderToTexture} from 'react-native-vision-camera-skia';
-import type {AestheticId} from '../../src/catalog/aiEditIds';
 import {renderFrame} from '../../src/native/camera/renderFrame';
-import {loadAestheticResources} from '../../src/renderer/aesthetics/aestheticResources';
+import {
+  type CameraChoice,
+  createAestheticChoice,
+  EMPTY_CHOICE,
+} from '../../src/project/cameraChoices';
 import {drawAesthetic} from '../../src/renderer/aesthetics/drawAesthetic';
-import {drawCameraFrame} from '../../src/renderer/aesthetics/drawCameraFrame';
+import {drawCameraFrame} from '../../src/renderer/drawCameraFrame';
+import {loadRenderResources} from '../../src/renderer/renderResources';
 import {
   type Bitmap,
   computeMeanDifference,
@@ -34,7 +38,7 @@ const SENSORS: [orientation: CameraOrientation, isMirrored: boolean][] = [
   ['down', true],
 ];
 
-const resourcesPromise = loadAestheticResources();
+const resourcesPromise = loadRenderResources();
 const disposeFrame = jest.fn();
 
 /** Returns the frame in which a sensor delivers `UPRIGHT_SCENE`. */
@@ -55,13 +59,16 @@ async function createFrame(orientation: CameraOrientation, isMirrored: boolean):
   return frame as Frame;
 }
 
-async function renderViewfinder(frame: Frame, aestheticId?: AestheticId): Promise<Bitmap> {
+async function renderViewfinder(
+  frame: Frame,
+  {preset}: CameraChoice = EMPTY_CHOICE,
+): Promise<Bitmap> {
   const resources = await resourcesPromise;
   return renderBitmap(OUTPUT_SIZE, outputCanvas =>
     renderFrame(
       frame,
       onDraw => outputCanvas.drawImage(renderToTexture(frame, onDraw), 0, 0),
-      (canvas, cameraFrame) => drawCameraFrame(canvas, cameraFrame, aestheticId, resources),
+      (canvas, cameraFrame) => drawCameraFrame(canvas, cameraFrame, preset, resources),
     ),
   );
 }
@@ -75,12 +82,21 @@ it.each(SENSORS)('draws a frame of orientation %s and isMirrored %s upright', as
 it.each(SENSORS)(
   'lights a frame of orientation %s and isMirrored %s like a tile',
   async (...sensor) => {
-    const resources = await resourcesPromise;
+    const {aesthetics} = await resourcesPromise;
     const tile = renderBitmap(OUTPUT_SIZE, canvas =>
-      drawAesthetic(canvas, convertToImage(UPRIGHT_SCENE), OUTPUT_SIZE, 'euphoria-neon', resources),
+      drawAesthetic(
+        canvas,
+        convertToImage(UPRIGHT_SCENE),
+        OUTPUT_SIZE,
+        'euphoria-neon',
+        aesthetics,
+      ),
     );
 
-    const result = await renderViewfinder(await createFrame(...sensor), 'euphoria-neon');
+    const result = await renderViewfinder(
+      await createFrame(...sensor),
+      createAestheticChoice('euphoria-neon'),
+    );
 
     // The two differ in their grain, whose deviation is at most 6 in 255.
     expect(computeMeanDifference(result, tile)).toBeLessThan(7);

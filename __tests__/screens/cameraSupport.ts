@@ -1,5 +1,6 @@
 import {focusManager} from '@tanstack/react-query';
 import {act, screen} from '@testing-library/react-native';
+import {createQuadrantJpeg, createSourcePhoto} from '../support/photoFiles';
 import {pressButton, renderApp} from '../support/renderApp';
 import {createTestServices, type TestServices} from '../support/testServices';
 
@@ -26,4 +27,10 @@ export async function openRunningCamera(entryName?: string): Promise<TestService
 
 export async function setAppActive(isActive: boolean): Promise<void> {
   await act(async () => focusManager.setFocused(isActive));
+}
+
+export async function takePhoto(services: TestServices): Promise<void> {
+  const photo = await createSourcePhoto(services, await createQuadrantJpeg());
+  services.camera.handle.capturePhoto.mockResolvedValue(photo);
+  await pressButton('Take photo');
 }

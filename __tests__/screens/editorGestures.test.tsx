@@ -1,5 +1,6 @@
 import {Skia} from '@shopify/react-native-skia';
-import {screen, waitFor} from '@testing-library/react-native';
+import {act, screen, waitFor} from '@testing-library/react-native';
+import {createGestureController} from 'react-native-gesture-handler/jest-utils';
 import {Pulse} from '../../src/components/Pulse';
 import {SheetPanel} from '../../src/components/SheetPanel';
 import {beginDrag, performDrag} from '../support/gestures';

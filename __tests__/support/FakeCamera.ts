@@ -14,6 +14,7 @@ export class FakeCamera implements Camera {
   canStart = true;
   /** The latest props of the viewfinder, or null while it is not mounted. */
   viewfinderProps: ViewfinderProps | null = null;
+  mountCount = 0;
   readonly handle: jest.Mocked<ViewfinderHandle> = {
     capturePhoto: jest.fn(),
     focusAtPoint: jest.fn(),
@@ -34,6 +35,9 @@ function createViewfinder(camera: FakeCamera): Camera['Viewfinder'] {
   return function FakeViewfinder(props: ViewfinderProps) {
     const {ref, isActive, onRunningChange} = props;
     useImperativeHandle(ref, () => camera.handle);
+    useEffect(() => {
+      camera.mountCount += 1;
+    }, []);
     useEffect(() => onRunningChange(isActive && camera.canStart), [isActive, onRunningChange]);
     useEffect(() => {
       camera.viewfinderProps = props;

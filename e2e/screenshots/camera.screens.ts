@@ -26,7 +26,7 @@ test('Camera', async ({app, page}) => {
   await app.root.getByRole('img', {name: 'Viewfinder'}).tap({position: {x: 130, y: 360}});
   await captureRunningCamera(app, 'camera-no-look-flash-zoom-focus');
 
-  await app.tapButton('Euphoria Neon');
+  await app.tapButton(/^Euphoria Neon/);
   await app.tapButton('Switch to front camera');
   await captureRunningCamera(app, 'camera-front');
 
@@ -41,6 +41,36 @@ test('Camera', async ({app, page}) => {
     await openCamera(app, 'Movie Still');
     await captureRunningCamera(app, 'camera');
   }
+});
+
+test('Camera with a filter, Roll and the timer', async ({app, page}) => {
+  await openCamera(app);
+  await app.tapButton('Golden Hour');
+  await app.root.getByRole('switch', {name: 'Grid'}).click();
+  await app.root.getByRole('switch', {name: 'Roll'}).click();
+  for (const count of [1, 2]) {
+    await app.tapButton('Take photo');
+    await expect(app.getText(`Roll · ${count}`)).toBeVisible();
+  }
+  await expect(app.getButton('Done').locator('img')).toBeAttached();
+  await captureRunningCamera(app, 'camera-roll');
+
+  await page.setViewportSize({width: 320, height: 568});
+  await captureRunningCamera(app, 'camera-roll');
+  await page.setViewportSize({width: 390, height: 844});
+
+  await app.tapButton('Timer');
+  await app.tapButton('Timer');
+  await page.clock.install();
+  await app.tapButton('Take photo');
+  await page.clock.pauseAt(await page.evaluate(() => Date.now() + 1000));
+  await captureScreen(app, 'camera-countdown');
+  await page.clock.resume();
+  await app.tapButton('Cancel timer');
+
+  await app.tapButton('Done');
+  await expect(app.getButton(/^Apply/)).toBeVisible();
+  await captureScreen(app, 'camera-roll-set');
 });
 
 test('Camera without a picture', async ({app}) => {

@@ -2,6 +2,17 @@ import {captureScreen, OTHER_VIEWPORTS} from '../support/captureScreen';
 import {expect, test} from '../support/fixtures';
 import {dragFinger, getPointIn, performTouchGesture} from '../support/touch';
 
+test('Strength and Grain', async ({app, page}) => {
+  await app.openEditor('Portrait');
+  await captureScreen(app, 'editor-filter-none');
+  await app.tapButton('Vintage');
+  await app.selectTabs('Grain');
+  await captureScreen(app, 'editor-filter-grain');
+  await page.setViewportSize({width: 320, height: 568});
+  await app.selectTabs('Strength');
+  await captureScreen(app, 'editor-filter-strength');
+});
+
 test('Filters, Adjust, compare and history', async ({app, editor, page}) => {
   await app.openEditor('Dogs');
   await app.tapButton('Sepia');

@@ -20,7 +20,6 @@ function drawGradedPhoto(canvas: SkCanvas, scene: Scene, target: Rect, paint: Sk
   paint.setShader(shader);
   canvas.drawRect(target, paint);
   shader.dispose();
-  photo.dispose();
 }
 
 /** Makes `paint` draw only the channels of `color`, and only where they lighten the canvas. */

@@ -31,7 +31,10 @@ export interface ViewfinderHandle {
   focusAtPoint(point: {x: number; y: number}): void;
 }
 
-/** The viewfinder fills its parent, which has the proportions of `CAMERA_ASPECT`. */
+/**
+ * The viewfinder fills its parent, which has the proportions of `CAMERA_ASPECT`. Its functions must
+ * keep their identity between renders, because a new one reconfigures the camera's outputs.
+ */
 export interface ViewfinderProps {
   ref: Ref<ViewfinderHandle>;
   position: CameraDevice['position'];
@@ -40,7 +43,7 @@ export interface ViewfinderProps {
   zoom: SharedValue<number>;
   /** A worklet, which the camera's thread calls. */
   drawFrame: (canvas: SkCanvas, frame: CameraFrame) => void;
-  /** A photo can be captured only while the camera is running. */
+  /** A photo can be captured only while the camera at `position` is running. */
   onRunningChange: (isRunning: boolean) => void;
   /** The camera could not start, or has stopped and will not resume. */
   onError: (error: Error) => void;

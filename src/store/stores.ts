@@ -2,6 +2,7 @@ import type {Services} from '../services/Services';
 import {type AiJobStore, createAiJobStore} from './aiJobStore';
 import {type BalanceCacheStore, loadBalanceCacheStore} from './balanceCacheStore';
 import {type BatchStore, loadBatchStore} from './batchStore';
+import {loadPendingCaptureStore, type PendingCaptureStore} from './pendingCaptureStore';
 import {ProjectStore} from './ProjectStore';
 import {createPurchaseStore, type PurchaseStore} from './purchaseStore';
 import {loadSavedPresetStore, type SavedPresetStore} from './savedPresetStore';
@@ -14,6 +15,7 @@ export interface Stores {
   aiJobs: AiJobStore;
   balanceCache: BalanceCacheStore;
   batches: BatchStore;
+  pendingCaptures: PendingCaptureStore;
   projects: ProjectStore;
   purchases: PurchaseStore;
   savedPresets: SavedPresetStore;
@@ -25,20 +27,30 @@ export interface Stores {
 
 export async function loadStores(services: Services): Promise<Stores> {
   const storage = services.keyValueStorage;
-  const [balanceCache, batches, projects, savedPresets, session, settings, shareOptions] =
-    await Promise.all([
-      loadBalanceCacheStore(storage),
-      loadBatchStore(storage),
-      ProjectStore.load(services),
-      loadSavedPresetStore(storage),
-      loadSessionStore(storage),
-      loadSettingsStore(storage),
-      loadShareOptionsStore(storage),
-    ]);
+  const [
+    balanceCache,
+    batches,
+    pendingCaptures,
+    projects,
+    savedPresets,
+    session,
+    settings,
+    shareOptions,
+  ] = await Promise.all([
+    loadBalanceCacheStore(storage),
+    loadBatchStore(storage),
+    loadPendingCaptureStore(storage),
+    ProjectStore.load(services),
+    loadSavedPresetStore(storage),
+    loadSessionStore(storage),
+    loadSettingsStore(storage),
+    loadShareOptionsStore(storage),
+  ]);
   return {
     aiJobs: createAiJobStore(),
     balanceCache,
     batches,
+    pendingCaptures,
     projects,
     purchases: createPurchaseStore(),
     savedPresets,

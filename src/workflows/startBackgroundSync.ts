@@ -6,6 +6,7 @@ import {resumePendingJobs} from './aiJobs/resumeAiJobs';
 import type {AppContext} from './AppContext';
 import {startBatchSync} from './batch/resumeBatch';
 import {logError, settleTasks} from './logError';
+import {resumeCaptures} from './projects/storeCapture';
 import {resumeUnfinishedPurchases, startPurchaseSync} from './purchases/purchaseSync';
 
 const JOB_RETRY_INTERVAL_MS = 5_000;
@@ -41,6 +42,7 @@ export function startBackgroundSync(context: AppContext): Unsubscribe {
     focusManager.subscribe(() => context.stores.projects.retryFailedWrites()),
     startBatchSync(context),
   ];
+  resumeCaptures(context);
   resumeUnfinishedWork(context);
   return () => subscriptions.forEach(unsubscribe => unsubscribe());
 }

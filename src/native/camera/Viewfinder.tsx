@@ -1,4 +1,12 @@
-import {type ReactNode, useCallback, useImperativeHandle, useRef} from 'react';
+import {
+  type ReactNode,
+  useCallback,
+  useEffect,
+  useImperativeHandle,
+  useMemo,
+  useRef,
+  useState,
+} from 'react';
 import {StyleSheet} from 'react-native';
 import {stat} from 'react-native-fs';
 import {type CameraPhotoOutput, usePhotoOutput} from 'react-native-vision-camera';
@@ -40,6 +48,12 @@ export function Viewfinder({
 }: ViewfinderProps): ReactNode {
   const skiaCameraRef = useRef<SkiaCameraRef>(null);
   const photoOutput = usePhotoOutput({containerFormat: 'jpeg', quality: 1});
+  const outputs = useMemo(() => [photoOutput], [photoOutput]);
+  const [isStarted, setIsStarted] = useState(false);
+  // The session continues during a lens switch, so only `onConfigured` reports its end.
+  const [configuredPosition, setConfiguredPosition] = useState<typeof position | null>(null);
+  const isRunning = isStarted && configuredPosition === position;
+  useEffect(() => onRunningChange(isRunning), [isRunning, onRunningChange]);
 
   useImperativeHandle(ref, () => ({
     capturePhoto: ({isFlashOn}) => capturePhoto(photoOutput, isFlashOn),
@@ -57,11 +71,22 @@ export function Viewfinder({
     [drawFrame],
   );
 
-  function handleError(error: Error): void {
-    if (!isCancelledRequest(error)) {
-      onError(error);
-    }
-  }
+  // `SkiaCamera` is memoized. Each of its renders replaces the frame callback, which drops frames.
+  const listeners = useMemo(
+    () => ({
+      onConfigured: () => setConfiguredPosition(position),
+      onStarted: () => setIsStarted(true),
+      onStopped: () => setIsStarted(false),
+      onInterruptionStarted: () => setIsStarted(false),
+      onInterruptionEnded: () => setIsStarted(isActive),
+      onError(error: Error) {
+        if (!isCancelledRequest(error)) {
+          onError(error);
+        }
+      },
+    }),
+    [position, isActive, onError],
+  );
 
   return (
     <SkiaCamera
@@ -69,17 +94,13 @@ export function Viewfinder({
       device={position}
       isActive={isActive}
       zoom={zoom}
-      outputs={[photoOutput]}
+      outputs={outputs}
       // The interface is locked to portrait, but a photo follows the way the phone is held.
       orientationSource="device"
       // Without this, iOS delivers frames as large as the photo, and each is copied to the CPU.
       enablePreviewSizedOutputBuffers
       onFrame={handleFrame}
-      onStarted={() => onRunningChange(true)}
-      onStopped={() => onRunningChange(false)}
-      onInterruptionStarted={() => onRunningChange(false)}
-      onInterruptionEnded={() => onRunningChange(isActive)}
-      onError={handleError}
+      {...listeners}
       style={StyleSheet.absoluteFill}
     />
   );

@@ -1,7 +1,7 @@
 import {loadData, Skia, type SkImage, type SkRuntimeEffect} from '@shopify/react-native-skia';
 import {AESTHETICS} from '../../catalog/aesthetics';
 import {AESTHETIC_IDS, type AestheticId} from '../../catalog/aiEditIds';
-import {compileShader} from '../drawing/compileShader';
+import {compileShader} from '../drawing/shaders';
 import {createLazyRecord} from '../lazyRecord';
 import {AESTHETIC_SHADER_SOURCE} from './aestheticShader';
 

@@ -13,9 +13,10 @@ import {
 import {AESTHETIC_GRADES} from '../../catalog/aestheticGrades';
 import type {AestheticId} from '../../catalog/aiEditIds';
 import type {Size} from '../../project/geometry';
+import {fillWithShader} from '../drawing/shaders';
 import type {AestheticResources} from './aestheticResources';
 
-interface TransformedImage {
+export interface TransformedImage {
   image: SkImage;
   /** Maps the image's pixels to the output. */
   matrix: SkMatrix;
@@ -36,7 +37,8 @@ function createUniforms(aestheticId: AestheticId, outputSize: Size, grainSeed: n
   };
 }
 
-function createImageShader(
+/** The caller disposes the shader. */
+export function createImageShader(
   {image, matrix, mipmapMode}: TransformedImage,
   offsetX: number,
 ): SkShader {
@@ -55,15 +57,14 @@ function createImageShader(
   return shader;
 }
 
-/** Like `drawAesthetic`, for an image that has its own transform, such as a rotated camera frame. */
-export function drawTransformedAesthetic(
-  canvas: SkCanvas,
+/** Returns `source` in the on-device approximation of the aesthetic. The caller disposes it. */
+export function createAestheticShader(
   source: TransformedImage,
   outputSize: Size,
   aestheticId: AestheticId,
   {effect, luts}: AestheticResources,
   grainSeed: number,
-): void {
+): SkShader {
   'worklet';
   const {channelShift = 0} = AESTHETIC_GRADES[aestheticId];
   const shiftPx = channelShift * Math.max(outputSize.width, outputSize.height);
@@ -76,13 +77,9 @@ export function drawTransformedAesthetic(
   );
   const uniforms = processUniforms(effect, createUniforms(aestheticId, outputSize, grainSeed));
   const shader = effect.makeShaderWithChildren(uniforms, [...channelShaders, lutShader]);
-  const paint = Skia.Paint();
-  paint.setShader(shader);
-  canvas.drawRect({x: 0, y: 0, width: outputSize.width, height: outputSize.height}, paint);
-  paint.dispose();
-  shader.dispose();
   lutShader.dispose();
   channelShaders.forEach(channelShader => channelShader.dispose());
+  return shader;
 }
 
 /**
@@ -103,6 +100,7 @@ export function drawAesthetic(
   const top = (outputSize.height - image.height() * scale) / 2;
   const matrix = Skia.Matrix([scale, 0, left, 0, scale, top, 0, 0, 1]);
   const source = {image, matrix, mipmapMode: scale < 0.5 ? MipmapMode.Linear : MipmapMode.None};
-  drawTransformedAesthetic(canvas, source, outputSize, aestheticId, resources, grainSeed);
+  const shader = createAestheticShader(source, outputSize, aestheticId, resources, grainSeed);
+  fillWithShader(canvas, outputSize, shader);
   matrix.dispose();
 }

@@ -1,5 +1,5 @@
 import type {SkImage, SkRuntimeEffect} from '@shopify/react-native-skia';
-import {compileShader} from '../drawing/compileShader';
+import {compileShader} from '../drawing/shaders';
 import {createLazyRecord} from '../lazyRecord';
 import {GRADE_SHADER_SOURCE} from './gradeShader';
 import {createGrainTile} from './grain';

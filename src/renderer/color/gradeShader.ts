@@ -38,7 +38,7 @@ function computeColorMatrix({channelMix, saturation}: ColorGrade): number[] {
   return channelMix.flatMap(row => interpolateRgb(luminanceRow, row, saturation));
 }
 
-/** The caller disposes the shader. */
+/** Disposes `source`. The caller disposes the returned shader. */
 export function createGradeShader(
   effect: SkRuntimeEffect,
   source: SkShader,
@@ -58,5 +58,7 @@ export function createGradeShader(
       whitePoint[2] - blackPoint[2],
     ],
   });
-  return effect.makeShaderWithChildren(uniforms, [source]);
+  const shader = effect.makeShaderWithChildren(uniforms, [source]);
+  source.dispose();
+  return shader;
 }

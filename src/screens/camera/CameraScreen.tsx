@@ -1,74 +1,52 @@
 import {StackActions, type StaticScreenProps, useNavigation} from '@react-navigation/native';
 import {type ReactNode, useState} from 'react';
-import {StyleSheet, View} from 'react-native';
 import type {AestheticId} from '../../catalog/aiEditIds';
-import {createDefaultChoice} from '../../catalog/aiEdits';
-import {AppText} from '../../components/AppText';
-import {IconButton} from '../../components/IconButton';
 import {Screen} from '../../components/Screen';
+import {useSavedPresets} from '../../hooks/useSavedPresets';
+import {applyEditPreset} from '../../project/applyEditPreset';
+import {EMPTY_CHOICE, listCameraChoices} from '../../project/cameraChoices';
 import {useAppContext} from '../../providers/AppContextProvider';
-import {SIZE, SPACING} from '../../theme/layout';
-import {MAX_CONTROL_FONT_SCALE} from '../../theme/typography';
-import {queueAiEdit} from '../../workflows/projects/editProject';
-import {getAestheticLabel} from './AestheticStrip';
+import {changeProject} from '../../workflows/projects/editProject';
 import {CameraControls} from './CameraControls';
+import {CameraHeader} from './CameraHeader';
 import {CameraUnavailable} from './CameraUnavailable';
 import {useCameraAccess} from './useCameraAccess';
+import {useMultiCapture} from './useMultiCapture';
 
-type CameraScreenProps = StaticScreenProps<{aestheticId?: AestheticId}>;
+type CameraScreenProps = StaticScreenProps<{aestheticId?: AestheticId; savedPresetId?: string}>;
 
-export function CameraScreen({route}: CameraScreenProps): ReactNode {
+export function CameraScreen({route: {params}}: CameraScreenProps): ReactNode {
   const context = useAppContext();
   const navigation = useNavigation();
-  const [aestheticId, setAestheticId] = useState(route.params.aestheticId);
   const {status, devices, reportFailure, retryStart} = useCameraAccess();
+  const multiCapture = useMultiCapture();
+  const [choiceId, setChoiceId] = useState(params.savedPresetId ?? params.aestheticId);
+  const choice =
+    listCameraChoices(useSavedPresets()).find(({id}) => id === choiceId) ?? EMPTY_CHOICE;
 
-  function openEditor(projectId: string): void {
-    queueAiEdit(context, projectId, aestheticId ? createDefaultChoice(aestheticId) : null);
-    const params: ReactNavigation.RootParamList['Editor'] = {projectId};
-    navigation.dispatch(StackActions.replace('Editor', params));
+  /** The Editor replaces this screen, which has no camera to return to. */
+  function openLibraryPhoto(projectId: string): void {
+    changeProject(context, projectId, project => applyEditPreset(project, choice));
+    const editorParams: ReactNavigation.RootParamList['Editor'] = {projectId};
+    navigation.dispatch(StackActions.replace('Editor', editorParams));
   }
 
   return (
     <Screen>
-      <View style={styles.header}>
-        <IconButton
-          icon="close"
-          label="Close camera"
-          iconSize={26}
-          onPress={() => navigation.goBack()}
-        />
-        <AppText
-          variant="subheading"
-          role="heading"
-          align="center"
-          maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
-          style={styles.title}
-        >
-          {status === 'available' ? getAestheticLabel(aestheticId) : 'Camera'}
-        </AppText>
-      </View>
       {status === 'available' ? (
         <CameraControls
           devices={devices}
-          aestheticId={aestheticId}
-          onAestheticChange={setAestheticId}
-          onImported={openEditor}
+          choice={choice}
+          multiCapture={multiCapture}
+          onSelectChoice={setChoiceId}
           onError={reportFailure}
         />
       ) : (
-        <CameraUnavailable status={status} onRetry={retryStart} onImported={openEditor} />
+        <>
+          <CameraHeader title="Camera" />
+          <CameraUnavailable status={status} onRetry={retryStart} onImported={openLibraryPhoto} />
+        </>
       )}
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  header: {
-    height: SIZE.button,
-    flexDirection: 'row',
-    alignItems: 'center',
-    paddingHorizontal: SPACING.sm,
-  },
-  title: {flex: 1, marginRight: SIZE.touchTarget},
-});

@@ -8,16 +8,12 @@ import {
 } from 'react-native-gesture-handler';
 import {useSharedValue} from 'react-native-reanimated';
 import {scheduleOnRN} from 'react-native-worklets';
-import type {AestheticId} from '../../catalog/aiEditIds';
-import {AppText} from '../../components/AppText';
 import {useLayoutSize} from '../../hooks/useLayoutSize';
+import type {EditPreset} from '../../project/editPreset';
 import {clamp, type Point} from '../../project/geometry';
 import {useAppContext} from '../../providers/AppContextProvider';
-import {drawCameraFrame} from '../../renderer/aesthetics/drawCameraFrame';
+import {drawCameraFrame} from '../../renderer/drawCameraFrame';
 import type {CameraDevice, ViewfinderHandle, ViewfinderProps} from '../../services/Camera';
-import {FIXED_COLORS} from '../../theme/colors';
-import {RADIUS, SPACING} from '../../theme/layout';
-import {MAX_CONTROL_FONT_SCALE} from '../../theme/typography';
 import {FocusMark} from './FocusMark';
 import {ZoomButtons} from './ZoomButtons';
 
@@ -32,23 +28,24 @@ interface InteractiveViewfinderProps extends Pick<
 > {
   viewfinderRef: RefObject<ViewfinderHandle | null>;
   device: CameraDevice;
-  aestheticId: AestheticId | undefined;
+  preset: EditPreset;
 }
 
-/** The camera's frames in the chosen aesthetic, with tap to focus and pinch to zoom. */
+/** The camera's frames with the preset's colours, with tap to focus and pinch to zoom. */
 export function InteractiveViewfinder({
   viewfinderRef,
   device,
-  aestheticId,
+  preset,
   isActive,
   onRunningChange,
   onError,
 }: InteractiveViewfinderProps): ReactNode {
   const {services, renderResources} = useAppContext();
-  const {aesthetics} = renderResources;
+  const {aesthetics, colorResources} = renderResources;
   const [size, handleLayout] = useLayoutSize();
   const [focusPoint, setFocusPoint] = useState<Point | null>(null);
-  const zoom = useSharedValue(1);
+  // A device starts with the current value, which must lie in that device's range.
+  const zoom = {back: useSharedValue(1), front: useSharedValue(1)}[device.position];
   const maxZoom = Math.min(device.maxZoom, MAX_ZOOM);
 
   // Android returns to a zoom of 1 whenever the camera restarts.
@@ -61,9 +58,9 @@ export function InteractiveViewfinder({
   const drawFrame = useCallback<ViewfinderProps['drawFrame']>(
     (canvas, frame) => {
       'worklet';
-      drawCameraFrame(canvas, frame, aestheticId, aesthetics);
+      drawCameraFrame(canvas, frame, preset, {aesthetics, colorResources});
     },
-    [aestheticId, aesthetics],
+    [preset, aesthetics, colorResources],
   );
 
   function focusAtPoint(point: Point): void {
@@ -108,32 +105,11 @@ export function InteractiveViewfinder({
         />
       </GestureDetector>
       {focusPoint && <FocusMark point={focusPoint} onExpired={() => setFocusPoint(null)} />}
-      {aestheticId && (
-        <View style={styles.label}>
-          <AppText
-            variant="footnote"
-            color="overlayText"
-            maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
-          >
-            Approximate preview
-          </AppText>
-        </View>
-      )}
-      {maxZoom > 1 && <ZoomButtons zoom={zoom} maxZoom={maxZoom} />}
+      {maxZoom > 1 && <ZoomButtons key={device.position} zoom={zoom} maxZoom={maxZoom} />}
     </>
   );
 }
 
 const styles = StyleSheet.create({
   touchArea: {flex: 1},
-  label: {
-    position: 'absolute',
-    top: SPACING.md,
-    left: SPACING.md,
-    paddingVertical: 6,
-    paddingHorizontal: SPACING.md,
-    borderRadius: RADIUS.pill,
-    backgroundColor: FIXED_COLORS.overlayFill,
-    pointerEvents: 'none',
-  },
 });

@@ -1,4 +1,4 @@
-import type {ReactNode} from 'react';
+import type {PropsWithChildren, ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {IconButton} from '../../components/IconButton';
 import {PressableScale} from '../../components/PressableScale';
@@ -6,15 +6,17 @@ import {Spinner} from '../../components/Spinner';
 import {useAppContext} from '../../providers/AppContextProvider';
 import type {CameraDevice} from '../../services/Camera';
 import {FIXED_COLORS} from '../../theme/colors';
-import {PAGE_MARGIN, RADIUS, SIZE} from '../../theme/layout';
+import {PAGE_MARGIN, RADIUS, SPACING} from '../../theme/layout';
 
 const SHUTTER_DIAMETER = 78;
 
-interface ShutterBarProps {
+interface ShutterBarProps extends PropsWithChildren {
   position: CameraDevice['position'] | undefined;
   isFlashOn: boolean;
   isReady: boolean;
   isBusy: boolean;
+  /** The shutter then cancels the timer. */
+  isCountingDown: boolean;
   /** Undefined hides the button. */
   onToggleFlash: (() => void) | undefined;
   onCapture: () => void;
@@ -22,14 +24,17 @@ interface ShutterBarProps {
   onSwitchDevice: (() => void) | undefined;
 }
 
+/** `children` are on the left of the shutter. */
 export function ShutterBar({
   position,
   isFlashOn,
   isReady,
   isBusy,
+  isCountingDown,
   onToggleFlash,
   onCapture,
   onSwitchDevice,
+  children,
 }: ShutterBarProps): ReactNode {
   const {haptics} = useAppContext().services;
 
@@ -40,7 +45,19 @@ export function ShutterBar({
 
   return (
     <View style={styles.bar}>
-      <View style={styles.sideButton}>
+      <View style={styles.start}>{children}</View>
+      <PressableScale
+        aria-label={isCountingDown ? 'Cancel timer' : 'Take photo'}
+        aria-busy={isBusy}
+        disabled={!isReady || isBusy}
+        onPress={() => onCapture()}
+        style={styles.shutterRing}
+      >
+        <View style={[styles.shutterFill, isCountingDown && styles.stopFill]}>
+          {isBusy && <Spinner color="buttonText" />}
+        </View>
+      </PressableScale>
+      <View style={styles.end}>
         {onToggleFlash && (
           <IconButton
             role="switch"
@@ -53,17 +70,6 @@ export function ShutterBar({
             style={styles.sideButton}
           />
         )}
-      </View>
-      <PressableScale
-        aria-label="Take photo"
-        aria-busy={isBusy}
-        disabled={!isReady || isBusy}
-        onPress={() => onCapture()}
-        style={styles.shutterRing}
-      >
-        <View style={styles.shutterFill}>{isBusy && <Spinner color="buttonText" />}</View>
-      </PressableScale>
-      <View style={styles.sideButton}>
         {onSwitchDevice && (
           <IconButton
             label={`Switch to ${position === 'back' ? 'front' : 'back'} camera`}
@@ -83,10 +89,11 @@ const styles = StyleSheet.create({
   bar: {
     flexDirection: 'row',
     alignItems: 'center',
-    justifyContent: 'space-around',
     paddingHorizontal: PAGE_MARGIN,
   },
-  sideButton: {width: SIZE.button, height: SIZE.button},
+  start: {flex: 1, flexDirection: 'row'},
+  end: {flex: 1, flexDirection: 'row', justifyContent: 'flex-end', gap: SPACING.sm},
+  sideButton: {width: 46, height: 46},
   shutterRing: {
     width: SHUTTER_DIAMETER,
     height: SHUTTER_DIAMETER,
@@ -102,4 +109,5 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.pill,
     backgroundColor: FIXED_COLORS.shutterFill,
   },
+  stopFill: {margin: SPACING.lg, borderRadius: 6},
 });

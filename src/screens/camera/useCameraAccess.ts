@@ -1,5 +1,5 @@
 import {focusManager, useQuery} from '@tanstack/react-query';
-import {useEffect, useState, useSyncExternalStore} from 'react';
+import {useCallback, useEffect, useState, useSyncExternalStore} from 'react';
 import {useWorkflow} from '../../hooks/useWorkflow';
 import {useAppContext} from '../../providers/AppContextProvider';
 import type {CameraDevice} from '../../services/Camera';
@@ -60,7 +60,7 @@ export function useCameraAccess(): CameraAccess {
   return {
     status: getStatus(),
     devices: devicesQuery.data ?? [],
-    reportFailure: () => setHasFailed(true),
+    reportFailure: useCallback(() => setHasFailed(true), []),
     retryStart() {
       setHasFailed(false);
       devicesQuery.refetch();

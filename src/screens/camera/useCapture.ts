@@ -1,36 +1,40 @@
 import {type RefObject, useState} from 'react';
 import {useWorkflow} from '../../hooks/useWorkflow';
+import type {CameraChoice} from '../../project/cameraChoices';
 import type {ViewfinderHandle} from '../../services/Camera';
 import {DeviceError} from '../../services/DeviceError';
-import {importPhoto} from '../../workflows/projects/importPhoto';
+import {storeCapture} from '../../workflows/projects/storeCapture';
+import type {Capture} from './useMultiCapture';
 
-interface Capture {
-  capturePhoto: (isFlashOn: boolean) => void;
+interface CaptureRequest {
+  choice: CameraChoice;
+  isFlashOn: boolean;
+}
+
+interface CaptureControl {
+  capturePhoto: (request: CaptureRequest) => void;
   capturePhase: 'idle' | 'capturing' | 'importing';
 }
 
-/** A capture that outlasts the screen is still stored as a draft, with no call of `onImported`. */
+/** A capture that outlasts the screen is still stored as a draft, with no call of `onStored`. */
 export function useCapture(
   viewfinderRef: RefObject<ViewfinderHandle | null>,
-  onImported: (projectId: string) => void,
-): Capture {
-  const [capturePhase, setCapturePhase] = useState<Capture['capturePhase']>('idle');
-  const {mutate} = useWorkflow(async (context, isFlashOn: boolean) => {
+  onStored: (capture: Capture) => void,
+): CaptureControl {
+  const [capturePhase, setCapturePhase] = useState<CaptureControl['capturePhase']>('idle');
+  const {mutate} = useWorkflow(async (context, {choice, isFlashOn}: CaptureRequest) => {
     if (!viewfinderRef.current) {
       throw new DeviceError('capture_failed', 'the viewfinder is not mounted');
     }
     context.services.haptics.playEffect('impact');
     const photo = await viewfinderRef.current.capturePhoto({isFlashOn});
     setCapturePhase('importing');
-    return importPhoto(context, photo, 'camera');
+    return {projectId: await storeCapture(context, photo, choice), choice};
   });
 
-  function capturePhoto(isFlashOn: boolean): void {
+  function capturePhoto(request: CaptureRequest): void {
     setCapturePhase('capturing');
-    mutate(isFlashOn, {
-      onSuccess: project => onImported(project.id),
-      onError: () => setCapturePhase('idle'),
-    });
+    mutate(request, {onSuccess: onStored, onSettled: () => setCapturePhase('idle')});
   }
 
   return {capturePhoto, capturePhase};

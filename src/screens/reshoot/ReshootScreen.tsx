@@ -53,7 +53,7 @@ export function ReshootScreen(): ReactNode {
 
   function openCamera(): void {
     setSelection(null);
-    navigation.navigate('Camera', {aestheticId});
+    navigation.navigate('Camera', {aestheticId, savedPresetId: savedPreset?.id});
   }
 
   function openPresetBatch({preset, name}: SavedPreset): void {

@@ -1,0 +1,23 @@
+import {z} from 'zod';
+import {editPresetSchema} from '../project/editPreset';
+import type {KeyValueStorage} from '../services/KeyValueStorage';
+import {loadPersistedStore, type PersistedStore} from './persistedStore';
+
+const pendingCaptureSchema = z.object({
+  projectId: z.string(),
+  capturedAt: z.string(),
+  photo: z.object({width: z.number(), height: z.number(), byteCount: z.number()}),
+  preset: editPresetSchema,
+  name: z.string().nullable(),
+});
+
+/** A photo that the camera has taken, until it is a draft with the preset's edits. */
+export type PendingCapture = z.infer<typeof pendingCaptureSchema>;
+
+const stateSchema = z.object({captures: z.array(pendingCaptureSchema)});
+
+export type PendingCaptureStore = PersistedStore<z.infer<typeof stateSchema>>;
+
+export function loadPendingCaptureStore(storage: KeyValueStorage): Promise<PendingCaptureStore> {
+  return loadPersistedStore(storage, 'pendingCaptures', stateSchema, {captures: []});
+}

@@ -1,0 +1,17 @@
+import {type EditPreset, isEmptyPreset} from '../project/editPreset';
+import {formatCount} from './formatting';
+
+/** Returns what the viewfinder's label says about the preset, or null for an empty one. */
+export function describeLivePreset(preset: EditPreset): string | null {
+  if (preset.aestheticId) {
+    return 'Approximate preview';
+  }
+  return isEmptyPreset(preset) ? null : 'Free · applied to your photo';
+}
+
+export function describeKeptCaptures(captureCount: number): {title: string; detail: string} {
+  return {
+    title: `${formatCount(captureCount, 'shot')} kept`,
+    detail: 'Your roll is waiting in Prints.',
+  };
+}
