@@ -29,9 +29,10 @@ export function AppText({
     <Text
       {...textProps}
       style={[
+        styles.text,
         TEXT_STYLES[variant],
         {color: palette[color], textAlign: align},
-        textProps.adjustsFontSizeToFit && styles.shrinkable,
+        textProps.adjustsFontSizeToFit && styles.fitted,
         style,
       ]}
     />
@@ -39,7 +40,10 @@ export function AppText({
 }
 
 const styles = StyleSheet.create({
+  // Text wraps within its row. All three values are explicit, because their defaults differ
+  // between Yoga and CSS.
+  text: {flexShrink: 1, minWidth: 0, minHeight: 0},
   // Shrinking does not scale `lineHeight`. In a frame that rounds to less than the height of its
   // lines, no font size would fit, and both platforms would draw the text at 4 pt.
-  shrinkable: {lineHeight: undefined, includeFontPadding: false},
+  fitted: {lineHeight: undefined, includeFontPadding: false},
 });

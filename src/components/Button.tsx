@@ -77,7 +77,6 @@ export function Button({
         color={text}
         align="center"
         maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
-        style={styles.label}
       >
         {label}
       </AppText>
@@ -103,5 +102,4 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.tile,
   },
   bordered: {borderWidth: 1},
-  label: {flexShrink: 1},
 });

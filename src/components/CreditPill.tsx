@@ -31,7 +31,6 @@ export function CreditPill({
         numberOfLines={1}
         adjustsFontSizeToFit
         maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
-        style={styles.label}
       >
         {label}
       </AppText>
@@ -49,5 +48,4 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.pill,
   },
   compact: {gap: 3, paddingHorizontal: SPACING.sm},
-  label: {flexShrink: 1},
 });

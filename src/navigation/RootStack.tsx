@@ -18,7 +18,12 @@ import {Tabs} from './Tabs';
 // No screen is a native modal, which on iOS would cover the sheets and toasts.
 export const RootStack = createNativeStackNavigator({
   initialRouteName: 'Tabs',
-  screenOptions: {headerShown: false, animationDuration: MOTION.pageDurationMs},
+  screenOptions: ({theme}) => ({
+    headerShown: false,
+    animationDuration: MOTION.pageDurationMs,
+    // Android draws light icons for 'auto', in both themes.
+    statusBarStyle: theme.dark ? 'light' : 'dark',
+  }),
   screens: {
     Tabs,
     About: AboutScreen,
@@ -29,7 +34,7 @@ export const RootStack = createNativeStackNavigator({
   groups: {
     Dark: {
       // The back swipe would compete with drags that start near the left edge.
-      screenOptions: {gestureEnabled: false},
+      screenOptions: {gestureEnabled: false, statusBarStyle: 'light'},
       screenLayout: ({children}) => <ThemeProvider mode="dark">{children}</ThemeProvider>,
       screens: {
         Camera: CameraScreen,

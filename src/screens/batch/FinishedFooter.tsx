@@ -20,9 +20,7 @@ function SavedMessage({photoCount}: {photoCount: number}): ReactNode {
   return (
     <View style={styles.message}>
       <Icon name="checkmark-circle" size={16} color="success" />
-      <AppText variant="captionStrong" style={styles.messageText}>
-        {message}
-      </AppText>
+      <AppText variant="captionStrong">{message}</AppText>
     </View>
   );
 }
@@ -91,7 +89,6 @@ export function FinishedFooter({batch}: {batch: Batch}): ReactNode {
 
 const styles = StyleSheet.create({
   message: {flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: 6},
-  messageText: {flexShrink: 1},
   row: {flexDirection: 'row', gap: 10},
   fill: {flex: 1},
 });

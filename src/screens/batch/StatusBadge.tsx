@@ -80,7 +80,7 @@ export function StatusBadge({label, icon, iconColor}: StatusBadgeProps): ReactNo
   return (
     <View style={styles.badge}>
       <Icon name={icon} size={13} color={iconColor} />
-      <AppText variant="footnote" color="overlayText" {...SINGLE_LINE} style={styles.label}>
+      <AppText variant="footnote" color="overlayText" {...SINGLE_LINE}>
         {label}
       </AppText>
     </View>
@@ -102,5 +102,4 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.pill,
     backgroundColor: FIXED_COLORS.overlayFill,
   },
-  label: {flexShrink: 1},
 });

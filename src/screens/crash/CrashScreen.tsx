@@ -1,6 +1,6 @@
 import type {ReactNode} from 'react';
 import type {FallbackProps} from 'react-error-boundary';
-import {Image, StatusBar, StyleSheet, View} from 'react-native';
+import {Image, Platform, StatusBar, StyleSheet, View} from 'react-native';
 import logoArtwork from '../../assets/artwork/logo.png';
 import {Button} from '../../components/Button';
 import {StateMessage} from '../../components/StateMessage';
@@ -12,7 +12,10 @@ export function CrashScreen({error, resetErrorBoundary}: FallbackProps): ReactNo
   const {palette, dark: isDark} = useTheme();
   return (
     <View role="alert" style={[styles.screen, {backgroundColor: palette.backgroundTop}]}>
-      <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />
+      {/* Android keeps the last screen's icon colour. iOS reverts to the system's. */}
+      {Platform.OS === 'android' && (
+        <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />
+      )}
       <StateMessage
         artwork={<Image source={logoArtwork} style={styles.logo} />}
         title={getErrorMessage(error).title}

@@ -28,7 +28,7 @@ export function PrintsHeader({
   return (
     <View style={styles.header}>
       <View style={styles.text}>
-        <AppText variant="title" role="heading" aria-live="polite" style={styles.title}>
+        <AppText variant="title" role="heading" aria-live="polite">
           {getTitle(selectedCount)}
         </AppText>
         {savedCount > 0 && !isSelecting && (
@@ -59,6 +59,5 @@ const styles = StyleSheet.create({
     paddingLeft: PAGE_MARGIN,
   },
   text: {flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: 10},
-  title: {flexShrink: 1},
   button: {paddingHorizontal: PAGE_MARGIN},
 });

@@ -34,7 +34,6 @@ function Badge({icon, children}: PropsWithChildren<{icon: BadgeIcon | null}>): R
         variant="footnote"
         color="overlayText"
         maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
-        style={styles.text}
       >
         {children}
       </AppText>
@@ -84,5 +83,4 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.tile,
     backgroundColor: FIXED_COLORS.overlayFill,
   },
-  text: {flexShrink: 1},
 });
