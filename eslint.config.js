@@ -46,8 +46,28 @@ const NATIVE_ONLY_LIBRARIES = {
   message: 'Only src/native/ imports a native-only library.',
 };
 
+/** Metro has no tree shaking, so a barrel import adds the whole library to the bundle. */
+const BARREL_IMPORTS = [
+  {name: 'date-fns', message: "Import each function from its own module, as 'date-fns/format'."},
+  {name: 'date-fns/locale', message: "Import one locale, as 'date-fns/locale/en-US'."},
+  {
+    name: 'react-native-paper',
+    importNames: ['MD2DarkTheme', 'MD2LightTheme', 'MD3DarkTheme', 'MD3LightTheme'],
+    message: "Paper's Babel plugin imports the barrel for these names. Use DefaultTheme.",
+  },
+];
+
+/**
+ * The `lib` of tsconfig.json excludes the ECMAScript methods that Hermes lacks, such as `toSorted`.
+ * It cannot exclude these globals, because a dependency's types import Node's.
+ */
+const NODE_GLOBALS = ['Buffer', 'process', 'structuredClone', 'TextDecoder'].map(name => ({
+  name,
+  message: 'Node has this global, and Hermes does not.',
+}));
+
 function restrictImports(files, patterns) {
-  return {files, rules: {'no-restricted-imports': ['error', {patterns}]}};
+  return {files, rules: {'no-restricted-imports': ['error', {paths: BARREL_IMPORTS, patterns}]}};
 }
 
 function restrictLayerImports(layer, index) {
@@ -73,6 +93,7 @@ module.exports = [
       '@typescript-eslint/no-explicit-any': 'error',
     },
   },
+  {files: ['App.tsx', 'src/**'], rules: {'no-restricted-globals': ['error', ...NODE_GLOBALS]}},
   restrictImports(['App.tsx'], [NON_PRODUCTION_CODE, NATIVE_ADAPTERS, NATIVE_ONLY_LIBRARIES]),
   restrictImports(['src/native/**'], [NON_PRODUCTION_CODE]),
   ...LAYERS.map(restrictLayerImports),

@@ -1,4 +1,4 @@
-import {subHours} from 'date-fns';
+import {subHours} from 'date-fns/subHours';
 import {captureScreen, OTHER_VIEWPORTS} from '../support/captureScreen';
 import {expect, test} from '../support/fixtures';
 import {PrintsDriver} from '../support/PrintsDriver';

@@ -1,5 +1,5 @@
 import {expect} from '@playwright/test';
-import {subDays} from 'date-fns';
+import {subDays} from 'date-fns/subDays';
 import sharp from 'sharp';
 import type {AppDriver, PhotoChoice, PhotoFile} from './AppDriver';
 import {createSavedProject, type SeedEdits, seedStorage, serializeProjects} from './seedProjects';

@@ -1,5 +1,6 @@
 import {focusManager} from '@tanstack/react-query';
-import {startOfToday, startOfTomorrow} from 'date-fns';
+import {startOfToday} from 'date-fns/startOfToday';
+import {startOfTomorrow} from 'date-fns/startOfTomorrow';
 import {useMemo, useSyncExternalStore} from 'react';
 
 /** A phone suspends timers in the background, so a return to the foreground notifies too. */

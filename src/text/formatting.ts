@@ -1,4 +1,6 @@
-import {differenceInCalendarDays, format, isThisYear} from 'date-fns';
+import {differenceInCalendarDays} from 'date-fns/differenceInCalendarDays';
+import {format} from 'date-fns/format';
+import {isThisYear} from 'date-fns/isThisYear';
 import {ADJUST_NAMES} from '../catalog/adjustments';
 import type {AdjustKey} from '../project/colorParams';
 import type {Size} from '../project/geometry';

@@ -1,16 +1,17 @@
-import {configureFonts, MD3DarkTheme, MD3LightTheme, type MD3Theme} from 'react-native-paper';
+import {configureFonts, DefaultTheme, type MD3Theme} from 'react-native-paper';
 import {DARK_PALETTE, LIGHT_PALETTE, type Palette} from './colors';
 import {FONT_FAMILIES} from './typography';
 
 export type Theme = MD3Theme & {palette: Palette};
 
-function createTheme(paperTheme: MD3Theme, palette: Palette): Theme {
+function createTheme(palette: Palette, isDark: boolean): Theme {
   return {
-    ...paperTheme,
+    ...DefaultTheme,
+    dark: isDark,
     palette,
     fonts: configureFonts({config: {fontFamily: FONT_FAMILIES.medium, fontWeight: 'normal'}}),
     colors: {
-      ...paperTheme.colors,
+      ...DefaultTheme.colors,
       primary: palette.accent,
       onPrimary: palette.buttonText,
       background: palette.backgroundTop,
@@ -25,5 +26,5 @@ function createTheme(paperTheme: MD3Theme, palette: Palette): Theme {
   };
 }
 
-export const LIGHT_THEME = createTheme(MD3LightTheme, LIGHT_PALETTE);
-export const DARK_THEME = createTheme(MD3DarkTheme, DARK_PALETTE);
+export const LIGHT_THEME = createTheme(LIGHT_PALETTE, false);
+export const DARK_THEME = createTheme(DARK_PALETTE, true);

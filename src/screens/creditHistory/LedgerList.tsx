@@ -1,6 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import {FlashList} from '@shopify/flash-list';
-import {isSameDay} from 'date-fns';
+import {isSameDay} from 'date-fns/isSameDay';
 import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
