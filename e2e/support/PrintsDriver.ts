@@ -1,6 +1,7 @@
 import {expect} from '@playwright/test';
 import {subDays} from 'date-fns/subDays';
 import sharp from 'sharp';
+import type {Project} from '../../src/project/project';
 import type {AppDriver, PhotoChoice, PhotoFile} from './AppDriver';
 import {createSavedProject, type SeedEdits, seedStorage, serializeProjects} from './seedProjects';
 
@@ -18,6 +19,8 @@ export interface SampleProject {
   edits?: SeedEdits;
   ageDays?: number;
   isDraft?: boolean;
+  /** What happened to the project after its save. */
+  update?: (project: Project) => Project;
 }
 
 /** Returns a small copy of a sample photo, which keeps a test with many photos fast. */
@@ -42,11 +45,12 @@ export class PrintsDriver {
     const nowMs = Date.now();
     const base64ByPath: Record<string, string> = {};
     const projects = await Promise.all(
-      samples.map(async ({photoName, edits, ageDays = 0, isDraft}, index) => {
+      samples.map(async ({photoName, edits, ageDays = 0, isDraft, update}, index) => {
         const {buffer} = await createSamplePhoto(photoName);
         const {width, height} = await sharp(buffer).metadata();
         const date = subDays(nowMs - index, ageDays);
-        const project = createSavedProject({width, height}, edits, date);
+        const savedProject = createSavedProject({width, height}, edits, date);
+        const project = update?.(savedProject) ?? savedProject;
         base64ByPath[project.sourceUri] = buffer.toString('base64');
         return isDraft ? {...project, savedAt: null, savedVersion: null} : project;
       }),

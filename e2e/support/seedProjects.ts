@@ -30,6 +30,7 @@ export function createSavedProject(
   return {
     ...project,
     createdAt: date.toISOString(),
+    updatedAt: date.toISOString(),
     savedAt: date.toISOString(),
     aestheticId: aestheticId ?? null,
     aiResults: aestheticId

@@ -68,6 +68,10 @@ function removeId(ids: string[], id: string): string[] {
   return ids.includes(id) ? ids.filter(otherId => otherId !== id) : ids;
 }
 
+function addId(ids: string[], id: string): string[] {
+  return ids.includes(id) ? ids : [id, ...ids];
+}
+
 function moveIdToFront(ids: string[], id: string): string[] {
   return ids[0] === id ? ids : [id].concat(removeId(ids, id));
 }
@@ -84,7 +88,7 @@ export function updateProjectIndex(
   previous: Project | undefined,
 ): ProjectIndex {
   const {id, savedAt, pendingJobs} = project;
-  const updatePendingIds = pendingJobs.length > 0 ? moveIdToFront : removeId;
+  const updatePendingIds = pendingJobs.length > 0 ? addId : removeId;
   const index = {savedIds, draftIds, idsWithPendingJobs: updatePendingIds(idsWithPendingJobs, id)};
   if (savedAt === null) {
     return isEdited(project, previous) ? {...index, draftIds: moveIdToFront(draftIds, id)} : index;
