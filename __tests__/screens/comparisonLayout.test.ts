@@ -28,12 +28,12 @@ it('gives a square After 280 of the 360 units of width', () => {
   });
 });
 
-it("gives a strip 380 of the card's 450 units of height, and Before the rest of the width", () => {
+it("gives a strip 470 of the card's 540 units of height, and Before the rest of the width", () => {
   const layout = computeComparisonLayout({width: 1000, height: 1000}, {width: 1000, height: 2500});
 
   expect(layout).toMatchObject({
-    cardSize: {width: 360, height: 450},
-    afterRect: {width: 152, height: 380},
-    beforeRect: {width: 158},
+    cardSize: {width: 360, height: 540},
+    afterRect: {width: 188, height: 470},
+    beforeRect: {width: 122},
   });
 });

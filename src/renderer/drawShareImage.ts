@@ -18,9 +18,9 @@ export const BACKGROUND_COLORS = {paper: FIXED_COLORS.sharePaper, black: FIXED_C
 /** The shadow under the image. Its lengths are fractions of the canvas's width. */
 export const IMAGE_SHADOW = {color: FIXED_COLORS.shadow, offsetY: 0.006, blurSigma: 0.012};
 
-const BACKDROP_BLUR_SIGMA = 0.05;
+const BACKDROP_BLUR_SIGMA = 0.09;
 /** Keeps most of a border out of the backdrop, which then has the photo's colours. */
-const BACKDROP_ZOOM = 1.3;
+const BACKDROP_ZOOM = 1.5;
 const BACKDROP_DIMMING = 0.18;
 
 function drawCoveringImage(canvas: SkCanvas, image: SkImage, size: Size, zoom: number): void {

@@ -8,7 +8,7 @@ export const FIXED_COLORS = {
   tabBarText: '#CDBDB3',
   filmBase: '#2A1712',
   paper: '#FBF8F1',
-  sharePaper: '#F2ECE1',
+  sharePaper: '#ECE4D6',
   shareBlack: '#000000',
   packTile: '#F1E4DA',
   paperText: '#2A2420',

@@ -49,7 +49,7 @@ it('centres the whole 120 × 80 image on a 4:5 canvas', async () => {
 });
 
 it.each([
-  ['paper', [242, 236, 225]],
+  ['paper', [236, 228, 214]],
   ['black', [0, 0, 0]],
 ] as const)('fills a story with %s', async (background, expectedColor) => {
   const pixel = getPixel(await shareAndDecode({format: 'story', background}), 4, 4);

@@ -51,6 +51,7 @@ export function ShareControls({
   const {data: parts, isError} = useQuery({
     queryKey: ['sharePreview', projectId],
     queryFn: projectId ? () => renderSharePreview(context, projectId) : skipToken,
+    staleTime: 'static',
     gcTime: 0,
   });
   const [currentIndex, setCurrentIndex] = useState(0);
@@ -70,6 +71,12 @@ export function ShareControls({
 
   return (
     <>
+      {failures.length > 0 && (
+        <ProjectFailureList
+          title={formatFailureTitle(failures.length, count, 'shared')}
+          failures={failures}
+        />
+      )}
       <View style={styles.previewArea}>
         <View style={[styles.centered, bounds]}>
           {parts && <SharePreview parts={parts} options={options} bounds={bounds} />}
@@ -107,12 +114,6 @@ export function ShareControls({
         isBusy={sharing.isPending}
         onPress={sharing.mutate}
       />
-      {failures.length > 0 && (
-        <ProjectFailureList
-          title={formatFailureTitle(failures.length, count, 'shared')}
-          failures={failures}
-        />
-      )}
     </>
   );
 }

@@ -15,7 +15,7 @@ const STACKED_BOUNDS = {
   before: {width: 190, height: 76},
   after: {width: CONTENT_WIDTH, height: 280},
 };
-const BESIDE_AFTER_BOUNDS = {width: 224, height: 380};
+const BESIDE_AFTER_BOUNDS = {width: 224, height: 470};
 const BRAND_HEIGHT = 64;
 
 export interface ComparisonLayout {
@@ -57,9 +57,10 @@ function computeBesideLayout(before: Size, after: Size): ContentLayout {
     height: height - BRAND_HEIGHT - BEFORE_BORDER - LABEL_HEIGHT,
   });
   const beforeX = SIDE_MARGIN + (columnWidth - beforeSize.width) / 2;
+  const beforeY = CONTENT_TOP + (height - BRAND_HEIGHT - beforeSize.height) / 2;
   const brandY = CONTENT_TOP + height - BRAND_HEIGHT;
   return {
-    beforeRect: {x: beforeX, y: CONTENT_TOP, ...beforeSize},
+    beforeRect: {x: beforeX, y: beforeY, ...beforeSize},
     afterRect: {x: CARD_WIDTH - SIDE_MARGIN - width, y: CONTENT_TOP, width, height},
     brandRect: {x: SIDE_MARGIN, y: brandY, width: columnWidth, height: BRAND_HEIGHT},
   };

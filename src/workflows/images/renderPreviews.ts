@@ -33,7 +33,7 @@ export const TILE_SIZE_PX = scaleSize(
 );
 const TILE_PHOTO_MAX_EDGE_PX = 300;
 const AI_INPUT_MAX_EDGE_PX = 480;
-const COMPARISON_MAX_EDGE_PX = 1520;
+const COMPARISON_MAX_EDGE_PX = 1880;
 
 /** `uri` is a data URI. `width` and `height` give only the aspect ratio. */
 export interface PreviewImage extends Size {
