@@ -56,6 +56,15 @@ it('shares the selected prints in one call', async () => {
   expect(shareImages.mock.lastCall?.[0]).toHaveLength(2);
 });
 
+it('names the print that could not be shared, and its reason', async () => {
+  const {sourceUri} = await context.stores.projects.getProject(sepiaId);
+  await context.services.fileStorage.deletePath(sourceUri);
+
+  await pressAndWaitForText(['Share', 'Share 2 photos'], "1 of 2 prints wasn't shared");
+
+  expect(screen.getByText('The photo file is missing')).toBeOnTheScreen();
+});
+
 it('writes each selected print to the gallery', async () => {
   await pressAndWaitForText(['Save'], '2 prints saved to your gallery');
 

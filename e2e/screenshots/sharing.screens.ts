@@ -3,6 +3,7 @@ import sharp from 'sharp';
 import type {AppDriver, PhotoFile} from '../support/AppDriver';
 import {captureScreen} from '../support/captureScreen';
 import {expect, test} from '../support/fixtures';
+import {PrintsDriver} from '../support/PrintsDriver';
 import {tapOnce} from '../support/tapOnce';
 
 const COMPARISON_PHOTOS = [
@@ -56,6 +57,26 @@ for (const viewport of [
     await captureScreen(app, 'before-and-after');
   });
 }
+
+test('The share sheet of a selection', async ({app, page}) => {
+  await new PrintsDriver(app).seedProjects({photoName: 'dogs'}, {photoName: 'coffee'});
+  await expect(app.root.getByTestId('thumbnail')).toHaveCount(2);
+  await app.tapButton('Select');
+  for (const cell of await app.root.getByRole('checkbox').all()) {
+    await tapOnce(cell);
+  }
+  await app.tapButton('Share');
+  await selectOption(app, 'Post 4:5');
+  await expect(app.root.getByRole('img', {name: 'Preview: Post 4:5, Paper'})).toBeVisible();
+  await captureScreen(app, 'share-sheet');
+  await page.emulateMedia({colorScheme: 'dark'});
+  await selectOption(app, 'Black');
+  await captureScreen(app, 'share-sheet-dark');
+  await app.setDevSetting('Storage', 'full');
+  await app.tapButton('Share 2 posts');
+  await expect(app.getText("2 of 2 prints weren't shared")).toBeVisible();
+  await captureScreen(app, 'share-sheet-failed');
+});
 
 test('The Saved sheet of a photo that was reduced on import', async ({app}) => {
   await app.openEditor(await createPhoto('skyline', 17_000, 1000));

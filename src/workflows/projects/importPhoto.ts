@@ -12,7 +12,7 @@ import {storeTemporaryImage} from '../images/imageFiles';
 
 const SOURCE_QUALITY = 97;
 const PREVIEW_MAX_EDGE_PX = 2048;
-const PREVIEW_QUALITY = 92;
+const PREVIEW_QUALITY = 88;
 
 function assertWithinInputLimits({width, height, byteCount}: SourcePhoto): void {
   if (width * height > INPUT_LIMIT.maxPixelCount || byteCount > INPUT_LIMIT.maxByteCount) {
