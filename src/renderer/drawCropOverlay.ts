@@ -6,6 +6,11 @@ const HANDLE_LENGTH = 20;
 const HANDLE_WIDTH = 3.5;
 const THIRDS = [1 / 3, 2 / 3];
 const NINTHS = [1, 2, 4, 5, 7, 8].map(index => index / 9);
+const FINE_GRID_MAX_OPACITY = 0.75;
+const GRID_STROKES = [
+  {color: FIXED_COLORS.shadow, width: 1.5},
+  {color: FIXED_COLORS.overlayLine, width: 0.75},
+];
 
 /** Draws the part of each horizontal and vertical line at `fractions` that `getSpan` selects. */
 function drawLines(
@@ -24,15 +29,27 @@ function drawLines(
   }
 }
 
+/** A dark line under each light one keeps the grid visible on a bright sky. */
+function drawGrid(canvas: SkCanvas, rect: Rect, fractions: number[], opacity: number): void {
+  'worklet';
+  const paint = Skia.Paint();
+  for (const {color, width} of GRID_STROKES) {
+    paint.setColor(Skia.Color(color));
+    paint.setAlphaf(paint.getAlphaf() * opacity);
+    paint.setStrokeWidth(width);
+    drawLines(canvas, rect, fractions, paint, length => [0, length]);
+  }
+  paint.dispose();
+}
+
 /** Draws the outline, the thirds, the fine grid at `fineGridOpacity` and the corner handles. */
 export function drawCropOverlay(canvas: SkCanvas, cropRect: Rect, fineGridOpacity: number): void {
   'worklet';
+  drawGrid(canvas, cropRect, THIRDS, 1);
+  drawGrid(canvas, cropRect, NINTHS, FINE_GRID_MAX_OPACITY * fineGridOpacity);
+
   const paint = Skia.Paint();
   paint.setStrokeWidth(1);
-  paint.setColor(Skia.Color(FIXED_COLORS.overlayLine));
-  drawLines(canvas, cropRect, THIRDS, paint, length => [0, length]);
-  paint.setAlphaf(paint.getAlphaf() * fineGridOpacity);
-  drawLines(canvas, cropRect, NINTHS, paint, length => [0, length]);
   paint.setColor(Skia.Color(FIXED_COLORS.overlayText));
   drawLines(canvas, cropRect, [0, 1], paint, length => [0, length]);
 
