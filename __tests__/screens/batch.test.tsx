@@ -4,16 +4,19 @@ import {createDefaultChoice} from '../../src/catalog/aiEdits';
 import {DeviceError} from '../../src/services/DeviceError';
 import {runAiJob} from '../../src/workflows/aiJobs/runAiJob';
 import {grantAiConsent} from '../../src/workflows/consent';
+import {deleteProject} from '../../src/workflows/projects/deleteProject';
 import {markProjectSaved} from '../../src/workflows/projects/saveProject';
-import {createWarmthEdit, SEPIA_EDIT} from '../support/edits';
+import {createStickerEdit, createWarmthEdit, SEPIA_EDIT} from '../support/edits';
 import {FakeJobApi} from '../support/FakeJobApi';
 import {dropRequests} from '../support/faults';
 import {createSourcePhotos} from '../support/photoFiles';
+import {type Bitmap, computeMeanDifference, decodeBitmap} from '../support/pixels';
 import {pressAndWaitForText, renderPrintsTab} from '../support/printsTab';
 import {pressButton, selectTab} from '../support/renderApp';
 import {DOWNLOAD_ROUTE} from '../support/routes';
 import {createTestContext, readStoredIndex, type TestContext} from '../support/testContext';
 import {createSavedProject} from '../support/testProjects';
+import {createTestServices} from '../support/testServices';
 
 const DUPLICATE_BUTTONS = [/^Actions for /, 'Duplicate look to other photos'];
 
@@ -39,6 +42,33 @@ it('does not open the picker for a project with nothing to copy', async () => {
   await pressAndWaitForText(DUPLICATE_BUTTONS, 'No look to duplicate yet');
 
   expect(context.services.photoPicker.pickPhotos).not.toHaveBeenCalled();
+});
+
+describe("the preset's card", () => {
+  let sourceId: string;
+
+  function readCardBitmap(): Promise<Bitmap> {
+    const {uri} = screen.getAllByTestId('thumbnail')[0]!.props.source;
+    return decodeBitmap(Buffer.from(uri.split(',')[1], 'base64'));
+  }
+
+  beforeEach(async () => {
+    sourceId = await createSavedProject(context, SEPIA_EDIT, createStickerEdit('add'));
+    await openReview(1);
+  });
+
+  it("shows the same picture, with no sticker, after the source's deletion and a restart", async () => {
+    const initialBitmap = await readCardBitmap();
+    await screen.unmountAsync();
+    await deleteProject(context, sourceId);
+    await renderPrintsTab(createTestServices(context.services));
+
+    await pressAndWaitForText([/^Match your set/], 'Even out light');
+    await waitFor(() => expect(screen.getAllByTestId('thumbnail')).toHaveLength(2));
+
+    // The source and the item are the same photo, and only the source has the sticker.
+    expect(computeMeanDifference(await readCardBitmap(), initialBitmap)).toBe(0);
+  });
 });
 
 describe('without an aesthetic', () => {

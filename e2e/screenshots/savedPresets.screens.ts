@@ -64,10 +64,10 @@ for (const [viewport, colorScheme] of [
     await captureScreen(app, 'editor-my-looks');
 
     await app.tapButton('Save');
-    await app.tapButton('Save this look');
+    await app.tapButton(/^Save this look/);
     await page.getByRole('textbox', {name: 'Name'}).fill('Porto');
     await app.tapButton('Save look');
-    await expect(app.getText('Added to My looks')).toBeVisible();
+    await expect(app.getText('In My looks as “Porto”')).toBeVisible();
     await captureScreen(app, 'look-saved');
   });
 }

@@ -1,7 +1,10 @@
 export const MAX_PRESET_NAME_LENGTH = 24;
 export const MAX_SAVED_PRESET_COUNT = 50;
 
-export type PresetNameProblem = 'blank' | 'too_long' | 'duplicate';
+type PresetNameProblem = 'blank' | 'too_long' | 'duplicate';
+
+/** Why a preset was not saved or renamed. */
+export type PresetProblem = PresetNameProblem | 'empty_preset' | 'limit_reached';
 
 /** Trims `input`, collapses its whitespace, and composes its accents. */
 export function normalizePresetName(input: string): string {

@@ -5,8 +5,11 @@ import {FRAME_NAMES} from '../catalog/frames';
 import {ADJUST_KEYS} from '../project/colorParams';
 import type {EditPreset} from '../project/editPreset';
 import {listFrameIds} from '../project/frameParams';
-import {MAX_PRESET_NAME_LENGTH, MAX_SAVED_PRESET_COUNT} from '../project/presetName';
-import type {PresetProblem} from '../workflows/presets/savedPresets';
+import {
+  MAX_PRESET_NAME_LENGTH,
+  MAX_SAVED_PRESET_COUNT,
+  type PresetProblem,
+} from '../project/presetName';
 import type {ErrorMessage} from './errorMessages';
 import {formatAdjustment} from './formatting';
 

@@ -7,12 +7,12 @@ import {
   countCharacters,
   MAX_PRESET_NAME_LENGTH,
   normalizePresetName,
+  type PresetProblem,
 } from '../../project/presetName';
 import {useAppContext} from '../../providers/AppContextProvider';
 import {getErrorMessage} from '../../text/errorMessages';
 import {PRESET_PROBLEM_MESSAGES} from '../../text/presetText';
 import {logError} from '../../workflows/logError';
-import type {PresetProblem} from '../../workflows/presets/savedPresets';
 
 interface PresetNameFormProps {
   initialName?: string;

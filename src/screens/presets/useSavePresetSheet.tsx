@@ -1,14 +1,11 @@
 import {type ReactNode, useState} from 'react';
 import {Sheet} from '../../components/Sheet';
 import {createEditPreset, type EditPreset} from '../../project/editPreset';
+import type {PresetProblem} from '../../project/presetName';
 import {getSavedEdits, type Project} from '../../project/project';
 import {useAppContext} from '../../providers/AppContextProvider';
-import {PRESET_PROBLEM_MESSAGES, PRESET_SAVED_MESSAGE} from '../../text/presetText';
-import {
-  findSaveProblem,
-  type PresetProblem,
-  savePreset,
-} from '../../workflows/presets/savedPresets';
+import {PRESET_PROBLEM_MESSAGES} from '../../text/presetText';
+import {findSaveProblem, savePreset} from '../../workflows/presets/savedPresets';
 import {showToast} from '../../workflows/toasts';
 import {PresetHeading} from './PresetHeading';
 import {PresetNameForm} from './PresetNameForm';
@@ -21,7 +18,10 @@ interface SavePresetSheet {
 }
 
 /** "Save this look" for the saved version of `project`, which is undefined while it loads. */
-export function useSavePresetSheet(project: Project | undefined): SavePresetSheet {
+export function useSavePresetSheet(
+  project: Project | undefined,
+  onSaved?: () => void,
+): SavePresetSheet {
   const context = useAppContext();
   const [preset, setPreset] = useState<EditPreset | null>(null);
   const closeSheet = (): void => setPreset(null);
@@ -41,7 +41,7 @@ export function useSavePresetSheet(project: Project | undefined): SavePresetShee
   async function storeName(projectId: string, name: string): Promise<PresetProblem | null> {
     const problem = await savePreset(context, projectId, name);
     if (!problem) {
-      showToast(context, {tone: 'success', ...PRESET_SAVED_MESSAGE});
+      onSaved?.();
     }
     return problem;
   }

@@ -16,10 +16,12 @@ import {hasUnsavedChanges, type Project} from '../../project/project';
 import {useAppContext} from '../../providers/AppContextProvider';
 import {describeJobFailure} from '../../text/aiJobText';
 import {getErrorMessage} from '../../text/errorMessages';
+import {PRESET_SAVED_MESSAGE} from '../../text/presetText';
 import {describeProject, DRAFT_TITLE, getProjectTitle} from '../../text/projectText';
 import {RADIUS, SPACING} from '../../theme/layout';
 import {dismissJobFailure} from '../../workflows/aiJobs/jobRecords';
 import {deleteProject} from '../../workflows/projects/deleteProject';
+import {showToast} from '../../workflows/toasts';
 import {useSavePresetSheet} from '../presets/useSavePresetSheet';
 import {DeleteSheet} from './DeleteSheet';
 
@@ -68,7 +70,9 @@ export function ProjectActions({
   const {project} = entry;
   const thumbnail = useThumbnail(projectId, entry);
   const startBatch = useStartBatch();
-  const savePresetSheet = useSavePresetSheet(project);
+  const savePresetSheet = useSavePresetSheet(project, () =>
+    showToast(context, {tone: 'success', ...PRESET_SAVED_MESSAGE}),
+  );
   const deleteMutation = useWorkflow(deleteProject);
   const [nextSheet, setNextSheet] = useState<'share' | 'discard' | 'delete' | null>(null);
   const closeNextSheet = (): void => setNextSheet(null);

@@ -4,16 +4,13 @@ import {
   findPresetNameProblem,
   MAX_SAVED_PRESET_COUNT,
   normalizePresetName,
-  type PresetNameProblem,
+  type PresetProblem,
 } from '../../project/presetName';
 import {getSavedEdits} from '../../project/project';
 import type {SavedPreset} from '../../store/savedPresetStore';
 import type {AppContext} from '../AppContext';
 import {settleTasks} from '../logError';
 import {renderPresetPreview} from './renderPresetPreview';
-
-/** Why a preset was not saved or renamed. */
-export type PresetProblem = PresetNameProblem | 'empty_preset' | 'limit_reached';
 
 function listSavedPresets({stores}: AppContext): SavedPreset[] {
   return stores.savedPresets.getState().savedPresets;

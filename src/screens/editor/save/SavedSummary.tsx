@@ -11,6 +11,7 @@ import type {Project} from '../../../project/project';
 import {listReductionCauses} from '../../../renderer/exportSize';
 import {REDUCTION_REASONS} from '../../../text/shareText';
 import {saveProject, type SaveResult} from '../../../workflows/projects/saveProject';
+import {SavePresetRow} from '../../presets/SavePresetRow';
 import {GalleryErrorNotice} from './GalleryErrorNotice';
 
 interface SavedSummaryProps {
@@ -67,7 +68,7 @@ export function SavedSummary({
         isSecondary={galleryError !== null}
       />
       <ListCard>
-        <ListRow icon="bookmark" title="Save this look" hasChevron onPress={onSavePreset} />
+        <SavePresetRow project={project} onPress={onSavePreset} />
         <ListRow
           icon="copy-outline"
           title="Duplicate look to other photos"
