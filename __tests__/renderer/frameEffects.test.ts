@@ -1,3 +1,4 @@
+import {Skia} from '@shopify/react-native-skia';
 import {BORDER_IDS, EFFECT_IDS, type EffectId, FRAME_OPTIONS} from '../../src/catalog/frames';
 import {createFrame, type FrameParams, NO_FRAME} from '../../src/project/frameParams';
 import type {Rect} from '../../src/project/geometry';
@@ -136,6 +137,19 @@ describe('lettering', () => {
       expect([isInked(2, 12), isInked(14, 200), isInked(214, 11)]).toEqual([false, true, false]);
     },
   );
+
+  it("draws a caption with a phone's paragraph builder, which has no dispose method", async () => {
+    const makeBuilder = Skia.ParagraphBuilder.Make.bind(Skia.ParagraphBuilder);
+    jest
+      .spyOn(Skia.ParagraphBuilder, 'Make')
+      .mockImplementationOnce((...args) => Object.assign(makeBuilder(...args), {dispose: null}));
+
+    const output = await renderScene(blackPhoto, {
+      frame: {...createFrame('instant-black'), caption: 'Lisbon'},
+    });
+
+    expect(findMaxRed(output, {x: 14, y: 222, width: 200, height: 36})).toBeGreaterThan(90);
+  });
 });
 
 describe('Dust & Scratches', () => {

@@ -1,13 +1,13 @@
-import {UTCDate} from '@date-fns/utc';
+import {UTCDateMini} from '@date-fns/utc/date/mini';
 import {addYears} from 'date-fns/addYears';
 import type {FrameDate} from './frameParams';
 import {formatDay} from './wallClockTime';
 
 const RETRO_YEAR = 1998;
 
-/** A `UTCDate` has the same fields in every time zone, so no zone shifts the wall-clock time. */
+/** A UTC date has the same fields in every time zone, so no zone shifts the wall-clock time. */
 function parseWallClockTime(wallClockTime: string): Date {
-  return new UTCDate(`${wallClockTime}Z`);
+  return new UTCDateMini(`${wallClockTime}Z`);
 }
 
 /** Returns the date that frames print, at the time of day of the capture, or null for "None". */

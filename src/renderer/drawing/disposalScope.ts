@@ -1,5 +1,6 @@
 interface SkiaObject {
-  dispose(): void;
+  /** The native `SkParagraphBuilder` lacks this method, although its type declares it. */
+  dispose?(): void;
 }
 
 /** Registers `object` for disposal at the end of the scope, and returns it. */
@@ -17,6 +18,6 @@ export function runInDisposalScope<Result>(run: (track: TrackObject) => Result):
       return object;
     });
   } finally {
-    objects.forEach(object => object.dispose());
+    objects.forEach(object => object.dispose?.());
   }
 }
