@@ -1,4 +1,5 @@
 import {execFileSync} from 'node:child_process';
+import {statSync} from 'node:fs';
 import path from 'node:path';
 import {z} from 'zod';
 import {readText, runReactNativeCli} from './support';
@@ -16,6 +17,9 @@ const FORBIDDEN_DIRECTORIES = [
   'node_modules/canvaskit-wasm',
 ];
 
+/** Metro has no tree shaking, so this limit catches an import that adds a whole library. */
+const MAX_MODULE_COUNT = 2700;
+
 const sourceMapSchema = z.object({sources: z.array(z.string())});
 
 /** `modulePaths` are the absolute paths in a bundle's source map. */
@@ -23,16 +27,20 @@ export function checkBundledModules(modulePaths: string[]): string[] {
   if (!modulePaths.includes(path.resolve('index.js'))) {
     return ['the source map does not list index.js'];
   }
-  return modulePaths
+  const problems = modulePaths
     .filter(modulePath =>
       FORBIDDEN_DIRECTORIES.some(directory =>
         modulePath.startsWith(path.resolve(directory) + path.sep),
       ),
     )
     .map(modulePath => `the bundle contains ${path.relative('.', modulePath)}`);
+  if (modulePaths.length > MAX_MODULE_COUNT) {
+    problems.push(`module count ${modulePaths.length} exceeds ${MAX_MODULE_COUNT}`);
+  }
+  return problems;
 }
 
-/** Builds the release bundle and compiles it to Hermes bytecode. */
+/** Builds the release bundle, compiles it to Hermes bytecode, and prints its size. */
 export function checkBundle(platform: 'ios' | 'android', outputDirectory: string): string[] {
   const bundlePath = path.join(outputDirectory, `${platform}.js`);
   runReactNativeCli([
@@ -47,5 +55,7 @@ export function checkBundle(platform: 'ios' | 'android', outputDirectory: string
   ]);
   execFileSync(HERMESC_PATH, ['-emit-binary', '-O', '-w', '-out', `${bundlePath}.hbc`, bundlePath]);
   const {sources} = sourceMapSchema.parse(JSON.parse(readText(`${bundlePath}.map`)));
+  const megabytes = (statSync(`${bundlePath}.hbc`).size / 1e6).toFixed(2);
+  console.log(`INFO ${platform}: ${sources.length} modules, ${megabytes} MB of bytecode`);
   return checkBundledModules(sources);
 }

@@ -92,6 +92,12 @@ describe('the bundle check', () => {
       ]);
     },
   );
+
+  it('reports more than 2,700 modules', () => {
+    expect(checkBundledModules(Array(2701).fill(path.resolve('index.js')))).toEqual([
+      'module count 2701 exceeds 2700',
+    ]);
+  });
 });
 
 describe("Xcode's release settings check", () => {
