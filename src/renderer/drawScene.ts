@@ -16,8 +16,8 @@ function drawBorder(canvas: SkCanvas, {frame}: Scene, transform: FrameTransform)
 }
 
 /**
- * Draws base, crop, filter, adjust, effects, border and stickers, for the canvas, thumbnails and export
- * alike. The output starts at (0, 0) and measures `scaleSize(scene.size, scale)` pixels.
+ * Draws base, crop, filter, adjust, effects, border and stickers, for the canvas, thumbnails and
+ * export alike. The output starts at (0, 0) and measures `scaleSize(scene.size, scale)` pixels.
  */
 export function drawScene(canvas: SkCanvas, scene: Scene, scale: number): void {
   'worklet';
