@@ -96,7 +96,7 @@ export function Editor({project}: EditorProps): ReactNode {
   if (error) {
     return (
       <>
-        <EditorHeader project={project} isDisabled={isProcessing} />
+        <EditorHeader project={project} isDisabled={isProcessing} hasImageError />
         <ProjectErrorState error={error} />
       </>
     );

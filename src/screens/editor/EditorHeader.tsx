@@ -20,15 +20,17 @@ interface EditorHeaderProps {
   project: Project;
   /** Disables everything that changes or saves the project. */
   isDisabled: boolean;
+  /** Disables History and Save. Undo and Redo can still reach a base that loads. */
+  hasImageError?: boolean;
   previewedEdit?: PreviewedEdit;
   isHistoryOpen?: boolean;
-  /** Without it, the History button is disabled. */
   onToggleHistory?: () => void;
 }
 
 export function EditorHeader({
   project,
   isDisabled,
+  hasImageError = false,
   previewedEdit,
   isHistoryOpen = false,
   onToggleHistory,
@@ -64,7 +66,7 @@ export function EditorHeader({
         label="History"
         color={isHistoryOpen ? 'accent' : undefined}
         aria-expanded={isHistoryOpen}
-        disabled={isDisabled || !onToggleHistory || !(hasHistory || isHistoryOpen)}
+        disabled={isDisabled || hasImageError || !(hasHistory || isHistoryOpen)}
         onPress={onToggleHistory}
       />
       <View style={[styles.trailing, isNarrow && styles.narrowTrailing]}>
@@ -72,7 +74,7 @@ export function EditorHeader({
         <SaveButton
           previewedEdit={previewedEdit}
           project={project}
-          isDisabled={isDisabled}
+          isDisabled={isDisabled || hasImageError}
           style={isNarrow && styles.narrowSaveButton}
         />
       </View>

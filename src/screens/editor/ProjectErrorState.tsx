@@ -27,7 +27,7 @@ export function ProjectDeletedState(): ReactNode {
     <StateMessage
       artwork={<IconBadge icon="trash" isLarge />}
       title="This print was deleted"
-      detail="The photos in your gallery stay as they are."
+      detail="Your gallery is unchanged."
     >
       <GoBackButton />
     </StateMessage>

@@ -2,11 +2,10 @@ import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {AppText} from '../../components/AppText';
 import {Button} from '../../components/Button';
-import {formatCount} from '../../text/formatting';
 import {PAGE_MARGIN, SIZE, SPACING} from '../../theme/layout';
 
 interface PrintsHeaderProps {
-  savedCount: number;
+  hasPrints: boolean;
   /** Undefined outside selection mode. */
   selectedCount: number | undefined;
   onToggleSelection: () => void;
@@ -20,24 +19,17 @@ function getTitle(selectedCount: number | undefined): string {
 }
 
 export function PrintsHeader({
-  savedCount,
+  hasPrints,
   selectedCount,
   onToggleSelection,
 }: PrintsHeaderProps): ReactNode {
   const isSelecting = selectedCount !== undefined;
   return (
     <View style={styles.header}>
-      <View style={styles.text}>
-        <AppText variant="title" role="heading" aria-live="polite">
-          {getTitle(selectedCount)}
-        </AppText>
-        {savedCount > 0 && !isSelecting && (
-          <AppText variant="caption" color="textSecondary">
-            {formatCount(savedCount, 'print')}
-          </AppText>
-        )}
-      </View>
-      {(savedCount > 0 || isSelecting) && (
+      <AppText variant="title" role="heading" aria-live="polite" style={styles.title}>
+        {getTitle(selectedCount)}
+      </AppText>
+      {(hasPrints || isSelecting) && (
         <Button
           label={isSelecting ? 'Cancel' : 'Select'}
           variant="link"
@@ -58,6 +50,6 @@ const styles = StyleSheet.create({
     marginVertical: SPACING.xs,
     paddingLeft: PAGE_MARGIN,
   },
-  text: {flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: 10},
+  title: {flex: 1},
   button: {paddingHorizontal: PAGE_MARGIN},
 });

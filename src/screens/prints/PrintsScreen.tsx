@@ -39,7 +39,7 @@ export function PrintsScreen(): ReactNode {
   return (
     <Screen>
       <PrintsHeader
-        savedCount={savedIds.length}
+        hasPrints={savedIds.length > 0}
         selectedCount={selection?.projectIds.length}
         onToggleSelection={() => setSelectedIds(selection ? null : [])}
       />

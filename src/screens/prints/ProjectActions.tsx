@@ -121,7 +121,7 @@ export function ProjectActions({
             <ListRow
               icon="arrow-undo-outline"
               title="Discard changes"
-              detail="Go back to the print as you saved it"
+              detail="Back to how you saved it"
               onPress={() => runSheetAction(() => setNextSheet('discard'))}
             />
           )}

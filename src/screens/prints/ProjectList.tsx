@@ -2,9 +2,11 @@ import {useScrollToTop} from '@react-navigation/native';
 import {FlashList, type FlashListRef} from '@shopify/flash-list';
 import {type ReactNode, useMemo, useRef, useState} from 'react';
 import {StyleSheet} from 'react-native';
+import {AppText} from '../../components/AppText';
 import {useTabBarLayout} from '../../hooks/useTabBarLayout';
 import {useToday} from '../../hooks/useToday';
 import type {Batch} from '../../project/batch';
+import {formatCount} from '../../text/formatting';
 import {GRID_GAP, PAGE_MARGIN, SPACING} from '../../theme/layout';
 import {BatchRow} from './BatchRow';
 import {DraftRow} from './DraftRow';
@@ -87,6 +89,13 @@ export function ProjectList({
           )}
         </>
       }
+      ListFooterComponent={
+        savedIds.length > 0 ? (
+          <AppText variant="caption" color="textSecondary" align="center" style={styles.count}>
+            {formatCount(savedIds.length, 'print')}
+          </AppText>
+        ) : null
+      }
       // By default a new first item would be inserted above the visible area.
       maintainVisibleContentPosition={{disabled: true}}
       contentContainerStyle={[styles.content, selection && {paddingBottom: reservedHeight}]}
@@ -96,4 +105,5 @@ export function ProjectList({
 
 const styles = StyleSheet.create({
   content: {paddingHorizontal: PAGE_MARGIN - GRID_GAP / 2, paddingBottom: SPACING.sm},
+  count: {marginVertical: SPACING.md},
 });

@@ -1,0 +1,32 @@
+import {expect, test} from './support/fixtures';
+import {PrintsDriver} from './support/PrintsDriver';
+
+test.use({viewport: {width: 320, height: 568}});
+
+test("no control of the Editor's header overlaps another with 150 credits", async ({app}) => {
+  await app.buyCredits(150);
+  await app.openEditor();
+
+  const names = ['Back', 'Undo', 'Redo', 'History', /^Balance: 150/, 'Save'];
+  const boxes = await Promise.all(names.map(name => app.getButton(name).boundingBox()));
+
+  const edges = [0, ...boxes.flatMap(box => [box!.x, box!.x + box!.width]), 320];
+  expect(edges).toEqual([...edges].sort((first, second) => first - second));
+});
+
+test('the canvas has the same bounds with and without a job failure', async ({app}) => {
+  const edit = {editId: 'enhance', variantId: null} as const;
+  await new PrintsDriver(app).seedProjects({
+    photoName: 'portrait',
+    update: project => ({...project, jobFailure: {jobId: 'job', edit, errorCode: 'model_error'}}),
+  });
+  await app.tapButton(/^Print\. /);
+  await expect(app.getCanvas()).toBeVisible();
+  const canvasArea = app.root.getByTestId('canvas-area');
+  const boundsWithFailure = await canvasArea.boundingBox();
+
+  await app.tapButton('Dismiss');
+
+  await expect(app.getButton('Dismiss')).toBeHidden();
+  expect(await canvasArea.boundingBox()).toEqual(boundsWithFailure);
+});
