@@ -16,10 +16,6 @@ jest.mock('react-native-share', () => ({}));
 jest.mock('react-native-view-shot', () => ({}));
 jest.mock('react-native-vision-camera', () => ({}));
 jest.mock('react-native-vision-camera-skia', () => ({}));
-jest.mock('react-native-worklets', () => ({
-  ...jest.requireActual('react-native-worklets'),
-  createWorkletRuntime: () => ({}),
-}));
 
 NativeModules.Billing = {};
 NativeModules.AppConfig = {

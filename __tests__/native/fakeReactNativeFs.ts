@@ -60,7 +60,7 @@ export function resetFileSystem(): void {
     if (getContent(path) === '') {
       throw new Error(`cannot read the empty file at path ${path}`);
     }
-    return getContent(path).slice(0, length);
+    return btoa(getContent(path).slice(0, length));
   });
   writeFile.mockImplementation(createFile);
   copyFile.mockImplementation(async (sourcePath: string, path: string) =>

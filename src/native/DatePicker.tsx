@@ -8,10 +8,14 @@ import {useTheme} from '../providers/ThemeProvider';
 import type {DatePickerProps} from '../services/views';
 import {formatLongDay} from '../text/frameText';
 
+/** Android's default range. The iOS wheels would otherwise reach years without four digits. */
+const DATE_RANGE = {minimumDate: new Date(1900, 0, 1), maximumDate: new Date(2100, 11, 31)};
+
 /** iOS has inline wheels. Android's picker is a dialog, which a button opens. */
 export function DatePicker({day, onChange}: DatePickerProps): ReactElement {
   const {dark: isDark} = useTheme();
   const pickerProps = {
+    ...DATE_RANGE,
     mode: 'date',
     display: 'spinner',
     value: parseISO(day),

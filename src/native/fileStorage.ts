@@ -1,10 +1,10 @@
 import {Skia} from '@shopify/react-native-skia';
 import pLimit from 'p-limit';
+import * as fs from 'react-native-fs';
 import {v4 as createUuid} from 'uuid';
 import {DeviceError} from '../services/DeviceError';
 import {type FileStorage, isCachePath} from '../services/FileStorage';
 import {deleteIfPresent, throwWriteError, toAbsolutePath, toFileUri} from './files';
-import * as fs from 'react-native-fs';
 
 const READ_TIMEOUT_MS = 30_000;
 
@@ -79,8 +79,8 @@ export const fileStorage: FileStorage = {
   async readFileHeader(uri, byteCount) {
     const absolutePath = await resolveExistingFile(uri);
     const {size} = await fs.stat(absolutePath);
-    // On Android, `read` rejects for an empty file. Its `ascii` encoding keeps all eight bits.
-    const header = size === 0 ? '' : await fs.read(absolutePath, byteCount, 0, 'ascii');
+    // On Android, `read` rejects for an empty file. Its own decoders run in JavaScript, unlike `atob`.
+    const header = size === 0 ? '' : atob(await fs.read(absolutePath, byteCount, 0, 'base64'));
     return new Uint8Array(header.length).map((_byte, index) => header.charCodeAt(index));
   },
 
