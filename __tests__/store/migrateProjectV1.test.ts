@@ -7,6 +7,7 @@ import {
   projectSchema,
 } from '../../src/project/project';
 import {listProjectFiles} from '../../src/project/projectFiles';
+import {hasMergedOps} from '../../src/project/revert';
 import {migrateProjectV1} from '../../src/store/migrateProjectV1';
 import {projectSchemaV1, type ProjectV1} from '../../src/store/projectSchemaV1';
 import recordVersion1 from './projectRecordVersion1.json';
@@ -49,6 +50,12 @@ it('keeps the date that Prints showed', () => {
   expect(migrateRecord({createdAt: '2027-01-02T09:00:00.000Z'}).savedAt).toBe(
     '2027-01-02T09:00:00.000Z',
   );
+});
+
+it('has no merged ops when the version 1 base state is unedited', () => {
+  const baseState = {...RECORD.baseState, stickers: []};
+
+  expect(hasMergedOps(migrateRecord({baseState}))).toBe(false);
 });
 
 it('gives a draft no saved version', () => {
