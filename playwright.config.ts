@@ -1,17 +1,5 @@
 import {defineConfig} from '@playwright/test';
-import which from 'which';
-
-function findChromium(): string {
-  const executablePath =
-    process.env.CHROMIUM_PATH ??
-    ['chromium', 'chromium-browser', 'google-chrome']
-      .map(name => which.sync(name, {nothrow: true}))
-      .find(Boolean);
-  if (!executablePath) {
-    throw new Error('Chromium is not on PATH. Set CHROMIUM_PATH to its executable.');
-  }
-  return executablePath;
-}
+import {findChromium} from './e2e/support/findChromium';
 
 export default defineConfig({
   globalSetup: './e2e/support/buildPreview.ts',

@@ -1,11 +1,5 @@
-import {LoadSkiaWeb} from '@shopify/react-native-skia/lib/module/web/LoadSkiaWeb';
+import {loadSkia} from './loadSkia';
 
-const canvasKitUrl = new URL(
-  '../../node_modules/canvaskit-wasm/bin/full/canvaskit.wasm',
-  import.meta.url,
-);
-
-// Skia reads the CanvasKit global when it is imported, so the app is imported afterwards.
-await LoadSkiaWeb({locateFile: () => canvasKitUrl.href});
+await loadSkia();
 const {renderPreview} = await import('./renderPreview');
 await renderPreview();
