@@ -27,6 +27,16 @@ function releaseUri(uri: string): void {
   URL.revokeObjectURL(uri);
 }
 
+/** A `fetch` of a data URI would copy an export's megabytes through the browser's main process. */
+function decodeBase64(base64: string): Uint8Array<ArrayBuffer> {
+  const binary = atob(base64);
+  const bytes = new Uint8Array(binary.length);
+  for (let index = 0; index < binary.length; index++) {
+    bytes[index] = binary.charCodeAt(index);
+  }
+  return bytes;
+}
+
 /**
  * Keeps documents in the browser's Cache Storage, which survives a reload, and cached files in
  * memory. URIs are object URLs.
@@ -60,7 +70,7 @@ export async function loadBrowserFileStorage(): Promise<FileStorage> {
     readFileHeader: async (uri, byteCount) =>
       new Uint8Array(await getBlob(uri).slice(0, byteCount).arrayBuffer()),
     writeFile: async (path, base64) =>
-      writeBlob(path, await (await fetch(`data:image/jpeg;base64,${base64}`)).blob()),
+      writeBlob(path, new Blob([decodeBase64(base64)], {type: 'image/jpeg'})),
     async moveFile(temporaryUri, path) {
       await writeBlob(path, getBlob(temporaryUri));
       releaseUri(temporaryUri);

@@ -73,6 +73,25 @@ test('Camera with a filter, Roll and the timer', async ({app, page}) => {
   await captureScreen(app, 'camera-roll-set');
 });
 
+test('Camera with a saved preset', async ({app, editor}) => {
+  await app.openEditor('Street');
+  await app.tapButton('Vintage');
+  await editor.applyFreeEdit('Frames', 'Date Stamp');
+  await editor.applyFreeEdit('Frames', 'Light Leak');
+  await editor.applyFreeEdit('Crop', '1:1');
+  await app.tapButton('Done');
+  await app.tapAndReceiveImage('Save');
+  await app.tapButton('Save this look');
+  await app.page.getByRole('textbox', {name: 'Name'}).fill('Lisbon');
+  await app.tapButton('Save look');
+  await expect(app.getText('In My looks as “Lisbon”')).toBeVisible();
+  await app.launch();
+
+  await openCamera(app, 'Lisbon');
+
+  await captureRunningCamera(app, 'camera-saved-look');
+});
+
 test('Camera without a picture', async ({app}) => {
   await app.setDevSetting('Camera', 'prompt');
   await openCamera(app, 'Dark Academia');

@@ -2,11 +2,14 @@ import {type EditPreset, isEmptyPreset} from '../project/editPreset';
 import {formatCount} from './formatting';
 
 /** Returns what the viewfinder's label says about the preset, or null for an empty one. */
-export function describeLivePreset(preset: EditPreset): string | null {
+export function describeLivePreset(preset: EditPreset, isCompact: boolean): string | null {
   if (preset.aestheticId) {
     return 'Approximate preview';
   }
-  return isEmptyPreset(preset) ? null : 'Free · applied to your photo';
+  if (isEmptyPreset(preset)) {
+    return null;
+  }
+  return isCompact ? 'Free' : 'Free · applied to your photo';
 }
 
 export function describeKeptCaptures(captureCount: number): {title: string; detail: string} {

@@ -7,7 +7,7 @@ import {convertToPixels, type FrameTransform} from './frameTransform';
 import type {RecordedEffect} from './recordFrame';
 
 /** Returns the effect's Amount from 0 to 1. */
-function getStrength(scene: Scene, {effectId}: RecordedEffect): number {
+function getStrength(scene: Pick<Scene, 'effects'>, {effectId}: RecordedEffect): number {
   'worklet';
   return (getEffectAmount(scene.effects, effectId) ?? 0) / MAX_EFFECT_AMOUNT;
 }
@@ -49,6 +49,18 @@ function drawMarks(canvas: SkCanvas, {marks, blendMode}: RecordedEffect, strengt
   paint.dispose();
 }
 
+/** Draws the lettering and the marks, in frame units from the photo's corner. */
+export function drawEffectPictures(
+  canvas: SkCanvas,
+  scene: Pick<Scene, 'frame' | 'effects'>,
+): void {
+  'worklet';
+  for (const effect of scene.frame.effects) {
+    canvas.drawPicture(effect.lettering);
+    drawMarks(canvas, effect, getStrength(scene, effect));
+  }
+}
+
 /** Draws every effect on every copy of the photo. */
 export function drawEffects(canvas: SkCanvas, scene: Scene, transform: FrameTransform): void {
   'worklet';
@@ -59,10 +71,7 @@ export function drawEffects(canvas: SkCanvas, scene: Scene, transform: FrameTran
     drawPhotoSlots(canvas, scene, listBandSlots(scene, slot), transform);
     canvas.translate(target.x, target.y);
     canvas.scale(transform.scaleX, transform.scaleY);
-    for (const effect of scene.frame.effects) {
-      canvas.drawPicture(effect.lettering);
-      drawMarks(canvas, effect, getStrength(scene, effect));
-    }
+    drawEffectPictures(canvas, scene);
     canvas.restore();
   }
 }

@@ -1,4 +1,4 @@
-import {type ReactNode, type RefObject, useCallback, useEffect, useState} from 'react';
+import {type ReactNode, type RefObject, useCallback, useEffect, useMemo, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {
   GestureDetector,
@@ -12,6 +12,7 @@ import {useLayoutSize} from '../../hooks/useLayoutSize';
 import type {EditPreset} from '../../project/editPreset';
 import {clamp, type Point} from '../../project/geometry';
 import {useAppContext} from '../../providers/AppContextProvider';
+import {createCameraOverlay, drawCameraOverlay} from '../../renderer/cameraOverlay';
 import {drawCameraFrame} from '../../renderer/drawCameraFrame';
 import type {CameraDevice, ViewfinderHandle, ViewfinderProps} from '../../services/Camera';
 import {FocusMark} from './FocusMark';
@@ -31,7 +32,7 @@ interface InteractiveViewfinderProps extends Pick<
   preset: EditPreset;
 }
 
-/** The camera's frames with the preset's colours, with tap to focus and pinch to zoom. */
+/** The camera's frames in the preset's edits, with tap to focus and pinch to zoom. */
 export function InteractiveViewfinder({
   viewfinderRef,
   device,
@@ -55,12 +56,17 @@ export function InteractiveViewfinder({
     }
   }, [isActive, zoom]);
 
+  const overlay = useMemo(
+    () => createCameraOverlay(preset, renderResources),
+    [preset, renderResources],
+  );
   const drawFrame = useCallback<ViewfinderProps['drawFrame']>(
     (canvas, frame) => {
       'worklet';
       drawCameraFrame(canvas, frame, preset, {aesthetics, colorResources});
+      drawCameraOverlay(canvas, overlay, frame.outputSize);
     },
-    [preset, aesthetics, colorResources],
+    [preset, overlay, aesthetics, colorResources],
   );
 
   function focusAtPoint(point: Point): void {

@@ -4,6 +4,7 @@ import {AppText} from '../../components/AppText';
 import {Icon} from '../../components/Icon';
 import {PressableScale} from '../../components/PressableScale';
 import {useAnnouncement} from '../../hooks/useAnnouncement';
+import {useIsShortScreen} from '../../hooks/useIsShortScreen';
 import type {EditPreset} from '../../project/editPreset';
 import {describeLivePreset} from '../../text/cameraText';
 import {formatCount} from '../../text/formatting';
@@ -58,7 +59,7 @@ export function ViewfinderOverlay({
   hasGrid,
   multiCapture,
 }: ViewfinderOverlayProps): ReactNode {
-  const label = describeLivePreset(preset);
+  const label = describeLivePreset(preset, useIsShortScreen());
   return (
     <>
       {hasGrid && <ThirdsGrid />}

@@ -1,10 +1,14 @@
 import type {PropsWithChildren, ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useDerivedValue} from 'react-native-reanimated';
+import {useSafeAreaFrame} from 'react-native-safe-area-context';
 import {LiveText} from '../../components/LiveText';
 import {useTheme} from '../../providers/ThemeProvider';
 import {RADIUS, SPACING} from '../../theme/layout';
 import {Slider, type SliderProps} from './Slider';
+
+/** On a narrower screen the track needs the value's space. */
+const MIN_WIDTH_WITH_VALUE = 360;
 
 /** A slider from 0 to 100 and its value, for the options row. `children` name it, on the left. */
 export function SliderPill({
@@ -12,7 +16,8 @@ export function SliderPill({
   ...sliderProps
 }: PropsWithChildren<Omit<SliderProps, 'minValue'>>): ReactNode {
   const {palette} = useTheme();
-  const {label, liveValue} = sliderProps;
+  const hasValueText = useSafeAreaFrame().width >= MIN_WIDTH_WITH_VALUE;
+  const {liveValue} = sliderProps;
   const liveText = useDerivedValue(() => String(liveValue.get()));
   const colors = {backgroundColor: palette.surface, boxShadow: `inset 0 0 0 1px ${palette.border}`};
   return (
@@ -21,7 +26,7 @@ export function SliderPill({
       <View style={styles.slider}>
         <Slider {...sliderProps} minValue={0} />
       </View>
-      <LiveText text={liveText} variant="captionStrong" style={styles.value} />
+      {hasValueText && <LiveText text={liveText} variant="captionStrong" style={styles.value} />}
     </View>
   );
 }
@@ -31,9 +36,10 @@ const styles = StyleSheet.create({
     flex: 1,
     flexDirection: 'row',
     alignItems: 'center',
-    paddingHorizontal: SPACING.xs,
+    paddingLeft: SPACING.xs,
+    paddingRight: SPACING.sm,
     borderRadius: RADIUS.pill,
   },
   slider: {flex: 1},
-  value: {width: 36},
+  value: {width: 32},
 });
