@@ -4,7 +4,7 @@ import {undoLastOp} from '../../../src/project/history';
 import {describeRunPhase} from '../../../src/text/aiJobText';
 import {changeHistory, queueAiEdit} from '../../../src/workflows/projects/editProject';
 import {createErrorResponse} from '../../support/FakeServer';
-import {dropRequests, dropResponses, installFakeClock} from '../../support/faults';
+import {blockResponses, dropRequests, dropResponses, installFakeClock} from '../../support/faults';
 import {CONFIRM_ROUTE, CREATE_ROUTE, POLL_ROUTE} from '../../support/routes';
 import {CHARGED_RESULT, CHARGED_SOURCE, JobFixture, UNCHARGED_SOURCE} from './JobFixture';
 
@@ -222,5 +222,34 @@ describe('the queued edit', () => {
     const project = await (await fixture.relaunchApp()).getProject();
 
     expect(project.queuedEdit?.editId).toBe('movie-still');
+  });
+});
+
+describe('an app that was suspended past the deadline of a job that succeeded', () => {
+  const SUSPENSION_MS = 300_000;
+
+  it('stores the result when its first poll fails', async () => {
+    const {jobId, outcome} = await fixture.startHangingJob();
+    fixture.jobApi.finishJob(jobId, 'success');
+    dropResponses(fixture.server, POLL_ROUTE, 1);
+
+    jest.setSystemTime(Date.now() + SUSPENSION_MS);
+    await jest.advanceTimersByTimeAsync(4_000);
+
+    expect(await outcome).toEqual({status: 'succeeded'});
+  });
+
+  it('stores the result when it reads a response from before the suspension', async () => {
+    const {jobId, outcome} = await fixture.startHangingJob();
+    const poll = blockResponses(fixture.server, POLL_ROUTE);
+    await jest.advanceTimersByTimeAsync(2_000);
+    await poll.requestHandled;
+    fixture.jobApi.finishJob(jobId, 'success');
+
+    jest.setSystemTime(Date.now() + SUSPENSION_MS);
+    poll.releaseResponses();
+    await jest.advanceTimersByTimeAsync(2_000);
+
+    expect(await outcome).toEqual({status: 'succeeded'});
   });
 });

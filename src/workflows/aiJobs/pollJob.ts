@@ -34,13 +34,18 @@ export function getFinalEvent({status, error, resultUrl}: AiJob): JobEvent {
   return {type: 'ended', cause: {errorCode}};
 }
 
-/** Polls until the job ends or its deadline passes. A background run stops at its first failed poll. */
+/**
+ * Polls until the job ends or its deadline passes. A background run stops at its first failed poll,
+ * and a foreground run at a repeated failure past the deadline.
+ */
 export async function pollJob(context: AppContext, {jobId, signal}: JobTask): Promise<JobEvent> {
   const {aiJobs} = context.stores;
   const defaultDeadlineMs = Date.now() + DEFAULT_TIME_LEFT_MS;
   let serverDeadlineMs: number | undefined;
 
   while (!signal.aborted) {
+    // The app can be suspended for minutes before it reads the response.
+    const requestedAtMs = Date.now();
     try {
       const job = await context.api.getJob(jobId, signal);
       if (job.timeLeftMs === null) {
@@ -49,7 +54,7 @@ export async function pollJob(context: AppContext, {jobId, signal}: JobTask): Pr
         return getFinalEvent(job);
       }
       serverDeadlineMs ??= Date.now() + job.timeLeftMs + DEADLINE_GRACE_MS;
-      if (Date.now() >= serverDeadlineMs) {
+      if (requestedAtMs >= serverDeadlineMs) {
         return {type: 'cancelRequested', cause: {errorCode: 'job_timeout'}};
       }
       aiJobs.getState().updateRun(jobId, {phase: 'processing', isWaitingForConnection: false});
@@ -63,8 +68,9 @@ export async function pollJob(context: AppContext, {jobId, signal}: JobTask): Pr
         break;
       }
       logError(context, error);
+      const run = findRun(aiJobs.getState(), jobId);
       const isOverdue = Date.now() >= (serverDeadlineMs ?? defaultDeadlineMs);
-      if (isOverdue || !findRun(aiJobs.getState(), jobId)?.isForeground) {
+      if (!run?.isForeground || (isOverdue && run.isWaitingForConnection)) {
         throw new AiJobError('connection_lost', jobId);
       }
       aiJobs.getState().updateRun(jobId, {isWaitingForConnection: true});
