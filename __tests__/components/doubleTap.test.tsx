@@ -1,4 +1,5 @@
 import {fireEvent, render, screen} from '@testing-library/react-native';
+import type {ReactElement} from 'react';
 import {Button} from '../../src/components/Button';
 import {ThemeProvider} from '../../src/providers/ThemeProvider';
 
@@ -58,4 +59,21 @@ it('accepts both taps of a double tap on one control', () => {
   tapButton('Done', {timestamp: 40_200});
 
   expect(onDone).toHaveBeenCalledTimes(2);
+});
+
+it('ignores a press during which the label of the control changed', () => {
+  const onRetry = jest.fn();
+  const createButton = (label: string): ReactElement => (
+    <ThemeProvider mode="dark">
+      <Button label={label} onPress={onRetry} />
+    </ThemeProvider>
+  );
+  render(createButton('Retry'));
+  const nativeEvent = {pageX: 100, pageY: 100, timestamp: 50_000};
+  fireEvent(screen.getByRole('button'), 'pressIn', {nativeEvent});
+
+  screen.rerender(createButton('Retry · 2 credits'));
+  fireEvent.press(screen.getByRole('button'));
+
+  expect(onRetry).not.toHaveBeenCalled();
 });

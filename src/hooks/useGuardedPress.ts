@@ -24,28 +24,32 @@ function isSecondTapOnOtherControl(first: Tap, second: Tap): boolean {
 
 /**
  * Returns press handlers that ignore the second tap of a double tap when its first tap was on
- * another control. A control whose `label` has changed counts as another one.
+ * another control, and a press that began on another control. A control whose `label` has changed
+ * counts as another one.
  */
 export function useGuardedPress(
   label: string | undefined,
   onPress: PressHandler | null | undefined,
 ): {onPressIn: PressHandler; onPress: PressHandler} {
   const controlKey = `${useId()} ${label}`;
-  const isIgnored = useRef(false);
+  // Null for the press of a screen reader, which has no `onPressIn`.
+  const pressStart = useRef<{controlKey: string; isSecondTap: boolean} | null>(null);
 
   return {
     onPressIn({nativeEvent: {pageX, pageY, timestamp}}) {
       const tap = {controlKey, x: pageX, y: pageY, timestampMs: timestamp};
-      isIgnored.current = previousTap !== null && isSecondTapOnOtherControl(previousTap, tap);
-      if (!isIgnored.current) {
+      const isSecondTap = previousTap !== null && isSecondTapOnOtherControl(previousTap, tap);
+      pressStart.current = {controlKey, isSecondTap};
+      if (!isSecondTap) {
         previousTap = tap;
       }
     },
     onPress(event) {
-      if (!isIgnored.current) {
+      const start = pressStart.current;
+      pressStart.current = null;
+      if (!start || (start.controlKey === controlKey && !start.isSecondTap)) {
         onPress?.(event);
       }
-      isIgnored.current = false;
     },
   };
 }
