@@ -84,6 +84,19 @@ describe('withdrawAiConsent', () => {
     expect(await fixture.getBalanceAndBase()).toEqual(UNCHARGED_SOURCE);
   });
 
+  it('announces the cancellation of a job that lost its connection', async () => {
+    const {outcome} = await fixture.startHangingJob();
+    onlineManager.setOnline(false);
+    await jest.advanceTimersByTimeAsync(110_000);
+    await outcome;
+
+    await withdrawAiConsent(fixture.context);
+
+    expect(fixture.context.stores.toasts.getState().toast).toMatchObject({
+      detail: 'Your photo is unchanged. Your credits come back when you reconnect.',
+    });
+  });
+
   it('cancels and refunds a running job', async () => {
     await fixture.startHangingJob();
 

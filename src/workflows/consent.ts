@@ -1,3 +1,4 @@
+import {getLoadedProject} from './aiJobs/jobRecords';
 import type {AppContext} from './AppContext';
 import {cancelAllJobs} from './cancelAllJobs';
 import {showCancellationToast} from './toasts';
@@ -12,13 +13,20 @@ export async function grantAiConsent({stores}: AppContext): Promise<void> {
   }
 }
 
+function hasCancellableJob(context: AppContext): boolean {
+  const {aiJobs, projects} = context.stores;
+  const pendingJobs = projects.index
+    .getState()
+    .idsWithPendingJobs.flatMap(id => getLoadedProject(context, id)?.pendingJobs ?? []);
+  return (
+    aiJobs.getState().runs.some(run => run.isForeground && run.phase === 'uploading') ||
+    pendingJobs.some(job => job.status === 'running')
+  );
+}
+
 /** Blocks new AI jobs and cancels the pending ones, also on `storage_full`. Past results are kept. */
 export async function withdrawAiConsent(context: AppContext): Promise<void> {
-  if (
-    context.stores.aiJobs
-      .getState()
-      .runs.some(run => run.isForeground && run.phase !== 'downloading')
-  ) {
+  if (hasCancellableJob(context)) {
     showCancellationToast(context);
   }
   await Promise.all([context.stores.settings.resetState(), cancelAllJobs(context)]);
