@@ -1,11 +1,14 @@
 import {onlineManager} from '@tanstack/react-query';
-import {act, screen, waitFor} from '@testing-library/react-native';
+import {act, fireEventAsync, screen, waitFor} from '@testing-library/react-native';
+import {ScrollView} from 'react-native';
 import type {Project} from '../../src/project/project';
 import {grantAiConsent} from '../../src/workflows/consent';
 import {FakeJobApi} from '../support/FakeJobApi';
+import {dropRequests} from '../support/faults';
 import {decodeBitmap, getPixel} from '../support/pixels';
 import {pressButton, selectTab} from '../support/renderApp';
-import {listStoredProjects, renderEditor} from '../support/renderEditor';
+import {fireLayout, listStoredProjects, renderEditor} from '../support/renderEditor';
+import {DOWNLOAD_ROUTE} from '../support/routes';
 import {createTestContext} from '../support/testContext';
 import {createTestServices, type TestServices} from '../support/testServices';
 
@@ -124,6 +127,54 @@ describe('with a result', () => {
 
     await waitFor(() => expect(getStoredProject().aiResults).toEqual([]));
   });
+});
+
+describe('with a new take whose download failed', () => {
+  let restoreRoute: () => void;
+
+  async function deliverResult(): Promise<void> {
+    restoreRoute();
+    await act(async () => onlineManager.setOnline(false));
+    await act(async () => onlineManager.setOnline(true));
+    await waitFor(() => expect(getStoredProject().aiResults).toHaveLength(2));
+  }
+
+  beforeEach(async () => {
+    await applyAesthetic('Movie Still');
+    restoreRoute = dropRequests(services.server, DOWNLOAD_ROUTE);
+    await pressButton('New take Movie Still for 2 credits');
+    await pressButton('Dismiss');
+  });
+
+  it('announces the take when it arrives after another edit', async () => {
+    await pressButton('Undo');
+
+    await deliverResult();
+
+    expect(screen.getByText('Movie Still is ready')).toBeOnTheScreen();
+  });
+
+  it('withdraws the question about deleting the first take when the second replaces it', async () => {
+    await pressButton('Actions for Movie Still');
+    await pressButton(/Delete this result/);
+
+    await deliverResult();
+
+    expect(screen.queryByRole('button', {name: 'Delete result'})).toBeNull();
+  });
+});
+
+it('scrolls the chip of the chosen variant to the centre', async () => {
+  await selectTab('Portrait');
+  await pressButton('Hair, 1 credit');
+  const scrollTo = jest.spyOn(ScrollView.prototype, 'scrollTo');
+  await fireLayout(screen.getByTestId('variant-chips'), 320, 50);
+  const layout = {x: 350, y: 0, width: 100, height: 44};
+  await fireEventAsync(screen.getByLabelText('Jet black'), 'layout', {nativeEvent: {layout}});
+
+  await pressButton('Jet black');
+
+  expect(scrollTo).toHaveBeenLastCalledWith(expect.objectContaining({x: 240}));
 });
 
 describe('a retouch with variants', () => {

@@ -117,5 +117,6 @@ test('A result that arrives after another edit', async ({app, editor, context, p
   await context.unroute('**/result');
   await app.selectTabs('Re-shoot', 'Results');
   await app.getButton('Quiet Luxury, new').waitFor({timeout: 90_000});
+  await expect(app.getText('Quiet Luxury is ready')).toBeVisible();
   await captureScreen(app, 'editor-late-result');
 });

@@ -1,5 +1,5 @@
 import type {ComponentProps, PropsWithChildren, ReactNode} from 'react';
-import {StyleSheet} from 'react-native';
+import {type LayoutChangeEvent, StyleSheet} from 'react-native';
 import {useTheme} from '../providers/ThemeProvider';
 import type {IconName} from '../theme/icons';
 import {RADIUS} from '../theme/layout';
@@ -16,6 +16,7 @@ interface ChipProps extends PropsWithChildren {
   icon?: IconName;
   isSelected?: boolean;
   onPress: () => void;
+  onLayout?: (event: LayoutChangeEvent) => void;
 }
 
 /** A pill-shaped button. Its children follow the label. */
@@ -25,6 +26,7 @@ export function Chip({
   icon,
   isSelected,
   onPress,
+  onLayout,
   children,
 }: ChipProps): ReactNode {
   const {palette} = useTheme();
@@ -34,6 +36,7 @@ export function Chip({
       aria-label={accessibilityLabel}
       aria-selected={isSelected}
       onPress={() => onPress()}
+      onLayout={onLayout}
       style={[styles.chip, {backgroundColor: palette.surface, borderColor}]}
     >
       {icon && <Icon name={icon} size={16} />}

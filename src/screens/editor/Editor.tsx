@@ -1,15 +1,13 @@
-import {useIsFocused} from '@react-navigation/native';
-import {type ReactNode, useEffect, useState} from 'react';
+import {type ReactNode, useState} from 'react';
 import {isAestheticId} from '../../catalog/aiEditIds';
 import type {AiEditChoice} from '../../catalog/aiEdits';
 import {useApproximation} from '../../hooks/queries/useApproximation';
 import type {Project} from '../../project/project';
-import {findMatchingResult, getBaseResult, markBaseResultSeen} from '../../project/projectResults';
-import {useAppContext} from '../../providers/AppContextProvider';
-import {changeProject} from '../../workflows/projects/editProject';
+import {findMatchingResult} from '../../project/projectResults';
 import {AiFailure} from './ai/AiFailure';
 import {AiProgress} from './ai/AiProgress';
 import {useAiEdits} from './ai/useAiEdits';
+import {useLateResultToast, useSeenResult} from './ai/useNewResults';
 import {EditorCanvas} from './canvas/EditorCanvas';
 import {useScenes} from './canvas/useScenes';
 import {CropEditor} from './crop/CropEditor';
@@ -27,17 +25,6 @@ function getPreviewedEdit(project: Project, tool: Tool): AiEditChoice | null {
   const isPreviewed =
     edit && isAiTool(tool) && isAestheticId(edit.editId) && !findMatchingResult(project, edit);
   return isPreviewed ? edit : null;
-}
-
-/** The result that the canvas shows is no longer new. */
-function useSeenResult(project: Project): void {
-  const context = useAppContext();
-  const isUnseen = useIsFocused() && getBaseResult(project)?.isNew;
-  useEffect(() => {
-    if (isUnseen) {
-      changeProject(context, project.id, markBaseResultSeen);
-    }
-  }, [context, project.id, project.baseUri, isUnseen]);
 }
 
 interface EditorProps {
@@ -59,6 +46,7 @@ export function Editor({project}: EditorProps): ReactNode {
     comparesResults: panelTool === 'results' && !isHistoryOpen,
   });
   useSeenResult(project);
+  useLateResultToast(project);
 
   function selectTool(tool: Tool): void {
     setIsCropping(tool === 'crop');

@@ -64,7 +64,8 @@ export function AiOptions({session, aiEdits, isResultsTab}: AiOptionsProps): Rea
       >
         <CostLabel cost={cost} variant="captionStrong" />
       </Chip>
-      <ResultMenu project={project} result={result} />
+      {/* The key closes an open sheet when a late result becomes the base. */}
+      <ResultMenu key={result.jobId} project={project} result={result} />
     </OptionsRow>
   );
 }
