@@ -1,5 +1,5 @@
 import {onlineManager} from '@tanstack/react-query';
-import {act, screen, waitFor} from '@testing-library/react-native';
+import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
 import {FakeJobApi} from '../support/FakeJobApi';
 import {blockResponses} from '../support/faults';
 import {decodeBitmap} from '../support/pixels';
@@ -80,6 +80,19 @@ it('names the processor on the consent screen', async () => {
   await pressButton('Movie Still, 2 credits');
 
   expect(await screen.findByText(/Through our server to Example Processor/)).toBeOnTheScreen();
+});
+
+it('runs the edit that the consent screen names when two tiles were tapped', async () => {
+  const tiles = ['Movie Still, 2 credits', 'Quiet Luxury, 2 credits'].map(name =>
+    screen.getByRole('button', {name}),
+  );
+  await act(async () => tiles.forEach(tile => fireEvent.press(tile)));
+  await screen.findByText(/Example Processor/);
+  expect(screen.getByText('Movie Still costs 2 credits.')).toBeOnTheScreen();
+
+  await pressButton('Allow');
+
+  await waitFor(() => expect(jobApi.uploads).toMatchObject([{editId: 'movie-still'}]));
 });
 
 describe('after Allow', () => {

@@ -50,3 +50,17 @@ it('does not open the store after the user has left the Editor', async () => {
 
   expect(screen.queryByText('Movie Still needs 2 credits.')).toBeNull();
 });
+
+it('only queues a tapped edit after the store that a 402 opened is closed', async () => {
+  await renderEditorWithBalance(20);
+  await pressButton('Movie Still, 2 credits');
+  services.server.balance = 0;
+  await pressButton('Apply Movie Still for 2 credits');
+  await screen.findByText('Movie Still needs 2 credits.');
+  await pressButton('Close');
+
+  await pressButton('Quiet Luxury, 2 credits');
+
+  expect(await screen.findByLabelText('Apply Quiet Luxury for 2 credits')).toBeOnTheScreen();
+  expect(screen.queryByText('Quiet Luxury needs 2 credits.')).toBeNull();
+});

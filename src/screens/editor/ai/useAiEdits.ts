@@ -38,12 +38,17 @@ export function useAiEdits(project: Project): AiEdits {
     }
     context.services.haptics.playEffect(outcome.status === 'failed' ? 'error' : 'success');
     if (outcome.status === 'failed' && outcome.errorCode === 'insufficient_credits') {
+      hasDeclined.current = true;
       queueAiEdit(context, project.id, edit);
       navigation.navigate('CreditStore', {edit, projectIds});
     }
   }
 
   async function chooseEdit(edit: AiEditChoice): Promise<void> {
+    // A second tap can arrive before the consent screen or the store covers the dock.
+    if (!navigation.isFocused()) {
+      return;
+    }
     const result = findMatchingResult(project, edit);
     // The variant chips show only while their edit is queued.
     queueAiEdit(context, project.id, result && !edit.variantId ? null : edit);
