@@ -30,7 +30,7 @@ export function useLateResultToast({aiResults, baseUri}: Project): void {
       showToast(context, {
         tone: 'success',
         title: `${getResultName(lateResult)} is ready`,
-        detail: 'Find it in Results. Your photo is unchanged.',
+        detail: 'Find it in Results, under Re-shoot.',
       });
     }
   }, [context, aiResults, baseUri]);
