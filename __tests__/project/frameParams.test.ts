@@ -1,5 +1,6 @@
 import {
   createFrame,
+  limitCaption,
   normalizeCaption,
   setEffectAmount,
   toggleEffect,
@@ -24,4 +25,20 @@ it.each([
   ['   ', ''],
 ])('normalizes the caption %j', (text, expected) => {
   expect(normalizeCaption(text)).toBe(expected);
+});
+
+describe('limitCaption', () => {
+  it('keeps 40 joined emoji whole', () => {
+    expect(limitCaption('', '👩‍👩‍👧'.repeat(41))).toBe('👩‍👩‍👧'.repeat(40));
+  });
+
+  it('ignores a character that is typed inside a full caption', () => {
+    const caption = 'a'.repeat(20) + 'b'.repeat(20);
+
+    expect(limitCaption(caption, caption.replace('ab', 'axb'))).toBe(caption);
+  });
+
+  it('keeps the text after a paste that exceeds the limit', () => {
+    expect(limitCaption('Porto', 'x'.repeat(50) + 'Porto')).toBe('x'.repeat(35) + 'Porto');
+  });
 });

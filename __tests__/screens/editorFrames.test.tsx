@@ -97,3 +97,19 @@ it('removes a caption', async () => {
 
   expect(getStoredFrame().caption).toBe('');
 });
+
+describe('the length of a caption', () => {
+  it('counts a joined emoji and a flag as one character each', async () => {
+    await typeCaption('👩‍👩‍👧🇵🇹');
+
+    expect(screen.getByText('2 / 40')).toBeOnTheScreen();
+  });
+
+  it('is truncated after the 40th emoji of a longer text', async () => {
+    await typeCaption('🌊'.repeat(41));
+
+    await pressButton('Done');
+
+    expect(getStoredFrame().caption).toBe('🌊'.repeat(40));
+  });
+});

@@ -16,8 +16,8 @@ interface TextFieldProps extends Omit<TextInputProps, 'style'> {
 }
 
 /**
- * A labelled single-line input. In a `Sheet`, pass `defaultValue` unless the text's state is inside the
- * sheet too: a `value` from outside arrives one render late, which moves the caret.
+ * A labelled single-line input. In a `Sheet`, keep the text's state inside the sheet: a
+ * `value` from outside arrives one render late, which moves the caret.
  */
 export function TextField({
   label,

@@ -1,3 +1,4 @@
+import {collectGraphemes} from 'unicode-segmenter/grapheme';
 import {z} from 'zod';
 import {
   BORDER_IDS,
@@ -9,6 +10,7 @@ import {
 } from '../catalog/frames';
 
 export const MAX_EFFECT_AMOUNT = 100;
+/** In graphemes, which are the characters that a user sees. */
 export const MAX_CAPTION_LENGTH = 40;
 
 const borderChoiceSchema = z.enum([...BORDER_IDS, 'none']);
@@ -97,4 +99,21 @@ export function hasFrameOption(frame: FrameParams, option: FrameOption): boolean
 /** Returns one line, with accents composed so that the handwriting typeface has their glyphs. */
 export function normalizeCaption(text: string): string {
   return text.normalize('NFC').replace(/\s+/g, ' ').trim();
+}
+
+/**
+ * Returns `text`, a change of `previousText`, within `MAX_CAPTION_LENGTH`. An insertion that
+ * exceeds the limit loses its own end, and the text after it stays.
+ */
+export function limitCaption(previousText: string, text: string): string {
+  const previousGraphemes = collectGraphemes(previousText).reverse();
+  const graphemes = collectGraphemes(text);
+  if (graphemes.length <= MAX_CAPTION_LENGTH) {
+    return text;
+  }
+  const suffixLength = [...graphemes]
+    .reverse()
+    .findIndex((grapheme, index) => grapheme !== previousGraphemes[index]);
+  graphemes.splice(MAX_CAPTION_LENGTH - suffixLength, graphemes.length - MAX_CAPTION_LENGTH);
+  return graphemes.join('');
 }

@@ -1,3 +1,5 @@
+import {countGraphemes} from 'unicode-segmenter/grapheme';
+
 export const MAX_PRESET_NAME_LENGTH = 24;
 export const MAX_SAVED_PRESET_COUNT = 50;
 
@@ -14,11 +16,6 @@ export function normalizePresetName(input: string): string {
     .trim();
 }
 
-/** Counts code points, so that an emoji is not two characters. */
-export function countCharacters(name: string): number {
-  return [...name].length;
-}
-
 /** `name` is normalized. Names that differ only in case are duplicates. Returns null for a valid name. */
 export function findPresetNameProblem(
   name: string,
@@ -27,7 +24,7 @@ export function findPresetNameProblem(
   if (name === '') {
     return 'blank';
   }
-  if (countCharacters(name) > MAX_PRESET_NAME_LENGTH) {
+  if (countGraphemes(name) > MAX_PRESET_NAME_LENGTH) {
     return 'too_long';
   }
   return otherNames.some(other => other.toLowerCase() === name.toLowerCase()) ? 'duplicate' : null;

@@ -141,6 +141,10 @@ describe('savePreset', () => {
     expect(await savePreset(context, sourceId, name)).toBe(expectedProblem);
   });
 
+  it('accepts a name of 24 flags', async () => {
+    expect(await savePreset(context, sourceId, '🇵🇹'.repeat(24))).toBeNull();
+  });
+
   it('trims the name and collapses its spaces', async () => {
     await savePreset(context, sourceId, '  Sunday   film ');
 

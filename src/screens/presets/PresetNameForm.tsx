@@ -1,10 +1,10 @@
 import {useMutation} from '@tanstack/react-query';
 import {type ReactNode, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
+import {countGraphemes} from 'unicode-segmenter/grapheme';
 import {Button} from '../../components/Button';
 import {TextField} from '../../components/TextField';
 import {
-  countCharacters,
   MAX_PRESET_NAME_LENGTH,
   normalizePresetName,
   type PresetProblem,
@@ -49,7 +49,7 @@ export function PresetNameForm({
     <>
       <TextField
         label="Name"
-        hint={`${countCharacters(normalizePresetName(name))} / ${MAX_PRESET_NAME_LENGTH}`}
+        hint={`${countGraphemes(normalizePresetName(name))} / ${MAX_PRESET_NAME_LENGTH}`}
         errorText={message ? `${message.title}. ${message.detail}` : undefined}
         placeholder="Lisbon, Sunday film, Night out"
         value={name}

@@ -1,12 +1,43 @@
 import {type ReactNode, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
+import {countGraphemes} from 'unicode-segmenter/grapheme';
 import {AppText} from '../../../components/AppText';
 import {Button} from '../../../components/Button';
 import {IconChip} from '../../../components/Chip';
 import {Sheet} from '../../../components/Sheet';
 import {TextField} from '../../../components/TextField';
-import {MAX_CAPTION_LENGTH, normalizeCaption} from '../../../project/frameParams';
+import {limitCaption, MAX_CAPTION_LENGTH, normalizeCaption} from '../../../project/frameParams';
 import {SPACING} from '../../../theme/layout';
+
+interface CaptionFieldProps {
+  initialText: string;
+  onChange: (text: string) => void;
+  onSubmit: () => void;
+}
+
+/** It has no `maxLength`, which counts UTF-16 code units and can split an emoji. */
+function CaptionField({initialText, onChange, onSubmit}: CaptionFieldProps): ReactNode {
+  const [text, setText] = useState(initialText);
+
+  function changeText(nextText: string): void {
+    const limitedText = limitCaption(text, nextText);
+    setText(limitedText);
+    onChange(limitedText);
+  }
+
+  return (
+    <TextField
+      label="Caption"
+      hint={`${countGraphemes(text)} / ${MAX_CAPTION_LENGTH}`}
+      placeholder="last day in Lisbon"
+      value={text}
+      autoFocus
+      enterKeyHint="done"
+      onChangeText={changeText}
+      onSubmitEditing={onSubmit}
+    />
+  );
+}
 
 interface CaptionButtonProps {
   caption: string;
@@ -35,17 +66,7 @@ export function CaptionButton({caption, onChange}: CaptionButtonProps): ReactNod
         <AppText variant="heading" role="heading">
           Write on the border
         </AppText>
-        <TextField
-          label="Caption"
-          hint={`${text.length} / ${MAX_CAPTION_LENGTH}`}
-          placeholder="last day in Lisbon"
-          defaultValue={caption}
-          maxLength={MAX_CAPTION_LENGTH}
-          autoFocus
-          enterKeyHint="done"
-          onChangeText={setText}
-          onSubmitEditing={() => closeSheet(text)}
-        />
+        <CaptionField initialText={caption} onChange={setText} onSubmit={() => closeSheet(text)} />
         <View style={styles.buttons}>
           {caption !== '' && (
             <Button
