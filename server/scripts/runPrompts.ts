@@ -16,7 +16,7 @@ import {createConfiguredImageModel, exitWithError} from '../src/startup.js';
 import {drawContactSheet, type Cell} from './contactSheet.js';
 
 const CALL_CONCURRENCY = 3;
-/** Far above a job's deadline, so that the sheet also shows how slow a slow model is. */
+/** Far above a job's deadline, so that the sheet also shows latencies that exceed it. */
 const CALL_TIMEOUT_MS = 290_000;
 
 /** `npm run` changes the working directory, and keeps the caller's in INIT_CWD. */
@@ -50,7 +50,7 @@ async function askConfirmation(question: string): Promise<boolean> {
   return false;
 }
 
-/** Writes the result at once, so that an interrupted run keeps what it paid for. */
+/** Writes the result at once, so that an interrupted run loses no paid result. */
 async function runPrompt(
   model: ImageModel,
   image: Buffer,

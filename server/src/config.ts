@@ -6,6 +6,8 @@ import {z} from 'zod';
 export class ConfigError extends Error {}
 
 const integerSchema = z.coerce.number('must be a number').int();
+/** Not coerced, so that an unset variable is reported as unset. */
+const requiredIntegerSchema = z.string().regex(/^\d+$/, 'must be a number').transform(Number);
 
 function createIntegerSchema(minimum: number, defaultValue: number): z.ZodType<number> {
   return integerSchema.min(minimum).default(defaultValue);
@@ -30,7 +32,7 @@ function parseServiceAccount(bytes: Buffer): {email: string; key: string} {
   const {client_email: email, private_key: key} = z
     .object({client_email: z.string(), private_key: z.string()})
     .parse(JSON.parse(new TextDecoder().decode(bytes)));
-  // Throws on a damaged key, which would otherwise fail at the first purchase.
+  // Throws on an invalid key, which would otherwise fail at the first purchase.
   createPrivateKey(key);
   return {email, key};
 }
@@ -65,20 +67,20 @@ export const configSchema = z.object({
   SMTP_URL: z.string().pipe(z.url({protocol: /^smtps?$/, error: 'must be an smtp(s) URL'})),
   MAIL_FROM: z.string().includes('@', 'must contain an email address'),
   APP_STORE_BUNDLE_ID: z.string(),
-  APP_STORE_APP_ID: z.string().regex(/^\d+$/, 'must be a number').transform(Number),
+  APP_STORE_APP_ID: requiredIntegerSchema,
   APP_STORE_ROOT_CERTIFICATE_FILE: createFileSchema(
     'X.509 certificate',
     bytes => new X509Certificate(bytes).raw,
   ),
   PLAY_PACKAGE_NAME: z.string(),
   PLAY_SERVICE_ACCOUNT_FILE: createFileSchema('service account key', parseServiceAccount),
-  TRUSTED_PROXY_COUNT: z.string().regex(/^\d+$/, 'must be a number').transform(Number),
+  TRUSTED_PROXY_COUNT: requiredIntegerSchema,
 
   ...listenerVariablesSchema.shape,
   RUN_WORKER: z.stringbool().default(true),
   WORKER_CONCURRENCY: createIntegerSchema(1, 100),
   DATABASE_POOL_SIZE: createIntegerSchema(2, 20),
-  // Node's fetch gives up on a response after 300 s.
+  // Node's fetch times out after 300 s.
   JOB_DEADLINE_SECONDS: integerSchema.min(1).max(300).default(90),
   SHUTDOWN_TIMEOUT_SECONDS: integerSchema.min(0).optional(),
   SANDBOX_DAILY_CREDIT_LIMIT: createIntegerSchema(0, 0),

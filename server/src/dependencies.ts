@@ -22,7 +22,7 @@ export interface Settings {
   shutdownTimeoutMs: number;
 }
 
-/** What an entry point hands to the API and the worker. */
+/** An entry point creates these, and passes them to the API and the worker. */
 export interface Dependencies {
   pool: Pool;
   logger: Logger;

@@ -2,7 +2,7 @@ import {createApp} from './app.js';
 import {configSchema, parseEnvironment} from './config.js';
 import {startExpirySweep} from './expirySweep.js';
 import {startHttpServer} from './http/httpServer.js';
-import {startMetricsServer} from './metrics.js';
+import {startMetricsServer} from './metricsServer.js';
 import {startQueueWorker} from './queue/queueWorker.js';
 import {shutDownOnSignal} from './shutdown.js';
 import {createProductionDependencies, exitWithError} from './startup.js';

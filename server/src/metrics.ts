@@ -1,11 +1,6 @@
-import express from 'express';
-import {collectDefaultMetrics, Counter, Gauge, Histogram, Registry} from 'prom-client';
+import {Counter, Gauge, Histogram, Registry} from 'prom-client';
 import {getQueueState} from './aiJobs/admissionRepository.js';
 import type {Pool} from './db/pool.js';
-import type {Dependencies} from './dependencies.js';
-import {createErrorHandler} from './http/errorHandler.js';
-import {startHttpServer} from './http/httpServer.js';
-import type {Stoppable} from './shutdown.js';
 
 const DURATION_BUCKETS_SECONDS = [0.1, 1, 5, 10, 20, 30, 45, 60, 90, 120, 180];
 
@@ -69,26 +64,4 @@ export class Metrics {
       },
     });
   }
-}
-
-/** Serves `GET /metrics` without authentication, so `host` must not be public. */
-export async function startMetricsServer(
-  dependencies: Dependencies,
-  host: string,
-  port: number,
-): Promise<Stoppable> {
-  const {registry} = dependencies.metrics;
-  collectDefaultMetrics({register: registry});
-  const app = express()
-    .get('/metrics', async (_request, response) => {
-      const text = await registry.metrics();
-      response.type(registry.contentType).send(text);
-    })
-    .use(createErrorHandler(dependencies));
-  const server = await startHttpServer(app, {host, port, variablePrefix: 'METRICS_'});
-  dependencies.logger.info(
-    {metricsUrl: `http://${host}:${server.port}/metrics`},
-    'metrics started',
-  );
-  return server;
 }

@@ -2,7 +2,7 @@ import {setTimeout as delay} from 'node:timers/promises';
 import {QUERY_TIMEOUT_MS} from './db/pool.js';
 import type {Dependencies} from './dependencies.js';
 
-/** A connection that went silent never confirms that it has closed. */
+/** `pool.end` never resolves while a connection is unresponsive. */
 const POOL_CLOSE_TIMEOUT_MS = 1000;
 
 export interface Stoppable {
@@ -19,7 +19,7 @@ export async function shutDownOnSignal(
     process.on('SIGTERM', resolve).on('SIGINT', resolve);
   });
   logger.info({signal}, 'shutting down');
-  // The extra time lets the jobs that were cut off record their refunds.
+  // The extra time lets aborted jobs record their refunds.
   setTimeout(() => {
     logger.error('shutdown timed out');
     process.exit(1);

@@ -1,5 +1,5 @@
 import {configSchema, parseEnvironment} from './config.js';
-import {startMetricsServer} from './metrics.js';
+import {startMetricsServer} from './metricsServer.js';
 import {startQueueWorker} from './queue/queueWorker.js';
 import {shutDownOnSignal, type Stoppable} from './shutdown.js';
 import {createProductionDependencies, exitWithError} from './startup.js';

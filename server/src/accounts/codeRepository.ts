@@ -5,7 +5,7 @@ export interface HashedCode {
   codeHash: string;
 }
 
-export interface CodeAttempt extends HashedCode {
+interface CodeAttempt extends HashedCode {
   /** Identifies the device or the web form that sent the code. */
   clientHash: string;
 }

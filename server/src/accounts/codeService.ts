@@ -61,7 +61,7 @@ export function createCodeService(dependencies: Dependencies, purpose: CodePurpo
 
   return {
     async sendCode(email) {
-      // The hourly limit goes first, so that a refusal states the longer of the two waits.
+      // The hourly limit is checked first, so that `retryAfterSeconds` is the longer delay.
       await hourlyLimiter.consumeRequest(email);
       try {
         await deliverCode(email);

@@ -1,7 +1,7 @@
 import type {HttpError} from '../http/httpError.js';
 import type {ErrorCode} from '../http/schemas.js';
 
-/** What the visitor of the deletion page reads about an error. */
+/** The user-facing text of an error on the deletion page. */
 export interface PageError {
   title: string;
   detail: string;

@@ -1,7 +1,7 @@
 import {randomUUID} from 'node:crypto';
 import {Router} from 'express';
 import type {Dependencies} from '../dependencies.js';
-import {parseInput} from '../http/parseInput.js';
+import {parseInput, parseOptionalBody} from '../http/parseInput.js';
 import {createSignInLimit, createWriteLimit} from '../http/requestLimits.js';
 import {formatSupportId} from '../owners/supportId.js';
 import {
@@ -35,7 +35,7 @@ export function createAccountRoutes(dependencies: Dependencies): Router {
 
   router.post('/auth/merge', createWriteLimit(dependencies), async (request, response) => {
     const account = await authenticateAccount(pool, request);
-    const {buyerId} = parseInput(mergeRequestSchema, request.body ?? {});
+    const {buyerId} = parseOptionalBody(mergeRequestSchema, request);
     response.json(await mergeDevice(pool, authenticateDevice(request), account, buyerId));
   });
 

@@ -14,7 +14,7 @@ function encodeDomain(email: string): string {
   return email.replace(/(?<=@)[^@]*\P{ASCII}[^@]*$/u, domain => domainToASCII(domain) || domain);
 }
 
-const emailSchema = normalizedTextSchema
+export const emailSchema = normalizedTextSchema
   .toLowerCase()
   .max(254, {abort: true})
   .overwrite(encodeDomain)

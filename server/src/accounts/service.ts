@@ -73,7 +73,7 @@ export function mergeDevice(
     }
     await copyOwnerBlock(transaction, device.id, account.id);
     await moveBuyers(transaction, device.id, account.id);
-    // Jobs go before entries: that waits for a refund in progress, whose entry then moves too.
+    // Moving jobs first waits for a refund in progress, so `moveEntries` includes its entry.
     await moveJobs(transaction, device.id, account.id);
     await movePurchases(transaction, device.id, account.id);
     await moveEntries(transaction, device.id, account.id);
@@ -83,7 +83,7 @@ export function mergeDevice(
 
 async function deleteAccountRows(transaction: Transaction, userId: string): Promise<void> {
   await lockOwnerRow(transaction, userId);
-  // Jobs go first: deleting the owner would deadlock with a refund that holds a job's lock.
+  // Deleting the owner before its jobs would deadlock with a refund that holds a job's lock.
   await deleteOwnerJobs(transaction, userId);
   await deleteOwner(transaction, userId);
 }

@@ -59,7 +59,7 @@ export async function checkAdmission(
   if (state.jobOwnerId) {
     throw createKeyConflictError(jobId);
   }
-  // Before the balance, so that nobody is sent to the store for an edit that cannot run.
+  // Before the balance check, because the app answers a 402 by opening the credit store.
   checkRestrictions(state);
   if (balance < cost) {
     const message = `balance ${balance} is less than cost ${cost}`;

@@ -1,7 +1,7 @@
 import {Router, type Request, type RequestHandler} from 'express';
 import {authenticateOwner} from '../accounts/authentication.js';
 import type {Dependencies} from '../dependencies.js';
-import {parseInput} from '../http/parseInput.js';
+import {parseInput, parseOptionalBody} from '../http/parseInput.js';
 import {createUnknownCancelLimit, createWriteLimit} from '../http/requestLimits.js';
 import {checkJobRequest, createJob} from './createJob.js';
 import {getUploadByteCount, receiveUpload, sendJpeg} from './imageTransfer.js';
@@ -64,7 +64,7 @@ export function createAiJobRoutes(dependencies: Dependencies): Router {
 
   router.post('/ai/jobs/:id/cancel', limitWrites, limitCancels, async (request, response) => {
     const reference = await parseJobReference(request);
-    const options = parseInput(cancelRequestSchema, request.body ?? {});
+    const options = parseOptionalBody(cancelRequestSchema, request);
     response.json(await cancelJob(dependencies, reference, options));
   });
 

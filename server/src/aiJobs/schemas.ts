@@ -45,6 +45,7 @@ export const createJobFieldsSchema = z
     expectedCost: z.coerce
       .number()
       .int()
+      .positive()
       .optional()
       .meta({type: 'integer', description: 'The cost that the user saw.'}),
   })

@@ -8,7 +8,7 @@ import {findJob, insertCancelledJob, upsertReport, type JobRow} from './reposito
 import type {AiJob, CancelRequest, ReportReason} from './schemas.js';
 import {expireJob, isActive, markJobCancelled, markJobConfirmed} from './transitions.js';
 
-/** A job id, and the owner who asks for it. */
+/** A job id, and the owner who requests it. */
 export interface JobReference {
   owner: Owner;
   jobId: string;

@@ -8,16 +8,16 @@ export type Transaction = pg.PoolClient;
 export type Queryable = Pool | Transaction;
 
 const CONNECTION_TIMEOUT_MS = 10_000;
-/** Below the 15 s after which the app gives up on a request. */
+/** Below the app's 15 s request timeout. */
 export const QUERY_TIMEOUT_MS = 10_000;
 /** graphile-worker returns a connection to the pool even when its query has timed out. */
 const CONNECTION_LIFETIME_SECONDS = 60;
-/** PostgreSQL then releases the locks of a transaction whose connection went silent. */
+/** PostgreSQL then releases the locks of a transaction whose connection is unresponsive. */
 const BEGIN_STATEMENT = `BEGIN; SET LOCAL idle_in_transaction_session_timeout = '30s'`;
 
 interface PoolOptions {
   poolSize: number;
-  /** Without it, a query waits for ever. */
+  /** Queries have no timeout when this is undefined. */
   queryTimeoutMs?: number;
 }
 
@@ -42,7 +42,7 @@ export function createPool(
   return pool;
 }
 
-/** Turns a failure of the first connection into one line that says what to set. */
+/** Converts a failure of the first connection to a ConfigError that names DATABASE_URL. */
 export function rejectConnection(error: NodeJS.ErrnoException): never {
   throw new ConfigError(
     `Cannot connect to PostgreSQL (${error.message || error.code}). ` +
@@ -62,7 +62,7 @@ export async function withTransaction<Result>(
     client.release();
     return result;
   } catch (error) {
-    // Not awaited: on a silent connection, the caller would wait for a second query timeout.
+    // Not awaited: on an unresponsive connection, the caller would wait for a second timeout.
     client.query('ROLLBACK').then(
       () => client.release(),
       (rollbackError: Error) => client.release(rollbackError),

@@ -6,7 +6,7 @@ import type {Stoppable} from '../shutdown.js';
 
 /** Above the usual 60 s of proxies, so that none reuses a connection as this server closes it. */
 const KEEP_ALIVE_TIMEOUT_MS = 65_000;
-/** The longest upload or download. Above the 60 s after which the app gives up. */
+/** The longest upload or download. Above the app's 60 s transfer timeout. */
 export const TRANSFER_TIMEOUT_MS = 70_000;
 const SOCKET_TIMEOUT_MS = 30_000;
 const DRAIN_INTERVAL_MS = 100;
@@ -17,7 +17,7 @@ interface HttpServerOptions {
   port?: number;
   /** How long `stop` waits for requests in progress before it closes their connections. */
   shutdownTimeoutMs?: number;
-  /** Closes a connection that transfers nothing for this long during a request. 0 never does. */
+  /** Closes a connection that transfers nothing for this long during a request. 0 disables it. */
   socketTimeoutMs?: number;
   /** The prefix of the HOST and PORT variables, for the error when the address is in use. */
   variablePrefix?: string;

@@ -1,3 +1,4 @@
+import type {Request} from 'express';
 import type {z} from 'zod';
 import {HttpError} from './httpError.js';
 import type {ErrorCode} from './schemas.js';
@@ -18,4 +19,10 @@ export function parseInput<Output>(
   }
   const descriptions = issues.map(issue => `${issue.path.join('.')}: ${issue.message}`);
   throw new HttpError(400, fieldErrorCode, descriptions.join('; '));
+}
+
+/** An absent body counts as `{}`. A body of another content type is rejected, not ignored. */
+export function parseOptionalBody<Output>(schema: z.ZodType<Output>, request: Request): Output {
+  const hasBody = Number(request.get('Content-Length')) > 0 || request.body !== undefined;
+  return parseInput(schema, hasBody ? request.body : {});
 }

@@ -3,7 +3,7 @@ import type {Dependencies} from '../dependencies.js';
 import {computeKeyedHash} from '../hashing.js';
 import {HttpError} from './httpError.js';
 
-export interface RateLimit {
+interface RateLimit {
   name: string;
   requestCount: number;
   windowSeconds: number;

@@ -45,7 +45,7 @@ function createRequestLimit(dependencies: Dependencies, limit: RequestLimit): Re
   });
   return async (request, _response, next) => {
     const network = getClientNetwork(request);
-    // The address goes first, so that it also bounds the counter rows of new device ids.
+    // The IP limit is checked first, so that it also bounds the counter rows of new device ids.
     await ipLimiter.consumeRequest(network);
     const owner = await limit.findOwner(request);
     if (owner) {

@@ -1,6 +1,7 @@
 import type {Console} from 'node:console';
 import {Command, InvalidArgumentError} from 'commander';
 import {findUserIdByEmail} from '../accounts/repository.js';
+import {emailSchema} from '../accounts/schemas.js';
 import {ConfigError} from '../config.js';
 import {getBalance, insertEntry} from '../credits/repository.js';
 import type {Pool} from '../db/pool.js';
@@ -10,7 +11,7 @@ import {findOwnerIdByOrderId} from '../purchases/repository.js';
 import {getOwnerStatus, listHistory, listReports, setPaused} from './repository.js';
 
 const OWNER_DESCRIPTION = 'an email address, a support id or a store order id';
-/** Rejects a slip of the keyboard. The command can be repeated for more. */
+/** Bounds the effect of a mistyped count. Repeat the command for a larger total. */
 const MAX_COUNT = 1000;
 
 function parseCount(text: string): number {
@@ -29,10 +30,11 @@ function parseNote(text: string): string {
 }
 
 async function getOwnerId(pool: Pool, identifier: string): Promise<string> {
-  const ownerId =
-    (await findUserIdByEmail(pool, identifier.trim().toLowerCase())) ??
-    (await findOwnerIdBySupportId(pool, identifier)) ??
-    (await findOwnerIdByOrderId(pool, identifier));
+  const email = emailSchema.safeParse(identifier).data;
+  const ownerId = email
+    ? await findUserIdByEmail(pool, email)
+    : ((await findOwnerIdBySupportId(pool, identifier)) ??
+      (await findOwnerIdByOrderId(pool, identifier)));
   if (!ownerId) {
     throw new ConfigError(
       `No owner has the email address, support id or order id "${identifier}".`,

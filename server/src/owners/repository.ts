@@ -20,6 +20,18 @@ export async function lockOwnerRow(transaction: Transaction, ownerId: string): P
   return rowCount === 1;
 }
 
+/** `hexPrefix` has no dashes. The range condition uses the primary key index. */
+export async function findOwnerIdByPrefix(
+  db: Queryable,
+  hexPrefix: string,
+): Promise<string | undefined> {
+  const {rows} = await db.query<{id: string}>('SELECT id FROM owners WHERE id BETWEEN $1 AND $2', [
+    hexPrefix.padEnd(32, '0'),
+    hexPrefix.padEnd(32, 'f'),
+  ]);
+  return rows[0]?.id;
+}
+
 export async function setOwnerBlocked(
   db: Queryable,
   ownerId: string,
@@ -49,7 +61,7 @@ export async function deleteOwner(db: Queryable, ownerId: string): Promise<void>
   await db.query('DELETE FROM owners WHERE id = $1', [ownerId]);
 }
 
-/** Deletes the devices that hold nothing, such as those left by a merge or an anonymous cancel. */
+/** Deletes the devices that no row references, as after a merge or a cancel of an unknown id. */
 export async function deleteUnusedOwners(db: Queryable): Promise<void> {
   await db.query(
     `DELETE FROM owners

@@ -1,4 +1,5 @@
 import type {Queryable} from '../db/pool.js';
+import {findOwnerIdByPrefix} from './repository.js';
 
 /** The first 48 bits of the owner id, such as `3F2A-91BC-77D0`. It is not a credential. */
 export function formatSupportId(ownerId: string): string {
@@ -14,9 +15,5 @@ export async function findOwnerIdBySupportId(
   if (!/^[\da-f]{12}$/i.test(prefix)) {
     return undefined;
   }
-  const {rows} = await db.query<{id: string}>('SELECT id FROM owners WHERE id BETWEEN $1 AND $2', [
-    prefix.padEnd(32, '0'),
-    prefix.padEnd(32, 'f'),
-  ]);
-  return rows[0]?.id;
+  return findOwnerIdByPrefix(db, prefix);
 }

@@ -15,7 +15,7 @@ interface NewPurchase extends PurchaseKey {
   orderId: string | undefined;
 }
 
-export interface PurchaseRow {
+interface PurchaseRow {
   id: string;
   ownerId: string | null;
   creditCount: number;

@@ -8,7 +8,7 @@ export interface VerifiedPurchase {
   productId: string;
   quantity: number;
   state: 'purchased' | 'pending' | 'revoked';
-  /** True when nobody paid: a sandbox, TestFlight or licence-tester purchase. */
+  /** True for an unpaid purchase: sandbox, TestFlight or licence tester. */
   isSandbox: boolean;
 }
 

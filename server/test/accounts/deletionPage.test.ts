@@ -48,7 +48,7 @@ it('asks for the code also for an address without an account', async ({server}) 
   expect(page).toContain('Check your email');
 });
 
-it('reports a missing account after the right code', async ({server}) => {
+it('reports a missing account after the correct code', async ({server}) => {
   const email = 'other@example.com';
   const code = await requestDeletionCode(server, email);
 

@@ -37,7 +37,7 @@ it('returns the same account at the next sign-in', async ({server}) => {
   expect(await server.signIn(await server.createClient())).toMatchObject({userId});
 });
 
-it('answers a code request alike with and without an account', async ({server}) => {
+it('answers a code request identically with and without an account', async ({server}) => {
   await server.signIn(await server.createClient());
 
   expect((await postEmail(server, TEST_EMAIL)).status).toBe(204);
@@ -98,14 +98,14 @@ it("rejects another address's code", async ({server}) => {
   expect((await postCode(server, code, 'other@example.com')).code).toBe('invalid_code');
 });
 
-it('accepts the right code at the fifth attempt', async ({server}) => {
+it('accepts the correct code at the fifth attempt', async ({server}) => {
   const code = await server.requestCode();
   await runConcurrently(4, () => postCode(server, WRONG_CODE));
 
   expect((await postCode(server, code)).status).toBe(200);
 });
 
-it('rejects the right code after 5 attempts', async ({server}) => {
+it('rejects the correct code after 5 attempts', async ({server}) => {
   const code = await server.requestCode();
   await runConcurrently(5, () => postCode(server, WRONG_CODE));
 

@@ -2,7 +2,7 @@ import {expect} from 'vitest';
 import {advanceTime} from '../support/databaseState.js';
 import {it} from '../support/fixtures.js';
 
-it('refuses a job before any charge, with the wait, behind a backlog', async ({startServer}) => {
+it('refuses a job behind a backlog with Retry-After and no charge', async ({startServer}) => {
   const server = await startServer({settings: {workerConcurrency: 1}});
   const client = await server.createClient({balance: 20});
   await server.createHangingJob(client);
@@ -49,7 +49,7 @@ it('answers a replay while no worker takes jobs', async ({startServer}) => {
   expect(await client.postJob({jobId})).toMatchObject({status: 202, body: {status: 'queued'}});
 });
 
-it('refunds cancelled and refused jobs, and stops at their daily limit', async ({startServer}) => {
+it('refuses a job at the daily limit of cancelled and refused jobs', async ({startServer}) => {
   const server = await startServer({settings: {refundedJobsPerOwnerPerDay: 2}});
   const client = await server.createClient({balance: 20});
   await client.cancelJob(await server.createHangingJob(client));

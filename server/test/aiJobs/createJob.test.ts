@@ -86,6 +86,7 @@ it.for([
   {field: 'editId', request: {editId: 'constructor'}},
   {field: 'variantId', request: {editId: 'hair', variantId: 'sunset'}},
   {field: 'expectedCost', request: {expectedCost: 'two'}},
+  {field: 'expectedCost', request: {expectedCost: ''}},
 ])('names an invalid $field', async ({field, request}, {server}) => {
   const client = await server.createClient({balance: 20});
 

@@ -101,7 +101,7 @@ it('uses the real model client when it is configured', async ({separateDatabase}
   expect(modelServer.requests).toHaveLength(1);
 });
 
-it('says in one line what to set when it cannot connect', async () => {
+it('names DATABASE_URL in one line when it cannot connect', async () => {
   // An HTTP server closes a connection that speaks the PostgreSQL protocol.
   const httpServer = await startHttpServer((_request, response) => response.end());
   onTestFinished(() => httpServer.stop());

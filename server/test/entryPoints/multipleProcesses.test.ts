@@ -106,7 +106,7 @@ it('finishes a running job before it exits on SIGTERM', async ({client, deployme
   expect((await client.getJob(jobId)).status).toBe('succeeded');
 });
 
-it('refunds a job that outlasts the shutdown timeout', async ({client, deployment}) => {
+it('refunds a job that exceeds the shutdown timeout', async ({client, deployment}) => {
   const api = await deployment.startApi({SHUTDOWN_TIMEOUT_SECONDS: '0'});
   await createPendingJob(client, deployment.modelServer);
 

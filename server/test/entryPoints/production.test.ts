@@ -94,6 +94,12 @@ it('serves the account deletion page', async ({api}) => {
   expect(await response.text()).toContain('<h1>Delete your account</h1>');
 });
 
+it("serves the deletion page's fonts", async ({api}) => {
+  const response = await fetch(`${api.url}/delete-account/inter-400.woff2`);
+
+  expect(response.headers.get('Content-Type')).toBe('font/woff2');
+});
+
 it('runs a job on the configured model', async ({api, deployment, startServer}) => {
   const server = await startServer({hasWorker: false});
   const {deviceId} = await server.createClient({balance: 20});

@@ -31,7 +31,7 @@ const it = test
     };
   });
 
-it('states the number of paid calls, and makes none without a yes', async ({
+it('states the number of paid calls, and makes none without confirmation', async ({
   modelServer,
   runScript,
 }) => {
