@@ -14,6 +14,7 @@ import {
   findStickerAt,
   listStickerCopies,
 } from '../../src/project/stickerLayout';
+import {createCameraOverlay, drawCameraOverlay} from '../../src/renderer/cameraOverlay';
 import {drawCameraFrame} from '../../src/renderer/drawCameraFrame';
 import {drawCropOverlay} from '../../src/renderer/drawCropOverlay';
 import {drawUncroppedScene} from '../../src/renderer/drawUncroppedScene';
@@ -95,14 +96,17 @@ it.each(Object.entries(ENTRY_POINTS))(
 );
 
 it('draws the same camera frame in a worklet runtime', async () => {
-  const {aesthetics, colorResources} = await loadRenderResources();
+  const resources = await loadRenderResources();
+  const {aesthetics, colorResources} = resources;
   const frame = {image: convertToImage(PHOTO), matrix: Skia.Matrix(), outputSize: SIZE};
   const {filter, adjust} = EDITS;
   const preset = {...createAestheticChoice('euphoria-neon').preset, filter, adjust};
+  const overlay = createCameraOverlay({...preset, frame: EDITS.frame}, resources);
   const render = (transfer: Transfer): Bitmap =>
-    renderBitmap(SIZE, canvas =>
-      transfer(drawCameraFrame)(canvas, frame, preset, transfer({aesthetics, colorResources})),
-    );
+    renderBitmap(SIZE, canvas => {
+      transfer(drawCameraFrame)(canvas, frame, preset, transfer({aesthetics, colorResources}));
+      transfer(drawCameraOverlay)(canvas, transfer(overlay), SIZE);
+    });
 
   // The two differ in their random grain, whose deviation is at most 6 in 255.
   expect(
