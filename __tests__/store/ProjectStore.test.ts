@@ -39,7 +39,7 @@ describe('an op', () => {
   it('is in memory before its write ends', () => {
     commitEdit(context, projectId, SEPIA_EDIT);
 
-    expect(context.stores.projects.getEntry(projectId).getState().project?.ops).toHaveLength(1);
+    expect(context.stores.projects.findLoadedProject(projectId)?.ops).toHaveLength(1);
   });
 
   it('is stored with the redo stack when writes overlap', async () => {

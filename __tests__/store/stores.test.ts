@@ -5,7 +5,7 @@ it.each(['balance', 'settings', 'batch'])('starts when the stored %s is truncate
   const services = createTestServices();
   await services.keyValueStorage.setItem(key, '{"aiConsent":true,"cons');
 
-  const stores = await loadStores(services);
+  const stores = await loadStores(services, jest.fn());
 
   expect(stores.settings.getState().aiConsent).toBe(false);
 });
@@ -14,5 +14,5 @@ it('rejects when the stored session is truncated', async () => {
   const services = createTestServices();
   await services.keyValueStorage.setItem('session', '{"deviceId":"0199');
 
-  await expect(loadStores(services)).rejects.toThrow('JSON');
+  await expect(loadStores(services, jest.fn())).rejects.toThrow('JSON');
 });

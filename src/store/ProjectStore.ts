@@ -2,7 +2,6 @@ import isEqual from 'fast-deep-equal';
 import pLimit from 'p-limit';
 import {createStore, type StoreApi} from 'zustand';
 import {shallow} from 'zustand/shallow';
-import {getErrorCode} from '../api/getErrorCode';
 import type {Project} from '../project/project';
 import {listProjectFiles} from '../project/projectFiles';
 import {DeviceError} from '../services/DeviceError';
@@ -32,7 +31,8 @@ export type ProjectEntry =
   | {status: 'unreadable'; project?: undefined; error: unknown}
   | {status: 'ready'; project: Project};
 
-type ProjectServices = Pick<Services, 'keyValueStorage' | 'fileStorage' | 'logger'>;
+type ProjectServices = Pick<Services, 'keyValueStorage' | 'fileStorage'>;
+type ErrorListener = (error: unknown) => void;
 type ProjectUpdate = (project: Project) => Project;
 
 function createUnreadableError(id: string): DeviceError {
@@ -43,24 +43,23 @@ function createUnreadableError(id: string): DeviceError {
 export class ProjectStore {
   readonly index: StoreApi<ProjectIndex>;
   private readonly services: ProjectServices;
+  private readonly logError: ErrorListener;
   private readonly entryById = new Map<string, StoreApi<ProjectEntry>>();
   private readonly storedRecordById = new Map<string, Project>();
   private readonly enqueueWrite = pLimit(1);
 
-  private constructor(services: ProjectServices, index: ProjectIndex) {
+  private constructor(services: ProjectServices, index: ProjectIndex, logError: ErrorListener) {
     this.services = services;
+    this.logError = logError;
     this.index = createStore(() => index);
   }
 
   /** Reads the index, and deletes the files that an interrupted import or deletion left. */
-  static async load(services: ProjectServices): Promise<ProjectStore> {
+  static async load(services: ProjectServices, logError: ErrorListener): Promise<ProjectStore> {
     const keys = await services.keyValueStorage.getAllKeys();
-    const store = new ProjectStore(
-      services,
-      await readProjectIndex(services.keyValueStorage, keys),
-    );
-    await deleteOrphanedFiles(services, keys).catch(store.logError);
-    return store;
+    const index = await readProjectIndex(services.keyValueStorage, keys);
+    await deleteOrphanedFiles(services, keys).catch(logError);
+    return new ProjectStore(services, index, logError);
   }
 
   /** The entry's status is `loading` until `loadProjects` or `getProject` has read it. */
@@ -68,6 +67,11 @@ export class ProjectStore {
     const entry = this.entryById.get(id) ?? createStore<ProjectEntry>(() => ({status: 'loading'}));
     this.entryById.set(id, entry);
     return entry;
+  }
+
+  /** Returns undefined for a project that is deleted, unreadable or not in memory. */
+  findLoadedProject(id: string): Project | undefined {
+    return this.getEntry(id).getState().project;
   }
 
   /** Reads those of `ids` that are not in memory, in one storage call. */
@@ -88,7 +92,7 @@ export class ProjectStore {
   /** Rejects with the DeviceError `project_unreadable`. */
   async getProject(id: string): Promise<Project> {
     await this.loadProjects([id]);
-    return this.getLoadedProject(id);
+    return this.requireLoadedProject(id);
   }
 
   /** `writeFiles` returns the project that names its files. A failure or a kill leaves none. */
@@ -118,7 +122,7 @@ export class ProjectStore {
   /** Unlike `updateProject`, it writes first, so a failed write changes nothing. */
   updateProjectAtomically(id: string, update: ProjectUpdate): Promise<void> {
     return this.enqueueWrite(async () => {
-      await this.writeProject(update(this.getLoadedProject(id)));
+      await this.writeProject(update(this.requireLoadedProject(id)));
       this.updateEntry(id, update);
     });
   }
@@ -126,14 +130,14 @@ export class ProjectStore {
   /** True while a change to any project is only in memory. */
   hasUnwrittenChanges(): boolean {
     return [...this.storedRecordById].some(
-      ([id, record]) => !isEqual(this.getEntry(id).getState().project, record),
+      ([id, record]) => !isEqual(this.findLoadedProject(id), record),
     );
   }
 
   /** Resolves once the record holds every change that is in memory. */
   writeChanges(id: string): Promise<void> {
     return this.enqueueWrite(async () => {
-      const {project} = this.getEntry(id).getState();
+      const project = this.findLoadedProject(id);
       if (project && project !== this.storedRecordById.get(id)) {
         await this.writeProject(project);
       }
@@ -158,12 +162,6 @@ export class ProjectStore {
     await deleteProjectFiles(this.services, id);
   }
 
-  private readonly logError = (error: unknown): void => {
-    if (getErrorCode(error) === 'unexpected') {
-      this.services.logger.logError(error);
-    }
-  };
-
   private parseEntry(id: string, json: string | null | undefined): ProjectEntry {
     try {
       if (json) {
@@ -177,8 +175,8 @@ export class ProjectStore {
     return {status: 'unreadable', error: createUnreadableError(id)};
   }
 
-  private getLoadedProject(id: string): Project {
-    const {project} = this.getEntry(id).getState();
+  private requireLoadedProject(id: string): Project {
+    const project = this.findLoadedProject(id);
     if (!project) {
       throw createUnreadableError(id);
     }
@@ -186,7 +184,7 @@ export class ProjectStore {
   }
 
   private updateEntry(id: string, update: ProjectUpdate): void {
-    this.getEntry(id).setState({status: 'ready', project: update(this.getLoadedProject(id))});
+    this.getEntry(id).setState({status: 'ready', project: update(this.requireLoadedProject(id))});
   }
 
   /** Writes the record, and then deletes the files that only its previous version named. */

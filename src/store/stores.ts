@@ -25,7 +25,10 @@ export interface Stores {
   toasts: ToastStore;
 }
 
-export async function loadStores(services: Services): Promise<Stores> {
+export async function loadStores(
+  services: Services,
+  logError: (error: unknown) => void,
+): Promise<Stores> {
   const storage = services.keyValueStorage;
   const [
     balanceCache,
@@ -40,7 +43,7 @@ export async function loadStores(services: Services): Promise<Stores> {
     loadBalanceCacheStore(storage),
     loadBatchStore(storage),
     loadPendingCaptureStore(storage),
-    ProjectStore.load(services),
+    ProjectStore.load(services, logError),
     loadSavedPresetStore(storage),
     loadSessionStore(storage),
     loadSettingsStore(storage),

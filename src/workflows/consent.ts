@@ -1,4 +1,3 @@
-import {getLoadedProject} from './aiJobs/jobRecords';
 import type {AppContext} from './AppContext';
 import {cancelAllJobs} from './cancelAllJobs';
 import {showCancellationToast} from './toasts';
@@ -17,7 +16,9 @@ function hasCancellableJob(context: AppContext): boolean {
   const {aiJobs, projects} = context.stores;
   const pendingJobs = projects.index
     .getState()
-    .idsWithPendingJobs.flatMap(id => getLoadedProject(context, id)?.pendingJobs ?? []);
+    .idsWithPendingJobs.flatMap(
+      id => context.stores.projects.findLoadedProject(id)?.pendingJobs ?? [],
+    );
   return (
     aiJobs.getState().runs.some(run => run.isForeground && run.phase === 'uploading') ||
     pendingJobs.some(job => job.status === 'running')

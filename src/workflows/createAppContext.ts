@@ -12,7 +12,7 @@ import {logError} from './logError';
 
 export async function createAppContext(services: Services): Promise<AppContext> {
   const [stores, renderResources] = await Promise.all([
-    loadStores(services),
+    loadStores(services, error => logError({services}, error)),
     loadRenderResources(),
   ]);
   // The API client rejects at once when offline, which gives screens a state to show.

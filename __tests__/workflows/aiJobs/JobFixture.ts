@@ -4,7 +4,6 @@ import type {Project} from '../../../src/project/project';
 import {type AiJobOutcome, findForegroundRun} from '../../../src/store/aiJobStore';
 import {describeJobFailure} from '../../../src/text/aiJobText';
 import type {ErrorMessage} from '../../../src/text/errorMessages';
-import {getLoadedProject} from '../../../src/workflows/aiJobs/jobRecords';
 import {runAiJob} from '../../../src/workflows/aiJobs/runAiJob';
 import {grantAiConsent} from '../../../src/workflows/consent';
 import {selectProjectResult} from '../../../src/workflows/projects/selectProjectResult';
@@ -103,7 +102,7 @@ export class JobFixture {
   }
 
   getFailureMessage(): ErrorMessage | undefined {
-    const failure = getLoadedProject(this.context, this.projectId)?.jobFailure;
+    const failure = this.context.stores.projects.findLoadedProject(this.projectId)?.jobFailure;
     return failure ? describeJobFailure(failure) : undefined;
   }
 

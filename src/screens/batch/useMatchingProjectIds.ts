@@ -12,7 +12,7 @@ export function useMatchingProjectIds(
   const {projects} = useAppContext().stores;
   const selectIds = useShallow((ids: string[]) =>
     ids.filter(id => {
-      const {project} = projects.getEntry(id).getState();
+      const project = projects.findLoadedProject(id);
       return project !== undefined && predicate(project);
     }),
   );

@@ -3,7 +3,6 @@ import {ConfirmSheet} from '../../components/ConfirmSheet';
 import {useAppContext} from '../../providers/AppContextProvider';
 import {formatCount} from '../../text/formatting';
 import {describeDeletion} from '../../text/projectText';
-import {getLoadedProject} from '../../workflows/aiJobs/jobRecords';
 
 interface DeleteSheetProps {
   projectIds: string[];
@@ -24,7 +23,9 @@ export function DeleteSheet({projectIds, noun, ...sheetProps}: DeleteSheetProps)
       {...sheetProps}
       icon="trash"
       title={isSingle ? `Delete this ${noun}?` : `Delete ${countedNoun}?`}
-      message={describeDeletion(projectIds.map(id => getLoadedProject(context, id)))}
+      message={describeDeletion(
+        projectIds.map(id => context.stores.projects.findLoadedProject(id)),
+      )}
       confirmLabel={`Delete ${isSingle ? noun : countedNoun}`}
       cancelLabel={isSingle ? 'Keep it' : 'Keep them'}
     />

@@ -1,5 +1,5 @@
 import type {AppContext} from '../AppContext';
-import {dispatchJobEvent, getLoadedProject} from './jobRecords';
+import {dispatchJobEvent} from './jobRecords';
 import {resumeJob} from './resumeAiJobs';
 
 /**
@@ -8,7 +8,7 @@ import {resumeJob} from './resumeAiJobs';
  */
 export async function cancelProjectJobs(context: AppContext, projectId: string): Promise<void> {
   await context.stores.projects.loadProjects([projectId]);
-  const pendingJobs = getLoadedProject(context, projectId)?.pendingJobs ?? [];
+  const pendingJobs = context.stores.projects.findLoadedProject(projectId)?.pendingJobs ?? [];
   const jobs = pendingJobs.filter(job => job.status !== 'downloading');
   const {runs, updateRun} = context.stores.aiJobs.getState();
   const projectRuns = runs.filter(run => run.projectId === projectId);

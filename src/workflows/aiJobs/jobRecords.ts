@@ -10,11 +10,6 @@ export type JobReference = Pick<AiJobRun, 'projectId' | 'jobId'>;
 /** What the steps of a job know of their run. */
 export type JobTask = JobReference & {signal: AbortSignal};
 
-/** Returns undefined for a project that is deleted, unreadable or not in memory. */
-export function getLoadedProject({stores}: AppContext, projectId: string): Project | undefined {
-  return stores.projects.getEntry(projectId).getState().project;
-}
-
 /**
  * The change takes effect at once, also when its write fails, so that `storage_full` neither blocks
  * a cancellation nor hides a failure. The next launch repeats a step that was not stored.

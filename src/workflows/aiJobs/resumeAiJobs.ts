@@ -4,7 +4,7 @@ import type {Project} from '../../project/project';
 import {findRecoverableJob} from '../../project/projectJobs';
 import {type AiJobOutcome, findRun} from '../../store/aiJobStore';
 import type {AppContext} from '../AppContext';
-import {dismissJobFailure, getLoadedProject} from './jobRecords';
+import {dismissJobFailure} from './jobRecords';
 import {settleJob} from './settleJob';
 import {trackRun} from './trackRun';
 
@@ -44,7 +44,7 @@ export async function resumePendingJobs(context: AppContext, nowMs = Infinity): 
   const projectIds = projects.index.getState().idsWithPendingJobs;
   await projects.loadProjects(projectIds);
   const outcomes: Promise<AiJobOutcome>[] = [];
-  for (const project of projectIds.flatMap(id => getLoadedProject(context, id) ?? [])) {
+  for (const project of projectIds.flatMap(id => projects.findLoadedProject(id) ?? [])) {
     for (const job of project.pendingJobs) {
       const backoff = aiJobs.getState().backoffByJobId.get(job.jobId);
       if (!findRun(aiJobs.getState(), job.jobId) && (backoff?.retryAtMs ?? 0) <= nowMs) {

@@ -14,7 +14,7 @@ import {refreshCredits} from '../balance';
 import {storeTemporaryImage} from '../images/imageFiles';
 import {logError} from '../logError';
 import {createJobInput} from './createJobInput';
-import {dismissJobFailure, dispatchJobEvent, getLoadedProject, type JobTask} from './jobRecords';
+import {dismissJobFailure, dispatchJobEvent, type JobTask} from './jobRecords';
 import {recoverJob, resumeJob} from './resumeAiJobs';
 import {settleJob} from './settleJob';
 import {trackRun} from './trackRun';
@@ -31,7 +31,7 @@ async function sendCancellations(
   for (const job of project.pendingJobs) {
     if (job.status === 'cancelling' && isEqual(job.edit, edit)) {
       await resumeJob(context, project.id, job);
-      if (findPendingJob(getLoadedProject(context, project.id), job.jobId)) {
+      if (findPendingJob(context.stores.projects.findLoadedProject(project.id), job.jobId)) {
         throw new AiJobError('cancellation_unsent', job.jobId);
       }
     }

@@ -8,7 +8,7 @@ import {getImageSize} from '../../renderer/drawPhoto';
 import type {AppContext} from '../AppContext';
 import {runWithImage} from '../images/imageFiles';
 import {logError} from '../logError';
-import {dispatchJobEvent, getLoadedProject, type JobTask} from './jobRecords';
+import {dispatchJobEvent, type JobTask} from './jobRecords';
 import {getFinalEvent, pollJob} from './pollJob';
 
 async function downloadResult(context: AppContext, task: JobTask, url: string): Promise<JobEvent> {
@@ -17,7 +17,7 @@ async function downloadResult(context: AppContext, task: JobTask, url: string): 
   const path = getResultPath(projectId, jobId);
   try {
     const statusCode = await context.api.downloadJobResult(url, path);
-    if (!getLoadedProject(context, projectId)) {
+    if (!context.stores.projects.findLoadedProject(projectId)) {
       // The project was deleted meanwhile. The server refunds the unconfirmed result.
       await fileStorage.deletePath(getProjectDirectory(projectId));
       return {type: 'ended'};
@@ -74,7 +74,7 @@ async function runStep(context: AppContext, task: JobTask, job: PendingJob): Pro
 
 /** Runs the step of each status until the job has ended. After a rejection the job stays pending. */
 export async function settleJob(context: AppContext, task: JobTask): Promise<void> {
-  const job = findPendingJob(getLoadedProject(context, task.projectId), task.jobId);
+  const job = findPendingJob(context.stores.projects.findLoadedProject(task.projectId), task.jobId);
   if (job) {
     await dispatchJobEvent(context, task, await runStep(context, task, job));
     await settleJob(context, task);

@@ -5,7 +5,7 @@ import {type AiJobOutcome, type AiJobRun, findRun} from '../../store/aiJobStore'
 import type {AppContext} from '../AppContext';
 import {refreshCredits} from '../balance';
 import {logError} from '../logError';
-import {getLoadedProject, type JobTask, updateJobRecord} from './jobRecords';
+import {type JobTask, updateJobRecord} from './jobRecords';
 
 const MIN_RETRY_DELAY_MS = 15_000;
 const MAX_RETRY_DELAY_MS = 30 * 60_000;
@@ -47,7 +47,7 @@ export function trackRun(
     .then(() => {
       removeRun(jobId);
       refreshCredits(context);
-      return getOutcome(getLoadedProject(context, projectId), jobId);
+      return getOutcome(context.stores.projects.findLoadedProject(projectId), jobId);
     });
   addRun({...run, abortController, outcome});
   return outcome;

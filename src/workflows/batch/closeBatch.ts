@@ -1,5 +1,4 @@
 import {listItemIds} from '../../project/batch';
-import {getLoadedProject} from '../aiJobs/jobRecords';
 import type {AppContext} from '../AppContext';
 import {logError, settleTasks} from '../logError';
 import {deleteProject} from '../projects/deleteProject';
@@ -13,7 +12,7 @@ import {saveItemProject} from './runItem';
 async function cleanUpProject(context: AppContext, projectId: string): Promise<void> {
   const {batches, projects} = context.stores;
   await projects.loadProjects([projectId]);
-  const project = getLoadedProject(context, projectId);
+  const project = projects.findLoadedProject(projectId);
   if (project?.sourceType !== 'camera') {
     if (project?.pendingJobs.length) {
       return;

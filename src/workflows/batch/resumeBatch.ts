@@ -2,7 +2,6 @@ import {onlineManager} from '@tanstack/react-query';
 import {shallow} from 'zustand/shallow';
 import {type BatchItem, listItemIds, RETRYABLE_STATUSES} from '../../project/batch';
 import type {Unsubscribe} from '../../services/system';
-import {getLoadedProject} from '../aiJobs/jobRecords';
 import type {AppContext} from '../AppContext';
 import {logError} from '../logError';
 import {getBatch, setBatchItemStatus, updateBatch} from './batchState';
@@ -19,7 +18,7 @@ async function removeMissingSource(context: AppContext): Promise<void> {
   const sourceProjectId = getBatch(context)?.sourceProjectId;
   if (sourceProjectId) {
     await context.stores.projects.loadProjects([sourceProjectId]);
-    if (!getLoadedProject(context, sourceProjectId)) {
+    if (!context.stores.projects.findLoadedProject(sourceProjectId)) {
       await updateBatch(context, {sourceProjectId: null});
     }
   }
@@ -30,7 +29,7 @@ async function syncStoppedItem(
   context: AppContext,
   {projectId, status, failure}: BatchItem,
 ): Promise<void> {
-  const project = getLoadedProject(context, projectId);
+  const project = context.stores.projects.findLoadedProject(projectId);
   const errorCode = project?.jobFailure?.errorCode;
   if (project?.aiResults.length) {
     await recoverItem(context, projectId);

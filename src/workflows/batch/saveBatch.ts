@@ -31,7 +31,7 @@ export async function migrateGalleryFlags({
   const {galleryProjectIds} = batches.getState();
   if (galleryProjectIds.length > 0) {
     await projects.loadProjects(galleryProjectIds);
-    const readableIds = galleryProjectIds.filter(id => projects.getEntry(id).getState().project);
+    const readableIds = galleryProjectIds.filter(id => projects.findLoadedProject(id));
     await Promise.all(readableIds.map(id => projects.updateProject(id, markInGallery)));
     await batches.saveState({galleryProjectIds: []});
   }

@@ -6,7 +6,7 @@ export function closeProject(context: AppContext, projectId: string): Promise<vo
   const {aiJobs, projects} = context.stores;
   // The check is inside the task, because the project can be reopened while the queue is busy.
   return context.enqueueImageTask(async () => {
-    const {project} = projects.getEntry(projectId).getState();
+    const project = projects.findLoadedProject(projectId);
     const hasRun = aiJobs.getState().runs.some(run => run.projectId === projectId);
     if (project && isDiscardable(project) && !hasRun) {
       await projects.deleteProject(projectId);

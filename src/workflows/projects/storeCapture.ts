@@ -70,7 +70,7 @@ export async function storeCapture(
 async function resumeCapture(context: AppContext, capture: PendingCapture): Promise<void> {
   const {projects} = context.stores;
   await projects.loadProjects([capture.projectId]);
-  if (projects.getEntry(capture.projectId).getState().project) {
+  if (projects.findLoadedProject(capture.projectId)) {
     await applyCaptureEdits(context, capture, capture.projectId);
   } else if (await context.services.fileStorage.hasFile(getCapturePath(capture))) {
     // The launch deletes the files of the interrupted import, so this one needs another id.
