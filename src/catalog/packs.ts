@@ -15,3 +15,8 @@ export const PACKS: readonly Pack[] = [
   {id: 'credits_60', name: 'Weekend Roll', credits: 60, artworkAsset: weekendRollArtwork},
   {id: 'credits_150', name: 'Studio Roll', credits: 150, artworkAsset: studioRollArtwork},
 ];
+
+/** Returns undefined for a pack of another release. */
+export function findPack(packId: string): Pack | undefined {
+  return PACKS.find(({id}) => id === packId);
+}

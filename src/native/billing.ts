@@ -4,7 +4,7 @@ import type {Billing, PackOffer, Purchase, PurchaseResult} from '../services/Bil
 import {DeviceError} from '../services/DeviceError';
 import type {Services} from '../services/Services';
 import {addApprovalRequest, listApprovalRequests, removeApprovalRequests} from './approvalRequests';
-import {getErrorCode} from './getErrorCode';
+import {getNativeErrorCode} from './getNativeErrorCode';
 import NativeBilling, {type StoreTransaction} from './specs/NativeBilling';
 
 function toPurchase({productId, transactionId, receipt}: StoreTransaction): Purchase {
@@ -42,7 +42,7 @@ async function purchasePack(packId: string, buyerId: string): Promise<PurchaseRe
     }
     return {status: status === 'pending' ? 'pending' : 'cancelled'};
   } catch (error) {
-    if (getErrorCode(error) === 'billing_unavailable') {
+    if (getNativeErrorCode(error) === 'billing_unavailable') {
       throwUnavailableError(error);
     }
     // Play refuses a pack whose last purchase is unfinished, and can fail after it has charged.

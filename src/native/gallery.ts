@@ -5,7 +5,7 @@ import {v4 as createUuid} from 'uuid';
 import {DeviceError} from '../services/DeviceError';
 import type {Gallery} from '../services/system';
 import {copyWithDisplayName, deleteIfPresent, throwWriteError} from './files';
-import {getErrorCode} from './getErrorCode';
+import {getNativeErrorCode} from './getNativeErrorCode';
 
 /** From this API level, Android saves through MediaStore, which needs no permission. */
 const SCOPED_STORAGE_API_LEVEL = 29;
@@ -34,7 +34,7 @@ export const gallery: Gallery = {
       const copyUri = await copyWithDisplayName(jpegUri, temporaryDirectory);
       await CameraRoll.saveAsset(copyUri, {type: 'photo'});
     } catch (error) {
-      const code = getErrorCode(error);
+      const code = getNativeErrorCode(error);
       if (code === 'E_PHOTO_LIBRARY_AUTH_DENIED' || code === 'E_PHOTO_LIBRARY_AUTH_RESTRICTED') {
         throw new DeviceError('gallery_permission_denied', `saveAsset failed with code ${code}`);
       }

@@ -1,5 +1,5 @@
 import {hasApiErrorCode} from '../api/errors';
-import {PACKS} from '../catalog/packs';
+import {findPack} from '../catalog/packs';
 import type {UncreditedPurchase, UnfinishedPurchases} from '../store/purchaseStore';
 import type {Toast} from '../store/toastStore';
 import {getErrorMessage} from './errorMessages';
@@ -12,7 +12,7 @@ export const PURCHASE_CANCELLED_MESSAGE: Toast = {
 };
 
 function formatPackCredits(packIds: string[]): string {
-  const counts = packIds.map(packId => PACKS.find(({id}) => id === packId)?.credits ?? 0);
+  const counts = packIds.map(packId => findPack(packId)?.credits ?? 0);
   return formatCount(
     counts.reduce((total, count) => total + count, 0),
     'credit',

@@ -1,7 +1,8 @@
 import type {ShareOptions} from '../../../src/project/shareFormat';
 import {commitEdit} from '../../../src/workflows/projects/editProject';
 import {markProjectSaved} from '../../../src/workflows/projects/saveProject';
-import {saveProjectsToGallery, shareProjects} from '../../../src/workflows/projects/shareProjects';
+import {shareProjects} from '../../../src/workflows/projects/shareProjects';
+import {saveProjectsToGallery} from '../../../src/workflows/projects/writeToGallery';
 import {commitCrop, LEFT_HALF, SEPIA_EDIT} from '../../support/edits';
 import {type Bitmap, BLUE, getPixel, GREEN, RED, WHITE} from '../../support/pixels';
 import {

@@ -4,7 +4,7 @@ import {StyleSheet, View} from 'react-native';
 import type {LedgerEntry} from '../../api/apiClient';
 import {AI_EDIT_IDS} from '../../catalog/aiEditIds';
 import {getAiEdit} from '../../catalog/aiEdits';
-import {PACKS} from '../../catalog/packs';
+import {findPack} from '../../catalog/packs';
 import {AppText} from '../../components/AppText';
 import {Card} from '../../components/Card';
 import {ListRow} from '../../components/ListRow';
@@ -21,7 +21,7 @@ function getEntryTitle({editId, packId}: LedgerEntry): string {
   if (!packId) {
     return 'From support';
   }
-  return PACKS.find(({id}) => id === packId)?.name ?? 'Credit pack';
+  return findPack(packId)?.name ?? 'Credit pack';
 }
 
 function getEntryKind({reason, packId}: LedgerEntry): {label: string; icon: IconName} {

@@ -16,7 +16,7 @@ import {formatFailureTitle} from '../../text/shareText';
 import type {ColorName} from '../../theme/colors';
 import type {IconName} from '../../theme/icons';
 import {deleteProjects} from '../../workflows/projects/deleteProject';
-import {saveProjectsToGallery} from '../../workflows/projects/shareProjects';
+import {saveProjectsToGallery} from '../../workflows/projects/writeToGallery';
 import {showToast} from '../../workflows/toasts';
 import {DeleteSheet} from './DeleteSheet';
 

@@ -2,22 +2,12 @@ import {hasApiErrorCode} from '../../api/errors';
 import {updateAccount} from '../../store/sessionStore';
 import type {AppContext} from '../AppContext';
 import {cancelAllJobs} from '../cancelAllJobs';
-import {logError, settleTasks} from '../logError';
-import {deleteProject} from '../projects/deleteProject';
+import {settleTasks} from '../logError';
+import {deleteProjects} from '../projects/deleteProject';
 import {showToast} from '../toasts';
 import {clearSession} from './clearSession';
 
 const DELETED_TITLE = 'Account deleted';
-
-/** Resolves with false when a project could not be deleted. */
-async function deleteProjects(context: AppContext, projectIds: string[]): Promise<boolean> {
-  const results = await Promise.allSettled(
-    projectIds.map(projectId => deleteProject(context, projectId)),
-  );
-  const failures = results.filter(result => result.status === 'rejected');
-  failures.forEach(({reason}) => logError(context, reason));
-  return failures.length === 0;
-}
 
 interface DeletionOptions {
   shouldDeleteProjects: boolean;
@@ -32,7 +22,8 @@ export async function finishDeletion(
   await settleTasks(context, [clearSession(context), cancelAllJobs(context)]);
   const {savedIds, draftIds} = context.stores.projects.index.getState();
   const projectIds = [...savedIds, ...draftIds];
-  if (shouldDeleteProjects && !(await deleteProjects(context, projectIds))) {
+  const failures = shouldDeleteProjects ? await deleteProjects(context, projectIds) : [];
+  if (failures.length > 0) {
     const detail = "Some prints couldn't be removed. You can delete them in Prints.";
     showToast(context, {tone: 'error', title: DELETED_TITLE, detail});
     return;

@@ -1,9 +1,8 @@
 import {listOutputIds} from '../../project/batch';
 import {hasUnsavedChanges, isInGallery, markInGallery} from '../../project/project';
 import type {AppContext} from '../AppContext';
-import {exportProject} from '../images/renderProject';
 import {markProjectSaved} from '../projects/saveProject';
-import {writeToGallery} from '../projects/writeToGallery';
+import {exportToGallery} from '../projects/writeToGallery';
 import {getBatch} from './batchState';
 
 /**
@@ -19,8 +18,7 @@ export async function saveBatchToGallery(context: AppContext): Promise<void> {
     } else if (isInGallery(project)) {
       continue;
     }
-    const {uri} = await exportProject(context, projectId);
-    await writeToGallery(context, projectId, uri);
+    await exportToGallery(context, projectId);
   }
 }
 

@@ -6,13 +6,18 @@ import type {ImageEncoding, TemporaryImage} from '../../services/imaging';
 import type {AppContext} from '../AppContext';
 
 /** Disposes `data`. Skia decodes the pixels on the thread that first draws the image. */
-export function decodeImage(data: SkData, description: string): SkImage {
+function decodeImage(data: SkData, description: string): SkImage {
   const image = Skia.Image.MakeImageFromEncoded(data);
   data.dispose();
   if (!image) {
     throw new DeviceError('unsupported_image', `${description} is not a decodable image`);
   }
   return image;
+}
+
+/** The caller disposes the image. `description` names it in an error. */
+export function decodeBase64Image(base64: string, description: string): SkImage {
+  return decodeImage(Skia.Data.fromBase64(base64), description);
 }
 
 /** The caller disposes the image. */

@@ -1,4 +1,4 @@
-import {AlphaType, ColorType, Skia} from '@shopify/react-native-skia';
+import {AlphaType, ColorType} from '@shopify/react-native-skia';
 import {getEditState} from '../../project/editState';
 import type {Project} from '../../project/project';
 import {getSourceCrop} from '../../project/visibleEdits';
@@ -7,7 +7,7 @@ import {LUMINANCE_WEIGHTS} from '../../renderer/color/gradeShader';
 import {createArray} from '../../renderer/drawing/createArray';
 import {getImageSize} from '../../renderer/drawPhoto';
 import type {AppContext} from '../AppContext';
-import {decodeImage} from './imageFiles';
+import {decodeBase64Image} from './imageFiles';
 import {encodePreview} from './renderPreviews';
 
 const SAMPLE_EDGE_PX = 64;
@@ -18,7 +18,7 @@ export async function measureBrightness(context: AppContext, project: Project): 
   const {base64} = await context.enqueueImageTask(() =>
     encodePreview(context, project, {path: project.sourceUri, crop, maxEdgePx: SAMPLE_EDGE_PX}),
   );
-  const image = decodeImage(Skia.Data.fromBase64(base64), `the sample of project ${project.id}`);
+  const image = decodeBase64Image(base64, `the sample of project ${project.id}`);
   const pixels = image.readPixels(0, 0, {
     ...getImageSize(image),
     colorType: ColorType.RGBA_8888,

@@ -1,4 +1,4 @@
-import {Skia, type SkImage} from '@shopify/react-native-skia';
+import type {SkImage} from '@shopify/react-native-skia';
 import type {AestheticId} from '../../catalog/aiEditIds';
 import type {AiInput} from '../../project/aiInput';
 import type {Project} from '../../project/project';
@@ -6,7 +6,7 @@ import {drawAesthetic} from '../../renderer/aesthetics/drawAesthetic';
 import {getImageSize} from '../../renderer/drawPhoto';
 import type {ImageEncoding} from '../../services/imaging';
 import type {AppContext} from '../AppContext';
-import {createDataUri, decodeImage, encodeDrawing} from './imageFiles';
+import {createDataUri, decodeBase64Image, encodeDrawing} from './imageFiles';
 import {encodePreview} from './renderPreviews';
 
 const MAX_EDGE_PX = 1080;
@@ -27,11 +27,11 @@ export async function renderApproximation(
   aestheticId: AestheticId,
 ): Promise<Approximation> {
   const cropped = await encodePreview(context, project, {path, crop, maxEdgePx: MAX_EDGE_PX});
-  const photo = decodeImage(Skia.Data.fromBase64(cropped.base64), `the copy of path ${path}`);
+  const photo = decodeBase64Image(cropped.base64, `the copy of path ${path}`);
   const size = getImageSize(photo);
   const base64 = await encodeDrawing(context, size, ENCODING, canvas =>
     drawAesthetic(canvas, photo, size, aestheticId, context.renderResources.aesthetics),
   ).finally(() => photo.dispose());
-  const image = decodeImage(Skia.Data.fromBase64(base64), `the approximation of ${aestheticId}`);
+  const image = decodeBase64Image(base64, `the approximation of ${aestheticId}`);
   return {aestheticId, uri: createDataUri(ENCODING, base64), image};
 }

@@ -1,4 +1,4 @@
-import {Skia, type SkImage} from '@shopify/react-native-skia';
+import type {SkImage} from '@shopify/react-native-skia';
 import {PixelRatio} from 'react-native';
 import {AESTHETIC_IDS} from '../../catalog/aiEditIds';
 import type {AiEditChoice} from '../../catalog/aiEdits';
@@ -22,7 +22,7 @@ import {STICKER_PICTURE_EDGE} from '../../renderer/stickers/stickerPictures';
 import type {ImageEncoding} from '../../services/imaging';
 import {SIZE} from '../../theme/layout';
 import type {AppContext} from '../AppContext';
-import {createDataUri, decodeImage, encodeDrawing, runWithImage} from './imageFiles';
+import {createDataUri, decodeBase64Image, encodeDrawing, runWithImage} from './imageFiles';
 import {recordEdits} from './renderProject';
 
 const JPEG: ImageEncoding = {format: 'jpeg', quality: 90};
@@ -113,7 +113,7 @@ async function renderPhotoTiles(
     ...source,
     maxEdgePx: TILE_PHOTO_MAX_EDGE_PX,
   });
-  const photo = decodeImage(Skia.Data.fromBase64(base64), `the copy of path ${source.path}`);
+  const photo = decodeBase64Image(base64, `the copy of path ${source.path}`);
   const tiles = await Promise.all(encodeTiles(photo));
   photo.dispose();
   return tiles.map(tile => createDataUri(JPEG, tile));

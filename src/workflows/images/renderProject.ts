@@ -90,9 +90,9 @@ export function refreshThumbnail(context: AppContext, projectId: string): Promis
   return context.enqueueImageTask(async () => {
     const project = await projects.getProject(projectId);
     if (!hasCurrentThumbnail(project)) {
-      const thumbnailUri = await writeThumbnail(context, project);
+      const thumbnailPath = await writeThumbnail(context, project);
       await projects.updateProject(projectId, latest =>
-        dropOutdatedExport({...latest, thumbnailUri}),
+        dropOutdatedExport({...latest, thumbnailUri: thumbnailPath}),
       );
     }
   });
@@ -129,12 +129,12 @@ export function exportProject(context: AppContext, projectId: string): Promise<E
     const project = await projects.getProject(projectId);
     const edits = getSavedEdits(project);
     const format = {sizeLimit: EXPORT_SIZE_LIMIT, encoding: EXPORT_ENCODING};
-    const savedUri = await cacheExport(context, project, FULL_SIZE_OPTIONS, () =>
+    const exportPath = await cacheExport(context, project, FULL_SIZE_OPTIONS, () =>
       recordSavedEdits(context, project, edits.base.path, format),
     );
-    if (savedUri !== project.savedUri) {
-      await projects.updateProject(projectId, latest => ({...latest, savedUri}));
+    if (exportPath !== project.savedUri) {
+      await projects.updateProject(projectId, latest => ({...latest, savedUri: exportPath}));
     }
-    return {...computeExportSize(edits), uri: context.services.fileStorage.getUri(savedUri)};
+    return {...computeExportSize(edits), uri: context.services.fileStorage.getUri(exportPath)};
   });
 }

@@ -1,4 +1,4 @@
-import {Skia, type SkImage} from '@shopify/react-native-skia';
+import type {SkImage} from '@shopify/react-native-skia';
 import type {Size} from '../../project/geometry';
 import {getSavedEdits, type Project} from '../../project/project';
 import {computeShareLayout, type ShareOptions} from '../../project/shareFormat';
@@ -8,7 +8,7 @@ import {recordPicture} from '../../renderer/recordPicture';
 import {computeSceneSize} from '../../renderer/scene';
 import type {EncodeRequest, ImageEncoding} from '../../services/imaging';
 import type {AppContext} from '../AppContext';
-import {createDataUri, decodeImage, encodeDrawing, runWithImage} from './imageFiles';
+import {createDataUri, decodeBase64Image, encodeDrawing, runWithImage} from './imageFiles';
 import {prepareThumbnail} from './prepareThumbnail';
 import {cacheExport, EXPORT_ENCODING, exportProject, recordSavedEdits} from './renderProject';
 
@@ -55,7 +55,7 @@ async function recordShareImage(
   const sizeLimit = {maxEdgePx: Math.max(layout.imageRect.width, layout.imageRect.height)};
   const fill: string | SkImage =
     background === 'blur'
-      ? decodeImage(Skia.Data.fromBase64(await encodeBackdrop(context, project)), 'the backdrop')
+      ? decodeBase64Image(await encodeBackdrop(context, project), 'the backdrop')
       : BACKGROUND_COLORS[background];
   const scene = await recordSavedEdits(context, project, edits.base.path, {
     sizeLimit,

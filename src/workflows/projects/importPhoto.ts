@@ -77,11 +77,17 @@ export async function importPhoto(
   try {
     assertWithinInputLimits(photo);
     const writeFiles = async (): Promise<Project> => {
-      const sourceUri = getProjectFilePath(id, 'source');
-      const sourceSize = await writeSource(context, photo, sourceUri);
-      const previewUri = await writePreview(context, id, sourceUri, sourceSize);
+      const sourcePath = getProjectFilePath(id, 'source');
+      const sourceSize = await writeSource(context, photo, sourcePath);
+      const previewPath = await writePreview(context, id, sourcePath, sourceSize);
       const takenAt = sourceType === 'library' ? await readCaptureDate(context, photo) : null;
-      const source = {id, sourceType, capturedAt: takenAt ?? importedAt, sourceUri, previewUri};
+      const source = {
+        id,
+        sourceType,
+        capturedAt: takenAt ?? importedAt,
+        sourceUri: sourcePath,
+        previewUri: previewPath,
+      };
       return {...createProject(source, sourceSize), isSourceDownscaled: exceedsSourceLimit(photo)};
     };
     return await context.stores.projects.addProject(id, () => context.enqueueImageTask(writeFiles));

@@ -7,6 +7,7 @@ import {
   hasCurrentThumbnail,
   writeThumbnail,
 } from '../images/renderProject';
+import {logError} from '../logError';
 import {writeToGallery} from './writeToGallery';
 
 export type SavePhase = 'rendering' | 'writing';
@@ -23,14 +24,14 @@ export function markProjectSaved(context: AppContext, projectId: string): Promis
   return context.enqueueImageTask(async () => {
     const saved = saveWorkingVersion(await projects.getProject(projectId));
     const {savedAt, savedVersion} = saved;
-    const thumbnailUri = hasCurrentThumbnail(saved)
+    const thumbnailPath = hasCurrentThumbnail(saved)
       ? saved.thumbnailUri
       : await writeThumbnail(context, saved);
     await projects.updateProjectAtomically(projectId, latest => ({
       ...markBaseResultSeen(latest),
       savedAt,
       savedVersion,
-      thumbnailUri,
+      thumbnailUri: thumbnailPath,
     }));
   });
 }
@@ -49,6 +50,7 @@ export async function saveProject(
     await writeToGallery(context, projectId, image.uri);
     return {image, galleryError: null};
   } catch (galleryError) {
+    logError(context, galleryError);
     return {image, galleryError};
   }
 }

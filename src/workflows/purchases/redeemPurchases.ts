@@ -1,4 +1,4 @@
-import {PACKS} from '../../catalog/packs';
+import {findPack} from '../../catalog/packs';
 import type {Purchase} from '../../services/Billing';
 import type {UncreditedPurchase} from '../../store/purchaseStore';
 import type {AppContext} from '../AppContext';
@@ -24,7 +24,7 @@ export async function redeemPurchases(
   const result: RedemptionResult = {creditCount: 0, otherOwnerCreditCount: 0};
   const uncreditedPurchases: UncreditedPurchase[] = [];
   for (const purchase of purchases) {
-    const pack = PACKS.find(({id}) => id === purchase.packId);
+    const pack = findPack(purchase.packId);
     if (!pack) {
       // The transaction stays unfinished for a release that sells this product.
       continue;
