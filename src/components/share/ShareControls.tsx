@@ -55,14 +55,14 @@ export function ShareControls({
     gcTime: 0,
   });
   const [currentIndex, setCurrentIndex] = useState(0);
-  const sharing = useWorkflow(async () => {
+  const shareMutation = useWorkflow(async () => {
     const failures = await shareProjects(context, projectIds, setCurrentIndex);
     if (failures.length === 0) {
       onShared?.();
     }
     return failures;
   });
-  const failures = sharing.data ?? [];
+  const failures = shareMutation.data ?? [];
   const count = projectIds.length;
 
   function changeOptions(changes: Partial<ShareOptions>): void {
@@ -105,14 +105,14 @@ export function ShareControls({
       </View>
       <Button
         label={
-          sharing.isPending && count > 1
+          shareMutation.isPending && count > 1
             ? `Preparing ${currentIndex + 1} of ${count}`
             : formatShareLabel(options.format, count)
         }
         variant={isSecondary ? 'secondary' : 'primary'}
         icon="share-outline"
-        isBusy={sharing.isPending}
-        onPress={sharing.mutate}
+        isBusy={shareMutation.isPending}
+        onPress={shareMutation.mutate}
       />
     </>
   );

@@ -21,7 +21,7 @@ import {CropHeader} from '../editor/crop/CropHeader';
 import {RatioPanel} from '../editor/crop/RatioPanel';
 import {useLiveCrop} from '../editor/crop/useLiveCrop';
 
-function Reframer({project}: {project: Project}): ReactNode {
+function ReframeEditor({project}: {project: Project}): ReactNode {
   const context = useAppContext();
   const navigation = useNavigation();
   const bottomInset = useSafeAreaInsets().bottom;
@@ -67,7 +67,7 @@ function Reframer({project}: {project: Project}): ReactNode {
 /** Crops one photo of a batch in review, before anything is sent. Its base is the source photo. */
 export function ReframeScreen({route}: StaticScreenProps<{projectId: string}>): ReactNode {
   const {project} = useProject(route.params.projectId);
-  return <Screen>{project && <Reframer project={project} />}</Screen>;
+  return <Screen>{project && <ReframeEditor project={project} />}</Screen>;
 }
 
 const styles = StyleSheet.create({

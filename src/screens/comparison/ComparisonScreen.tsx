@@ -38,37 +38,37 @@ export function ComparisonScreen({route}: ComparisonScreenProps): ReactNode {
   const {services, stores} = context;
   const cardRef = useRef<View>(null);
   const [cardBounds, handleCardAreaLayout] = useLayoutSize();
-  const comparison = useQuery({
+  const comparisonQuery = useQuery({
     queryKey: ['comparison', projectId],
     queryFn: async () => renderComparison(context, await stores.projects.getProject(projectId)),
     staleTime: 'static',
     gcTime: 0,
   });
-  const share = useWorkflow(() =>
+  const shareMutation = useWorkflow(() =>
     runWithCapture(services, cardRef, uri => services.shareSheet.shareImages([uri])),
   );
-  const save = useWorkflow(async () => {
+  const saveMutation = useWorkflow(async () => {
     await runWithCapture(services, cardRef, uri => services.gallery.saveImage(uri));
     showToast(context, {tone: 'success', title: 'Saved to your gallery'});
   });
 
-  const isCardVisible = comparison.isSuccess && cardBounds !== null;
+  const isCardVisible = comparisonQuery.isSuccess && cardBounds !== null;
   const footer = (
     <View style={styles.footer}>
       <Button
         label="Share"
         icon="share-outline"
         isDisabled={!isCardVisible}
-        isBusy={share.isPending}
-        onPress={share.mutate}
+        isBusy={shareMutation.isPending}
+        onPress={shareMutation.mutate}
       />
       <Button
         label="Save to gallery"
         icon="download-outline"
         variant="secondary"
         isDisabled={!isCardVisible}
-        isBusy={save.isPending}
-        onPress={save.mutate}
+        isBusy={saveMutation.isPending}
+        onPress={saveMutation.mutate}
       />
     </View>
   );
@@ -76,14 +76,14 @@ export function ComparisonScreen({route}: ComparisonScreenProps): ReactNode {
     <StackPage exitButton="back" footer={footer}>
       <PageHeading title="Before and after" />
       <View onLayout={handleCardAreaLayout} style={styles.cardArea}>
-        {comparison.isPending && <Pulse style={styles.skeleton} />}
-        {comparison.isError && (
-          <ErrorState error={comparison.error}>
-            <Button label="Retry" onPress={comparison.refetch} />
+        {comparisonQuery.isPending && <Pulse style={styles.skeleton} />}
+        {comparisonQuery.isError && (
+          <ErrorState error={comparisonQuery.error}>
+            <Button label="Retry" onPress={comparisonQuery.refetch} />
           </ErrorState>
         )}
         {isCardVisible && (
-          <ComparisonCard ref={cardRef} comparison={comparison.data} bounds={cardBounds} />
+          <ComparisonCard ref={cardRef} comparison={comparisonQuery.data} bounds={cardBounds} />
         )}
       </View>
     </StackPage>

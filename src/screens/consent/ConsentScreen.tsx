@@ -38,20 +38,20 @@ type ConsentScreenProps = StaticScreenProps<AiEditSubject | undefined>;
 
 export function ConsentScreen({route}: ConsentScreenProps): ReactNode {
   const navigation = useNavigation();
-  const processorName = useProcessorName();
-  const consent = useWorkflow(grantAiConsent);
+  const processorQuery = useProcessorName();
+  const consentMutation = useWorkflow(grantAiConsent);
   const {title, edit, photos} = getSubjectTexts(route.params);
 
   // Allow is available only once the screen can name the processor.
   const footer = (
     <>
-      {processorName.isLoadingError ? (
+      {processorQuery.isLoadingError ? (
         <Notice
           tone="error"
-          title={getErrorMessage(processorName.error).title}
+          title={getErrorMessage(processorQuery.error).title}
           detail="Nothing was sent. Try again in a moment."
         >
-          <Button label="Retry" isCompact onPress={processorName.refetch} />
+          <Button label="Retry" isCompact onPress={processorQuery.refetch} />
         </Notice>
       ) : (
         <>
@@ -62,8 +62,10 @@ export function ConsentScreen({route}: ConsentScreenProps): ReactNode {
           )}
           <Button
             label="Allow"
-            isBusy={processorName.isPending || consent.isPending}
-            onPress={() => consent.mutate(undefined, {onSuccess: () => navigation.goBack()})}
+            isBusy={processorQuery.isPending || consentMutation.isPending}
+            onPress={() =>
+              consentMutation.mutate(undefined, {onSuccess: () => navigation.goBack()})
+            }
           />
         </>
       )}
@@ -85,7 +87,7 @@ export function ConsentScreen({route}: ConsentScreenProps): ReactNode {
         <ListRow
           icon="server"
           title="Where it goes"
-          detail={`Through our server to ${processorName.data ?? 'the AI processor'}. Our copies are gone within 24 hours.`}
+          detail={`Through our server to ${processorQuery.data ?? 'the AI processor'}. Our copies are gone within 24 hours.`}
         />
         <ListRow
           icon="phone-portrait"

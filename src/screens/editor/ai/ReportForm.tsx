@@ -20,7 +20,7 @@ interface ReportFormProps {
 }
 
 export function ReportForm({jobId, onSent}: ReportFormProps): ReactNode {
-  const report = useWorkflow(async (context, reason: ReportReason) => {
+  const reportMutation = useWorkflow(async (context, reason: ReportReason) => {
     await context.api.reportJob(jobId, reason);
     showToast(context, {
       tone: 'success',
@@ -40,8 +40,8 @@ export function ReportForm({jobId, onSent}: ReportFormProps): ReactNode {
             key={reason}
             icon={icon}
             title={title}
-            isBusy={report.isPending && report.variables === reason}
-            onPress={() => report.mutate(reason)}
+            isBusy={reportMutation.isPending && reportMutation.variables === reason}
+            onPress={() => reportMutation.mutate(reason)}
           />
         ))}
       </ListCard>

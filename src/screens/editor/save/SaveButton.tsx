@@ -5,12 +5,12 @@ import {BusyOverlay} from '../../../components/BusyOverlay';
 import {Button} from '../../../components/Button';
 import {Sheet} from '../../../components/Sheet';
 import {useStartBatch} from '../../../hooks/useStartBatch';
-import {useWorkflow} from '../../../hooks/useWorkflow';
 import type {Project} from '../../../project/project';
-import {type SavePhase, saveProject} from '../../../workflows/projects/saveProject';
+import type {SavePhase} from '../../../workflows/projects/saveProject';
 import {useSavePresetSheet} from '../../presets/useSavePresetSheet';
 import {type PreviewedEdit, UnappliedEditSheet} from '../ai/UnappliedEditSheet';
 import {SavedSummary} from './SavedSummary';
+import {useSaveMutation} from './useSaveMutation';
 
 const PHASE_LABELS: Record<SavePhase, string> = {
   rendering: 'Saving at full size',
@@ -36,11 +36,7 @@ export function SaveButton({
   const savePresetSheet = useSavePresetSheet(project);
   const [isAsking, setIsAsking] = useState(false);
   const [phase, setPhase] = useState<SavePhase>('rendering');
-  const save = useWorkflow(async context => {
-    const result = await saveProject(context, project.id, setPhase);
-    context.services.haptics.playEffect(result.galleryError ? 'error' : 'success');
-    return result;
-  });
+  const saveMutation = useSaveMutation(project.id, setPhase);
 
   return (
     <>
@@ -48,37 +44,37 @@ export function SaveButton({
         label="Save"
         isCompact
         style={style}
-        isDisabled={isDisabled || save.isPending}
-        onPress={previewedEdit ? () => setIsAsking(true) : save.mutate}
+        isDisabled={isDisabled || saveMutation.isPending}
+        onPress={previewedEdit ? () => setIsAsking(true) : saveMutation.mutate}
       />
       {previewedEdit && (
         <UnappliedEditSheet
           {...previewedEdit}
           isVisible={isAsking}
-          onSave={save.mutate}
+          onSave={saveMutation.mutate}
           onClose={() => setIsAsking(false)}
         />
       )}
-      {save.isPending && <BusyOverlay label={PHASE_LABELS[phase]} />}
+      {saveMutation.isPending && <BusyOverlay label={PHASE_LABELS[phase]} />}
       <Sheet
         label="Saved"
-        isVisible={save.isSuccess && !savePresetSheet.isVisible}
-        onClose={save.reset}
+        isVisible={saveMutation.isSuccess && !savePresetSheet.isVisible}
+        onClose={saveMutation.reset}
       >
-        {save.data && (
+        {saveMutation.data && (
           <SavedSummary
             project={project}
-            result={save.data}
+            result={saveMutation.data}
             onCompare={() => {
-              save.reset();
+              saveMutation.reset();
               navigation.navigate('Comparison', {projectId: project.id});
             }}
             onSavePreset={savePresetSheet.openSheet}
             onStartBatch={() => {
-              save.reset();
+              saveMutation.reset();
               startBatch(project.id);
             }}
-            onDone={save.reset}
+            onDone={saveMutation.reset}
           />
         )}
       </Sheet>

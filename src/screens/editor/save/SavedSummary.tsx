@@ -6,13 +6,13 @@ import {ListCard} from '../../../components/Card';
 import {ListRow} from '../../../components/ListRow';
 import {ShareControls} from '../../../components/share/ShareControls';
 import {useAnnouncement} from '../../../hooks/useAnnouncement';
-import {useWorkflow} from '../../../hooks/useWorkflow';
 import type {Project} from '../../../project/project';
 import {listReductionCauses} from '../../../renderer/exportSize';
 import {REDUCTION_REASONS} from '../../../text/shareText';
-import {saveProject, type SaveResult} from '../../../workflows/projects/saveProject';
+import type {SaveResult} from '../../../workflows/projects/saveProject';
 import {SavePresetRow} from '../../presets/SavePresetRow';
 import {GalleryErrorNotice} from './GalleryErrorNotice';
+import {useSaveMutation} from './useSaveMutation';
 
 interface SavedSummaryProps {
   project: Project;
@@ -31,12 +31,8 @@ export function SavedSummary({
   onStartBatch,
   onDone,
 }: SavedSummaryProps): ReactNode {
-  const retry = useWorkflow(async context => {
-    const retryResult = await saveProject(context, project.id);
-    context.services.haptics.playEffect(retryResult.galleryError ? 'error' : 'success');
-    return retryResult;
-  });
-  const {galleryError} = retry.data ?? result;
+  const retryMutation = useSaveMutation(project.id);
+  const {galleryError} = retryMutation.data ?? result;
   const sizeNote = listReductionCauses(project)
     .map(cause => REDUCTION_REASONS[cause])
     .join(' ');
@@ -60,7 +56,11 @@ export function SavedSummary({
         )}
       </View>
       {galleryError !== null && (
-        <GalleryErrorNotice error={galleryError} isSaving={retry.isPending} onSave={retry.mutate} />
+        <GalleryErrorNotice
+          error={galleryError}
+          isSaving={retryMutation.isPending}
+          onSave={retryMutation.mutate}
+        />
       )}
       <ShareControls
         projectIds={[project.id]}
