@@ -1,16 +1,12 @@
 import type {PropsWithChildren, ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {type Balance, useBalance} from '../hooks/queries/useBalance';
-import {describeBalance, formatBalance} from '../text/balanceText';
+import {useBalance} from '../hooks/queries/useBalance';
+import {describeBalance, formatBalance, getBalanceLabel} from '../text/balanceText';
 import {SPACING} from '../theme/layout';
 import {MAX_CONTROL_FONT_SCALE} from '../theme/typography';
 import {AppText} from './AppText';
 import {FilmBanner} from './FilmBanner';
 import {Icon} from './Icon';
-
-export function getBalanceLabel({balance, isStale}: Balance): string {
-  return isStale && balance !== null ? 'Last known balance' : 'Your balance';
-}
 
 /** The balance on a strip of film. Its children go at the end of the row. */
 export function BalanceBanner({children}: PropsWithChildren): ReactNode {

@@ -9,6 +9,7 @@ import type {EditPreset} from '../project/editPreset';
 import {describeJobFailure} from './aiJobText';
 import {type ErrorMessage, getMessageForCode} from './errorMessages';
 import {formatCount} from './formatting';
+import {EMPTY_PRESET_DETAIL} from './presetText';
 
 interface BatchText {
   title: string;
@@ -26,7 +27,7 @@ export const BATCH_MESSAGES = {
   },
   empty_preset: {
     title: 'No look to duplicate yet',
-    detail: 'Give this photo a look, a filter, an adjustment, a frame or a crop ratio first.',
+    detail: EMPTY_PRESET_DETAIL,
   },
   import_interrupted: {
     title: 'Not opened',

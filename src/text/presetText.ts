@@ -13,6 +13,10 @@ import {
 import type {ErrorMessage} from './errorMessages';
 import {formatAdjustment} from './formatting';
 
+export const FREE_PRESET_NOTE = 'This look runs on your phone and sends nothing.';
+export const EMPTY_PRESET_DETAIL =
+  'Give this photo a look, a filter, an adjustment, a frame or a crop ratio first.';
+
 export const PRESET_PROBLEM_MESSAGES: Record<PresetProblem, ErrorMessage> = {
   blank: {title: 'Give this look a name', detail: 'A name needs more than spaces.'},
   too_long: {
@@ -22,7 +26,7 @@ export const PRESET_PROBLEM_MESSAGES: Record<PresetProblem, ErrorMessage> = {
   duplicate: {title: 'You already have a look with this name', detail: 'Choose another one.'},
   empty_preset: {
     title: 'No look to save yet',
-    detail: 'Give this photo a look, a filter, an adjustment, a frame or a crop ratio first.',
+    detail: EMPTY_PRESET_DETAIL,
   },
   limit_reached: {
     title: `You have ${MAX_SAVED_PRESET_COUNT} looks, the most you can keep`,
@@ -70,4 +74,12 @@ export function describeQueuedAesthetic(aestheticId: AestheticId): ErrorMessage 
     title: `${AESTHETICS[aestheticId].name} is waiting in Re-shoot`,
     detail: 'The free part of this look is on. Nothing is spent until you tap Apply.',
   };
+}
+
+/** The note below the choice of a photo. Both parameters are undefined for the free tools. */
+export function describeSpending(aestheticId?: AestheticId, preset?: EditPreset): string {
+  if (aestheticId ?? preset?.aestheticId) {
+    return 'Nothing is spent until you apply the look.\nResults depend on the photo and the light.';
+  }
+  return preset ? FREE_PRESET_NOTE : 'These tools run on your phone and send nothing.';
 }

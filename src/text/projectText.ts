@@ -51,3 +51,11 @@ export function describeDeletion(projects: (Project | undefined)[]): string {
     .filter(Boolean)
     .join(' ');
 }
+
+/** `selectedCount` is undefined outside selection mode. */
+export function getPrintsTitle(selectedCount: number | undefined): string {
+  if (selectedCount === undefined) {
+    return 'Prints';
+  }
+  return selectedCount === 0 ? 'Select prints' : `${selectedCount} selected`;
+}

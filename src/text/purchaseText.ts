@@ -69,3 +69,16 @@ export function describeEmptyRestore(isSignedIn: boolean): Toast {
       : 'Bought credits on another phone? Sign in to get them back.',
   };
 }
+
+/** `onSignIn` becomes the action of the sign-in offer to an anonymous buyer. */
+export function describeAddedCredits(
+  creditCount: number,
+  isSignedIn: boolean,
+  onSignIn?: () => void,
+): Toast {
+  const signInOffer = {
+    detail: 'Sign in to keep them if you reinstall.',
+    action: onSignIn && {label: 'Sign in', onPress: onSignIn},
+  };
+  return {tone: 'success', title: `${creditCount} credits added`, ...(!isSignedIn && signInOffer)};
+}

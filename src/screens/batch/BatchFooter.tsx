@@ -6,6 +6,7 @@ import {useBalance} from '../../hooks/queries/useBalance';
 import {useWorkflow} from '../../hooks/useWorkflow';
 import {type Batch, getBatchPhase, listItemIds} from '../../project/batch';
 import {formatCount} from '../../text/formatting';
+import {FREE_PRESET_NOTE} from '../../text/presetText';
 import {SPACING} from '../../theme/layout';
 import {cancelBatch} from '../../workflows/batch/runBatch';
 import {FinishedFooter} from './FinishedFooter';
@@ -35,7 +36,7 @@ function ReviewFooter({batch}: BatchFooterProps): ReactNode {
   return (
     <>
       <AppText variant="caption" color="textSecondary" align="center">
-        {isFree ? 'This look runs on your phone and sends nothing.' : <BalanceText />}
+        {isFree ? FREE_PRESET_NOTE : <BalanceText />}
       </AppText>
       <Button {...action} isDisabled={getBatchPhase(batch) === 'importing'} />
     </>

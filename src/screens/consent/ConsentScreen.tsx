@@ -1,7 +1,6 @@
 import {type StaticScreenProps, useNavigation} from '@react-navigation/native';
 import type {ReactNode} from 'react';
 import {StyleSheet} from 'react-native';
-import {getChosenEdit} from '../../catalog/aiEdits';
 import {AppText} from '../../components/AppText';
 import {Button} from '../../components/Button';
 import {ListCard} from '../../components/Card';
@@ -13,25 +12,11 @@ import {useProcessorName} from '../../hooks/queries/useProcessorName';
 import type {AiEditSubject} from '../../hooks/useAiPreconditions';
 import {useWorkflow} from '../../hooks/useWorkflow';
 import {describeEditCost} from '../../text/aiJobText';
+import {describeConsentSubject} from '../../text/consentText';
 import {getErrorMessage} from '../../text/errorMessages';
 import {SPACING} from '../../theme/layout';
 import {grantAiConsent} from '../../workflows/consent';
 import {ConsentArtwork} from './ConsentArtwork';
-
-function getSubjectTexts(subject: AiEditSubject | undefined): {
-  title: string;
-  edit: string;
-  photos: string;
-} {
-  if (!subject) {
-    return {title: 'Send photos to AI?', edit: 'Each AI edit', photos: 'the photo you edit'};
-  }
-  const edit = `The ${getChosenEdit(subject.edit).name} edit`;
-  const photoCount = subject.projectIds.length;
-  return photoCount === 1
-    ? {title: 'Send this photo to AI?', edit, photos: 'the photo above'}
-    : {title: `Send ${photoCount} photos to AI?`, edit, photos: 'the photos above'};
-}
 
 /** The route has no params when the user switches AI sharing on in Me. */
 type ConsentScreenProps = StaticScreenProps<AiEditSubject | undefined>;
@@ -40,7 +25,7 @@ export function ConsentScreen({route}: ConsentScreenProps): ReactNode {
   const navigation = useNavigation();
   const processorQuery = useProcessorName();
   const consentMutation = useWorkflow(grantAiConsent);
-  const {title, edit, photos} = getSubjectTexts(route.params);
+  const {title, edit, photos} = describeConsentSubject(route.params);
 
   // Allow is available only once the screen can name the processor.
   const footer = (

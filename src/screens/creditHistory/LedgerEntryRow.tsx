@@ -2,27 +2,14 @@ import {format} from 'date-fns/format';
 import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import type {LedgerEntry} from '../../api/apiClient';
-import {AI_EDIT_IDS} from '../../catalog/aiEditIds';
-import {getAiEdit} from '../../catalog/aiEdits';
-import {findPack} from '../../catalog/packs';
 import {AppText} from '../../components/AppText';
 import {Card} from '../../components/Card';
 import {ListRow} from '../../components/ListRow';
 import {SectionTitle} from '../../components/ListSection';
+import {getLedgerEntryTitle} from '../../text/balanceText';
 import {formatRelativeDate, formatSignedNumber} from '../../text/formatting';
 import type {IconName} from '../../theme/icons';
 import {SPACING} from '../../theme/layout';
-
-/** A newer version of the app on another device can add an id that this one does not have. */
-function getEntryTitle({editId, packId}: LedgerEntry): string {
-  if (editId) {
-    return AI_EDIT_IDS.includes(editId) ? getAiEdit(editId).name : 'AI edit';
-  }
-  if (!packId) {
-    return 'From support';
-  }
-  return findPack(packId)?.name ?? 'Credit pack';
-}
 
 function getEntryKind({reason, packId}: LedgerEntry): {label: string; icon: IconName} {
   switch (reason) {
@@ -57,7 +44,7 @@ export function LedgerEntryRow({entry, isFirstOfDay, isLastOfDay}: LedgerEntryRo
       >
         <ListRow
           icon={icon}
-          title={getEntryTitle(entry)}
+          title={getLedgerEntryTitle(entry)}
           detail={`${label} · ${format(entry.createdAt, 'p')}`}
           accessory={
             <AppText variant="subheading" color={entry.delta > 0 ? 'success' : 'textPrimary'}>

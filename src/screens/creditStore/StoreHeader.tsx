@@ -1,13 +1,13 @@
 import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {BalanceBanner, getBalanceLabel} from '../../components/BalanceBanner';
+import {BalanceBanner} from '../../components/BalanceBanner';
 import {CreditPill} from '../../components/CreditPill';
 import {PageHeading} from '../../components/PageHeading';
 import {useBalance} from '../../hooks/queries/useBalance';
 import type {AiEditSubject} from '../../hooks/useAiPreconditions';
 import {useIsShortScreen} from '../../hooks/useIsShortScreen';
 import {describeEditCost} from '../../text/aiJobText';
-import {describeBalance, formatBalance} from '../../text/balanceText';
+import {describeBalance, formatBalance, getBalanceLabel} from '../../text/balanceText';
 import {SPACING} from '../../theme/layout';
 import {ApproximationCard} from './ApproximationCard';
 

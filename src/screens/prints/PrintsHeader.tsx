@@ -2,6 +2,7 @@ import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {AppText} from '../../components/AppText';
 import {Button} from '../../components/Button';
+import {getPrintsTitle} from '../../text/projectText';
 import {PAGE_MARGIN, SIZE, SPACING} from '../../theme/layout';
 
 interface PrintsHeaderProps {
@@ -9,13 +10,6 @@ interface PrintsHeaderProps {
   /** Undefined outside selection mode. */
   selectedCount: number | undefined;
   onToggleSelection: () => void;
-}
-
-function getTitle(selectedCount: number | undefined): string {
-  if (selectedCount === undefined) {
-    return 'Prints';
-  }
-  return selectedCount === 0 ? 'Select prints' : `${selectedCount} selected`;
 }
 
 export function PrintsHeader({
@@ -27,7 +21,7 @@ export function PrintsHeader({
   return (
     <View style={styles.header}>
       <AppText variant="title" role="heading" aria-live="polite" style={styles.title}>
-        {getTitle(selectedCount)}
+        {getPrintsTitle(selectedCount)}
       </AppText>
       {(hasPrints || isSelecting) && (
         <Button

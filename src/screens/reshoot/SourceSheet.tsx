@@ -17,6 +17,7 @@ import {useIsShortScreen} from '../../hooks/useIsShortScreen';
 import {ADJUST_KEYS} from '../../project/colorParams';
 import type {SavedPreset} from '../../store/savedPresetStore';
 import {formatCount} from '../../text/formatting';
+import {describeSpending} from '../../text/presetText';
 import {RADIUS, SPACING} from '../../theme/layout';
 import {PresetHeading} from '../presets/PresetHeading';
 import {SavedPresetImage} from '../presets/SavedPresetImage';
@@ -105,15 +106,6 @@ function StartingPointSummary({aestheticId, savedPreset}: StartingPoint): ReactN
   return aestheticId ? <AestheticSummary aestheticId={aestheticId} /> : <FreeToolsSummary />;
 }
 
-function describeSpending({aestheticId, savedPreset}: StartingPoint): string {
-  if (aestheticId ?? savedPreset?.preset.aestheticId) {
-    return 'Nothing is spent until you apply the look.\nResults depend on the photo and the light.';
-  }
-  return savedPreset
-    ? 'This look runs on your phone and sends nothing.'
-    : 'These tools run on your phone and send nothing.';
-}
-
 interface SourceSheetProps {
   /** Null while the sheet is closed. */
   startingPoint: StartingPoint | null;
@@ -153,7 +145,7 @@ export function SourceSheet({
         />
       )}
       <AppText variant="caption" color="textSecondary" align="center">
-        {describeSpending({...startingPoint})}
+        {describeSpending(startingPoint?.aestheticId, savedPreset?.preset)}
       </AppText>
     </Sheet>
   );

@@ -1,5 +1,6 @@
 import type {Toast} from '../../store/toastStore';
 import {
+  describeAddedCredits,
   describeEmptyRestore,
   describeOtherOwnerCredits,
   describeUnfinishedPurchases,
@@ -21,7 +22,7 @@ export async function restorePurchases(context: AppContext): Promise<RedemptionR
 
 /**
  * Returns the message for a purchase or a restore: the credits that it added, or else what is
- * unfinished. `onSignIn` becomes the action of the sign-in offer to an anonymous buyer.
+ * unfinished.
  */
 export function describeRedemption(
   {stores}: AppContext,
@@ -30,15 +31,7 @@ export function describeRedemption(
 ): Toast {
   const isSignedIn = stores.session.getState().account !== null;
   if (creditCount > 0) {
-    const signInOffer = {
-      detail: 'Sign in to keep them if you reinstall.',
-      action: onSignIn && {label: 'Sign in', onPress: onSignIn},
-    };
-    return {
-      tone: 'success',
-      title: `${creditCount} credits added`,
-      ...(!isSignedIn && signInOffer),
-    };
+    return describeAddedCredits(creditCount, isSignedIn, onSignIn);
   }
   if (otherOwnerCreditCount > 0) {
     return describeOtherOwnerCredits(otherOwnerCreditCount);
