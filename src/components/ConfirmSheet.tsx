@@ -1,11 +1,9 @@
 import type {PropsWithChildren, ReactNode} from 'react';
-import {StyleSheet, View} from 'react-native';
 import type {IconName} from '../theme/icons';
-import {SPACING} from '../theme/layout';
-import {AppText} from './AppText';
 import {Button} from './Button';
 import {IconBadge} from './IconBadge';
 import {Sheet} from './Sheet';
+import {SheetHeading} from './SheetHeading';
 
 interface ConfirmSheetProps extends PropsWithChildren {
   isVisible: boolean;
@@ -35,19 +33,10 @@ export function ConfirmSheet({
   return (
     <Sheet label={title} isVisible={isVisible} onClose={onClose}>
       <IconBadge icon={icon} color="error" isLarge />
-      <View style={styles.text}>
-        <AppText variant="heading" role="heading">
-          {title}
-        </AppText>
-        <AppText color="textSecondary">{message}</AppText>
-      </View>
+      <SheetHeading title={title}>{message}</SheetHeading>
       {children}
       <Button label={confirmLabel} variant="destructive" isBusy={isBusy} onPress={onConfirm} />
       <Button label={cancelLabel} variant="secondary" onPress={onClose} />
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({
-  text: {gap: 6, marginBottom: SPACING.xs},
-});

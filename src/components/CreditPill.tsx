@@ -1,8 +1,7 @@
 import type {ReactNode} from 'react';
 import {StyleSheet} from 'react-native';
 import {RADIUS, SPACING} from '../theme/layout';
-import {MAX_CONTROL_FONT_SCALE} from '../theme/typography';
-import {AppText} from './AppText';
+import {AppText, SINGLE_LINE} from './AppText';
 import {Card} from './Card';
 import {Icon} from './Icon';
 
@@ -28,9 +27,7 @@ export function CreditPill({
       <AppText
         variant="buttonSmall"
         color={isStale ? 'textSecondary' : 'textPrimary'}
-        numberOfLines={1}
-        adjustsFontSizeToFit
-        maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+        {...SINGLE_LINE}
       >
         {label}
       </AppText>

@@ -1,12 +1,10 @@
 import type {ReactNode} from 'react';
-import {StyleSheet, View} from 'react-native';
-import {AppText} from '../../components/AppText';
 import {Button} from '../../components/Button';
 import {Sheet} from '../../components/Sheet';
+import {SheetHeading} from '../../components/SheetHeading';
 import {useWorkflow} from '../../hooks/useWorkflow';
 import type {Batch} from '../../project/batch';
 import {describeItemFailure} from '../../text/batchText';
-import {SPACING} from '../../theme/layout';
 import {removeBatchItems} from '../../workflows/batch/closeBatch';
 import {useStartItems} from './useStartItems';
 
@@ -28,15 +26,11 @@ export function StoppedItemSheet({batch, projectId, onClose}: StoppedItemSheetPr
 
   return (
     <Sheet label={`Photo ${index + 1}`} isVisible={Boolean(message)} onClose={onClose}>
-      <View style={styles.text}>
-        <AppText variant="overline" color="textSecondary">
-          Photo {index + 1}
-        </AppText>
-        <AppText variant="heading" role="heading">
-          {message?.title}
-        </AppText>
-        <AppText color="textSecondary">{message?.detail}</AppText>
-      </View>
+      {message && (
+        <SheetHeading overline={`Photo ${index + 1}`} title={message.title}>
+          {message.detail}
+        </SheetHeading>
+      )}
       <Button
         label={retryAction.label}
         icon="refresh"
@@ -55,7 +49,3 @@ export function StoppedItemSheet({batch, projectId, onClose}: StoppedItemSheetPr
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({
-  text: {gap: 6, marginBottom: SPACING.xs},
-});

@@ -1,7 +1,6 @@
 import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {AppText} from '../../components/AppText';
-import {Icon} from '../../components/Icon';
+import {OverlayLabel} from '../../components/OverlayLabel';
 import {PressableScale} from '../../components/PressableScale';
 import {useAnnouncement} from '../../hooks/useAnnouncement';
 import {useIsShortScreen} from '../../hooks/useIsShortScreen';
@@ -9,15 +8,8 @@ import type {EditPreset} from '../../project/editPreset';
 import {describeLivePreset} from '../../text/cameraText';
 import {formatCount} from '../../text/formatting';
 import {FIXED_COLORS} from '../../theme/colors';
-import {RADIUS, SPACING} from '../../theme/layout';
-import {MAX_CONTROL_FONT_SCALE} from '../../theme/typography';
+import {SPACING} from '../../theme/layout';
 import type {MultiCapture} from './useMultiCapture';
-
-const LABEL_PROPS = {
-  variant: 'footnote',
-  color: 'overlayText',
-  maxFontSizeMultiplier: MAX_CONTROL_FONT_SCALE,
-} as const;
 
 function ThirdsGrid(): ReactNode {
   return (
@@ -40,10 +32,9 @@ function MultiCaptureSwitch({multiCapture}: {multiCapture: MultiCapture}): React
       onPress={toggleEnabled}
       style={styles.switch}
     >
-      <View style={[styles.pill, isEnabled && styles.enabledPill]}>
-        <Icon name="film-outline" size={14} color="overlayText" />
-        <AppText {...LABEL_PROPS}>{isEnabled ? `Roll · ${statusText}` : 'Roll'}</AppText>
-      </View>
+      <OverlayLabel icon="film-outline" style={[styles.pill, isEnabled && styles.enabledPill]}>
+        {isEnabled ? `Roll · ${statusText}` : 'Roll'}
+      </OverlayLabel>
     </PressableScale>
   );
 }
@@ -65,13 +56,7 @@ export function ViewfinderOverlay({
       {hasGrid && <ThirdsGrid />}
       <View style={styles.row}>
         <View style={styles.labelArea}>
-          {label && (
-            <View style={styles.pill}>
-              <AppText {...LABEL_PROPS} style={styles.label}>
-                {label}
-              </AppText>
-            </View>
-          )}
+          {label && <OverlayLabel style={styles.pill}>{label}</OverlayLabel>}
         </View>
         <MultiCaptureSwitch multiCapture={multiCapture} />
       </View>
@@ -108,17 +93,7 @@ const styles = StyleSheet.create({
     pointerEvents: 'box-none',
   },
   labelArea: {flex: 1, alignItems: 'flex-start', paddingTop: SPACING.sm, pointerEvents: 'none'},
-  label: {flexShrink: 1},
   switch: {justifyContent: 'center'},
-  pill: {
-    maxWidth: '100%',
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 6,
-    paddingVertical: 6,
-    paddingHorizontal: SPACING.md,
-    borderRadius: RADIUS.tile,
-    backgroundColor: FIXED_COLORS.overlayFill,
-  },
+  pill: {gap: 6, paddingVertical: 6, paddingHorizontal: SPACING.md},
   enabledPill: {backgroundColor: FIXED_COLORS.buttonFill},
 });

@@ -1,12 +1,10 @@
-import type {PropsWithChildren, ReactNode} from 'react';
+import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {AppText} from '../../components/AppText';
-import {Icon} from '../../components/Icon';
+import {OverlayLabel} from '../../components/OverlayLabel';
 import type {JobStatus} from '../../text/projectStatus';
-import {type ColorName, FIXED_COLORS} from '../../theme/colors';
+import type {ColorName} from '../../theme/colors';
 import type {IconName} from '../../theme/icons';
-import {RADIUS, SPACING} from '../../theme/layout';
-import {MAX_CONTROL_FONT_SCALE} from '../../theme/typography';
+import {SPACING} from '../../theme/layout';
 import {JobStatusText} from './JobStatusText';
 
 export const UNSAVED_CHANGES_LABEL = 'Unsaved changes';
@@ -15,31 +13,16 @@ export const UNSAVED_CHANGES_LABEL = 'Unsaved changes';
 const MIN_TILE_WIDTH_FOR_ICONS = 156;
 
 interface BadgeIcon {
-  name: IconName;
-  color: ColorName;
+  icon: IconName;
+  iconColor: ColorName;
 }
 
 const ICON_BY_KIND: Record<JobStatus['kind'] | 'unsaved', BadgeIcon> = {
-  running: {name: 'hourglass-outline', color: 'overlayAccent'},
-  failed: {name: 'alert-circle', color: 'overlayError'},
-  newResult: {name: 'sparkles', color: 'overlayCreditIcon'},
-  unsaved: {name: 'create-outline', color: 'overlayText'},
+  running: {icon: 'hourglass-outline', iconColor: 'overlayAccent'},
+  failed: {icon: 'alert-circle', iconColor: 'overlayError'},
+  newResult: {icon: 'sparkles', iconColor: 'overlayCreditIcon'},
+  unsaved: {icon: 'create-outline', iconColor: 'overlayText'},
 };
-
-function Badge({icon, children}: PropsWithChildren<{icon: BadgeIcon | null}>): ReactNode {
-  return (
-    <View style={styles.badge}>
-      {icon && <Icon {...icon} size={14} />}
-      <AppText
-        variant="footnote"
-        color="overlayText"
-        maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
-      >
-        {children}
-      </AppText>
-    </View>
-  );
-}
 
 interface StatusBadgesProps {
   jobStatus: JobStatus | null;
@@ -53,12 +36,12 @@ export function StatusBadges({jobStatus, isChanged, tileWidth}: StatusBadgesProp
   return (
     <View style={styles.badges}>
       {jobStatus && (
-        <Badge icon={isWide || !jobStatus.startedAt ? ICON_BY_KIND[jobStatus.kind] : null}>
+        <OverlayLabel {...((isWide || !jobStatus.startedAt) && ICON_BY_KIND[jobStatus.kind])}>
           {jobStatus.kind === 'failed' ? 'Edit failed' : <JobStatusText status={jobStatus} />}
-        </Badge>
+        </OverlayLabel>
       )}
       {isChanged && (
-        <Badge icon={isWide ? ICON_BY_KIND.unsaved : null}>{UNSAVED_CHANGES_LABEL}</Badge>
+        <OverlayLabel {...(isWide && ICON_BY_KIND.unsaved)}>{UNSAVED_CHANGES_LABEL}</OverlayLabel>
       )}
     </View>
   );
@@ -72,15 +55,5 @@ const styles = StyleSheet.create({
     bottom: SPACING.sm,
     alignItems: 'flex-start',
     gap: SPACING.xs,
-  },
-  badge: {
-    maxWidth: '100%',
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 5,
-    paddingHorizontal: 9,
-    paddingVertical: 5,
-    borderRadius: RADIUS.tile,
-    backgroundColor: FIXED_COLORS.overlayFill,
   },
 });

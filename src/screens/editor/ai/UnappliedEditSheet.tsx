@@ -1,12 +1,10 @@
 import type {ReactNode} from 'react';
-import {StyleSheet, View} from 'react-native';
 import {type AiEditChoice, getChosenEdit} from '../../../catalog/aiEdits';
-import {AppText} from '../../../components/AppText';
 import {Button} from '../../../components/Button';
 import {IconBadge} from '../../../components/IconBadge';
 import {Sheet} from '../../../components/Sheet';
+import {SheetHeading} from '../../../components/SheetHeading';
 import {formatCount} from '../../../text/formatting';
-import {SPACING} from '../../../theme/layout';
 
 /** A queued aesthetic whose approximation is on the canvas. */
 export interface PreviewedEdit {
@@ -39,14 +37,9 @@ export function UnappliedEditSheet({
   return (
     <Sheet label={title} isVisible={isVisible} onClose={onClose}>
       <IconBadge icon="eye" isLarge />
-      <View style={styles.text}>
-        <AppText variant="heading" role="heading">
-          {title}
-        </AppText>
-        <AppText color="textSecondary">
-          You're seeing an approximate preview, which isn't saved with your photo.
-        </AppText>
-      </View>
+      <SheetHeading title={title}>
+        You're seeing an approximate preview, which isn't saved with your photo.
+      </SheetHeading>
       <Button
         label={`Apply · ${formatCount(cost, 'credit')}`}
         icon="sparkles"
@@ -56,7 +49,3 @@ export function UnappliedEditSheet({
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({
-  text: {gap: 6, marginBottom: SPACING.xs},
-});

@@ -1,11 +1,9 @@
 import type {ReactNode} from 'react';
 import {StyleSheet} from 'react-native';
 import Animated, {type SharedValue, useAnimatedStyle} from 'react-native-reanimated';
-import {AppText, SINGLE_LINE} from '../../../components/AppText';
-import {Icon} from '../../../components/Icon';
+import {OverlayLabel} from '../../../components/OverlayLabel';
 import type {Rect} from '../../../project/geometry';
-import {FIXED_COLORS} from '../../../theme/colors';
-import {RADIUS, SPACING} from '../../../theme/layout';
+import {SPACING} from '../../../theme/layout';
 
 interface CanvasLabelProps {
   isComparing: SharedValue<boolean>;
@@ -27,16 +25,11 @@ export function CanvasLabel({
   return (
     <>
       <Animated.View style={[styles.label, position, comparedStyle]}>
-        <AppText variant="footnote" color="overlayText" {...SINGLE_LINE}>
-          {comparedName}
-        </AppText>
+        <OverlayLabel>{comparedName}</OverlayLabel>
       </Animated.View>
       {isApproximate && (
         <Animated.View style={[styles.label, position, approximateStyle]}>
-          <Icon name="eye-outline" size={14} color="overlayText" />
-          <AppText variant="footnote" color="overlayText" {...SINGLE_LINE}>
-            Approximate preview
-          </AppText>
+          <OverlayLabel icon="eye-outline">Approximate preview</OverlayLabel>
         </Animated.View>
       )}
     </>
@@ -44,15 +37,5 @@ export function CanvasLabel({
 }
 
 const styles = StyleSheet.create({
-  label: {
-    position: 'absolute',
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 5,
-    paddingHorizontal: 10,
-    paddingVertical: 5,
-    borderRadius: RADIUS.pill,
-    backgroundColor: FIXED_COLORS.overlayFill,
-    pointerEvents: 'none',
-  },
+  label: {position: 'absolute', pointerEvents: 'none'},
 });
