@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import {CROP_RATIOS} from '../../src/catalog/cropRatios';
 import {type CropLimits, moveCrop, resizeCrop, scaleCrop} from '../../src/project/cropDragging';
 import {applyCropRatio, flipCrop, rotateCrop, straightenCrop} from '../../src/project/cropEditing';
-import type {Crop, NormalizedRect} from '../../src/project/cropParams';
+import type {Crop} from '../../src/project/cropParams';
 import type {Point, Size} from '../../src/project/geometry';
 
 export const PROPERTY_OPTIONS = {seed: 20270109, numRuns: 200};
@@ -15,7 +15,7 @@ const intervalArbitrary = fc
     length: (Math.max(...bounds) - Math.min(...bounds)) / 1000,
   }));
 
-export const rectArbitrary: fc.Arbitrary<NormalizedRect> = fc
+const rectArbitrary: fc.Arbitrary<Crop['rect']> = fc
   .tuple(intervalArbitrary, intervalArbitrary)
   .map(([columns, rows]) => ({x: columns.start, y: rows.start, w: columns.length, h: rows.length}));
 

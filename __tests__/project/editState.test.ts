@@ -1,4 +1,4 @@
-import {NO_CROP, type NormalizedRect} from '../../src/project/cropParams';
+import {type Crop, NO_CROP} from '../../src/project/cropParams';
 import {getEditState} from '../../src/project/editState';
 import {type BorderChoice, createFrame} from '../../src/project/frameParams';
 import {undoLastOp} from '../../src/project/history';
@@ -16,7 +16,7 @@ function createFrameEdit(borderId: BorderChoice): LocalEdit {
   return {kind: 'frame', params: {borderId}};
 }
 
-function createCropEdit(rect: NormalizedRect): LocalEdit {
+function createCropEdit(rect: Crop['rect']): LocalEdit {
   return {kind: 'crop', params: {...NO_CROP, rect}};
 }
 

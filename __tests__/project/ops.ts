@@ -7,7 +7,7 @@ import {appendOp, type EditHistory} from '../../src/project/history';
 import {createAiOp, createOp, type LocalEdit} from '../../src/project/op';
 import {getVisibleEdits, type VisibleEdits} from '../../src/project/visibleEdits';
 
-export const SOURCE_IMAGES = {sourceUri: 'source.jpg', sourceSize: {width: 4000, height: 3000}};
+const SOURCE_IMAGES = {sourceUri: 'source.jpg', sourceSize: {width: 4000, height: 3000}};
 
 /** Its files are `input-NAME.jpg` and `result-NAME.jpg`. */
 export function createAiResult(editId: AiEditId, name: string = editId): AiResult {

@@ -27,7 +27,7 @@ export const EFFECT_IDS = [
 
 export const FRAME_IDS = [...BORDER_IDS, ...EFFECT_IDS] as const;
 
-export type BorderId = (typeof BORDER_IDS)[number];
+type BorderId = (typeof BORDER_IDS)[number];
 export type EffectId = (typeof EFFECT_IDS)[number];
 export type FrameId = BorderId | EffectId;
 

@@ -26,7 +26,7 @@ const REVERTS = {
   },
 };
 
-export type RevertKind = keyof typeof REVERTS;
+type RevertKind = keyof typeof REVERTS;
 
 interface RevertSheetProps {
   project: Project;

@@ -16,7 +16,6 @@ interface TileProps extends PropsWithChildren {
   accessibilityLabel?: string;
   isSelected?: boolean;
   onPress: () => void;
-  longPressAction?: {label: string; onPress: () => void};
 }
 
 /** A labelled choice in a `TileStrip`. Its children fill the picture area. */
@@ -25,7 +24,6 @@ export function Tile({
   accessibilityLabel = label,
   isSelected = false,
   onPress,
-  longPressAction,
   children,
 }: TileProps): ReactNode {
   const {palette} = useTheme();
@@ -34,13 +32,10 @@ export function Tile({
     <PressableScale
       aria-label={accessibilityLabel}
       aria-selected={isSelected}
-      accessibilityActions={longPressAction && [{name: 'longpress', label: longPressAction.label}]}
-      onAccessibilityAction={longPressAction?.onPress}
       onPress={() => {
         haptics.playEffect('selection');
         onPress();
       }}
-      onLongPress={longPressAction?.onPress}
       style={styles.tile}
     >
       {isSelected && <View style={[styles.ring, {borderColor: palette.accent}]} />}

@@ -24,7 +24,6 @@ export const cropSchema = z.object({
   isFlipped: z.boolean(),
 });
 export type Crop = z.infer<typeof cropSchema>;
-export type NormalizedRect = Crop['rect'];
 export const NO_CROP: Crop = {
   ratio: 'free',
   rect: {x: 0, y: 0, w: 1, h: 1},

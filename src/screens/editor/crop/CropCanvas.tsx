@@ -18,7 +18,7 @@ import {createScene, type Scene} from '../../../renderer/scene';
 import {formatPixelSize} from '../../../text/formatting';
 import {PIXEL_RATIO} from '../canvas/canvasLayout';
 import {computeCropLimits, useCropGestures} from './useCropGestures';
-import {type LiveCrop, useLiveCrop} from './useLiveCrop';
+import type {LiveCrop} from './useLiveCrop';
 
 /** An accessibility action moves the crop by this fraction of its size, or scales it by as much. */
 const ACTION_STEP = 0.1;
@@ -46,7 +46,7 @@ interface CropCanvasProps {
   crop: Crop;
   onChange: (crop: Crop) => void;
   /** Shares the gesture in progress with other controls. */
-  liveCrop?: LiveCrop;
+  liveCrop: LiveCrop;
 }
 
 /** Returns the whole base in the orientation of `crop`, with the stickers that are on it. */
@@ -69,8 +69,7 @@ function useUncroppedScene({edits, image, crop}: CropCanvasProps): Scene {
 function MeasuredCropCanvas(props: CropCanvasProps & {viewSize: Size}): ReactNode {
   const {edits, crop, onChange, viewSize} = props;
   const imageSize = edits.base.size;
-  const ownLiveCrop = useLiveCrop(crop);
-  const {crop: liveCrop, fineGridOpacity} = props.liveCrop ?? ownLiveCrop;
+  const {crop: liveCrop, fineGridOpacity} = props.liveCrop;
   const scene = useUncroppedScene(props);
   const {gesture, view} = useCropGestures({liveCrop, imageSize, viewSize, onChange});
   const picture = useDerivedValue(() => {
