@@ -133,7 +133,7 @@ describe('a session', () => {
     expect((await relaunchApp(context)).stores.session.getState().account).toBeNull();
   });
 
-  it('survives a network error', async () => {
+  it('persists after a network error', async () => {
     dropRequests(server, BALANCE_ROUTE);
 
     await expect(context.api.getBalance()).rejects.toThrow();
@@ -141,7 +141,7 @@ describe('a session', () => {
     expect(getToken()).toBe('first-token');
   });
 
-  it('survives a 401 from a proxy', async () => {
+  it('persists after a 401 from a proxy', async () => {
     server.setRoute(BALANCE_ROUTE, () => new Response('Unauthorized', {status: 401}));
 
     await expect(context.api.getBalance()).rejects.toThrow();
@@ -149,7 +149,7 @@ describe('a session', () => {
     expect(getToken()).toBe('first-token');
   });
 
-  it('survives a late rejection of the previous token', async () => {
+  it('persists after a late rejection of the previous token', async () => {
     server.setRoute(BALANCE_ROUTE, async () => {
       await context.stores.session.saveState({account: {...ACCOUNT, token: 'second-token'}});
       return createErrorResponse(401, 'invalid_token');

@@ -66,7 +66,7 @@ describe('listPacks', () => {
     ]);
   });
 
-  it('rejects with billing_unavailable when the store sells no pack', async () => {
+  it('rejects with billing_unavailable when the store returns no product', async () => {
     store.getProducts.mockResolvedValue([]);
 
     await expect(createTestBilling().listPacks()).rejects.toMatchObject({

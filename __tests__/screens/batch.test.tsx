@@ -253,7 +253,7 @@ describe('with an aesthetic and 4 credits', () => {
     expect(screen.getByText("1 of 2 photos wasn't edited")).toBeOnTheScreen();
   });
 
-  it('leads back to the running batch instead of starting another', async () => {
+  it('opens the running batch instead of starting another', async () => {
     jobApi.queueOutcomes('hang');
     await openReview(1);
     await pressAndWaitForText(['Apply to 1 photo · 2 credits'], 'Developing');

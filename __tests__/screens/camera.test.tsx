@@ -216,7 +216,7 @@ describe('shutter', () => {
     await waitForRunningCamera();
   });
 
-  it('reports full storage and restarts the camera', async () => {
+  it('reports storage_full and restarts the camera', async () => {
     const services = await openRunningCamera();
     const photo = await createSourcePhoto(services, await createQuadrantJpeg());
     services.camera.handle.capturePhoto.mockResolvedValue(photo);

@@ -52,7 +52,7 @@ it('saves to the gallery from the Saved sheet once access is granted', async () 
   expect(gallery.saveImage).toHaveBeenCalledTimes(2);
 });
 
-it('says on Save that edits are not stored when their record could not be written', async () => {
+it('reports unstored edits on Save when their record could not be written', async () => {
   const {fileStorage, keyValueStorage} = await renderEditor();
   fileStorage.isFull = true;
   keyValueStorage.isFull = true;
@@ -73,7 +73,7 @@ it('reports no unstored edits when only a file could not be written', async () =
   expect(await screen.findByText(/Your saved prints are safe/)).toBeOnTheScreen();
 });
 
-it('keeps an edit on screen when storage is full', async () => {
+it('keeps an edit on screen on storage_full', async () => {
   const {keyValueStorage} = await renderEditor();
   keyValueStorage.isFull = true;
 

@@ -24,7 +24,7 @@ beforeEach(async () => {
   context = await createTestContext();
 });
 
-it('leads from the empty state to the Re-shoot tab', async () => {
+it('opens the Re-shoot tab from the empty state', async () => {
   await renderPrintsTab(context.services);
 
   await pressAndWaitForText(['Pick a look'], 'Free tools');

@@ -38,7 +38,7 @@ it('keeps a change in memory when it cannot be written', async () => {
   expect(store.getState().launchCount).toBe(3);
 });
 
-it('loads the initial state after a reset on a full device', async () => {
+it('loads the initial state after a reset on storage_full', async () => {
   const store = await loadStore('first');
   await store.saveState({launchCount: 3});
   storage.isFull = true;

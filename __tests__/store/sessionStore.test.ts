@@ -23,7 +23,7 @@ it('rejects when a new device id cannot be stored', async () => {
   await expect(loadDeviceId()).rejects.toMatchObject({code: 'storage_full'});
 });
 
-it('loads a stored device id on a full device', async () => {
+it('loads a stored device id on storage_full', async () => {
   const firstDeviceId = await loadDeviceId();
   storage.isFull = true;
 

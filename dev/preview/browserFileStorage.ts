@@ -38,7 +38,7 @@ function decodeBase64(base64: string): Uint8Array<ArrayBuffer> {
 }
 
 /**
- * Keeps documents in the browser's Cache Storage, which survives a reload, and cached files in
+ * Keeps documents in the browser's Cache Storage, which persists across reloads, and cached files in
  * memory. URIs are object URLs.
  */
 export async function loadBrowserFileStorage(): Promise<FileStorage> {

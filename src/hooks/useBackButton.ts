@@ -1,7 +1,7 @@
 import {useEffect, useEffectEvent} from 'react';
 import {BackHandler, Platform} from 'react-native';
 
-/** Handles Android's back button while mounted and enabled. The latest to be enabled wins. */
+/** Handles Android's back button while mounted and enabled. The one enabled last has priority. */
 export function useBackButton(onPress: () => void, isEnabled: boolean = true): void {
   const handlePress = useEffectEvent(() => {
     onPress();

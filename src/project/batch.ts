@@ -10,7 +10,7 @@ import {findMatchingResult} from './projectResults';
 /**
  * importing → imported → queued → preparing → running → succeeded, failed or (through cancelling)
  * cancelled. `preparing` lasts until the item's AI job may start, and a free edit skips it. An item
- * is `delayed` while it waits out a `server_busy`. A photo that cannot be imported is `rejected`.
+ * is `delayed` from a `server_busy` to its retry. A photo that cannot be imported is `rejected`.
  */
 const statusSchema = z.enum([
   'importing',

@@ -10,7 +10,7 @@ export type DeviceErrorCode =
   | 'billing_unavailable'
   | 'purchase_failed';
 
-/** An on-device failure whose cause the user can be told. */
+/** An on-device failure whose `code` has a user-facing message. */
 export class DeviceError extends Error {
   readonly code: DeviceErrorCode;
 

@@ -81,7 +81,7 @@ function describePartialResult(succeededCount: number, itemCount: number): Batch
   };
 }
 
-/** The heading of the Batch screen, and of the row in Prints that leads to it. */
+/** The heading of the Batch screen, and of the row in Prints that opens it. */
 export function describeBatch(batch: Batch): BatchText {
   const itemCount = batch.items.length;
   const succeededCount = listItemIds(batch, ['succeeded']).length;

@@ -32,7 +32,7 @@ export function CloseBatchSheet({
     project => project.sourceType === 'camera',
   );
   const needsConfirmation = phase === 'finished' && unfinishedIds.length > 0;
-  // A running batch continues without its screen, and Prints leads back to it.
+  // A running batch continues without its screen, and Prints has a row that opens it.
   const closesOnExit = phase !== 'running' && !needsConfirmation;
 
   usePreventRemove(needsConfirmation, ({data}) => setExitAction(data.action));

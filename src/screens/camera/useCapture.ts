@@ -16,7 +16,7 @@ interface CaptureControl {
   capturePhase: 'idle' | 'capturing' | 'importing';
 }
 
-/** A capture that outlasts the screen is still stored as a draft, with no call of `onStored`. */
+/** A capture that ends after the unmount is still stored as a draft, with no call of `onStored`. */
 export function useCapture(
   viewfinderRef: RefObject<ViewfinderHandle | null>,
   onStored: (capture: Capture) => void,

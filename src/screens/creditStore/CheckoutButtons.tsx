@@ -13,7 +13,7 @@ interface CheckoutButtonsProps {
   checkout: Checkout;
 }
 
-/** While a paid purchase is not credited, Retry is the main button, so that nobody pays again. */
+/** While a paid purchase is not credited, Retry is the main button, to prevent a second payment. */
 export function CheckoutButtons({pack, checkout}: CheckoutButtonsProps): ReactNode {
   const {isBuying, canRetry} = checkout;
   const buyLabel = pack ? `Buy ${pack.credits} credits · ${pack.displayPrice}` : 'Loading prices';

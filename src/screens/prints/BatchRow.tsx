@@ -14,7 +14,7 @@ interface BatchRowProps {
   batch: Batch;
 }
 
-/** Leads back to a batch that the user has not closed. */
+/** Opens a batch that the user has not closed. */
 export function BatchRow({batch}: BatchRowProps): ReactNode {
   const navigation = useNavigation();
   const thumbnail = useBatchThumbnail(batch);

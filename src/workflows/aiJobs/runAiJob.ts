@@ -22,7 +22,7 @@ import {trackRun} from './trackRun';
 /** The server may have created the job before it failed with one of these. */
 const INCONCLUSIVE_CODES: ApiErrorCode[] = ['internal_error', 'database_unavailable'];
 
-/** A cancelled job holds its credits until the server hears of the cancellation. */
+/** A cancelled job holds its credits until the server receives the cancellation. */
 async function sendCancellations(
   context: AppContext,
   project: Project,
@@ -38,7 +38,7 @@ async function sendCancellations(
   }
 }
 
-/** Rejects only when the server has no job. After a lost response, the first poll finds out. */
+/** Rejects only when the server has no job. After a lost response, a poll returns its status. */
 async function uploadJob(context: AppContext, job: PendingJob, signal: AbortSignal): Promise<void> {
   if (signal.aborted || !context.stores.settings.getState().aiConsent) {
     throw new AiJobError(signal.aborted ? 'unknown_job' : 'consent_required', job.jobId);
