@@ -1,16 +1,12 @@
 import {screen} from '@testing-library/react-native';
 import {performDrag} from '../support/gestures';
 import {pressButton, selectTab} from '../support/renderApp';
-import {fireLayout, listStoredProjects, renderEditor} from '../support/renderEditor';
+import {fireLayout, listOpParams, renderEditor} from '../support/renderEditor';
 import type {TestServices} from '../support/testServices';
 
 const DIAL_POINT = {x: 100, y: 20};
 
 let services: TestServices;
-
-function listOpParams(): unknown[] {
-  return listStoredProjects(services)[0]!.ops.map(op => op.params);
-}
 
 /** Shows the photo in a square from 24 to 224 pt. */
 beforeEach(async () => {
@@ -25,7 +21,7 @@ it('commits two crop drags as one op on Done', async () => {
 
   await pressButton('Done');
 
-  expect(listOpParams()).toMatchObject([{rect: {x: 0.25, y: 0, w: 0.75, h: 0.5}}]);
+  expect(listOpParams(services)).toMatchObject([{rect: {x: 0.25, y: 0, w: 0.75, h: 0.5}}]);
 });
 
 it('commits no crop on Cancel', async () => {
@@ -33,7 +29,7 @@ it('commits no crop on Cancel', async () => {
 
   await pressButton('Cancel');
 
-  expect(listOpParams()).toEqual([]);
+  expect(listOpParams(services)).toEqual([]);
 });
 
 it('commits Flip and Rotate as one op', async () => {
@@ -42,7 +38,7 @@ it('commits Flip and Rotate as one op', async () => {
 
   await pressButton('Done');
 
-  expect(listOpParams()).toMatchObject([{isFlipped: true, quarterTurnCount: 1}]);
+  expect(listOpParams(services)).toMatchObject([{isFlipped: true, quarterTurnCount: 1}]);
 });
 
 it('straightens by the distance that the dial is dragged', async () => {
@@ -50,7 +46,7 @@ it('straightens by the distance that the dial is dragged', async () => {
 
   await pressButton('Done');
 
-  expect(listOpParams()).toMatchObject([{straightenDegrees: 2.4}]);
+  expect(listOpParams(services)).toMatchObject([{straightenDegrees: 2.4}]);
 });
 
 it('holds the dial at 0° with one haptic tick', async () => {

@@ -2,21 +2,15 @@ import {act, fireEventAsync, screen} from '@testing-library/react-native';
 import {type FrameParams, listFrameIds} from '../../src/project/frameParams';
 import {getWorkingEdits} from '../../src/project/project';
 import type {DatePickerProps} from '../../src/services/views';
-import {pressButton, selectTab} from '../support/renderApp';
-import {listStoredProjects, renderEditor} from '../support/renderEditor';
+import {pressButton, pressButtons, selectTab} from '../support/renderApp';
+import {getStoredProject, renderEditor} from '../support/renderEditor';
 import {createTestServices, type TestServices} from '../support/testServices';
 
 const DatePicker = jest.fn((_props: DatePickerProps) => null);
 let services: TestServices;
 
-async function pressButtons(...names: (string | RegExp)[]): Promise<void> {
-  for (const name of names) {
-    await pressButton(name);
-  }
-}
-
 function getStoredFrame(): FrameParams {
-  return getWorkingEdits(listStoredProjects(services)[0]!).frame;
+  return getWorkingEdits(getStoredProject(services)).frame;
 }
 
 function listOptionNames(): string[] {

@@ -5,7 +5,7 @@ import {Pulse} from '../../src/components/Pulse';
 import {SheetPanel} from '../../src/components/SheetPanel';
 import {beginDrag, performDrag} from '../support/gestures';
 import {pressButton, selectTab} from '../support/renderApp';
-import {fireLayout, listStoredProjects, renderEditor} from '../support/renderEditor';
+import {fireLayout, listOpParams, renderEditor} from '../support/renderEditor';
 import {createTestServices, type TestServices} from '../support/testServices';
 
 /** Gives the Adjust slider one point per step, with 0 at x = 113. */
@@ -61,10 +61,6 @@ async function openCrop(): Promise<void> {
   await fireLayout(screen.getByTestId('crop-area'), 248, 248);
 }
 
-function listOpParams(): unknown[] {
-  return listStoredProjects(services)[0]!.ops.map(op => op.params);
-}
-
 beforeEach(async () => {
   services = await renderEditor(createTestServices(), onRender);
 });
@@ -110,7 +106,9 @@ it('commits one op when an Amount drag ends', async () => {
 
   await performDrag('Light Leak amount-pan', {x: 213, y: 22}, {x: -120, y: 0});
 
-  expect(listOpParams().slice(1)).toEqual([{effects: [{effectId: 'light-leak', amount: 40}]}]);
+  expect(listOpParams(services).slice(1)).toEqual([
+    {effects: [{effectId: 'light-leak', amount: 40}]},
+  ]);
 });
 
 it('commits one op when a slider drag ends', async () => {
@@ -118,7 +116,7 @@ it('commits one op when a slider drag ends', async () => {
 
   await performDrag('Warmth-pan', {x: 113, y: 22}, {x: 40, y: 0});
 
-  expect(listOpParams()).toEqual([{exposure: 0, warmth: 40, contrast: 0, saturation: 0}]);
+  expect(listOpParams(services)).toEqual([{exposure: 0, warmth: 40, contrast: 0, saturation: 0}]);
 });
 
 it('snaps a slider to 0 with one haptic tick', async () => {
@@ -127,7 +125,7 @@ it('snaps a slider to 0 with one haptic tick', async () => {
 
   await performDrag('Warmth-pan', {x: 135, y: 22}, {x: -20, y: 0});
 
-  expect(listOpParams()).toEqual([]);
+  expect(listOpParams(services)).toEqual([]);
   expect(services.haptics.playEffect.mock.calls).toEqual([['selection']]);
 });
 
@@ -140,7 +138,7 @@ it('resets a slider on a double tap', async () => {
     tapSlider('Warmth', 153);
   });
 
-  expect(listOpParams()).toMatchObject([{warmth: 40}, {warmth: 0}]);
+  expect(listOpParams(services)).toMatchObject([{warmth: 40}, {warmth: 0}]);
 });
 
 it('gives a tap to the slider that was tapped, when another tab is selected at once', async () => {
@@ -150,7 +148,7 @@ it('gives a tap to the slider that was tapped, when another tab is selected at o
   await act(async () => tapSlider('Exposure', 173));
   await selectTab('Warmth');
 
-  expect(listOpParams()).toEqual([{exposure: 60, warmth: 0, contrast: 0, saturation: 0}]);
+  expect(listOpParams(services)).toEqual([{exposure: 60, warmth: 0, contrast: 0, saturation: 0}]);
 });
 
 describe('Strength and Grain', () => {
@@ -159,14 +157,17 @@ describe('Strength and Grain', () => {
 
     await performDrag('Strength-pan', {x: 213, y: 22}, {x: -80, y: 0});
 
-    expect(listOpParams()).toMatchObject([{strength: 100}, {filterId: 'vintage', strength: 60}]);
+    expect(listOpParams(services)).toMatchObject([
+      {strength: 100},
+      {filterId: 'vintage', strength: 60},
+    ]);
   });
 
   it("sets each filter's default grain", async () => {
     await pressButton('Vintage');
     await pressButton('Noir B&W');
 
-    expect(listOpParams()).toMatchObject([{grain: 45}, {grain: 50}]);
+    expect(listOpParams(services)).toMatchObject([{grain: 45}, {grain: 50}]);
   });
 
   it('keeps the grain that the user set when the filter changes', async () => {
@@ -175,7 +176,7 @@ describe('Strength and Grain', () => {
 
     await pressButton('Noir B&W');
 
-    expect(listOpParams().at(-1)).toMatchObject({filterId: 'noir', grain: 80});
+    expect(listOpParams(services).at(-1)).toMatchObject({filterId: 'noir', grain: 80});
   });
 
   it('offers only Grain without a filter', async () => {

@@ -1,12 +1,11 @@
 import {screen, within} from '@testing-library/react-native';
 import {ScrollView} from 'react-native';
 import {seekHistory} from '../../src/project/history';
-import type {Project} from '../../src/project/project';
 import {changeHistory, commitEdit} from '../../src/workflows/projects/editProject';
 import {createWarmthEdit, SEPIA_EDIT} from '../support/edits';
 import {pressAndWaitForText, renderPrintsTab} from '../support/printsTab';
 import {pressButton} from '../support/renderApp';
-import {fireLayout, listStoredProjects} from '../support/renderEditor';
+import {fireLayout, getStoredProject} from '../support/renderEditor';
 import {createTestContext, type TestContext} from '../support/testContext';
 import {createSavedProject} from '../support/testProjects';
 
@@ -28,10 +27,6 @@ async function openEditor(): Promise<void> {
 async function openHistory(): Promise<void> {
   await openEditor();
   await pressButton('History');
-}
-
-function getStoredProject(): Project | undefined {
-  return listStoredProjects(context.services)[0];
 }
 
 it('stays open beside the photo after a tap on a step', async () => {
@@ -56,7 +51,7 @@ it('keeps the edits when the revert is declined', async () => {
 
   await pressAndWaitForText(['Revert', /Revert to original/, 'Keep my edits'], 'History');
 
-  expect(getStoredProject()?.ops).toHaveLength(1);
+  expect(getStoredProject(context.services).ops).toHaveLength(1);
 });
 
 it('reverts to the saved version after a revert to the original', async () => {
@@ -65,7 +60,7 @@ it('reverts to the saved version after a revert to the original', async () => {
 
   await pressAndWaitForText(['Revert', /Revert to saved/, 'Revert'], 'History');
 
-  expect(getStoredProject()?.ops).toMatchObject([{params: {filterId: 'sepia'}}]);
+  expect(getStoredProject(context.services).ops).toMatchObject([{params: {filterId: 'sepia'}}]);
 });
 
 describe('after 55 edits that are all undone', () => {
@@ -104,7 +99,7 @@ describe('after 55 edits that are all undone', () => {
 
     await pressAndWaitForText(['Revert', /Revert to original/, 'Revert'], 'Starting point');
 
-    expect(getStoredProject()?.baseState).toMatchObject({
+    expect(getStoredProject(context.services).baseState).toMatchObject({
       filter: {filterId: 'none'},
       adjust: {warmth: 0},
     });

@@ -1,13 +1,12 @@
 import {onlineManager} from '@tanstack/react-query';
 import {act, fireEventAsync, screen, waitFor} from '@testing-library/react-native';
 import {ScrollView} from 'react-native';
-import type {Project} from '../../src/project/project';
 import {grantAiConsent} from '../../src/workflows/consent';
 import {FakeJobApi} from '../support/FakeJobApi';
 import {dropRequests} from '../support/faults';
 import {decodeBitmap, getPixel} from '../support/pixels';
 import {pressButton, selectTab} from '../support/renderApp';
-import {fireLayout, listStoredProjects, renderEditor} from '../support/renderEditor';
+import {fireLayout, getStoredProject, renderEditor} from '../support/renderEditor';
 import {DOWNLOAD_ROUTE} from '../support/routes';
 import {createTestContext} from '../support/testContext';
 import {createTestServices, type TestServices} from '../support/testServices';
@@ -23,10 +22,6 @@ beforeEach(async () => {
   await renderEditor(services);
   await selectTab('Re-shoot');
 });
-
-function getStoredProject(): Project {
-  return listStoredProjects(services)[0]!;
-}
 
 async function applyAesthetic(name: string): Promise<void> {
   await pressButton(`${name}, 2 credits`);
@@ -72,14 +67,17 @@ describe('with a result', () => {
 
     await pressButton('Movie Still, yours');
 
-    await waitFor(() => expect(getStoredProject().aestheticId).toBe('movie-still'));
+    await waitFor(() => expect(getStoredProject(services).aestheticId).toBe('movie-still'));
     expect(services.server.balance).toBe(16);
   });
 
   it('does nothing on a tap of the current aesthetic', async () => {
     await pressButton('Movie Still, yours');
 
-    expect(getStoredProject()).toMatchObject({queuedEdit: null, ops: [{kind: 'ai_aesthetic'}]});
+    expect(getStoredProject(services)).toMatchObject({
+      queuedEdit: null,
+      ops: [{kind: 'ai_aesthetic'}],
+    });
     expect(services.server.balance).toBe(18);
   });
 
@@ -103,7 +101,7 @@ describe('with a result', () => {
 
     await pressButton('Original');
 
-    await waitFor(() => expect(getStoredProject().ops[1]).toMatchObject({resultUri: null}));
+    await waitFor(() => expect(getStoredProject(services).ops[1]).toMatchObject({resultUri: null}));
   });
 
   it('reports the result with the chosen reason', async () => {
@@ -125,7 +123,7 @@ describe('with a result', () => {
     await pressButton(/Delete this result/);
     await pressButton('Delete result');
 
-    await waitFor(() => expect(getStoredProject().aiResults).toEqual([]));
+    await waitFor(() => expect(getStoredProject(services).aiResults).toEqual([]));
   });
 });
 
@@ -136,7 +134,7 @@ describe('with a new take whose download failed', () => {
     restoreRoute();
     await act(async () => onlineManager.setOnline(false));
     await act(async () => onlineManager.setOnline(true));
-    await waitFor(() => expect(getStoredProject().aiResults).toHaveLength(2));
+    await waitFor(() => expect(getStoredProject(services).aiResults).toHaveLength(2));
   }
 
   beforeEach(async () => {

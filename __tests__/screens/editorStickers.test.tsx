@@ -1,16 +1,12 @@
 import {fireEventAsync, screen} from '@testing-library/react-native';
 import {performDrag, waitForFrame} from '../support/gestures';
 import {pressButton, selectTab} from '../support/renderApp';
-import {fireLayout, listStoredProjects, renderEditor} from '../support/renderEditor';
+import {fireLayout, listOpParams, renderEditor} from '../support/renderEditor';
 import type {TestServices} from '../support/testServices';
 
 const FIRST_STICKER_CENTER = {x: 244, y: 80};
 
 let services: TestServices;
-
-function listOpParams(): unknown[] {
-  return listStoredProjects(services)[0]!.ops.map(op => op.params);
-}
 
 beforeEach(async () => {
   services = await renderEditor();
@@ -22,7 +18,7 @@ beforeEach(async () => {
 it('commits one op when a sticker drag ends', async () => {
   await performDrag('sticker-pan', FIRST_STICKER_CENTER, {x: -150, y: 30});
 
-  expect(listOpParams()).toMatchObject([
+  expect(listOpParams(services)).toMatchObject([
     {action: 'add', anchor: 'photo', x: 0.775, y: 0.225},
     {action: 'transform', anchor: 'photo', x: 0.275, y: 0.325},
   ]);
@@ -36,7 +32,7 @@ it('drags a sticker where a flip has put it', async () => {
 
   await performDrag('sticker-pan', {x: 80, y: 80}, {x: 30, y: 0});
 
-  expect(listOpParams().at(-1)).toMatchObject({action: 'transform', x: 0.675, y: 0.225});
+  expect(listOpParams(services).at(-1)).toMatchObject({action: 'transform', x: 0.675, y: 0.225});
 });
 
 it('moves a sticker through its accessibility action', async () => {
@@ -44,7 +40,7 @@ it('moves a sticker through its accessibility action', async () => {
     nativeEvent: {actionName: 'Move left'},
   });
 
-  expect(listOpParams().at(-1)).toMatchObject({action: 'transform', x: 0.675, y: 0.225});
+  expect(listOpParams(services).at(-1)).toMatchObject({action: 'transform', x: 0.675, y: 0.225});
 });
 
 it('refuses the 51st sticker', async () => {

@@ -17,3 +17,10 @@ export async function pressButton(name: string | RegExp): Promise<void> {
 export async function selectTab(name: string): Promise<void> {
   await fireEventAsync.press(await screen.findByRole(TAB_ROLE, {name}));
 }
+
+/** Presses the buttons in order. */
+export async function pressButtons(...names: (string | RegExp)[]): Promise<void> {
+  for (const name of names) {
+    await pressButton(name);
+  }
+}

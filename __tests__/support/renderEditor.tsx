@@ -50,3 +50,12 @@ export function listStoredProjects({keyValueStorage}: TestServices): Project[] {
     .filter(([key]) => /^(draft|project):/.test(key))
     .map(([, json]) => JSON.parse(json));
 }
+
+/** For a test that has one project. */
+export function getStoredProject(services: TestServices): Project {
+  return listStoredProjects(services)[0]!;
+}
+
+export function listOpParams(services: TestServices): unknown[] {
+  return getStoredProject(services).ops.map(op => op.params);
+}

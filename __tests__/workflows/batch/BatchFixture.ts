@@ -15,6 +15,9 @@ import {createTestContext, relaunchApp, type TestContext} from '../../support/te
 
 const WAIT_TIMEOUT_MS = 30_000;
 
+/** The server's deadline, the app's grace period and one poll. */
+export const JOB_TIMEOUT_MS = 102_000;
+
 export const FREE_PRESET: EditPreset = {
   aestheticId: null,
   filter: {filterId: 'sepia', strength: 100, grain: 0, isGrainCustom: false},
