@@ -1,13 +1,11 @@
 import {useNavigation} from '@react-navigation/native';
 import {onlineManager} from '@tanstack/react-query';
 import {NetworkError} from '../api/errors';
-import {type AiEditChoice, getChosenEdit} from '../catalog/aiEdits';
+import {getChosenEdit} from '../catalog/aiEdits';
+import type {AiEditSubject} from '../project/aiInput';
 import {useAppContext} from '../providers/AppContextProvider';
 import {hasEnoughCredits} from '../workflows/balance';
 import {showErrorToast} from '../workflows/toasts';
-
-/** The edit that is about to run, and the projects whose images it would send. */
-export type AiEditSubject = {edit: AiEditChoice; projectIds: string[]};
 
 /**
  * `consented` is `met` after the user chose Allow. `declined` follows Not now or a visit to the

@@ -20,7 +20,7 @@ async function listPacks(): Promise<PackOffer[]> {
   const packIds = PACKS.map(pack => pack.id);
   const products = await NativeBilling.getProducts(packIds).catch(throwUnavailableError);
   if (products.length === 0) {
-    throwUnavailableError(`it sells none of packIds ${packIds.join(', ')}`);
+    throwUnavailableError(`getProducts returned no product for packIds ${packIds.join(', ')}`);
   }
   return packIds.flatMap(packId =>
     products

@@ -7,6 +7,9 @@ import {getEditState} from './editState';
 import type {Project} from './project';
 import {getSourceCrop, getVisibleEdits} from './visibleEdits';
 
+/** The edit that is about to run, and the projects whose images it would send. */
+export type AiEditSubject = {edit: AiEditChoice; projectIds: string[]};
+
 /** The image at `path` is sent with `crop` applied. */
 export interface AiInput extends Pick<AiResult, 'inputBasePath' | 'sourceRegion' | 'aestheticId'> {
   path: string;

@@ -1,5 +1,5 @@
 import {getChosenEdit} from '../catalog/aiEdits';
-import type {AiEditSubject} from '../hooks/useAiPreconditions';
+import type {AiEditSubject} from '../project/aiInput';
 
 export function describeConsentSubject(subject: AiEditSubject | undefined): {
   title: string;
