@@ -1,10 +1,12 @@
 import {screen, waitFor} from '@testing-library/react-native';
+import {getWorkingEdits} from '../../src/project/project';
 import {DeviceError} from '../../src/services/DeviceError';
 import {deleteProject} from '../../src/workflows/projects/deleteProject';
 import {createStickerEdit, createWarmthEdit, SEPIA_EDIT} from '../support/edits';
 import {type Bitmap, computeMeanDifference, decodeBitmap} from '../support/pixels';
 import {pressAndWaitForText, renderPrintsTab} from '../support/printsTab';
 import {pressButton, selectTab} from '../support/renderApp';
+import {listStoredProjects} from '../support/renderEditor';
 import {createTestContext, type TestContext} from '../support/testContext';
 import {createSavedProject} from '../support/testProjects';
 import {createTestServices} from '../support/testServices';
@@ -67,6 +69,24 @@ describe('without an aesthetic', () => {
     expect(screen.getByText('Sepia')).toBeOnTheScreen();
     expect(screen.getByText('Warmth +40')).toBeOnTheScreen();
   });
+
+  it.each([
+    ['Done', '1:1'],
+    ['Cancel', 'free'],
+  ])(
+    'after Reframe to 1:1 and %s, the ratio of a photo is %s',
+    async (buttonName, expectedRatio) => {
+      await openReview(context, 1);
+
+      await pressAndWaitForText(
+        ['Photo 1: Reframe', '1:1', buttonName],
+        'Tap a photo to reframe it.',
+      );
+
+      const draft = listStoredProjects(context.services).find(({savedAt}) => savedAt === null)!;
+      expect(getWorkingEdits(draft).crop.ratio).toBe(expectedRatio);
+    },
+  );
 
   it('deletes the imported photos when the review is closed', async () => {
     await openReview(context, 2);

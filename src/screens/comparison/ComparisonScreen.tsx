@@ -75,7 +75,7 @@ export function ComparisonScreen({route}: ComparisonScreenProps): ReactNode {
   return (
     <StackPage exitButton="back" footer={footer}>
       <PageHeading title="Before and after" />
-      <View onLayout={handleCardAreaLayout} style={styles.cardArea}>
+      <View testID="card-area" onLayout={handleCardAreaLayout} style={styles.cardArea}>
         {comparisonQuery.isPending && <Pulse style={styles.skeleton} />}
         {comparisonQuery.isError && (
           <ErrorState error={comparisonQuery.error}>
