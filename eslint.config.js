@@ -48,8 +48,7 @@ const NATIVE_ONLY_LIBRARIES = {
 
 /** Metro has no tree shaking, so a barrel import adds the whole library to the bundle. */
 const BARREL_IMPORTS = [
-  {name: 'date-fns', message: "Import each function from its own module, as 'date-fns/format'."},
-  {name: 'date-fns/locale', message: "Import one locale, as 'date-fns/locale/en-US'."},
+  {name: 'zod', message: "Import 'zod/v3'. Every entry point of zod 4 loads all its locales."},
   {
     name: 'react-native-paper',
     importNames: ['MD2DarkTheme', 'MD2LightTheme', 'MD3DarkTheme', 'MD3LightTheme'],

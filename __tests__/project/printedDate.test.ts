@@ -1,4 +1,3 @@
-import {format} from 'date-fns/format';
 import type {FrameDate} from '../../src/project/frameParams';
 import {getPrintedDate, getPrintedDay} from '../../src/project/printedDate';
 
@@ -19,5 +18,5 @@ it('moves a leap day to 28 February 1998', () => {
 it('keeps the time of the capture on a picked day, even one that daylight saving skips', () => {
   const date = getPrintedDate({mode: 'picked', day: '2019-03-10'}, '2019-07-04T02:30:00');
 
-  expect(format(date!, 'yyyy-MM-dd HH:mm')).toBe('2019-03-10 02:30');
+  expect(date?.format('YYYY-MM-DD HH:mm')).toBe('2019-03-10 02:30');
 });

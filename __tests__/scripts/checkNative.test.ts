@@ -94,8 +94,8 @@ describe('the bundle check', () => {
   );
 
   it('reports more than 2,700 modules', () => {
-    expect(checkBundledModules(Array(2701).fill(path.resolve('index.js')))).toEqual([
-      'module count 2701 exceeds 2700',
+    expect(checkBundledModules(Array(2501).fill(path.resolve('index.js')))).toEqual([
+      'module count 2501 exceeds 2500',
     ]);
   });
 });

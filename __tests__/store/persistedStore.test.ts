@@ -1,8 +1,8 @@
-import {z} from 'zod';
+import {z} from 'zod/v3';
 import {loadPersistedStore, type PersistedStore} from '../../src/store/persistedStore';
 import {MemoryKeyValueStorage} from '../support/MemoryKeyValueStorage';
 
-const schema = z.object({deviceId: z.string(), launchCount: z.int()});
+const schema = z.object({deviceId: z.string(), launchCount: z.number().int()});
 
 let storage: MemoryKeyValueStorage;
 

@@ -1,6 +1,4 @@
-import {add} from 'date-fns/add';
-import {format} from 'date-fns/format';
-import {parseISO} from 'date-fns/parseISO';
+import dayjs from 'dayjs';
 import type {ReactNode} from 'react';
 import {Pressable, StyleSheet, View} from 'react-native';
 import {AppText} from '../../src/components/AppText';
@@ -10,9 +8,9 @@ import type {DatePickerProps} from '../../src/services/views';
 import {RADIUS, SIZE, SPACING} from '../../src/theme/layout';
 
 const WHEELS = [
-  {name: 'day', unit: 'days', pattern: 'd'},
+  {name: 'day', unit: 'days', pattern: 'D'},
   {name: 'month', unit: 'months', pattern: 'MMMM'},
-  {name: 'year', unit: 'years', pattern: 'yyyy'},
+  {name: 'year', unit: 'years', pattern: 'YYYY'},
 ] as const;
 
 const ROWS = [
@@ -30,7 +28,7 @@ export function PreviewDatePicker({day, onChange}: DatePickerProps): ReactNode {
       {WHEELS.map(wheel => (
         <View key={wheel.name} style={styles.wheel}>
           {ROWS.map(({step, name}) => {
-            const date = add(parseISO(day), {[wheel.unit]: step});
+            const date = dayjs(day).add(step, wheel.unit);
             return (
               <Pressable
                 key={step}
@@ -43,7 +41,7 @@ export function PreviewDatePicker({day, onChange}: DatePickerProps): ReactNode {
                   variant={step === 0 ? 'bodyStrong' : 'body'}
                   color={step === 0 ? 'textPrimary' : 'textSecondary'}
                 >
-                  {format(date, wheel.pattern)}
+                  {date.format(wheel.pattern)}
                 </AppText>
               </Pressable>
             );

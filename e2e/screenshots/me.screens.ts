@@ -1,4 +1,4 @@
-import {subHours} from 'date-fns/subHours';
+import dayjs from 'dayjs';
 import {captureScreen, OTHER_VIEWPORTS} from '../support/captureScreen';
 import {expect, test} from '../support/fixtures';
 import {PrintsDriver} from '../support/PrintsDriver';
@@ -19,7 +19,9 @@ const LEDGER_ENTRIES = [
 ].map((entry, index) => ({
   ...entry,
   entryId: String(index),
-  createdAt: subHours(new Date(), index * 8),
+  createdAt: dayjs()
+    .subtract(index * 8, 'hour')
+    .toDate(),
 }));
 
 test.use({allowsFailedRequests: true});

@@ -1,5 +1,5 @@
 import {expect} from '@playwright/test';
-import {subDays} from 'date-fns/subDays';
+import dayjs from 'dayjs';
 import sharp from 'sharp';
 import type {Project} from '../../src/project/project';
 import type {AppDriver, PhotoChoice, PhotoFile} from './AppDriver';
@@ -48,7 +48,9 @@ export class PrintsDriver {
       samples.map(async ({photoName, edits, ageDays = 0, isDraft, update}, index) => {
         const {buffer} = await createSamplePhoto(photoName);
         const {width, height} = await sharp(buffer).metadata();
-        const date = subDays(nowMs - index, ageDays);
+        const date = dayjs(nowMs - index)
+          .subtract(ageDays, 'day')
+          .toDate();
         const savedProject = createSavedProject({width, height}, edits, date);
         const project = update?.(savedProject) ?? savedProject;
         base64ByPath[project.sourceUri] = buffer.toString('base64');

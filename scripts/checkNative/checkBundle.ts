@@ -18,7 +18,7 @@ const FORBIDDEN_DIRECTORIES = [
 ];
 
 /** Metro has no tree shaking, so this limit catches an import that adds a whole library. */
-const MAX_MODULE_COUNT = 2700;
+const MAX_MODULE_COUNT = 2500;
 
 const sourceMapSchema = z.object({sources: z.array(z.string())});
 

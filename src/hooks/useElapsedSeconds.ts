@@ -1,4 +1,4 @@
-import {differenceInSeconds} from 'date-fns/differenceInSeconds';
+import dayjs from 'dayjs';
 import {useEffect, useState} from 'react';
 
 export function useElapsedSeconds(startedAt: string): number {
@@ -7,5 +7,5 @@ export function useElapsedSeconds(startedAt: string): number {
     const timer = setInterval(() => setNowMs(Date.now()), 1000);
     return () => clearInterval(timer);
   }, []);
-  return Math.max(differenceInSeconds(nowMs, startedAt), 0);
+  return Math.max(dayjs(nowMs).diff(startedAt, 'second'), 0);
 }

@@ -1,6 +1,5 @@
 import {focusManager} from '@tanstack/react-query';
-import {startOfToday} from 'date-fns/startOfToday';
-import {startOfTomorrow} from 'date-fns/startOfTomorrow';
+import dayjs from 'dayjs';
 import {useMemo, useSyncExternalStore} from 'react';
 
 /** A phone suspends timers in the background, so a return to the foreground notifies too. */
@@ -9,7 +8,7 @@ function subscribeToDayChange(onChange: () => void): () => void {
   function notifyAndSchedule(): void {
     onChange();
     clearTimeout(timer);
-    timer = setTimeout(notifyAndSchedule, startOfTomorrow().getTime() - Date.now());
+    timer = setTimeout(notifyAndSchedule, dayjs().add(1, 'day').startOf('day').diff());
   }
   notifyAndSchedule();
   const unsubscribeFromFocus = focusManager.subscribe(notifyAndSchedule);
@@ -21,6 +20,8 @@ function subscribeToDayChange(onChange: () => void): () => void {
 
 /** Returns the start of the current day, and renders again at midnight. */
 export function useToday(): Date {
-  const startMs = useSyncExternalStore(subscribeToDayChange, () => startOfToday().getTime());
+  const startMs = useSyncExternalStore(subscribeToDayChange, () =>
+    dayjs().startOf('day').valueOf(),
+  );
   return useMemo(() => new Date(startMs), [startMs]);
 }

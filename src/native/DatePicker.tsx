@@ -1,5 +1,5 @@
 import DateTimePicker, {DateTimePickerAndroid} from '@react-native-community/datetimepicker';
-import {parseISO} from 'date-fns/parseISO';
+import dayjs from 'dayjs';
 import type {ReactElement} from 'react';
 import {Platform, StyleSheet, View} from 'react-native';
 import {Button} from '../components/Button';
@@ -18,7 +18,7 @@ export function DatePicker({day, onChange}: DatePickerProps): ReactElement {
     ...DATE_RANGE,
     mode: 'date',
     display: 'spinner',
-    value: parseISO(day),
+    value: dayjs(day).toDate(),
     onValueChange: (_event: unknown, date: Date) => onChange(formatDay(date)),
   } as const;
   return (

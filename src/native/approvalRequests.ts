@@ -1,4 +1,4 @@
-import {z} from 'zod';
+import {z} from 'zod/v3';
 import type {KeyValueStorage} from '../services/KeyValueStorage';
 
 const STORAGE_KEY = 'approvalRequests';

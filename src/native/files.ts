@@ -1,4 +1,4 @@
-import {format} from 'date-fns/format';
+import dayjs from 'dayjs';
 import {copyFile, exists, getFSInfo, mkdir, unlink} from 'react-native-fs';
 import {DeviceError} from '../services/DeviceError';
 
@@ -42,7 +42,7 @@ export async function copyWithDisplayName(
   outputDirectory: string,
   nameSuffix = '',
 ): Promise<string> {
-  const timestamp = format(new Date(), 'yyyyMMdd-HHmmss');
+  const timestamp = dayjs().format('YYYYMMDD-HHmmss');
   const outputPath = `${outputDirectory}/Safelight-${timestamp}${nameSuffix}.jpg`;
   await mkdir(outputDirectory);
   await copyFile(toAbsolutePath(jpegUri), outputPath);

@@ -1,4 +1,4 @@
-import {z} from 'zod';
+import {z} from 'zod/v3';
 import {AESTHETIC_IDS, AI_EDIT_IDS} from '../catalog/aiEditIds';
 import {VARIANT_IDS} from '../catalog/retouchVariants';
 import {cropSchema, sizeSchema} from './cropParams';
@@ -25,7 +25,7 @@ export const aiRequestSchema = z.object({
 export const aiResultSchema = aiRequestSchema.extend({
   path: z.string(),
   size: sizeSchema,
-  createdAt: z.iso.datetime(),
+  createdAt: z.string().datetime(),
   /** True until the user has seen it. */
   isNew: z.boolean(),
 });

@@ -1,4 +1,4 @@
-import {z} from 'zod';
+import {z} from 'zod/v3';
 import type {AestheticId} from '../catalog/aiEditIds';
 import {createDefaultChoice} from '../catalog/aiEdits';
 import {editPresetSchema} from './editPreset';

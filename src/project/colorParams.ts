@@ -1,7 +1,7 @@
-import {z} from 'zod';
+import {z} from 'zod/v3';
 import {FILTER_IDS, FILTERS} from '../catalog/filters';
 
-const percentSchema = z.int().min(0).max(100);
+const percentSchema = z.number().int().min(0).max(100);
 
 export const filterSchema = z.object({
   filterId: z.enum([...FILTER_IDS, 'none']),
@@ -37,7 +37,7 @@ export function setGrain(filter: FilterParams, grain: number): FilterParams {
   return {...filter, grain, isGrainCustom: grain !== getDefaultGrain(filter.filterId)};
 }
 
-const sliderValueSchema = z.int().min(-100).max(100);
+const sliderValueSchema = z.number().int().min(-100).max(100);
 export const adjustSchema = z.object({
   exposure: sliderValueSchema,
   warmth: sliderValueSchema,

@@ -1,7 +1,10 @@
-import {z} from 'zod';
+import {z} from 'zod/v3';
 import {CROP_RATIOS} from '../catalog/cropRatios';
 
-export const sizeSchema = z.object({width: z.int().positive(), height: z.int().positive()});
+export const sizeSchema = z.object({
+  width: z.number().int().positive(),
+  height: z.number().int().positive(),
+});
 
 export const MAX_STRAIGHTEN_DEGREES = 45;
 
@@ -14,12 +17,12 @@ export const MAX_STRAIGHTEN_DEGREES = 45;
 export const cropSchema = z.object({
   ratio: z.enum(CROP_RATIOS),
   rect: z.object({
-    x: z.number(),
-    y: z.number(),
-    w: z.number().positive(),
-    h: z.number().positive(),
+    x: z.number().finite(),
+    y: z.number().finite(),
+    w: z.number().positive().finite(),
+    h: z.number().positive().finite(),
   }),
-  quarterTurnCount: z.int().min(0).max(3),
+  quarterTurnCount: z.number().int().min(0).max(3),
   straightenDegrees: z.number().min(-MAX_STRAIGHTEN_DEGREES).max(MAX_STRAIGHTEN_DEGREES),
   isFlipped: z.boolean(),
 });

@@ -1,5 +1,5 @@
 import isEqual from 'fast-deep-equal';
-import {z} from 'zod';
+import {z} from 'zod/v3';
 import {AESTHETIC_IDS} from '../catalog/aiEditIds';
 import {CROP_RATIOS} from '../catalog/cropRatios';
 import {NO_ADJUST} from './colorParams';

@@ -1,4 +1,4 @@
-import {z} from 'zod';
+import {z} from 'zod/v3';
 import {adjustSchema, filterSchema, NO_ADJUST, NO_FILTER} from './colorParams';
 import {cropSchema, NO_CROP} from './cropParams';
 import {frameSchema, NO_FRAME} from './frameParams';

@@ -1,5 +1,5 @@
 import {collectGraphemes} from 'unicode-segmenter/grapheme';
-import {z} from 'zod';
+import {z} from 'zod/v3';
 import {
   BORDER_IDS,
   EFFECT_IDS,
@@ -25,7 +25,7 @@ export type EffectParams = z.infer<typeof effectSchema>;
 /** `taken` and `1998` are relative to the project's `capturedAt`. */
 const frameDateSchema = z.discriminatedUnion('mode', [
   z.object({mode: z.enum(['taken', '1998', 'none'])}),
-  z.object({mode: z.enum(['today', 'picked']), day: z.iso.date()}),
+  z.object({mode: z.enum(['today', 'picked']), day: z.string().date()}),
 ]);
 export type FrameDate = z.infer<typeof frameDateSchema>;
 
@@ -36,7 +36,7 @@ export const frameSchema = z.object({
   effects: z.array(effectSchema),
   date: frameDateSchema,
   /** Added to the project's `randomSeed`. */
-  shuffleCount: z.int(),
+  shuffleCount: z.number().int(),
   /** Empty for no caption. */
   caption: z.string(),
 });

@@ -1,5 +1,5 @@
 import {v7 as createUuid} from 'uuid';
-import {z} from 'zod';
+import {z} from 'zod/v3';
 import {isAestheticId} from '../catalog/aiEditIds';
 import type {AiResult} from './aiResult';
 import {adjustSchema, filterSchema} from './colorParams';
@@ -7,7 +7,7 @@ import {cropSchema} from './cropParams';
 import {frameSchema} from './frameParams';
 import {stickerSchema} from './stickerParams';
 
-const opBaseSchema = z.object({id: z.string(), createdAt: z.iso.datetime()});
+const opBaseSchema = z.object({id: z.string(), createdAt: z.string().datetime()});
 
 /** Makes the result at `resultUri` the base, or the source photo when that is null. */
 const aiOpSchema = opBaseSchema.extend({
@@ -31,7 +31,7 @@ const localOpSchema = z.discriminatedUnion('kind', [
 ]);
 type LocalOp = z.infer<typeof localOpSchema>;
 
-export const opSchema = z.discriminatedUnion('kind', [aiOpSchema, localOpSchema]);
+export const opSchema = z.discriminatedUnion('kind', [aiOpSchema, ...localOpSchema.options]);
 export type Op = AiOp | LocalOp;
 
 type WithoutMetadata<T> = T extends LocalOp ? Pick<T, 'kind' | 'params'> : never;

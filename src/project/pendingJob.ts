@@ -1,9 +1,9 @@
-import {z} from 'zod';
+import {z} from 'zod/v3';
 import {aiEditChoiceSchema, aiRequestSchema} from './aiResult';
 import type {Size} from './geometry';
 
 const jobFieldsSchema = aiRequestSchema.extend({
-  startedAt: z.iso.datetime(),
+  startedAt: z.string().datetime(),
   /** The history's revision when the job began, or null when its result must not apply itself. */
   revision: z.string().nullable(),
 });

@@ -1,23 +1,25 @@
-import {UTCDateMini} from '@date-fns/utc/date/mini';
-import {addYears} from 'date-fns/addYears';
+import dayjs, {type Dayjs} from 'dayjs';
+import utcPlugin from 'dayjs/plugin/utc';
 import type {FrameDate} from './frameParams';
 import {formatDay} from './wallClockTime';
+
+dayjs.extend(utcPlugin);
 
 const RETRO_YEAR = 1998;
 
 /** A UTC date has the same fields in every time zone, so no zone shifts the wall-clock time. */
-function parseWallClockTime(wallClockTime: string): Date {
-  return new UTCDateMini(`${wallClockTime}Z`);
+function parseWallClockTime(wallClockTime: string): Dayjs {
+  return dayjs.utc(wallClockTime);
 }
 
 /** Returns the date that frames print, at the time of day of the capture, or null for "None". */
-export function getPrintedDate(date: FrameDate, capturedAt: string): Date | null {
+export function getPrintedDate(date: FrameDate, capturedAt: string): Dayjs | null {
   const capturedDate = parseWallClockTime(capturedAt);
   switch (date.mode) {
     case 'taken':
       return capturedDate;
     case '1998':
-      return addYears(capturedDate, RETRO_YEAR - capturedDate.getFullYear());
+      return capturedDate.year(RETRO_YEAR);
     case 'today':
     case 'picked':
       return parseWallClockTime(`${date.day}T${capturedAt.split('T')[1]}`);

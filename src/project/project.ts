@@ -1,5 +1,5 @@
 import isEqual from 'fast-deep-equal';
-import {z} from 'zod';
+import {z} from 'zod/v3';
 import {AESTHETIC_IDS} from '../catalog/aiEditIds';
 import {aiEditChoiceSchema, aiResultSchema} from './aiResult';
 import {sizeSchema} from './cropParams';
@@ -19,15 +19,15 @@ export type ProjectVersion = z.infer<typeof versionSchema>;
 export const projectSchema = z.object({
   schemaVersion: z.literal(2),
   id: z.string(),
-  createdAt: z.iso.datetime(),
-  updatedAt: z.iso.datetime(),
+  createdAt: z.string().datetime(),
+  updatedAt: z.string().datetime(),
   /** Null for a draft. */
-  savedAt: z.iso.datetime().nullable(),
+  savedAt: z.string().datetime().nullable(),
   sourceType: z.enum(['library', 'camera']),
   /** When the photo was taken, or imported if it does not say. No time zone shifts it. */
   capturedAt: wallClockTimeSchema,
   /** Seeds the random marks of frames. */
-  randomSeed: z.int(),
+  randomSeed: z.number().int(),
   sourceUri: z.string(),
   sourceSize: sizeSchema,
   /** True when the imported photo exceeded `SOURCE_SIZE_LIMIT`. */
@@ -45,7 +45,7 @@ export const projectSchema = z.object({
   /** The applied history at `savedAt`. Null for a draft. */
   savedVersion: versionSchema.nullable(),
   /** The `savedAt` of the version that was last written to the gallery. */
-  gallerySavedAt: z.iso.datetime().nullable(),
+  gallerySavedAt: z.string().datetime().nullable(),
   /** The entries of "My looks" that were applied, the latest first. They give the title. */
   namedPresets: z.array(namedPresetSchema),
   /** Every paid result, oldest first. Only the user removes one. */

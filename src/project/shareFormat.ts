@@ -1,4 +1,4 @@
-import {z} from 'zod';
+import {z} from 'zod/v3';
 import {type Rect, scaleSize, type Size} from './geometry';
 
 export const SHARE_FORMATS = ['full', 'post', 'story'] as const;

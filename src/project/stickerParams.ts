@@ -1,4 +1,4 @@
-import {z} from 'zod';
+import {z} from 'zod/v3';
 import {STICKER_IDS} from '../catalog/stickers';
 
 /**
@@ -11,7 +11,7 @@ export const stickerSchema = z.object({
   anchor: z.enum(['photo', 'output']),
   x: z.number().min(0).max(1),
   y: z.number().min(0).max(1),
-  scale: z.number().positive(),
-  rotation: z.number(),
+  scale: z.number().positive().finite(),
+  rotation: z.number().finite(),
 });
 export type StickerParams = z.infer<typeof stickerSchema>;

@@ -1,12 +1,12 @@
-import {z} from 'zod';
+import {z} from 'zod/v3';
 import type {KeyValueStorage} from '../services/KeyValueStorage';
 import {loadPersistedStore, type PersistedStore} from './persistedStore';
 
-const balanceCacheSchema = z.object({balanceByOwnerId: z.record(z.string(), z.int())});
+const balanceCacheSchema = z.object({balanceByOwnerId: z.record(z.string(), z.number().int())});
 
 /** The first release stored the balance of one owner. */
 const singleBalanceSchema = z
-  .object({ownerId: z.string(), balance: z.int()})
+  .object({ownerId: z.string(), balance: z.number().int()})
   .transform(({ownerId, balance}) => ({balanceByOwnerId: {[ownerId]: balance}}));
 
 /** The latest balances that the server reported for the device and for the signed-in account. */

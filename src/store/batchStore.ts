@@ -1,5 +1,5 @@
 import pLimit, {type LimitFunction} from 'p-limit';
-import {z} from 'zod';
+import {z} from 'zod/v3';
 import {batchSchema, recoverInterruptedBatch} from '../project/batch';
 import type {KeyValueStorage} from '../services/KeyValueStorage';
 import {batchStateSchemaV1} from './batchSchemaV1';

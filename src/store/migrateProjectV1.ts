@@ -1,4 +1,4 @@
-import type {z} from 'zod';
+import type {z} from 'zod/v3';
 import {isAestheticId} from '../catalog/aiEditIds';
 import {createDefaultChoice} from '../catalog/aiEdits';
 import {type AiInput, selectAiInput} from '../project/aiInput';

@@ -1,4 +1,4 @@
-import {z} from 'zod';
+import {z} from 'zod/v3';
 import {editPresetSchema} from '../project/editPreset';
 import type {KeyValueStorage} from '../services/KeyValueStorage';
 import {loadPersistedStore, type PersistedStore} from './persistedStore';

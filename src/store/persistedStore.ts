@@ -1,6 +1,9 @@
-import type {ZodType} from 'zod';
+import type {ZodType, ZodTypeDef} from 'zod/v3';
 import {createStore, type StoreApi} from 'zustand';
 import type {KeyValueStorage} from '../services/KeyValueStorage';
+
+/** Its input is any stored value, so it can also migrate an earlier one. */
+type StoredSchema<State> = ZodType<State, ZodTypeDef, unknown>;
 
 export interface PersistedStore<State> extends Omit<StoreApi<State>, 'setState'> {
   /** Updates the state at once, and resolves when it is written. */
@@ -9,7 +12,7 @@ export interface PersistedStore<State> extends Omit<StoreApi<State>, 'setState'>
   resetState(): Promise<void>;
 }
 
-export function parseStoredState<State>(json: string, schema: ZodType<State>): State | null {
+export function parseStoredState<State>(json: string, schema: StoredSchema<State>): State | null {
   try {
     return schema.parse(JSON.parse(json));
   } catch {
@@ -25,7 +28,7 @@ export function parseStoredState<State>(json: string, schema: ZodType<State>): S
 export async function readStoredState<State>(
   storage: KeyValueStorage,
   key: string,
-  schema: ZodType<State>,
+  schema: StoredSchema<State>,
 ): Promise<State | null> {
   const json = await storage.getItem(key);
   return json === null ? null : parseStoredState(json, schema);
@@ -35,7 +38,7 @@ export async function readStoredState<State>(
 export async function loadPersistedStore<State extends object>(
   storage: KeyValueStorage,
   key: string,
-  schema: ZodType<State>,
+  schema: StoredSchema<State>,
   initialState: State,
 ): Promise<PersistedStore<State>> {
   const state = await readStoredState(storage, key, schema);

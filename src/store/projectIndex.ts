@@ -1,4 +1,4 @@
-import {z} from 'zod';
+import {z} from 'zod/v3';
 import type {Project} from '../project/project';
 import type {KeyValueStorage} from '../services/KeyValueStorage';
 import {parseStoredState} from './persistedStore';

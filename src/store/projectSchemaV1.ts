@@ -1,4 +1,4 @@
-import {z} from 'zod';
+import {z} from 'zod/v3';
 import {AESTHETIC_IDS, AI_EDIT_IDS} from '../catalog/aiEditIds';
 import {CROP_RATIOS} from '../catalog/cropRatios';
 import {FILTER_IDS} from '../catalog/filters';

@@ -1,4 +1,4 @@
-import {z} from 'zod';
+import {z} from 'zod/v3';
 import {sizeSchema} from '../project/cropParams';
 import {editPresetSchema} from '../project/editPreset';
 import type {KeyValueStorage} from '../services/KeyValueStorage';

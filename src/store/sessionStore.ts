@@ -1,5 +1,5 @@
 import {v4 as createRandomUuid} from 'uuid';
-import {z} from 'zod';
+import {z} from 'zod/v3';
 import type {KeyValueStorage} from '../services/KeyValueStorage';
 import {createPersistedStore, type PersistedStore} from './persistedStore';
 

@@ -1,8 +1,11 @@
-import {z} from 'zod';
+import {z} from 'zod/v3';
 import type {KeyValueStorage} from '../services/KeyValueStorage';
 import {loadPersistedStore, type PersistedStore} from './persistedStore';
 
-const settingsSchema = z.object({aiConsent: z.boolean(), consentAt: z.iso.datetime().nullable()});
+const settingsSchema = z.object({
+  aiConsent: z.boolean(),
+  consentAt: z.string().datetime().nullable(),
+});
 
 export type SettingsStore = PersistedStore<z.infer<typeof settingsSchema>>;
 

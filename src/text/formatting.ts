@@ -1,6 +1,4 @@
-import {differenceInCalendarDays} from 'date-fns/differenceInCalendarDays';
-import {format} from 'date-fns/format';
-import {isThisYear} from 'date-fns/isThisYear';
+import dayjs from 'dayjs';
 import {ADJUST_NAMES} from '../catalog/adjustments';
 import type {AdjustKey} from '../project/colorParams';
 import type {Size} from '../project/geometry';
@@ -12,11 +10,12 @@ export function formatCount(count: number, singularNoun: string): string {
 
 /** "9 Jan", with the year when it is not this year. */
 export function formatDate(isoDate: string): string {
-  return format(isoDate, isThisYear(isoDate) ? 'd MMM' : 'd MMM yyyy');
+  const date = dayjs(isoDate);
+  return date.format(date.isSame(dayjs(), 'year') ? 'D MMM' : 'D MMM YYYY');
 }
 
 export function formatRelativeDate(isoDate: string, today: Date = new Date()): string {
-  const ageDays = differenceInCalendarDays(today, isoDate);
+  const ageDays = dayjs(today).startOf('day').diff(dayjs(isoDate).startOf('day'), 'day');
   return ['Today', 'Yesterday'][ageDays] ?? formatDate(isoDate);
 }
 

@@ -1,15 +1,14 @@
-import {format} from 'date-fns/format';
-import {parseISO} from 'date-fns/parseISO';
+import dayjs from 'dayjs';
 import isEqual from 'fast-deep-equal';
 import {EFFECT_IDS, FRAME_NAMES} from '../catalog/frames';
 import {type FrameDate, type FrameParams, getEffectAmount} from '../project/frameParams';
 
 export function formatLongDay(day: string): string {
-  return format(parseISO(day), 'd MMMM yyyy');
+  return dayjs(day).format('D MMMM YYYY');
 }
 
 export function formatShortDay(day: string): string {
-  return format(parseISO(day), 'd MMM ’yy');
+  return dayjs(day).format('D MMM ’YY');
 }
 
 function describeBorderChange(previous: FrameParams, {borderId}: FrameParams): string[] {

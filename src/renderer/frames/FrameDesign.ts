@@ -37,7 +37,7 @@ export interface FrameResources {
 export interface FrameContext extends FrameResources {
   /** The whole photo. */
   photoRect: Rect;
-  /** Formats the printed date with a date-fns pattern. Returns '' when the date is "None". */
+  /** Formats the printed date with a Day.js pattern. Returns '' when the date is "None". */
   formatDate(pattern: string): string;
   /** Each frame has its own sequence, so adding one leaves the marks of the others in place. */
   getRandom: GetRandom;

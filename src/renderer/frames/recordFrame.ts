@@ -1,5 +1,4 @@
 import {BlendMode, type SkPicture} from '@shopify/react-native-skia';
-import {format} from 'date-fns/format';
 import type {EffectId} from '../../catalog/frames';
 import type {BorderChoice, FrameParams} from '../../project/frameParams';
 import {type Rect, scaleSize, type Size} from '../../project/geometry';
@@ -87,7 +86,7 @@ export function recordFrame(
     typefaces,
     textures,
     photoRect,
-    formatDate: pattern => (printedDate ? format(printedDate, pattern) : ''),
+    formatDate: pattern => printedDate?.format(pattern) ?? '',
     getRandom: createRandom(randomSeed + shuffleCount),
   });
 

@@ -1,4 +1,4 @@
-import {format} from 'date-fns/format';
+import dayjs from 'dayjs';
 import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import type {LedgerEntry} from '../../api/apiClient';
@@ -45,7 +45,7 @@ export function LedgerEntryRow({entry, isFirstOfDay, isLastOfDay}: LedgerEntryRo
         <ListRow
           icon={icon}
           title={getLedgerEntryTitle(entry)}
-          detail={`${label} · ${format(entry.createdAt, 'p')}`}
+          detail={`${label} · ${dayjs(entry.createdAt).format('h:mm A')}`}
           accessory={
             <AppText variant="subheading" color={entry.delta > 0 ? 'success' : 'textPrimary'}>
               {formatSignedNumber(entry.delta)}

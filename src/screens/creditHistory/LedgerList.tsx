@@ -1,6 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import {FlashList} from '@shopify/flash-list';
-import {isSameDay} from 'date-fns/isSameDay';
+import dayjs from 'dayjs';
 import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
@@ -20,7 +20,7 @@ import {SPACING} from '../../theme/layout';
 import {LedgerEntryRow} from './LedgerEntryRow';
 
 function hasSameDay(entry: LedgerEntry, neighbor: LedgerEntry | undefined): boolean {
-  return neighbor !== undefined && isSameDay(entry.createdAt, neighbor.createdAt);
+  return neighbor !== undefined && dayjs(entry.createdAt).isSame(neighbor.createdAt, 'day');
 }
 
 interface SkeletonRowsProps {

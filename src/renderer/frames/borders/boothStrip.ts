@@ -32,7 +32,7 @@ function createZoomedSlot(clip: Rect, zoom: number): PhotoSlot {
 /** A large line and a small line. The origin is the middle of the footer's top edge. */
 function drawFooter(canvas: SkCanvas, context: BorderContext): void {
   const {bounds, typefaces, caption, formatDate} = context;
-  const dateLabel = formatDate('MMM d, yyyy').toUpperCase();
+  const dateLabel = formatDate('MMM D, YYYY').toUpperCase();
   const style = {typeface: typefaces.sansSerif, align: 'center', x: 0} as const;
   const smallStyle = {...style, fontSize: 29, letterSpacing: 12, fill: ACCENT_COLOR};
   if (caption) {

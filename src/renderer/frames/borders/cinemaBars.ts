@@ -17,7 +17,7 @@ export const CINEMA_BARS: BorderDesign = {
     const bottomY = bounds.height - TEXT_MARGIN;
     const sceneLabel = `SCENE ${Math.floor(getRandom(1, 60))}  TAKE ${Math.floor(getRandom(1, 10))}`;
     drawText(canvas, 'SAFELIGHT PICTURES', {...leftStyle, y: topY});
-    drawText(canvas, formatDate('yyyy.MM.dd'), {...rightStyle, y: topY});
+    drawText(canvas, formatDate('YYYY.MM.DD'), {...rightStyle, y: topY});
     drawText(canvas, sceneLabel, {...leftStyle, y: bottomY});
     drawText(canvas, createTimeCode(getRandom), {...rightStyle, y: bottomY});
   },

@@ -50,7 +50,7 @@ export const DECKLE_EDGE: BorderDesign = {
     computeBorderLayout(photoSize, {top: 168, left: 168, bottom: 268}, '#2F3B35'),
   drawBorder(canvas, context) {
     const {bounds, photoRect, typefaces, textures, caption, formatDate, getRandom} = context;
-    const dateLabel = formatDate('MMMM yyyy');
+    const dateLabel = formatDate('MMMM YYYY');
     const paperRect = outsetRect(photoRect, PAPER_BORDER_WIDTH);
     const outline = createProfiledOutline(paperRect, sideLength =>
       createDeckleProfile(sideLength, getRandom),

@@ -61,7 +61,7 @@ function drawInscription(canvas: SkCanvas, context: BorderContext): void {
     rotationDegrees: -1,
   };
   drawText(canvas, `${Math.floor(getRandom(1, 26))} / 25`, {...pencilStyle, x: photoRect.x});
-  drawText(canvas, formatDate('MMM yyyy'), {
+  drawText(canvas, formatDate('MMM YYYY'), {
     ...pencilStyle,
     x: getRight(photoRect),
     align: 'right',

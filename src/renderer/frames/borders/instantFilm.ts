@@ -67,7 +67,7 @@ function drawCard(canvas: SkCanvas, context: BorderContext, palette: CardPalette
     fill: palette.textColor,
     y: bounds.height - 38,
   };
-  const dateLabel = formatDate('d MMM yyyy').toUpperCase();
+  const dateLabel = formatDate('D MMM YYYY').toUpperCase();
   if (caption) {
     drawCaption(canvas, context, {
       x: bounds.width / 2,

@@ -55,7 +55,7 @@ function drawEngraving(
     x: photoRect.x + 230,
     y: y - 46,
   });
-  drawText(canvas, `POSTAGE${formatDate(' · yyyy')}`, {
+  drawText(canvas, `POSTAGE${formatDate(' · YYYY')}`, {
     ...style,
     fontSize: 29,
     letterSpacing: 13.5,
@@ -91,13 +91,13 @@ function drawPostmark(canvas: SkCanvas, {typefaces, textures, formatDate}: Borde
       rotationDegrees,
     });
   });
-  drawText(canvas, formatDate('d MMM').toUpperCase() || 'POST', {
+  drawText(canvas, formatDate('D MMM').toUpperCase() || 'POST', {
     ...style,
     fontSize: 40,
     x: 0,
     y: -6,
   });
-  drawText(canvas, formatDate('yyyy') || 'PAID', {...style, fontSize: 40, x: 0, y: 38});
+  drawText(canvas, formatDate('YYYY') || 'PAID', {...style, fontSize: 40, x: 0, y: 38});
 }
 
 export const POSTAGE_STAMP: BorderDesign = {

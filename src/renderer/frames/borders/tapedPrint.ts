@@ -55,7 +55,7 @@ function drawTape(canvas: SkCanvas, center: Point, {textures, getRandom}: Border
 function drawNote(canvas: SkCanvas, context: BorderContext): void {
   const {bounds, photoRect, typefaces, caption, formatDate} = context;
   const origin = {x: photoRect.x - 10, y: bounds.height - 92};
-  const dateLabel = formatDate('MMM d, yyyy');
+  const dateLabel = formatDate('MMM D, YYYY');
   if (caption) {
     // The tilt and the width keep the caption's end below the print and short of the tape.
     drawCaption(canvas, context, {
@@ -95,7 +95,7 @@ export const TAPED_PRINT: BorderDesign = {
     drawOutsideRects(canvas, [photoRect], () => {
       drawPaper(canvas, {rect: paperRect, color: '#FDFBF6'});
       drawShape(canvas, paperRect, {fill: '#DDD2BF', strokeWidth: 1.5});
-      drawText(canvas, caption ? formatDate('MMM d, yyyy').toUpperCase() : 'SAFELIGHT', {
+      drawText(canvas, caption ? formatDate('MMM D, YYYY').toUpperCase() : 'SAFELIGHT', {
         typeface: typefaces.sansSerif,
         fontSize: 17,
         letterSpacing: 8,

@@ -63,7 +63,7 @@ export const CAMCORDER: EffectDesign = {
       drawAudioMeter(canvas, {x: left + 38, y}, getRandom(4, 9));
     });
     const style = {typeface, align: 'right', x: right} as const;
-    drawDisplayText(canvas, formatDate('MMM d yyyy').toUpperCase(), {
+    drawDisplayText(canvas, formatDate('MMM D YYYY').toUpperCase(), {
       ...style,
       fontSize: 58,
       y: bottom - 76,

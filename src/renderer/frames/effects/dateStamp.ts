@@ -33,7 +33,7 @@ function computeMargins({photoRect, effectIds}: EffectContext): {right: number; 
 export const DATE_STAMP: EffectDesign = {
   drawLettering(canvas, context) {
     const {photoRect, typefaces, formatDate} = context;
-    const text = formatDate('yy!M!dd');
+    const text = formatDate('YY!M!DD');
     if (text === '') {
       return;
     }

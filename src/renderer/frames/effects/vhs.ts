@@ -69,9 +69,9 @@ function drawDisplay(canvas: SkCanvas, {photoRect, typefaces, formatDate}: Effec
   const labels = [
     {text: 'PLAY', x: TEXT_MARGIN, y: 148, fontSize: 136},
     {text: 'SP', x: right, y: 148, fontSize: 136, align: 'right'},
-    {text: formatDate('a h:mm'), x: TEXT_MARGIN, y: photoRect.height - 156, fontSize: 96},
+    {text: formatDate('A h:mm'), x: TEXT_MARGIN, y: photoRect.height - 156, fontSize: 96},
     {
-      text: formatDate('MMM. dd yyyy').toUpperCase(),
+      text: formatDate('MMM. DD YYYY').toUpperCase(),
       x: TEXT_MARGIN,
       y: photoRect.height - 76,
       fontSize: 96,
