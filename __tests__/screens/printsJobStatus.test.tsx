@@ -27,7 +27,8 @@ describe('a draft that the user leaves during its job', () => {
     jobApi.queueOutcomes('hang');
     await renderEditor(services);
     await selectTab('Re-shoot');
-    await pressAndWaitForText(['Movie Still, 2 credits', 'Allow'], 'Cancel');
+    await pressAndWaitForText(['Movie Still, 2 credits'], /Example Processor/);
+    await pressAndWaitForText(['Allow'], 'Cancel');
     await pressButton('Back');
     await selectTab('Prints');
   });
