@@ -3,6 +3,7 @@ import {act, fireEventAsync, screen, waitFor} from '@testing-library/react-nativ
 import {ScrollView} from 'react-native';
 import {grantAiConsent} from '../../src/workflows/consent';
 import {FakeJobApi} from '../support/FakeJobApi';
+import {createErrorResponse} from '../support/FakeServer';
 import {dropRequests} from '../support/faults';
 import {decodeBitmap, getPixel} from '../support/pixels';
 import {pressButton, selectTab} from '../support/renderApp';
@@ -116,6 +117,18 @@ describe('with a result', () => {
 
     await screen.findByText('Report sent');
     expect(reports).toEqual([{jobId: jobApi.uploads[0]!.jobId, reason: 'sexual'}]);
+  });
+
+  it("names the cause when the result's job has another owner", async () => {
+    services.server.setRoute('POST /ai/jobs/:id/report', () =>
+      createErrorResponse(404, 'not_found'),
+    );
+
+    await pressButton('Actions for Movie Still');
+    await pressButton(/Report this result/);
+    await pressButton(/Something else/);
+
+    expect(await screen.findByText(/^Sign in to the account that paid/)).toBeOnTheScreen();
   });
 
   it('deletes the result after a confirmation', async () => {

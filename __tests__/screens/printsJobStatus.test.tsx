@@ -1,4 +1,6 @@
+import {onlineManager} from '@tanstack/react-query';
 import {act, cleanupAsync, screen} from '@testing-library/react-native';
+import {dismissJobFailure} from '../../src/workflows/aiJobs/jobRecords';
 import {markProjectSaved} from '../../src/workflows/projects/saveProject';
 import {FakeJobApi} from '../support/FakeJobApi';
 import {
@@ -61,6 +63,16 @@ describe('a print', () => {
     await renderPrintsTab(fixture.context.services);
 
     expect(await listCellLabels()).toEqual(['Print. Today. New result. Unsaved changes']);
+  });
+
+  it('shows a pending job after an offline launch', async () => {
+    await fixture.runJobWithFailedDownload();
+    await dismissJobFailure(fixture.context, fixture.projectId);
+    onlineManager.setOnline(false);
+
+    await renderPrintsTab(createTestServices(fixture.context.services));
+
+    expect(await listCellLabels()).toEqual(['Print. Today. Waiting for a connection']);
   });
 
   it('shows its failure until it is dismissed', async () => {

@@ -1,4 +1,5 @@
 import {getChosenEdit} from '../catalog/aiEdits';
+import {isAwaitingResult} from '../project/pendingJob';
 import type {Project} from '../project/project';
 import type {AiJobRun} from '../store/aiJobStore';
 import {describeJobFailure, describeRunPhase, getResultName} from './aiJobText';
@@ -12,7 +13,7 @@ export interface JobStatus {
   startedAt?: string;
 }
 
-/** Returns the first that applies of the run, the failure and the newest unseen result. */
+/** Returns the first that applies of the run, the failure, a pending job and the newest unseen result. */
 export function getJobStatus(project: Project, run: AiJobRun | undefined): JobStatus | null {
   if (run) {
     const {edit, startedAt} = run;
@@ -26,6 +27,15 @@ export function getJobStatus(project: Project, run: AiJobRun | undefined): JobSt
   if (project.jobFailure) {
     const editName = getChosenEdit(project.jobFailure.edit).name;
     return {kind: 'failed', editName, label: describeJobFailure(project.jobFailure).title};
+  }
+  // Offline, a job that a kill interrupted has no run yet.
+  const waitingJob = project.pendingJobs.find(isAwaitingResult);
+  if (waitingJob) {
+    return {
+      kind: 'running',
+      editName: getChosenEdit(waitingJob.edit).name,
+      label: 'Waiting for a connection',
+    };
   }
   const newResult = project.aiResults.filter(result => result.isNew).at(-1);
   return newResult

@@ -5,7 +5,7 @@ import {ListCard} from '../../../components/Card';
 import {ListRow} from '../../../components/ListRow';
 import {useWorkflow} from '../../../hooks/useWorkflow';
 import type {IconName} from '../../../theme/icons';
-import {showToast} from '../../../workflows/toasts';
+import {reportResult} from '../../../workflows/projects/reportResult';
 
 const CHOICES: {reason: ReportReason; title: string; icon: IconName}[] = [
   {reason: 'offensive', title: "It's offensive or harmful", icon: 'warning'},
@@ -21,12 +21,7 @@ interface ReportFormProps {
 
 export function ReportForm({jobId, onSent}: ReportFormProps): ReactNode {
   const reportMutation = useWorkflow(async (context, reason: ReportReason) => {
-    await context.api.reportJob(jobId, reason);
-    showToast(context, {
-      tone: 'success',
-      title: 'Report sent',
-      detail: 'Thank you for telling us.',
-    });
+    await reportResult(context, jobId, reason);
     onSent();
   });
   return (
