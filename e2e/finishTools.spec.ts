@@ -1,49 +1,53 @@
+import {describeEntryPoints} from './support/entryPoints';
 import {expect, test} from './support/fixtures';
 import {createPlainPhoto, getPixelSize} from './support/images';
 import {dragFinger, getPointIn, performTouchGesture} from './support/touch';
 
-test('acceptance 2: two undos restore the original, and two redos both edits', async ({
-  app,
-  editor,
-}) => {
-  await app.openEditor();
-  const originalHash = await editor.getCanvasHash();
-  await app.tapButton('Sepia');
-  const sepiaHash = await editor.waitForCanvasChange(originalHash);
-  await editor.dragSlider('Warmth', 40);
-  const editedHash = await editor.waitForCanvasChange(sepiaHash);
+describeEntryPoints(() => {
+  test('acceptance 2: two undos restore the original, and two redos both edits', async ({
+    app,
+    editor,
+  }) => {
+    await app.openEditor();
+    await app.selectTabs('Finish');
+    const originalHash = await editor.getCanvasHash();
+    await app.tapButton('Sepia');
+    const sepiaHash = await editor.waitForCanvasChange(originalHash);
+    await editor.dragSlider('Warmth', 40);
+    const editedHash = await editor.waitForCanvasChange(sepiaHash);
 
-  await app.tapButton('Undo');
-  await app.tapButton('Undo');
-  await editor.expectCanvasHash(originalHash);
+    await app.tapButton('Undo');
+    await app.tapButton('Undo');
+    await editor.expectCanvasHash(originalHash);
 
-  await app.tapButton('Redo');
-  await app.tapButton('Redo');
-  await editor.expectCanvasHash(editedHash);
-});
+    await app.tapButton('Redo');
+    await app.tapButton('Redo');
+    await editor.expectCanvasHash(editedHash);
+  });
 
-test('acceptance 3: a frame, a sticker and a crop are saved offline with no request', async ({
-  app,
-  editor,
-  context,
-}) => {
-  await app.waitForLaunchRequests();
-  await context.setOffline(true);
-  await expect(app.getButton('Last known balance: 0 credits')).toBeVisible();
-  const requestUrls: string[] = [];
-  context.on('request', request => requestUrls.push(request.url()));
+  test('acceptance 3: a frame, a sticker and a crop are saved offline with no request', async ({
+    app,
+    editor,
+    context,
+  }) => {
+    await app.waitForLaunchRequests();
+    await context.setOffline(true);
+    await expect(app.getButton('Last known balance: 0 credits')).toBeVisible();
+    const requestUrls: string[] = [];
+    context.on('request', request => requestUrls.push(request.url()));
 
-  await app.openEditor(await createPlainPhoto(1000, 1000, 'teal'));
-  await editor.applyFreeEdit('Frames', 'Date Stamp');
-  await editor.applyFreeEdit('Stickers', 'Heart');
-  await editor.applyFreeEdit('Crop', '4:5');
-  await app.tapButton('Done');
-  const savedImage = await app.saveAndLeaveEditor();
-  await app.selectTabs('Prints');
+    await app.openEditor(await createPlainPhoto(1000, 1000, 'teal'));
+    await editor.applyFreeEdit('Frames', 'Date Stamp');
+    await editor.applyFreeEdit('Stickers', 'Heart');
+    await editor.applyFreeEdit('Crop', '4:5');
+    await app.tapButton('Done');
+    const savedImage = await app.saveAndLeaveEditor();
+    await app.selectTabs('Prints');
 
-  expect(await getPixelSize(savedImage)).toEqual([800, 1000]);
-  await expect(app.root.getByTestId('project-cell')).toHaveCount(1);
-  expect(requestUrls.filter(url => url.startsWith('http'))).toEqual([]);
+    expect(await getPixelSize(savedImage)).toEqual([800, 1000]);
+    await expect(app.root.getByTestId('project-cell')).toHaveCount(1);
+    expect(requestUrls.filter(url => url.startsWith('http'))).toEqual([]);
+  });
 });
 
 test('a 12 MP photo with free edits is saved at its full pixel size', async ({app}) => {

@@ -2,6 +2,7 @@ import sharp from 'sharp';
 import type {Point} from '../src/project/geometry';
 import type {AppDriver} from './support/AppDriver';
 import {takeStableScreenshot} from './support/captureScreen';
+import {describeEntryPoints} from './support/entryPoints';
 import {expect, test} from './support/fixtures';
 import {createPlainPhoto} from './support/images';
 import {dragFinger, getPointIn, performTouchGesture} from './support/touch';
@@ -67,35 +68,37 @@ test.beforeEach(async ({app, editor, page}) => {
   await expect(app.getButton('Remove sticker')).toBeVisible();
 });
 
-test('acceptance 12: the saved image has the sticker where two fingers left it', async ({
-  app,
-  page,
-}) => {
-  const initial = await measureHeartOnCanvas(app);
-  const center = await getPointIn(app.getCanvas());
+describeEntryPoints(() => {
+  test('acceptance 12: the saved image has the sticker where two fingers left it', async ({
+    app,
+    page,
+  }) => {
+    const initial = await measureHeartOnCanvas(app);
+    const center = await getPointIn(app.getCanvas());
 
-  await performTouchGesture(page, progress =>
-    [-1, 1].map(side => {
-      const radius = side * (40 + 70 * progress);
-      const angle = (progress * Math.PI) / 3;
-      return {
-        x: center.x + 60 * progress + radius * Math.cos(angle),
-        y: center.y - 50 * progress + radius * Math.sin(angle),
-      };
-    }),
-  );
-  const shown = await measureHeartOnCanvas(app);
-  const saved = await measureHeart(await app.tapAndReceiveImage('Save'));
+    await performTouchGesture(page, progress =>
+      [-1, 1].map(side => {
+        const radius = side * (40 + 70 * progress);
+        const angle = (progress * Math.PI) / 3;
+        return {
+          x: center.x + 60 * progress + radius * Math.cos(angle),
+          y: center.y - 50 * progress + radius * Math.sin(angle),
+        };
+      }),
+    );
+    const shown = await measureHeartOnCanvas(app);
+    const saved = await measureHeart(await app.tapAndReceiveImage('Save'));
 
-  // Each recognizer ignores the movement before it activates, so these are lower bounds.
-  expect(saved.x - initial.x).toBeGreaterThan(0.12);
-  expect(initial.y - saved.y).toBeGreaterThan(0.09);
-  expect(saved.size / initial.size).toBeGreaterThan(1.4);
-  expect(saved.angleDegrees - initial.angleDegrees).toBeGreaterThan(45);
-  expect(Math.hypot(saved.x - shown.x, saved.y - shown.y)).toBeLessThan(0.005);
-  expect(saved.size).toBeCloseTo(shown.size, 2);
-  // The canvas has a third of the export's resolution, which limits the angle's precision.
-  expect(Math.abs(saved.angleDegrees - shown.angleDegrees)).toBeLessThan(2);
+    // Each recognizer ignores the movement before it activates, so these are lower bounds.
+    expect(saved.x - initial.x).toBeGreaterThan(0.12);
+    expect(initial.y - saved.y).toBeGreaterThan(0.09);
+    expect(saved.size / initial.size).toBeGreaterThan(1.4);
+    expect(saved.angleDegrees - initial.angleDegrees).toBeGreaterThan(45);
+    expect(Math.hypot(saved.x - shown.x, saved.y - shown.y)).toBeLessThan(0.005);
+    expect(saved.size).toBeCloseTo(shown.size, 2);
+    // The canvas has a third of the export's resolution, which limits the angle's precision.
+    expect(Math.abs(saved.angleDegrees - shown.angleDegrees)).toBeLessThan(2);
+  });
 });
 
 test('the corner handle resizes and rotates with one finger', async ({app, page}) => {

@@ -17,7 +17,10 @@ export class AppDriver {
   /** The app, without the dev menu and the photo picker. */
   readonly root: Locator;
 
-  constructor(page: Page) {
+  private readonly defaultAestheticName: string | undefined;
+
+  constructor(page: Page, defaultAestheticName?: string) {
+    this.defaultAestheticName = defaultAestheticName;
     this.page = page;
     this.root = page.locator('#app');
   }
@@ -77,7 +80,10 @@ export class AppDriver {
   }
 
   /** Goes from the Re-shoot tab to the Editor, with `aestheticName` queued if it is given. */
-  async openEditor(photo: PhotoChoice = 'Portrait', aestheticName?: string): Promise<void> {
+  async openEditor(
+    photo: PhotoChoice = 'Portrait',
+    aestheticName = this.defaultAestheticName,
+  ): Promise<void> {
     await this.tapButton(aestheticName ? new RegExp(`^${aestheticName}`) : 'Free tools');
     await this.tapButton('Library');
     await this.choosePhoto(photo);

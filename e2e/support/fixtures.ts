@@ -10,6 +10,8 @@ const SOFTWARE_RENDERER_NOTE = /GL Driver Message .* GPU stall due to ReadPixels
 interface TestFixtures {
   /** Set by a test that makes a request fail, which the browser itself reports in the console. */
   allowsFailedRequests: boolean;
+  /** The look card through which `app.openEditor` goes by default. Undefined for Free tools. */
+  aestheticName: string | undefined;
   /** A fresh install, launched. The test fails on any console error or warning. */
   app: AppDriver;
   editor: EditorDriver;
@@ -17,6 +19,7 @@ interface TestFixtures {
 }
 
 export const test = baseTest.extend<TestFixtures, {previewUrl: string}>({
+  aestheticName: [undefined, {option: true}],
   allowsFailedRequests: [false, {option: true}],
 
   // Each worker has its own server and database, so queued model outcomes reach the right test.
@@ -44,7 +47,7 @@ export const test = baseTest.extend<TestFixtures, {previewUrl: string}>({
 
   editor: ({app}, provide) => provide(new EditorDriver(app)),
 
-  app: async ({page, allowsFailedRequests}, provide) => {
+  app: async ({page, aestheticName, allowsFailedRequests}, provide) => {
     const consoleProblems: string[] = [];
     page.on('pageerror', error => consoleProblems.push(error.stack ?? error.message));
     page.on('console', message => {
@@ -55,7 +58,7 @@ export const test = baseTest.extend<TestFixtures, {previewUrl: string}>({
         consoleProblems.push(message.text());
       }
     });
-    const app = new AppDriver(page);
+    const app = new AppDriver(page, aestheticName);
     await app.launch();
     await provide(app);
     expect(consoleProblems).toEqual([]);
