@@ -32,7 +32,7 @@ for (const operation of operations) {
 
 const document = new OpenApiGeneratorV31(registry.definitions).generateDocument({
   openapi: '3.1.0',
-  info: {title: 'Safelight API', version: '1.0.0'},
+  info: {title: 'Safelight API', version: '2.0.0'},
 });
 await writeFile(
   new URL('../openapi.json', import.meta.url),
