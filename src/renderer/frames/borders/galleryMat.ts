@@ -2,12 +2,13 @@ import type {SkCanvas} from '@shopify/react-native-skia';
 import {clamp} from '../../../project/geometry';
 import {createArray} from '../../drawing/createArray';
 import {createLinearGradient} from '../../drawing/fills';
-import {drawOutsideRects, drawShape, drawShapes} from '../../drawing/shapes';
+import {drawShape, drawShapes} from '../../drawing/shapes';
 import {drawText} from '../../drawing/text';
 import type {BorderContext, BorderDesign} from '../FrameDesign';
 import {drawCaption} from '../parts/caption';
 import {drawBevel} from '../parts/edges';
 import {computeBorderLayout, getBottom, getRight, outsetRect} from '../parts/layouts';
+import {drawInMargins} from '../parts/margins';
 import {drawOnEachSide} from '../parts/orientation';
 import {drawShading, drawTexture} from '../parts/surfaces';
 
@@ -95,28 +96,28 @@ export const GALLERY_MAT: BorderDesign = {
     const {bounds, photoRect, textures} = context;
     const mat = outsetRect(bounds, -MOLDING_WIDTH);
     const shadowStops = {0: '#2A1A0C66', 40: '#2A1A0C24', 100: '#2A1A0C00'};
-    drawOutsideRects(canvas, [photoRect], () => {
-      drawShading(canvas, mat, '#F7F3EA', '#EDE7DA');
-      drawInscription(canvas, context);
-      drawTexture(canvas, mat, textures.paper, 0.08);
-      drawBevel(canvas, outsetRect(photoRect, BEVEL_WIDTH), BEVEL_WIDTH, {
+    drawInMargins(canvas, bounds, photoRect, marginCanvas => {
+      drawShading(marginCanvas, mat, '#F7F3EA', '#EDE7DA');
+      drawInscription(marginCanvas, context);
+      drawTexture(marginCanvas, mat, textures.paper, 0.08);
+      drawBevel(marginCanvas, outsetRect(photoRect, BEVEL_WIDTH), BEVEL_WIDTH, {
         top: '#C9C0AD',
         right: '#FDFBF5',
         bottom: '#FFFFFF',
         left: '#DDD5C4',
       });
-      drawShape(canvas, photoRect, {fill: '#5A4E3C80', strokeWidth: 2});
+      drawShape(marginCanvas, photoRect, {fill: '#5A4E3C80', strokeWidth: 2});
       drawShape(
-        canvas,
+        marginCanvas,
         {...mat, height: 38},
         {fill: createLinearGradient([0, mat.y, 0, mat.y + 38], shadowStops)},
       );
       drawShape(
-        canvas,
+        marginCanvas,
         {...mat, width: 22},
         {fill: createLinearGradient([mat.x, 0, mat.x + 22, 0], shadowStops)},
       );
-      drawMolding(canvas, context);
+      drawMolding(marginCanvas, context);
     });
   },
 };

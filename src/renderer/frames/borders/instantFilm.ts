@@ -1,17 +1,12 @@
 import type {SkCanvas} from '@shopify/react-native-skia';
 import type {Rect} from '../../../project/geometry';
 import {createArray} from '../../drawing/createArray';
-import {
-  drawOutsideRects,
-  drawShapes,
-  drawWithTransform,
-  type RoundedRect,
-  type Shape,
-} from '../../drawing/shapes';
+import {drawShapes, drawWithTransform, type RoundedRect, type Shape} from '../../drawing/shapes';
 import {drawText} from '../../drawing/text';
 import type {BorderContext, BorderDesign} from '../FrameDesign';
 import {drawCaption} from '../parts/caption';
 import {computeBorderLayout, getBottom, getRight, outsetRect} from '../parts/layouts';
+import {drawInMargins} from '../parts/margins';
 import {drawInnerShadow} from '../parts/shadows';
 import {drawShading, drawTexture} from '../parts/surfaces';
 
@@ -87,7 +82,9 @@ function createInstantDesign(palette: CardPalette): BorderDesign {
   return {
     computeLayout: photoSize => computeBorderLayout(photoSize, MARGINS, palette.bottomColor),
     drawBorder(canvas, context) {
-      drawOutsideRects(canvas, [context.photoRect], () => drawCard(canvas, context, palette));
+      drawInMargins(canvas, context.bounds, context.photoRect, marginCanvas =>
+        drawCard(marginCanvas, context, palette),
+      );
       drawInnerShadow(canvas, context.photoRect, {width: 11, color: '#1E120A', opacity: 0.42});
     },
   };

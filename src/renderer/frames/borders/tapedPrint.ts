@@ -8,6 +8,7 @@ import {drawText} from '../../drawing/text';
 import type {BorderContext, BorderDesign} from '../FrameDesign';
 import {drawCaption} from '../parts/caption';
 import {computeBorderLayout, getBottom, getRight, outsetRect} from '../parts/layouts';
+import {drawInMargins} from '../parts/margins';
 import {drawPaper} from '../parts/paper';
 import {drawShading, drawTexture} from '../parts/surfaces';
 
@@ -87,10 +88,10 @@ export const TAPED_PRINT: BorderDesign = {
     const {bounds, photoRect, typefaces, textures, caption, formatDate} = context;
     const paperRect = outsetRect(photoRect, PAPER_BORDER_WIDTH);
     const tapeRect = outsetRect(paperRect, -TAPE_INSET);
-    drawOutsideRects(canvas, [paperRect], () => {
-      drawShading(canvas, bounds, '#C9A373', '#B88E5E');
-      drawNote(canvas, context);
-      drawTexture(canvas, bounds, textures.paper, 0.3);
+    drawInMargins(canvas, bounds, paperRect, marginCanvas => {
+      drawShading(marginCanvas, bounds, '#C9A373', '#B88E5E');
+      drawNote(marginCanvas, context);
+      drawTexture(marginCanvas, bounds, textures.paper, 0.3);
     });
     drawOutsideRects(canvas, [photoRect], () => {
       drawPaper(canvas, {rect: paperRect, color: '#FDFBF6'});
