@@ -1,4 +1,4 @@
-import {captureScreen} from '../support/captureScreen';
+import {captureScreen, DEFAULT_VIEWPORT, SMALL_VIEWPORT} from '../support/captureScreen';
 import {expect, test} from '../support/fixtures';
 import {
   completeSignIn,
@@ -8,7 +8,6 @@ import {
   submitEmail,
 } from '../support/signIn';
 
-const SMALL_VIEWPORT = {width: 320, height: 568};
 const LONG_EMAIL = 'alexandra.konstantinopoulou@photography.example.com';
 
 test.use({allowsFailedRequests: true});
@@ -40,7 +39,7 @@ test('Me and the store with unfinished purchases', async ({app, page}) => {
   await captureScreen(app, 'store-unfinished-purchases');
   await page.setViewportSize(SMALL_VIEWPORT);
   await captureScreen(app, 'store-unfinished-purchases');
-  await page.setViewportSize({width: 390, height: 844});
+  await page.setViewportSize(DEFAULT_VIEWPORT);
   await app.tapButton('Close');
   await captureScreen(app, 'me-unfinished-purchases');
   await page.unroute('**/credits/purchase');

@@ -1,12 +1,10 @@
-import {captureScreen} from '../support/captureScreen';
+import {captureScreen, DEFAULT_VIEWPORT, SMALL_VIEWPORT} from '../support/captureScreen';
 import {expect, test} from '../support/fixtures';
+import {PrintsDriver} from '../support/PrintsDriver';
 
 test.use({allowsFailedRequests: true});
 
-for (const viewport of [
-  {width: 390, height: 844},
-  {width: 320, height: 568},
-]) {
+for (const viewport of [DEFAULT_VIEWPORT, SMALL_VIEWPORT]) {
   test.describe(`at ${viewport.width} × ${viewport.height}`, () => {
     test.use({viewport});
 
@@ -64,6 +62,18 @@ for (const viewport of [
       await app.tapButton('Actions for Movie Still');
       await app.tapButton(/Report this result/);
       await captureScreen(app, 'editor-report');
+    });
+
+    test('The menu of a result that the saved version uses', async ({app}) => {
+      await new PrintsDriver(app).seedProjects({
+        photoName: 'portrait',
+        edits: {aestheticId: 'movie-still'},
+      });
+      await app.tapButton(/^Movie Still\. Today/);
+      await app.selectTabs('Re-shoot', 'Results');
+      await app.tapButton('Actions for Movie Still');
+      await expect(app.getText('Your saved print uses this result')).toBeVisible();
+      await captureScreen(app, 'editor-result-actions-saved');
     });
 
     test('AI failures', async ({app, editor, server, context}) => {

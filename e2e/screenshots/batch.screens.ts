@@ -1,7 +1,12 @@
 import {NO_ADJUST} from '../../src/project/colorParams';
 import {createFrame} from '../../src/project/frameParams';
 import type {AppDriver, PhotoChoice} from '../support/AppDriver';
-import {captureScreen, OTHER_VIEWPORTS} from '../support/captureScreen';
+import {
+  captureScreen,
+  DEFAULT_VIEWPORT,
+  OTHER_VIEWPORTS,
+  SMALL_VIEWPORT,
+} from '../support/captureScreen';
 import {expect, test} from '../support/fixtures';
 import {createSamplePhoto, PrintsDriver, UNREADABLE_PHOTO} from '../support/PrintsDriver';
 
@@ -41,7 +46,7 @@ test('Batch with an aesthetic', async ({app, context, page, server}) => {
   await context.setOffline(true);
   await captureScreen(app, 'batch-offline');
   await context.setOffline(false);
-  for (const viewport of [...OTHER_VIEWPORTS, page.viewportSize()!]) {
+  for (const viewport of [...OTHER_VIEWPORTS, DEFAULT_VIEWPORT]) {
     await page.setViewportSize(viewport);
     await captureScreen(app, 'batch-running');
   }
@@ -57,7 +62,7 @@ test('Batch with an aesthetic', async ({app, context, page, server}) => {
 });
 
 test('Batch in which every photo fails', async ({app, page, server}) => {
-  await page.setViewportSize({width: 320, height: 568});
+  await page.setViewportSize(SMALL_VIEWPORT);
   const prints = new PrintsDriver(app);
   await prints.seedProjects({photoName: 'street', edits: {aestheticId: '35mm-golden-hour'}});
   await prints.buyCredits();

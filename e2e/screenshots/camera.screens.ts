@@ -1,5 +1,10 @@
 import type {AppDriver} from '../support/AppDriver';
-import {captureScreen, OTHER_VIEWPORTS} from '../support/captureScreen';
+import {
+  captureScreen,
+  DEFAULT_VIEWPORT,
+  OTHER_VIEWPORTS,
+  SMALL_VIEWPORT,
+} from '../support/captureScreen';
 import {expect, test} from '../support/fixtures';
 import {openCamera} from '../support/openCamera';
 
@@ -55,9 +60,9 @@ test('Camera with a filter, Roll and the timer', async ({app, page}) => {
   await expect(app.getButton('Done').locator('img')).toBeAttached();
   await captureRunningCamera(app, 'camera-roll');
 
-  await page.setViewportSize({width: 320, height: 568});
+  await page.setViewportSize(SMALL_VIEWPORT);
   await captureRunningCamera(app, 'camera-roll');
-  await page.setViewportSize({width: 390, height: 844});
+  await page.setViewportSize(DEFAULT_VIEWPORT);
 
   await app.tapButton('Timer');
   await app.tapButton('Timer');

@@ -1,4 +1,4 @@
-import {captureScreen} from '../support/captureScreen';
+import {captureScreen, DEFAULT_VIEWPORT, SMALL_VIEWPORT} from '../support/captureScreen';
 import {test} from '../support/fixtures';
 import {dragFinger, getPointIn} from '../support/touch';
 
@@ -17,7 +17,7 @@ test('Straighten, and the view zoomed to a crop', async ({app, editor, page}) =>
     captureScreen(app, 'crop-dragging'),
   );
   await captureScreen(app, 'crop-zoomed');
-  await page.setViewportSize({width: 320, height: 568});
+  await page.setViewportSize(SMALL_VIEWPORT);
   await captureScreen(app, 'crop-zoomed');
 });
 
@@ -27,6 +27,9 @@ test('Stickers in each copy of the photo, and their handles', async ({app, edito
   await app.tapButton('Daisy');
   await app.tapButton('Smiley');
   await captureScreen(app, 'stickers-new');
+  await page.setViewportSize(SMALL_VIEWPORT);
+  await captureScreen(app, 'stickers-new');
+  await page.setViewportSize(DEFAULT_VIEWPORT);
   const smiley = app.root.getByRole('img', {name: 'Smiley sticker'});
   await dragFinger(page, await getPointIn(smiley), await getPointIn(app.getCanvas(), 0.5, 0.4));
   await editor.applyFreeEdit('Frames', 'Booth Strip');

@@ -1,4 +1,4 @@
-import {captureScreen, OTHER_VIEWPORTS} from '../support/captureScreen';
+import {captureScreen, OTHER_VIEWPORTS, SMALL_VIEWPORT} from '../support/captureScreen';
 import {expect, test} from '../support/fixtures';
 import {dragFinger, getPointIn, performTouchGesture} from '../support/touch';
 
@@ -8,7 +8,7 @@ test('Strength and Grain', async ({app, page}) => {
   await app.tapButton('Vintage');
   await app.selectTabs('Grain');
   await captureScreen(app, 'editor-filter-grain');
-  await page.setViewportSize({width: 320, height: 568});
+  await page.setViewportSize(SMALL_VIEWPORT);
   await app.selectTabs('Strength');
   await captureScreen(app, 'editor-filter-strength');
 });

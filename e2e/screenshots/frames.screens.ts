@@ -1,5 +1,5 @@
 import type {AppDriver} from '../support/AppDriver';
-import {captureScreen} from '../support/captureScreen';
+import {captureScreen, SMALL_VIEWPORT} from '../support/captureScreen';
 import {test} from '../support/fixtures';
 import {dragFinger, getPointIn} from '../support/touch';
 
@@ -36,6 +36,6 @@ test('A border with effects, and their options', async ({app}) => {
 });
 
 test('Frame options on a small screen', async ({app, page}) => {
-  await page.setViewportSize({width: 320, height: 568});
+  await page.setViewportSize(SMALL_VIEWPORT);
   await captureFrameOptions(app);
 });

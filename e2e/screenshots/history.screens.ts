@@ -1,7 +1,7 @@
 import {appendOp, seekHistory} from '../../src/project/history';
 import {createOp} from '../../src/project/op';
 import {type Project, updateHistory} from '../../src/project/project';
-import {captureScreen} from '../support/captureScreen';
+import {captureScreen, DEFAULT_VIEWPORT, SMALL_VIEWPORT} from '../support/captureScreen';
 import {expect, test} from '../support/fixtures';
 import {PrintsDriver} from '../support/PrintsDriver';
 
@@ -26,10 +26,7 @@ function selectMissingResult(project: Project): Project {
   };
 }
 
-for (const viewport of [
-  {width: 390, height: 844},
-  {width: 320, height: 568},
-]) {
+for (const viewport of [DEFAULT_VIEWPORT, SMALL_VIEWPORT]) {
   test.describe(`at ${viewport.width} × ${viewport.height}`, () => {
     test.use({viewport});
 

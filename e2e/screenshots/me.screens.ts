@@ -1,5 +1,5 @@
 import dayjs from 'dayjs';
-import {captureScreen, OTHER_VIEWPORTS} from '../support/captureScreen';
+import {captureScreen, OTHER_VIEWPORTS, SMALL_VIEWPORT} from '../support/captureScreen';
 import {expect, test} from '../support/fixtures';
 import {PrintsDriver} from '../support/PrintsDriver';
 import {completeSignIn, enterCode, openSignIn, submitEmail} from '../support/signIn';
@@ -79,7 +79,7 @@ test('Sign-in', async ({app, page}) => {
   await page.clock.setFixedTime(startedAtMs + 30_000);
   await expect(app.getButton('Send a new code')).toBeVisible();
   await page.emulateMedia({colorScheme: 'dark'});
-  await page.setViewportSize({width: 360, height: 640});
+  await page.setViewportSize(SMALL_VIEWPORT);
   await captureScreen(app, 'sign-in-code-too-many-attempts-dark');
 });
 
@@ -104,7 +104,7 @@ test('Credit history', async ({app, page}) => {
   await captureScreen(app, 'credit-history');
   await page.emulateMedia({colorScheme: 'dark'});
   await captureScreen(app, 'credit-history-dark');
-  await page.setViewportSize(OTHER_VIEWPORTS[0]!);
+  await page.setViewportSize(SMALL_VIEWPORT);
   await app.getText('Weekend Roll').scrollIntoViewIfNeeded();
   await captureScreen(app, 'credit-history-scrolled-dark');
 });

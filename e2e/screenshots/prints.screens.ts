@@ -1,15 +1,26 @@
+import {createFilter} from '../../src/project/colorParams';
 import {createFrame} from '../../src/project/frameParams';
 import type {AppDriver} from '../support/AppDriver';
-import {captureScreen, OTHER_VIEWPORTS} from '../support/captureScreen';
+import {captureScreen, OTHER_VIEWPORTS, SMALL_VIEWPORT} from '../support/captureScreen';
 import {expect, test} from '../support/fixtures';
 import {PrintsDriver, type SampleProject} from '../support/PrintsDriver';
 import {createSavedProject, seedStorage, serializeProjects} from '../support/seedProjects';
 
 const SAMPLES: SampleProject[] = [
   {photoName: 'coffee', isDraft: true},
-  {photoName: 'portrait', edits: {aestheticId: 'summer-instant'}},
+  {
+    photoName: 'portrait',
+    edits: {
+      filter: createFilter('golden-hour'),
+      frame: createFrame('instant-film', 'light-leak', 'date-stamp'),
+    },
+  },
   {photoName: 'street', edits: {aestheticId: '35mm-golden-hour', frame: createFrame('film-strip')}},
-  {photoName: 'skyline', edits: {aestheticId: 'paparazzi-night-out'}, ageDays: 1},
+  {
+    photoName: 'skyline',
+    edits: {aestheticId: 'paparazzi-night-out', frame: createFrame('slide-mount')},
+    ageDays: 1,
+  },
   {
     photoName: 'dogs',
     edits: {
@@ -18,6 +29,7 @@ const SAMPLES: SampleProject[] = [
     },
     ageDays: 5,
   },
+  {photoName: 'dandelion', edits: {aestheticId: 'summer-instant'}, ageDays: 6},
 ];
 
 async function waitForThumbnails(app: AppDriver, thumbnailCount: number): Promise<void> {
@@ -26,7 +38,7 @@ async function waitForThumbnails(app: AppDriver, thumbnailCount: number): Promis
 
 test('Prints tab', async ({app, page}) => {
   await new PrintsDriver(app).seedProjects(...SAMPLES);
-  await waitForThumbnails(app, 5);
+  await waitForThumbnails(app, SAMPLES.length);
   await captureScreen(app, 'prints');
   await app.tapButton('Actions for 35mm Golden Hour');
   await captureScreen(app, 'prints-actions');
@@ -46,7 +58,7 @@ test('Prints tab when empty', async ({app, page}) => {
   await app.selectTabs('Prints');
   await captureScreen(app, 'prints-empty');
   await page.emulateMedia({colorScheme: 'dark'});
-  await page.setViewportSize(OTHER_VIEWPORTS[0]!);
+  await page.setViewportSize(SMALL_VIEWPORT);
   await captureScreen(app, 'prints-empty-dark');
 });
 

@@ -1,7 +1,7 @@
 import {createFrame} from '../../src/project/frameParams';
 import {createOp} from '../../src/project/op';
 import type {Project} from '../../src/project/project';
-import {captureScreen} from '../support/captureScreen';
+import {captureScreen, DEFAULT_VIEWPORT, SMALL_VIEWPORT} from '../support/captureScreen';
 import {expect, test} from '../support/fixtures';
 import {PrintsDriver, type SampleProject} from '../support/PrintsDriver';
 import {tapOnce} from '../support/tapOnce';
@@ -35,10 +35,7 @@ const SAMPLES: SampleProject[] = [
   {photoName: 'dandelion', edits: INSTANT_FILM, ageDays: 6},
 ];
 
-for (const viewport of [
-  {width: 390, height: 844},
-  {width: 320, height: 568},
-]) {
+for (const viewport of [DEFAULT_VIEWPORT, SMALL_VIEWPORT]) {
   test.describe(`at ${viewport.width} × ${viewport.height}`, () => {
     test.use({viewport});
 
@@ -67,6 +64,19 @@ for (const viewport of [
       await captureScreen(app, 'prints-statuses-dark');
       await tapOnce(app.getButton('Actions for Instant Film').first());
       await captureScreen(app, 'prints-actions-failure-dark');
+    });
+
+    test('A running job on a saved project', async ({app, editor, server}) => {
+      await app.buyCredits(20);
+      await editor.grantConsentInMe();
+      await new PrintsDriver(app).seedProjects({photoName: 'coffee', edits: INSTANT_FILM});
+      await server.queueModelOutcomes('hang');
+      await app.tapButton('Instant Film. Today');
+      await editor.applyAiEdit('Scene', 'Enhance');
+      await server.waitForModelRequests(1);
+      await app.tapButton('Back');
+      await expect(app.getText(/^Developing/)).toBeVisible();
+      await captureScreen(app, 'prints-developing');
     });
 
     test('Select in Prints', async ({app, page}) => {

@@ -1,4 +1,4 @@
-import {captureScreen, OTHER_VIEWPORTS} from '../support/captureScreen';
+import {captureScreen, OTHER_VIEWPORTS, SMALL_VIEWPORT} from '../support/captureScreen';
 import {test} from '../support/fixtures';
 
 test('Re-shoot tab', async ({app}) => {
@@ -12,6 +12,8 @@ test('Re-shoot tab in dark mode and offline', async ({app, page, context}) => {
   await captureScreen(app, 'reshoot-dark');
   await context.setOffline(true);
   await app.tapButton('Free tools');
+  await captureScreen(app, 'source-sheet-free-tools-dark-offline');
+  await page.setViewportSize(SMALL_VIEWPORT);
   await captureScreen(app, 'source-sheet-free-tools-dark-offline');
 });
 

@@ -1,7 +1,7 @@
 import {createFilter} from '../../src/project/colorParams';
 import {createFrame} from '../../src/project/frameParams';
 import type {AppDriver} from '../support/AppDriver';
-import {captureScreen} from '../support/captureScreen';
+import {captureScreen, DEFAULT_VIEWPORT, SMALL_VIEWPORT} from '../support/captureScreen';
 import {expect, test} from '../support/fixtures';
 import {createSamplePhoto, PrintsDriver} from '../support/PrintsDriver';
 
@@ -23,8 +23,8 @@ async function showSavedPresets(app: AppDriver): Promise<void> {
 }
 
 for (const [viewport, colorScheme] of [
-  [{width: 390, height: 844}, 'light'],
-  [{width: 320, height: 568}, 'dark'],
+  [DEFAULT_VIEWPORT, 'light'],
+  [SMALL_VIEWPORT, 'dark'],
 ] as const) {
   test(`My looks at width ${viewport.width}`, async ({app, page}) => {
     await page.setViewportSize(viewport);

@@ -1,7 +1,7 @@
 import {writeFile} from 'node:fs/promises';
 import sharp from 'sharp';
 import type {AppDriver, PhotoFile} from '../support/AppDriver';
-import {captureScreen} from '../support/captureScreen';
+import {captureScreen, DEFAULT_VIEWPORT, SMALL_VIEWPORT} from '../support/captureScreen';
 import {expect, test} from '../support/fixtures';
 import {PrintsDriver} from '../support/PrintsDriver';
 import {tapOnce} from '../support/tapOnce';
@@ -26,10 +26,7 @@ function selectOption(app: AppDriver, name: string): Promise<void> {
   return tapOnce(app.root.getByRole('radio', {name, exact: true}));
 }
 
-for (const viewport of [
-  {width: 390, height: 844},
-  {width: 320, height: 568},
-]) {
+for (const viewport of [DEFAULT_VIEWPORT, SMALL_VIEWPORT]) {
   test(`The Saved sheet's share formats at width ${viewport.width}`, async ({
     app,
     editor,

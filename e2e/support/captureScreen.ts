@@ -3,8 +3,12 @@ import {expect, type Page} from '@playwright/test';
 import type {Rect} from '../../src/project/geometry';
 import type {AppDriver} from './AppDriver';
 
-/** The sizes at which the main screens are captured, besides the default 390 × 844. */
+export const DEFAULT_VIEWPORT = {width: 390, height: 844};
+export const SMALL_VIEWPORT = {width: 320, height: 568};
+
+/** The sizes at which the main screens are captured, besides `DEFAULT_VIEWPORT`. */
 export const OTHER_VIEWPORTS = [
+  SMALL_VIEWPORT,
   {width: 360, height: 640},
   {width: 430, height: 932},
 ];
