@@ -95,7 +95,7 @@ it('repeats only the failed prints on Try again', async () => {
   saveImage.mockRejectedValueOnce(new DeviceError('gallery_permission_denied', 'denied'));
   await pressAndWaitForText(['Save'], 'Open settings');
 
-  await pressAndWaitForText(['Try again'], '1 print saved to your gallery');
+  await pressAndWaitForText(['Retry'], '1 print saved to your gallery');
 
   expect(saveImage).toHaveBeenCalledTimes(3);
 });

@@ -1,5 +1,6 @@
 import type {PropsWithChildren, ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
+import {useIsNarrowScreen} from '../hooks/useIsNarrowScreen';
 import {SPACING} from '../theme/layout';
 import {AppText} from './AppText';
 
@@ -11,7 +12,7 @@ interface PageHeadingProps extends PropsWithChildren {
 export function PageHeading({title, children}: PageHeadingProps): ReactNode {
   return (
     <View style={styles.heading}>
-      <AppText variant="title" role="heading">
+      <AppText variant={useIsNarrowScreen() ? 'heading' : 'title'} role="heading">
         {title}
       </AppText>
       {children && <AppText color="textSecondary">{children}</AppText>}

@@ -37,7 +37,7 @@ const FAILURE_MESSAGES: Partial<Record<string, ErrorMessage>> = {
   },
   download_failed: {
     title: "Your result is ready, but didn't download",
-    detail: 'Retrying costs nothing. After 24 hours your credits come back.',
+    detail: "Retrying costs nothing. If it hasn't arrived after 24 hours, your credits come back.",
   },
   result_storage_full: {
     title: 'Your storage is full',

@@ -1,4 +1,3 @@
-import {getChosenEdit} from '../catalog/aiEdits';
 import type {AiEditSubject} from '../project/aiInput';
 
 export function describeConsentSubject(subject: AiEditSubject | undefined): {
@@ -9,7 +8,7 @@ export function describeConsentSubject(subject: AiEditSubject | undefined): {
   if (!subject) {
     return {title: 'Send photos to AI?', edit: 'Each AI edit', photos: 'the photo you edit'};
   }
-  const edit = `The ${getChosenEdit(subject.edit).name} edit`;
+  const edit = 'This edit';
   const photoCount = subject.projectIds.length;
   return photoCount === 1
     ? {title: 'Send this photo to AI?', edit, photos: 'the photo above'}

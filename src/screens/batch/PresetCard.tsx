@@ -1,17 +1,15 @@
 import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {useSafeAreaFrame} from 'react-native-safe-area-context';
 import {AESTHETIC_COST} from '../../catalog/aesthetics';
 import {AppText} from '../../components/AppText';
 import {Card} from '../../components/Card';
 import {CreditPill} from '../../components/CreditPill';
 import {ThumbnailImage} from '../../components/ThumbnailImage';
 import {useBatchThumbnail} from '../../hooks/useBatchThumbnail';
+import {useIsNarrowScreen} from '../../hooks/useIsNarrowScreen';
 import type {Batch} from '../../project/batch';
 import {getPresetName, listPresetParts} from '../../text/presetText';
 import {SPACING} from '../../theme/layout';
-
-const MIN_WIDTH_FOR_COST = 360;
 
 interface PresetCardProps {
   batch: Batch;
@@ -21,7 +19,7 @@ export function PresetCard({batch}: PresetCardProps): ReactNode {
   const {preset} = batch;
   const thumbnail = useBatchThumbnail(batch);
   // The button below always shows the total cost.
-  const hasRoomForCost = useSafeAreaFrame().width >= MIN_WIDTH_FOR_COST;
+  const hasRoomForCost = !useIsNarrowScreen();
   const title = batch.name ?? getPresetName(preset) ?? 'Your look';
   const editNames = listPresetParts(preset).filter(name => name !== title);
   return (

@@ -2,6 +2,7 @@ import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {AppText, SINGLE_LINE} from '../../components/AppText';
 import {Icon} from '../../components/Icon';
+import {useIsNarrowScreen} from '../../hooks/useIsNarrowScreen';
 import type {BatchItem, BatchItemStatus} from '../../project/batch';
 import {hasUnsavedChanges, type Project} from '../../project/project';
 import type {AiJobPhase} from '../../store/aiJobStore';
@@ -77,9 +78,10 @@ export function getStatusBadge(
 
 /** Lies over the bottom left corner of a tile. */
 export function StatusBadge({label, icon, iconColor}: StatusBadgeProps): ReactNode {
+  const hasRoomForIcon = !useIsNarrowScreen();
   return (
     <View style={styles.badge}>
-      <Icon name={icon} size={13} color={iconColor} />
+      {hasRoomForIcon && <Icon name={icon} size={13} color={iconColor} />}
       <AppText variant="footnote" color="overlayText" {...SINGLE_LINE}>
         {label}
       </AppText>
@@ -97,8 +99,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: 3,
     paddingVertical: SPACING.xs,
-    paddingLeft: 5,
-    paddingRight: 7,
+    paddingHorizontal: 6,
     borderRadius: RADIUS.pill,
     backgroundColor: FIXED_COLORS.overlayFill,
   },

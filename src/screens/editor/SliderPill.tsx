@@ -1,14 +1,11 @@
 import type {PropsWithChildren, ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useDerivedValue} from 'react-native-reanimated';
-import {useSafeAreaFrame} from 'react-native-safe-area-context';
 import {LiveText} from '../../components/LiveText';
+import {useIsNarrowScreen} from '../../hooks/useIsNarrowScreen';
 import {useTheme} from '../../providers/ThemeProvider';
 import {RADIUS, SPACING} from '../../theme/layout';
 import {Slider, type SliderProps} from './Slider';
-
-/** On a narrower screen the track needs the value's space. */
-const MIN_WIDTH_WITH_VALUE = 360;
 
 /** A slider from 0 to 100 and its value, for the options row. `children` name it, on the left. */
 export function SliderPill({
@@ -16,7 +13,8 @@ export function SliderPill({
   ...sliderProps
 }: PropsWithChildren<Omit<SliderProps, 'minValue'>>): ReactNode {
   const {palette} = useTheme();
-  const hasValueText = useSafeAreaFrame().width >= MIN_WIDTH_WITH_VALUE;
+  // On a narrow screen the track needs the value's space.
+  const hasValueText = !useIsNarrowScreen();
   const {liveValue} = sliderProps;
   const liveText = useDerivedValue(() => String(liveValue.get()));
   const colors = {backgroundColor: palette.surface, boxShadow: `inset 0 0 0 1px ${palette.border}`};
@@ -40,6 +38,6 @@ const styles = StyleSheet.create({
     paddingRight: SPACING.sm,
     borderRadius: RADIUS.pill,
   },
-  slider: {flex: 1},
+  slider: {flex: 1, marginLeft: SPACING.xs},
   value: {width: 32},
 });

@@ -1,17 +1,21 @@
 import {useNavigation} from '@react-navigation/native';
 import type {ReactNode} from 'react';
-import {ScrollView, StyleSheet} from 'react-native';
+import {ScrollView, StyleSheet, View} from 'react-native';
 import glowArtwork from '../../assets/artwork/glow.jpg';
 import {Button} from '../../components/Button';
 import {FadeIn} from '../../components/FadeIn';
 import {InstantPhotoStack} from '../../components/InstantPhotoStack';
 import {StateMessage} from '../../components/StateMessage';
+import {useIsShortScreen} from '../../hooks/useIsShortScreen';
 
 export function EmptyState(): ReactNode {
   const navigation = useNavigation();
+  const isShortScreen = useIsShortScreen();
   const artwork = (
     <FadeIn>
-      <InstantPhotoStack frontAsset={glowArtwork} />
+      <View style={isShortScreen && styles.smallArtwork}>
+        <InstantPhotoStack frontAsset={glowArtwork} />
+      </View>
     </FadeIn>
   );
   return (
@@ -33,4 +37,6 @@ export function EmptyState(): ReactNode {
 
 const styles = StyleSheet.create({
   content: {flexGrow: 1},
+  // A transform does not affect layout, so the margin removes the freed height.
+  smallArtwork: {marginVertical: -28, transform: [{scale: 0.7}]},
 });

@@ -123,11 +123,7 @@ export function SelectionBar({projectIds, onSelect}: SelectionBarProps): ReactNo
             {failures.some(({error}) => getErrorMessage(error).needsSettings) && (
               <Button label="Open settings" onPress={() => systemSettings.openAppSettings()} />
             )}
-            <Button
-              label="Try again"
-              variant="secondary"
-              onPress={() => runAction(request.action)}
-            />
+            <Button label="Retry" variant="secondary" onPress={() => runAction(request.action)} />
             <Button label="Done" variant="text" onPress={bulkMutation.reset} />
           </>
         )}

@@ -11,7 +11,6 @@ import {AI_JOB_PHASES, type AiJobRun} from '../../../store/aiJobStore';
 import {AI_JOB_PHASE_NAMES, describeRunPhase} from '../../../text/aiJobText';
 import {formatDuration} from '../../../text/formatting';
 import {RADIUS, SIZE, SPACING} from '../../../theme/layout';
-import {MAX_CONTROL_FONT_SCALE} from '../../../theme/typography';
 import {DockSurface} from '../dock/DockSurface';
 
 interface AiProgressProps {
@@ -22,7 +21,6 @@ interface AiProgressProps {
 /** Replaces the dock while a job runs. */
 export function AiProgress({run, onCancel}: AiProgressProps): ReactNode {
   const {palette} = useTheme();
-  const {name, description} = getChosenEdit(run.edit);
   const elapsedSeconds = useElapsedSeconds(run.startedAt);
   const currentIndex = AI_JOB_PHASES.indexOf(run.phase);
   const title = run.isWaitingForConnection
@@ -34,22 +32,17 @@ export function AiProgress({run, onCancel}: AiProgressProps): ReactNode {
     <DockSurface coversOptionsRow>
       <View style={styles.content}>
         <View>
-          <View style={styles.titleRow}>
-            <AppText
-              variant="heading"
-              role="heading"
-              maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
-              style={styles.fill}
-            >
-              {title}
+          <AppText variant="heading" role="heading" {...SINGLE_LINE}>
+            {title}
+          </AppText>
+          <View style={styles.detailRow}>
+            <AppText color="textSecondary" {...SINGLE_LINE} style={styles.fill}>
+              {getChosenEdit(run.edit).name}
             </AppText>
             <AppText role="timer" color="textSecondary" {...SINGLE_LINE} style={styles.timer}>
               {formatDuration(elapsedSeconds)}
             </AppText>
           </View>
-          <AppText variant="caption" color="textSecondary" {...SINGLE_LINE}>
-            {name} · {description}
-          </AppText>
         </View>
         <View
           accessible
@@ -99,7 +92,7 @@ const styles = StyleSheet.create({
     paddingBottom: SPACING.md,
   },
   buttonSpace: {height: SIZE.button},
-  titleRow: {flexDirection: 'row', alignItems: 'flex-start', gap: SPACING.sm, marginBottom: 2},
+  detailRow: {flexDirection: 'row', gap: SPACING.sm, marginTop: 2},
   timer: {fontVariant: ['tabular-nums']},
   fill: {flex: 1},
   steps: {flexDirection: 'row', gap: 6},

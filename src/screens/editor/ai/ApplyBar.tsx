@@ -7,6 +7,7 @@ import {CostLabel} from '../../../components/CostLabel';
 import {IconButton} from '../../../components/IconButton';
 import {PressableScale} from '../../../components/PressableScale';
 import {useAnnouncement} from '../../../hooks/useAnnouncement';
+import {useIsNarrowScreen} from '../../../hooks/useIsNarrowScreen';
 import type {Project} from '../../../project/project';
 import {findRecoverableJob} from '../../../project/projectJobs';
 import {findMatchingResult, getBaseResult} from '../../../project/projectResults';
@@ -47,7 +48,7 @@ function getBarAction(
     };
   }
   return result === getBaseResult(project)
-    ? {label: 'New take', status: 'Yours, and showing now', cost, run: applyEdit}
+    ? {label: 'New take', status: 'Yours, showing now', cost, run: applyEdit}
     : {label: 'Restore', status: 'Yours, already paid for', cost: 0, run: chooseEdit};
 }
 
@@ -63,6 +64,7 @@ export function ApplyBar({project, edit, aiEdits}: ApplyBarProps): ReactNode {
   const {palette} = useTheme();
   const {name} = getChosenEdit(edit);
   const {label, status, cost, run} = getBarAction(project, edit, aiEdits);
+  const statusVariant = useIsNarrowScreen() ? 'label' : 'footnote';
   const sizeLimit = `up to ${UPLOAD_MAX_EDGE_PX} px`;
   useAnnouncement(`${name}. ${status}`);
 
@@ -72,7 +74,7 @@ export function ApplyBar({project, edit, aiEdits}: ApplyBarProps): ReactNode {
         <AppText variant="buttonSmall" {...SINGLE_LINE}>
           {name}
         </AppText>
-        <AppText variant="footnote" color="textSecondary" {...SINGLE_LINE}>
+        <AppText variant={statusVariant} color="textSecondary" {...SINGLE_LINE}>
           {status}
         </AppText>
       </View>

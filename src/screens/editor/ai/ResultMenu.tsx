@@ -65,7 +65,7 @@ export function ResultMenu({project, result}: ResultMenuProps): ReactNode {
             <ListRow
               icon="lock-closed-outline"
               title="Your saved print uses this result"
-              detail="To delete it, choose another result and save first."
+              detail="To delete it, save another one first."
             />
           ) : (
             <ListRow

@@ -109,7 +109,7 @@ const styles = StyleSheet.create({
     marginTop: 6,
     paddingHorizontal: SPACING.md,
   },
-  tool: {flexGrow: 1, maxWidth: 96, alignItems: 'center', justifyContent: 'center'},
+  tool: {flexGrow: 1, maxWidth: 104, alignItems: 'center', justifyContent: 'center'},
   underline: {position: 'absolute', bottom: 7, width: 18, height: 3, borderRadius: RADIUS.pill},
   dot: {position: 'absolute', top: 8, right: 4, width: 7, height: 7, borderRadius: RADIUS.pill},
   panel: {flex: 1, paddingTop: 6},

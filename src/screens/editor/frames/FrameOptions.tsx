@@ -1,9 +1,9 @@
 import {type ReactNode, useState} from 'react';
 import {ScrollView, StyleSheet} from 'react-native';
-import {useSafeAreaFrame} from 'react-native-safe-area-context';
 import {FRAME_OPTIONS} from '../../../catalog/frames';
 import {AppText, SINGLE_LINE} from '../../../components/AppText';
 import {Chip, IconChip} from '../../../components/Chip';
+import {useIsNarrowScreen} from '../../../hooks/useIsNarrowScreen';
 import {type FrameParams, hasFrameOption, listFrameIds} from '../../../project/frameParams';
 import {getPrintedDay} from '../../../project/printedDate';
 import {useAppContext} from '../../../providers/AppContextProvider';
@@ -15,9 +15,6 @@ import {CaptionButton} from './CaptionButton';
 import {DateOptions} from './DateOptions';
 import {ToolSheet} from './ToolSheet';
 
-/** On a narrower screen, all four options fit only when the date's chip has no text. */
-const MIN_WIDTH_FOR_DATE_TEXT = 360;
-
 interface FrameOptionsProps {
   session: EditSession;
 }
@@ -28,7 +25,8 @@ export function FrameOptions({session}: FrameOptionsProps): ReactNode {
   const {capturedAt} = session.project;
   const {haptics} = useAppContext().services;
   const [openSheet, setOpenSheet] = useState<'date' | 'amount' | null>(null);
-  const hasDateText = useSafeAreaFrame().width >= MIN_WIDTH_FOR_DATE_TEXT;
+  // On a narrow screen, all four options fit only when the date's chip has no text.
+  const hasDateText = !useIsNarrowScreen();
   const printedDay = getPrintedDay(frame.date, capturedAt);
   const dateLabel = `Date, ${printedDay ? formatLongDay(printedDay) : 'none'}`;
   const changeFrame = (params: Partial<FrameParams>): void =>
@@ -41,8 +39,14 @@ export function FrameOptions({session}: FrameOptionsProps): ReactNode {
 
   if (listFrameIds(frame).length === 0) {
     return (
-      <AppText variant="caption" color="textSecondary" {...SINGLE_LINE} style={styles.hint}>
-        Choose one border and any effects
+      <AppText
+        variant="caption"
+        color="textSecondary"
+        align="center"
+        {...SINGLE_LINE}
+        style={styles.hint}
+      >
+        Choose one border and any effects.
       </AppText>
     );
   }
@@ -101,6 +105,6 @@ export function FrameOptions({session}: FrameOptionsProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  hint: {flex: 1, paddingLeft: SPACING.xs},
+  hint: {flex: 1},
   chips: {gap: SPACING.sm},
 });

@@ -35,7 +35,7 @@ export function SavedSummary({
   const {galleryError} = retryMutation.data ?? result;
   const sizeNote = listReductionCauses(project)
     .map(cause => REDUCTION_REASONS[cause])
-    .join(' ');
+    .join('\n');
   const title = galleryError ? 'Saved to Prints' : 'Saved';
   const destination = galleryError ? 'Not in your gallery yet' : 'In your gallery and in Prints';
   useAnnouncement(`${title}. ${destination}`);
