@@ -3,7 +3,7 @@ import {expect, test} from '../support/fixtures';
 import {dragFinger, getPointIn, performTouchGesture} from '../support/touch';
 
 test('Strength and Grain', async ({app, page}) => {
-  await app.openEditor('Portrait');
+  await app.openEditor('Dogs');
   await captureScreen(app, 'editor-filter-none');
   await app.tapButton('Vintage');
   await app.selectTabs('Grain');

@@ -38,7 +38,7 @@ export function formatFailureTitle(
 }
 
 export const REDUCTION_REASONS: Record<ReductionCause, string> = {
-  importLimit: 'Reduced on import to fit 25 MP and 16,384 px',
+  importLimit: 'Reduced on import to fit 25 MP and 16384 px',
   aiResult: 'AI results are about 2048 px on the long side',
   crop: 'Cropped from your original',
   exportLimit: 'Reduced to fit 40 MP with its border',

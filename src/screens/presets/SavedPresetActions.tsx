@@ -34,7 +34,7 @@ export function SavedPresetActions({savedPreset}: SavedPresetActionsProps): Reac
       <Sheet label="Actions" isVisible={visibleSheet === 'menu'} onClose={closeSheet}>
         <PresetHeading title={name} preset={preset} />
         <ListCard>
-          <ListRow icon="pencil" title="Rename" onPress={() => setVisibleSheet('rename')} />
+          <ListRow icon="pencil-outline" title="Rename" onPress={() => setVisibleSheet('rename')} />
           <ListRow
             icon="trash-outline"
             title="Delete"
