@@ -90,7 +90,7 @@ it('names the print that was not saved, with its cause', async () => {
   expect(screen.getByText('The photo file is missing')).toBeOnTheScreen();
 });
 
-it('repeats only the failed prints on Try again', async () => {
+it('repeats only the failed prints on Retry', async () => {
   const {saveImage} = context.services.gallery;
   saveImage.mockRejectedValueOnce(new DeviceError('gallery_permission_denied', 'denied'));
   await pressAndWaitForText(['Save'], 'Open settings');
