@@ -21,10 +21,10 @@ export function DockSurface({coversOptionsRow = false, children}: DockSurfacePro
     <View
       style={[
         styles.surface,
+        !coversOptionsRow && styles.belowOptionsRow,
         {
           height:
             CONTENT_HEIGHT + paddingBottom + (coversOptionsRow ? OPTIONS_ROW_HEIGHT + DOCK_GAP : 0),
-          marginTop: coversOptionsRow ? 0 : DOCK_GAP,
           paddingBottom,
           backgroundColor: palette.sheetSurface,
           boxShadow: `0 -1px 0 ${palette.border}`,
@@ -37,5 +37,6 @@ export function DockSurface({coversOptionsRow = false, children}: DockSurfacePro
 }
 
 const styles = StyleSheet.create({
+  belowOptionsRow: {marginTop: DOCK_GAP},
   surface: {borderTopLeftRadius: RADIUS.banner, borderTopRightRadius: RADIUS.banner},
 });
