@@ -138,7 +138,12 @@ export function StraightenDial({
         onLayout={handleLayout}
         style={styles.dial}
       >
-        <LiveText text={degreesText} variant="captionStrong" color="accent" style={styles.degrees} />
+        <LiveText
+          text={degreesText}
+          variant="captionStrong"
+          color="accent"
+          style={styles.degrees}
+        />
         <View style={styles.scale}>
           <Canvas style={StyleSheet.absoluteFill}>
             <Picture picture={picture} />
