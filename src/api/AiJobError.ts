@@ -11,6 +11,8 @@ export type AiJobErrorCode =
   | 'consent_required'
   // The job belongs to an earlier owner. The server refunds it when its result expires.
   | 'owner_changed'
+  // The server deleted the job with its account, which leaves no ledger for a refund.
+  | 'account_deleted'
   // The result expired unconfirmed, and the owner has reached the limit of such refunds.
   | 'sent_result_expired';
 

@@ -37,20 +37,23 @@ export function findRecoverableJob(project: Project, edit: AiEditChoice): Pendin
   return project.pendingJobs.find(job => isEqual(job.edit, edit) && isAwaitingResult(job));
 }
 
+function clearJobFailure(project: Project, jobId: string): Project {
+  return project.jobFailure?.jobId === jobId ? {...project, jobFailure: null} : project;
+}
+
 /** The result becomes the base only if the history is as it was when the job began. */
 function addResult(project: Project, job: PendingJob, path: string, size: Size): Project {
   const createdAt = new Date().toISOString();
   const result = {...aiRequestSchema.parse(job), path, size, createdAt, isNew: true};
   const extended = {
-    ...project,
+    ...clearJobFailure(project, job.jobId),
     aiResults: [...project.aiResults, result],
     queuedEdit: isEqual(project.queuedEdit, job.edit) ? null : project.queuedEdit,
-    jobFailure: project.jobFailure?.jobId === job.jobId ? null : project.jobFailure,
   };
   return getHistoryRevision(project) === job.revision ? selectResult(extended, result) : extended;
 }
 
-/** Advances the job, and adds the result or the failure that `event` carries. */
+/** Advances the job. A result, a failure or a cancellation replaces the job's earlier failure. */
 export function applyJobEvent(project: Project, jobId: string, event: JobEvent): Project {
   const job = findPendingJob(project, jobId);
   if (!job) {
@@ -63,7 +66,10 @@ export function applyJobEvent(project: Project, jobId: string, event: JobEvent):
   if (event.type === 'resultStored') {
     return addResult(advanced, job, event.path, event.size);
   }
-  return 'cause' in event && event.cause && isAwaitingResult(job)
+  if (event.type === 'succeeded' || !isAwaitingResult(job)) {
+    return advanced;
+  }
+  return event.cause
     ? {...advanced, jobFailure: {jobId, edit: job.edit, ...event.cause}}
-    : advanced;
+    : clearJobFailure(advanced, jobId);
 }

@@ -30,6 +30,10 @@ const FAILURE_MESSAGES: Partial<Record<string, ErrorMessage>> = {
     title: 'Your sign-in changed during that edit',
     detail: 'Your photo is unchanged. The credits come back in about a day.',
   },
+  account_deleted: {
+    title: 'That edit was deleted with your account',
+    detail: "Your photo is unchanged. The credits were deleted too, so they can't be returned.",
+  },
   unknown_job: {title: "That edit didn't reach us", detail: NO_CHARGE_DETAIL},
   connection_lost: {
     title: 'The connection dropped',

@@ -1,5 +1,6 @@
 import {hasApiErrorCode} from '../../api/errors';
 import {updateAccount} from '../../store/sessionStore';
+import {resumePendingJobs} from '../aiJobs/resumeAiJobs';
 import type {AppContext} from '../AppContext';
 import {cancelAllJobs} from '../cancelAllJobs';
 import {settleTasks} from '../logError';
@@ -20,6 +21,8 @@ export async function finishDeletion(
 ): Promise<void> {
   // If the write fails, the account check at the next launch ends the session.
   await settleTasks(context, [clearSession(context), cancelAllJobs(context)]);
+  // A pending download is not cancelled. This attempt ends it with `account_deleted`.
+  await settleTasks(context, [resumePendingJobs(context)]);
   const {savedIds, draftIds} = context.stores.projects.index.getState();
   const projectIds = [...savedIds, ...draftIds];
   const failures = shouldDeleteProjects ? await deleteProjects(context, projectIds) : [];

@@ -5,6 +5,7 @@ import type {JobEvent} from '../../project/pendingJob';
 import {findRun} from '../../store/aiJobStore';
 import type {AppContext} from '../AppContext';
 import {logError} from '../logError';
+import {endMissingJob} from './endMissingJob';
 import type {JobTask} from './jobRecords';
 
 const POLL_INTERVAL_MS = 2_000;
@@ -60,9 +61,7 @@ export async function pollJob(context: AppContext, {jobId, signal}: JobTask): Pr
       aiJobs.getState().updateRun(jobId, {phase: 'processing', isWaitingForConnection: false});
     } catch (error) {
       if (hasApiErrorCode(error, 'not_found')) {
-        // The upload may still be in transit. The cancellation keeps it from being charged.
-        const errorCode = serverDeadlineMs ? 'owner_changed' : 'unknown_job';
-        return {type: 'cancelRequested', cause: {errorCode}};
+        return endMissingJob(context, jobId, serverDeadlineMs ? 'account_deleted' : 'unknown_job');
       }
       if (signal.aborted) {
         break;

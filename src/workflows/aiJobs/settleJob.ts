@@ -8,6 +8,7 @@ import {getImageSize} from '../../renderer/drawPhoto';
 import type {AppContext} from '../AppContext';
 import {runWithImage} from '../images/imageFiles';
 import {logError} from '../logError';
+import {endMissingJob} from './endMissingJob';
 import {dispatchJobEvent, type JobTask} from './jobRecords';
 import {getFinalEvent, pollJob} from './pollJob';
 
@@ -33,7 +34,7 @@ async function downloadResult(context: AppContext, task: JobTask, url: string): 
   } catch (error) {
     logError(context, error);
     if (hasApiErrorCode(error, 'not_found')) {
-      return {type: 'ended', cause: {errorCode: 'owner_changed'}};
+      return endMissingJob(context, jobId, 'account_deleted');
     }
     if (getErrorCode(error) === 'storage_full') {
       throw new AiJobError('result_storage_full', jobId);
