@@ -135,6 +135,28 @@ describe('deleteAccount', () => {
     expect(await listStoredProjectIds()).toEqual([projectId]);
   });
 
+  describe('with an expired token', () => {
+    beforeEach(() => {
+      server.setRoute('GET /account', () => createErrorResponse(404, 'account_not_found'));
+      server.setRoute('DELETE /account', () => createErrorResponse(401, 'invalid_token'));
+    });
+
+    it('reports a sign-out and no deletion', async () => {
+      await deleteAccount(context, {shouldDeleteProjects: false});
+
+      await waitFor(() => expect(getToastTitle(context)).toBe("You've been signed out"));
+    });
+
+    it('keeps the projects', async () => {
+      const projectId = await importTestPhoto(context);
+
+      await deleteAccount(context, {shouldDeleteProjects: true});
+      await waitFor(() => expect(getToastTitle(context)).toBeDefined());
+
+      expect(await listStoredProjectIds()).toEqual([projectId]);
+    });
+  });
+
   it('leaves a job running when the deletion fails', async () => {
     await startHangingJob();
     dropRequests(server, 'DELETE /account');

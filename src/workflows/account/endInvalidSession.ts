@@ -1,9 +1,10 @@
+import {hasApiErrorCode} from '../../api/errors';
 import type {AppContext} from '../AppContext';
 import {stopAiBatch} from '../batch/batchState';
 import {settleTasks} from '../logError';
 import {showToast} from '../toasts';
 import {clearSession} from './clearSession';
-import {finishDeletion} from './deleteAccount';
+import {finishDeletion} from './finishDeletion';
 
 /** Signs out after the server has rejected the token, with a toast that names the cause. Never rejects. */
 export async function endInvalidSession(context: AppContext): Promise<void> {
@@ -20,4 +21,20 @@ export async function endInvalidSession(context: AppContext): Promise<void> {
   });
   // If the write fails, the server rejects the stored token again at the next launch.
   await settleTasks(context, [stopAiBatch(context), clearSession(context)]);
+}
+
+/** Ends the session if its token names no account. Rejects with any other failure of the request. */
+export async function verifySession(context: AppContext): Promise<void> {
+  const {session} = context.stores;
+  const token = session.getState().account?.token;
+  try {
+    await context.api.getAccount();
+  } catch (error) {
+    if (!hasApiErrorCode(error, 'account_not_found')) {
+      throw error;
+    }
+    if (session.getState().account?.token === token) {
+      await endInvalidSession(context);
+    }
+  }
 }

@@ -1,8 +1,7 @@
-import {hasApiErrorCode} from '../../api/errors';
 import type {AppContext} from '../AppContext';
 import {logError} from '../logError';
 import {discardPendingDeletion} from './deleteAccount';
-import {endInvalidSession} from './endInvalidSession';
+import {verifySession} from './endInvalidSession';
 import {completePendingMerge} from './mergeDevice';
 
 /**
@@ -16,16 +15,12 @@ export async function resumeSession(context: AppContext): Promise<void> {
     return;
   }
   try {
-    await context.api.getAccount();
+    await verifySession(context);
     if (session.getState().account === checkedAccount) {
       await discardPendingDeletion(context);
     }
     await completePendingMerge(context);
   } catch (error) {
     logError(context, error);
-    const isCurrentSession = session.getState().account?.token === checkedAccount.token;
-    if (hasApiErrorCode(error, 'account_not_found') && isCurrentSession) {
-      await endInvalidSession(context);
-    }
   }
 }
