@@ -86,12 +86,12 @@ it('reaches the server on storage_full', async () => {
 
 it('keeps the result of a download in progress', async () => {
   const download = blockResponses(fixture.server, DOWNLOAD_ROUTE);
-  fixture.runJob();
+  const outcome = fixture.runJob();
   await download.requestHandled;
 
-  const cancellation = cancelJobs();
+  await cancelJobs();
   download.releaseResponses();
-  await cancellation;
+  await outcome;
 
   expect(await fixture.getBalanceAndBase()).toEqual(CHARGED_RESULT);
 });

@@ -3,8 +3,8 @@ import {resumePendingJobs} from '../../../src/workflows/aiJobs/resumeAiJobs';
 import {exportProject} from '../../../src/workflows/images/renderProject';
 import {deleteProject} from '../../../src/workflows/projects/deleteProject';
 import {saveProject} from '../../../src/workflows/projects/saveProject';
-import {blockResponses, createDeferred, dropRequests, installFakeClock} from '../../support/faults';
-import {CANCEL_ROUTE, DOWNLOAD_ROUTE} from '../../support/routes';
+import {blockResponses, createDeferred, installFakeClock} from '../../support/faults';
+import {DOWNLOAD_ROUTE} from '../../support/routes';
 import {importTestPhoto} from '../../support/testContext';
 import {JobFixture} from '../aiJobs/JobFixture';
 
@@ -85,17 +85,27 @@ it('leaves an undelivered result to be refunded at its expiry', async () => {
   expect(fixture.server.balance).toBe(20);
 });
 
-it('leaves no file of a download in progress', async () => {
-  const download = blockResponses(fixture.server, DOWNLOAD_ROUTE);
-  const outcome = fixture.runJob();
-  await download.requestHandled;
+describe('during a download', () => {
+  beforeEach(async () => {
+    const download = blockResponses(fixture.server, DOWNLOAD_ROUTE);
+    const outcome = fixture.runJob();
+    await download.requestHandled;
 
-  const deletion = deleteProject(fixture.context, fixture.projectId);
-  await jest.advanceTimersByTimeAsync(0);
-  download.releaseResponses();
-  await Promise.all([deletion, outcome]);
+    const deletion = deleteProject(fixture.context, fixture.projectId);
+    await jest.advanceTimersByTimeAsync(0);
+    download.releaseResponses();
+    await Promise.all([deletion, outcome]);
+  });
 
-  expect(listProjectData()).toEqual([]);
+  it('leaves no file', () => {
+    expect(listProjectData()).toEqual([]);
+  });
+
+  it('does not confirm the result, so its expiry refunds it', () => {
+    fixture.jobApi.expireResult(fixture.getLastJobId());
+
+    expect(fixture.server.balance).toBe(20);
+  });
 });
 
 it('leaves no file of a background retry that starts while it waits for a render', async () => {
@@ -103,10 +113,8 @@ it('leaves no file of a background retry that starts while it waits for a render
   await fixture.runJobWithFailedDownload();
   const render = createDeferred();
   context.enqueueImageTask(() => render.promise);
-  const restoreRoute = dropRequests(server, CANCEL_ROUTE);
   const deletion = deleteProject(context, projectId);
   await jest.advanceTimersByTimeAsync(0);
-  restoreRoute();
 
   const download = blockResponses(server, DOWNLOAD_ROUTE);
   const retry = resumePendingJobs(context);

@@ -11,17 +11,19 @@ export async function cancelProjectJobs(context: AppContext, projectId: string):
   const pendingJobs = context.stores.projects.findLoadedProject(projectId)?.pendingJobs ?? [];
   const jobs = pendingJobs.filter(job => job.status !== 'downloading');
   const {runs, updateRun} = context.stores.aiJobs.getState();
-  const projectRuns = runs.filter(run => run.projectId === projectId);
+  const cancelledRuns = runs.filter(
+    run => run.projectId === projectId && run.phase !== 'downloading',
+  );
   const writes = jobs.map(({jobId}) =>
     dispatchJobEvent(context, {projectId, jobId}, {type: 'cancelRequested'}),
   );
-  for (const run of projectRuns.filter(({phase}) => phase !== 'downloading')) {
+  for (const run of cancelledRuns) {
     updateRun(run.jobId, {isForeground: false});
     run.abortController.abort();
   }
   await Promise.all([
     ...writes,
-    ...projectRuns.map(run => run.outcome),
+    ...cancelledRuns.map(run => run.outcome),
     ...jobs.map(job => resumeJob(context, projectId, job)),
   ]);
 }
