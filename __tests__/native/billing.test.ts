@@ -27,6 +27,7 @@ jest.mock('react-native/Libraries/TurboModule/TurboModuleRegistry', () => {
 
 const store = jest.mocked(NativeBilling);
 const removeSubscription = jest.fn();
+const logError = jest.fn();
 const TRANSACTION = {productId: 'credits_60', transactionId: '2000000123', receipt: 'signed'};
 const PURCHASE = {
   store: 'app_store',
@@ -38,7 +39,7 @@ const PURCHASE = {
 let keyValueStorage: MemoryKeyValueStorage;
 
 function createTestBilling(): Billing {
-  return createBilling({keyValueStorage, logger: {logError: jest.fn()}});
+  return createBilling({keyValueStorage, logger: {logError}});
 }
 
 beforeEach(() => {
@@ -129,6 +130,16 @@ describe('buy', () => {
     });
   });
 
+  it('logs a failed query of the unfinished purchases', async () => {
+    const queryError = createNativeError('store_error');
+    store.purchaseProduct.mockRejectedValue(new Error('item already owned'));
+    store.getUnfinishedTransactions.mockRejectedValue(queryError);
+
+    await expect(createTestBilling().buy('credits_60', BUYER_ID)).rejects.toThrow('already owned');
+
+    expect(logError.mock.calls).toEqual([[queryError]]);
+  });
+
   it("does not return another pack's unfinished purchase", async () => {
     store.purchaseProduct.mockRejectedValue(createNativeError('store_error'));
     store.getUnfinishedTransactions.mockResolvedValue([TRANSACTION]);
@@ -163,6 +174,14 @@ describe('listPendingPackIds', () => {
   }
 
   it('lists an App Store approval request after a relaunch', async () => {
+    await requestApproval();
+
+    expect(await createTestBilling().listPendingPackIds()).toEqual(['credits_60']);
+  });
+
+  it('replaces an unreadable list of approval requests', async () => {
+    await keyValueStorage.setItem('approvalRequests', '[{"packId');
+
     await requestApproval();
 
     expect(await createTestBilling().listPendingPackIds()).toEqual(['credits_60']);
@@ -252,6 +271,19 @@ describe('addPurchaseListener', () => {
     await enterForeground();
 
     expect(listener).not.toHaveBeenCalled();
+  });
+
+  it.each([
+    [1, 'store_error'],
+    [0, 'billing_unavailable'],
+  ])('logs %i errors when the foreground query fails with %s', async (expectedCount, code) => {
+    simulateAndroid();
+    createTestBilling().addPurchaseListener(listener);
+    store.getUnfinishedTransactions.mockRejectedValue(createNativeError(code));
+
+    await enterForeground();
+
+    expect(logError).toHaveBeenCalledTimes(expectedCount);
   });
 
   it('removes both subscriptions on unsubscribe', () => {

@@ -1,15 +1,15 @@
 import {act, render} from '@testing-library/react-native';
-import {createRef} from 'react';
+import {createRef, type Ref, useImperativeHandle} from 'react';
 import {makeMutable} from 'react-native-reanimated';
 import type {SkiaCameraProps} from 'react-native-vision-camera-skia';
-import {camera} from '../../src/native/camera/camera';
+import {createCamera} from '../../src/native/camera/camera';
 import type {CameraDevice, ViewfinderHandle} from '../../src/services/Camera';
 import {files, resetFileSystem, setFreeSpace} from './fakeReactNativeFs';
 
 const mockGetPermissionStatus = jest.fn();
 const mockGetDevice = jest.fn();
 const mockCapture = jest.fn();
-const mockRenderSkiaCamera = jest.fn((_props: SkiaCameraProps) => null);
+const mockRenderSkiaCamera = jest.fn(FakeSkiaCamera);
 
 jest.mock('react-native-fs', () => jest.requireActual('./fakeReactNativeFs'));
 jest.mock('react-native-vision-camera', () => ({
@@ -25,6 +25,9 @@ jest.mock('react-native-vision-camera-skia', () => ({
   SkiaCamera: (props: SkiaCameraProps) => mockRenderSkiaCamera(props),
 }));
 
+const focusTo = jest.fn();
+const logError = jest.fn();
+const camera = createCamera({logError});
 const onError = jest.fn();
 const onRunningChange = jest.fn();
 
@@ -32,6 +35,11 @@ const mockPhotoOutput = {
   capturePhotoToFile: mockCapture,
   currentResolution: {width: 4032, height: 3024},
 };
+
+function FakeSkiaCamera({ref}: SkiaCameraProps): null {
+  useImperativeHandle(ref as Ref<unknown>, () => ({focusTo}));
+  return null;
+}
 
 interface RenderedViewfinder {
   handle: ViewfinderHandle;
@@ -123,6 +131,20 @@ it.each([
   await expect(renderViewfinder().handle.capturePhoto({isFlashOn: false})).rejects.toMatchObject({
     code: expectedCode,
   });
+});
+
+it.each([
+  [1, 'Metering Mode `AF` is not supported on this device!'],
+  [0, 'The metering operation has been canceled!'],
+  [0, 'The metering operation has timeouted!'],
+  [0, 'androidx.camera.core.CameraControl$OperationCanceledException'],
+])('logs %i errors for the focus failure "%s"', async (expectedCount, message) => {
+  focusTo.mockRejectedValue(new Error(message));
+  const {handle} = renderViewfinder();
+
+  await act(async () => handle.focusAtPoint({x: 10, y: 20}));
+
+  expect(logError).toHaveBeenCalledTimes(expectedCount);
 });
 
 it('reports a session error', () => {

@@ -11,7 +11,8 @@ beforeEach(() => {
 });
 
 function loadStore(initialDeviceId: string): Promise<PersistedStore<z.infer<typeof schema>>> {
-  return loadPersistedStore(storage, 'state', schema, {deviceId: initialDeviceId, launchCount: 0});
+  const services = {keyValueStorage: storage, logger: {logError: jest.fn()}};
+  return loadPersistedStore(services, 'state', schema, {deviceId: initialDeviceId, launchCount: 0});
 }
 
 it('stores a change together with the other fields', async () => {

@@ -16,8 +16,8 @@ import recordVersion1 from './projectRecordVersion1.json';
 const KEYS = ['project:1', 'draft:2', 'project:4', 'draft:3', 'project:5', 'pendingJobs:2'];
 
 function readIndex(savedOrder?: string): Promise<ProjectIndex> {
-  const storage = new MemoryKeyValueStorage(savedOrder ? [['savedOrder', savedOrder]] : []);
-  return readProjectIndex(storage, KEYS);
+  const keyValueStorage = new MemoryKeyValueStorage(savedOrder ? [['savedOrder', savedOrder]] : []);
+  return readProjectIndex({keyValueStorage, logger: {logError: jest.fn()}}, KEYS);
 }
 
 describe('at launch', () => {

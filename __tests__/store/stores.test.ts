@@ -1,18 +1,38 @@
 import {loadStores} from '../../src/store/stores';
-import {createTestServices} from '../support/testServices';
+import {createTestServices, type TestServices} from '../support/testServices';
 
-it.each(['balance', 'settings', 'batch'])('starts when the stored %s is truncated', async key => {
-  const services = createTestServices();
-  await services.keyValueStorage.setItem(key, '{"aiConsent":true,"cons');
+const TRUNCATED_JSON = '{"field":"val';
+
+let services: TestServices;
+
+beforeEach(() => {
+  services = createTestServices();
+});
+
+it.each([
+  ['balance', 'balanceCache', {balanceByOwnerId: {}}],
+  ['settings', 'settings', {aiConsent: false}],
+  ['batch', 'batches', {batch: null}],
+] as const)('loads the initial state for a truncated %s', async (key, storeName, expected) => {
+  await services.keyValueStorage.setItem(key, TRUNCATED_JSON);
 
   const stores = await loadStores(services, jest.fn());
 
-  expect(stores.settings.getState().aiConsent).toBe(false);
+  expect(stores[storeName].getState()).toMatchObject(expected);
+});
+
+it.each(['settings', 'savedOrder'])('logs the parse error of a truncated %s', async key => {
+  await services.keyValueStorage.setItem(key, TRUNCATED_JSON);
+
+  await loadStores(services, jest.fn());
+
+  expect(services.logger.logError.mock.calls).toMatchObject([
+    [{message: expect.stringContaining(`key ${key} is unreadable: SyntaxError`)}],
+  ]);
 });
 
 it('rejects when the stored session is truncated', async () => {
-  const services = createTestServices();
-  await services.keyValueStorage.setItem('session', '{"deviceId":"0199');
+  await services.keyValueStorage.setItem('session', TRUNCATED_JSON);
 
   await expect(loadStores(services, jest.fn())).rejects.toThrow('JSON');
 });

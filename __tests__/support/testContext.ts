@@ -19,7 +19,7 @@ export function relaunchApp(context: TestContext): Promise<TestContext> {
 
 /** Returns the project ids that a new launch finds in storage. */
 export async function readStoredIndex({services}: TestContext): Promise<ProjectIndex> {
-  return readProjectIndex(services.keyValueStorage, await services.keyValueStorage.getAllKeys());
+  return readProjectIndex(services, await services.keyValueStorage.getAllKeys());
 }
 
 export function getToastTitle({stores}: TestContext): string | undefined {

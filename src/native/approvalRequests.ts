@@ -1,5 +1,5 @@
 import {z} from 'zod/v3';
-import type {KeyValueStorage} from '../services/KeyValueStorage';
+import {readStoredState, type StateServices} from '../store/persistedStore';
 
 const STORAGE_KEY = 'approvalRequests';
 /** Apple discards an unanswered Ask to Buy request after 24 hours, and reports no refusal. */
@@ -10,27 +10,31 @@ const requestsSchema = z.array(z.object({packId: z.string(), requestedAtMs: z.nu
 type ApprovalRequest = z.infer<typeof requestsSchema>[number];
 
 /** Returns the App Store purchases that may still be approved. StoreKit does not list them. */
-export async function listApprovalRequests(storage: KeyValueStorage): Promise<ApprovalRequest[]> {
-  const requests = requestsSchema.parse(JSON.parse((await storage.getItem(STORAGE_KEY)) ?? '[]'));
+export async function listApprovalRequests(services: StateServices): Promise<ApprovalRequest[]> {
+  const {keyValueStorage, logger} = services;
+  const requests =
+    (await readStoredState(keyValueStorage, STORAGE_KEY, requestsSchema, logger)) ?? [];
   return requests.filter(({requestedAtMs}) => Date.now() - requestedAtMs < REQUEST_LIFETIME_MS);
 }
 
 /** Replaces an earlier request for the same pack. */
-export async function addApprovalRequest(storage: KeyValueStorage, packId: string): Promise<void> {
-  const others = (await listApprovalRequests(storage)).filter(request => request.packId !== packId);
-  await storage.setItem(
+export async function addApprovalRequest(services: StateServices, packId: string): Promise<void> {
+  const others = (await listApprovalRequests(services)).filter(
+    request => request.packId !== packId,
+  );
+  await services.keyValueStorage.setItem(
     STORAGE_KEY,
     JSON.stringify([...others, {packId, requestedAtMs: Date.now()}]),
   );
 }
 
 export async function removeApprovalRequests(
-  storage: KeyValueStorage,
+  services: StateServices,
   packIds: string[],
 ): Promise<void> {
-  const requests = await listApprovalRequests(storage);
+  const requests = await listApprovalRequests(services);
   const remaining = requests.filter(({packId}) => !packIds.includes(packId));
   if (remaining.length < requests.length) {
-    await storage.setItem(STORAGE_KEY, JSON.stringify(remaining));
+    await services.keyValueStorage.setItem(STORAGE_KEY, JSON.stringify(remaining));
   }
 }

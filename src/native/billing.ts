@@ -2,7 +2,8 @@ import {AppState, Platform} from 'react-native';
 import {PACKS} from '../catalog/packs';
 import type {Billing, PackOffer, Purchase, PurchaseResult} from '../services/Billing';
 import {DeviceError} from '../services/DeviceError';
-import type {Services} from '../services/Services';
+import type {Logger} from '../services/system';
+import type {StateServices} from '../store/persistedStore';
 import {addApprovalRequest, listApprovalRequests, removeApprovalRequests} from './approvalRequests';
 import {getNativeErrorCode} from './getNativeErrorCode';
 import NativeBilling, {type StoreTransaction} from './specs/NativeBilling';
@@ -30,11 +31,26 @@ async function listPacks(): Promise<PackOffer[]> {
 }
 
 async function listUnfinishedPurchases(): Promise<Purchase[]> {
-  const transactions = await NativeBilling.getUnfinishedTransactions().catch(throwUnavailableError);
-  return transactions.map(toPurchase);
+  return (await NativeBilling.getUnfinishedTransactions()).map(toPurchase);
 }
 
-async function purchasePack(packId: string, buyerId: string): Promise<PurchaseResult> {
+/** Returns an empty list when the query fails. The store keeps each purchase for the next query. */
+async function tryListUnfinishedPurchases(logger: Logger): Promise<Purchase[]> {
+  try {
+    return await listUnfinishedPurchases();
+  } catch (error) {
+    if (getNativeErrorCode(error) !== 'billing_unavailable') {
+      logger.logError(error);
+    }
+    return [];
+  }
+}
+
+async function purchasePack(
+  packId: string,
+  buyerId: string,
+  logger: Logger,
+): Promise<PurchaseResult> {
   try {
     const {status, transaction} = await NativeBilling.purchaseProduct(packId, buyerId);
     if (transaction) {
@@ -46,7 +62,7 @@ async function purchasePack(packId: string, buyerId: string): Promise<PurchaseRe
       throwUnavailableError(error);
     }
     // Play refuses a pack whose last purchase is unfinished, and can fail after it has charged.
-    const unfinishedPurchases = await listUnfinishedPurchases().catch(() => []);
+    const unfinishedPurchases = await tryListUnfinishedPurchases(logger);
     const purchase = unfinishedPurchases.find(unfinished => unfinished.packId === packId);
     if (!purchase) {
       throw new DeviceError('purchase_failed', `cannot buy packId ${packId}: ${error}`);
@@ -55,10 +71,8 @@ async function purchasePack(packId: string, buyerId: string): Promise<PurchaseRe
   }
 }
 
-export function createBilling({
-  keyValueStorage,
-  logger,
-}: Pick<Services, 'keyValueStorage' | 'logger'>): Billing {
+export function createBilling(services: StateServices): Billing {
+  const {logger} = services;
   const boughtTransactionIds = new Set<string>();
   const isOutsideBuy = ({transactionId}: Purchase): boolean =>
     !boughtTransactionIds.has(transactionId);
@@ -67,26 +81,26 @@ export function createBilling({
     listPacks,
 
     async buy(packId, buyerId) {
-      const result = await purchasePack(packId, buyerId);
+      const result = await purchasePack(packId, buyerId, logger);
       if (result.status === 'purchased') {
         boughtTransactionIds.add(result.purchase.transactionId);
       }
       if (result.status === 'pending' && Platform.OS === 'ios') {
-        await addApprovalRequest(keyValueStorage, packId).catch(logger.logError);
+        await addApprovalRequest(services, packId).catch(logger.logError);
       }
       return result;
     },
 
     async restore() {
-      const purchases = await listUnfinishedPurchases();
+      const purchases = await listUnfinishedPurchases().catch(throwUnavailableError);
       const approvedPackIds = purchases.filter(isOutsideBuy).map(({packId}) => packId);
-      await removeApprovalRequests(keyValueStorage, approvedPackIds).catch(logger.logError);
+      await removeApprovalRequests(services, approvedPackIds).catch(logger.logError);
       return purchases;
     },
 
     async listPendingPackIds() {
       const storePackIds = await NativeBilling.getPendingProductIds().catch(throwUnavailableError);
-      const requests = await listApprovalRequests(keyValueStorage);
+      const requests = await listApprovalRequests(services);
       return [...storePackIds, ...requests.map(({packId}) => packId)];
     },
 
@@ -99,8 +113,7 @@ export function createBilling({
         // Play may send no update for a pending purchase that completes in the background.
         AppState.addEventListener('change', async appState => {
           if (Platform.OS === 'android' && appState === 'active') {
-            // A failed query reports nothing: the store keeps each purchase for the next query.
-            const purchases = await listUnfinishedPurchases().catch(() => []);
+            const purchases = await tryListUnfinishedPurchases(logger);
             purchases.filter(isOutsideBuy).forEach(purchase => listener(purchase));
           }
         }),

@@ -2,7 +2,7 @@ import {Linking} from 'react-native';
 import {SafeAreaProvider} from 'react-native-safe-area-context';
 import type {Services} from '../services/Services';
 import {createBilling} from './billing';
-import {camera} from './camera/camera';
+import {createCamera} from './camera/camera';
 import {createAdBanner} from './createAdBanner';
 import {DatePicker} from './DatePicker';
 import {fileStorage} from './fileStorage';
@@ -27,7 +27,7 @@ export function createNativeServices(): Services {
     appVersion,
     sendRequest: request => fetch(request),
     billing: createBilling({keyValueStorage, logger}),
-    camera,
+    camera: createCamera(logger),
     fileStorage,
     gallery,
     haptics,

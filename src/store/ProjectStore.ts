@@ -31,7 +31,7 @@ export type ProjectEntry =
   | {status: 'unreadable'; project?: undefined; error: unknown}
   | {status: 'ready'; project: Project};
 
-type ProjectServices = Pick<Services, 'keyValueStorage' | 'fileStorage'>;
+type ProjectServices = Pick<Services, 'keyValueStorage' | 'fileStorage' | 'logger'>;
 type ErrorListener = (error: unknown) => void;
 type ProjectUpdate = (project: Project) => Project;
 
@@ -57,7 +57,7 @@ export class ProjectStore {
   /** Reads the index, and deletes the files that an interrupted import or deletion left. */
   static async load(services: ProjectServices, logError: ErrorListener): Promise<ProjectStore> {
     const keys = await services.keyValueStorage.getAllKeys();
-    const index = await readProjectIndex(services.keyValueStorage, keys);
+    const index = await readProjectIndex(services, keys);
     await deleteOrphanedFiles(services, keys).catch(logError);
     return new ProjectStore(services, index, logError);
   }
@@ -101,7 +101,7 @@ export class ProjectStore {
     try {
       const project = await writeFiles();
       await this.enqueueWrite(() => this.writeProject(project));
-      this.getEntry(id).setState({status: 'ready', project});
+      this.getEntry(id).setState({status: 'ready', project}, true);
       await removeCleanupMarker(this.services, id).catch(this.logError);
       return project;
     } catch (error) {

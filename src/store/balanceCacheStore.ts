@@ -1,6 +1,5 @@
 import {z} from 'zod/v3';
-import type {KeyValueStorage} from '../services/KeyValueStorage';
-import {loadPersistedStore, type PersistedStore} from './persistedStore';
+import {loadPersistedStore, type PersistedStore, type StateServices} from './persistedStore';
 
 const balanceCacheSchema = z.object({balanceByOwnerId: z.record(z.string(), z.number().int())});
 
@@ -12,7 +11,7 @@ const singleBalanceSchema = z
 /** The latest balances that the server reported for the device and for the signed-in account. */
 export type BalanceCacheStore = PersistedStore<z.infer<typeof balanceCacheSchema>>;
 
-export function loadBalanceCacheStore(storage: KeyValueStorage): Promise<BalanceCacheStore> {
+export function loadBalanceCacheStore(services: StateServices): Promise<BalanceCacheStore> {
   const schema = z.union([balanceCacheSchema, singleBalanceSchema]);
-  return loadPersistedStore(storage, 'balance', schema, {balanceByOwnerId: {}});
+  return loadPersistedStore(services, 'balance', schema, {balanceByOwnerId: {}});
 }

@@ -1,7 +1,6 @@
 import {z} from 'zod/v3';
 import {editPresetSchema} from '../project/editPreset';
-import type {KeyValueStorage} from '../services/KeyValueStorage';
-import {loadPersistedStore, type PersistedStore} from './persistedStore';
+import {loadPersistedStore, type PersistedStore, type StateServices} from './persistedStore';
 
 const pendingCaptureSchema = z.object({
   projectId: z.string(),
@@ -18,6 +17,6 @@ const stateSchema = z.object({captures: z.array(pendingCaptureSchema)});
 
 export type PendingCaptureStore = PersistedStore<z.infer<typeof stateSchema>>;
 
-export function loadPendingCaptureStore(storage: KeyValueStorage): Promise<PendingCaptureStore> {
-  return loadPersistedStore(storage, 'pendingCaptures', stateSchema, {captures: []});
+export function loadPendingCaptureStore(services: StateServices): Promise<PendingCaptureStore> {
+  return loadPersistedStore(services, 'pendingCaptures', stateSchema, {captures: []});
 }

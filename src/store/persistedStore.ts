@@ -1,6 +1,10 @@
 import type {ZodType, ZodTypeDef} from 'zod/v3';
 import {createStore, type StoreApi} from 'zustand';
 import type {KeyValueStorage} from '../services/KeyValueStorage';
+import type {Services} from '../services/Services';
+import type {Logger} from '../services/system';
+
+export type StateServices = Pick<Services, 'keyValueStorage' | 'logger'>;
 
 /** Its input is any stored value, so it can also migrate an earlier one. */
 type StoredSchema<State> = ZodType<State, ZodTypeDef, unknown>;
@@ -12,14 +16,6 @@ export interface PersistedStore<State> extends Omit<StoreApi<State>, 'setState'>
   resetState(): Promise<void>;
 }
 
-export function parseStoredState<State>(json: string, schema: StoredSchema<State>): State | null {
-  try {
-    return schema.parse(JSON.parse(json));
-  } catch {
-    return null;
-  }
-}
-
 /**
  * Returns null when the value under `key` is missing or unreadable. A failed read rejects. Zustand's
  * `persist` would continue with the initial state instead, and its next write would replace the
@@ -29,20 +25,26 @@ export async function readStoredState<State>(
   storage: KeyValueStorage,
   key: string,
   schema: StoredSchema<State>,
+  logger?: Logger,
 ): Promise<State | null> {
   const json = await storage.getItem(key);
-  return json === null ? null : parseStoredState(json, schema);
+  try {
+    return json === null ? null : schema.parse(JSON.parse(json));
+  } catch (error) {
+    logger?.logError(new Error(`the value of key ${key} is unreadable: ${error}`));
+    return null;
+  }
 }
 
 /** Loads the state under `key`, or `initialState` when the value is missing or unreadable. */
 export async function loadPersistedStore<State extends object>(
-  storage: KeyValueStorage,
+  {keyValueStorage, logger}: StateServices,
   key: string,
   schema: StoredSchema<State>,
   initialState: State,
 ): Promise<PersistedStore<State>> {
-  const state = await readStoredState(storage, key, schema);
-  return createPersistedStore(storage, key, state ?? initialState, initialState);
+  const state = await readStoredState(keyValueStorage, key, schema, logger);
+  return createPersistedStore(keyValueStorage, key, state ?? initialState, initialState);
 }
 
 export function createPersistedStore<State extends object>(

@@ -1,7 +1,7 @@
 import {z} from 'zod/v3';
 import type {Project} from '../project/project';
 import type {KeyValueStorage} from '../services/KeyValueStorage';
-import {parseStoredState} from './persistedStore';
+import {readStoredState, type StateServices} from './persistedStore';
 import {KEY_PREFIXES, listIds} from './projectRecords';
 
 /** Launch builds it from the storage keys and two id lists, and reads no record. */
@@ -17,8 +17,8 @@ const ORDER_KEYS = {savedIds: 'savedOrder', draftIds: 'draftOrder'};
 const orderSchema = z.array(z.string());
 
 /** Returns an empty list for a value that is missing or unreadable. */
-async function readOrder(storage: KeyValueStorage, key: string): Promise<string[]> {
-  return parseStoredState((await storage.getItem(key)) ?? '[]', orderSchema) ?? [];
+async function readOrder({keyValueStorage, logger}: StateServices, key: string): Promise<string[]> {
+  return (await readStoredState(keyValueStorage, key, orderSchema, logger)) ?? [];
 }
 
 /**
@@ -31,14 +31,14 @@ function sortIds(ids: string[], order: string[]): string[] {
   return orderedIds.concat(Array.from(unorderedIds).sort().reverse());
 }
 
-/** `keys` is the result of `storage.getAllKeys`. */
+/** `keys` is the result of `keyValueStorage.getAllKeys`. */
 export async function readProjectIndex(
-  storage: KeyValueStorage,
+  services: StateServices,
   keys: string[],
 ): Promise<ProjectIndex> {
   const [savedOrder, draftOrder] = await Promise.all([
-    readOrder(storage, ORDER_KEYS.savedIds),
-    readOrder(storage, ORDER_KEYS.draftIds),
+    readOrder(services, ORDER_KEYS.savedIds),
+    readOrder(services, ORDER_KEYS.draftIds),
   ]);
   const savedIds = listIds(keys, KEY_PREFIXES.saved);
   const savedIdSet = new Set(savedIds);

@@ -1,8 +1,8 @@
 import {z} from 'zod/v3';
 import {sizeSchema} from '../project/cropParams';
 import {editPresetSchema} from '../project/editPreset';
-import type {KeyValueStorage} from '../services/KeyValueStorage';
-import {loadPersistedStore, type PersistedStore} from './persistedStore';
+import type {Logger} from '../services/system';
+import {loadPersistedStore, type PersistedStore, type StateServices} from './persistedStore';
 
 const savedPresetSchema = z.object({
   id: z.string(),
@@ -20,14 +20,23 @@ interface SavedPresetState {
 }
 
 /** An unreadable element is skipped, so that the others still load. */
-const storedStateSchema = z.object({
-  savedPresets: z
-    .array(savedPresetSchema.nullable().catch(null))
-    .transform(savedPresets => savedPresets.filter(savedPreset => savedPreset !== null)),
-});
+function parseSavedPresets(elements: unknown[], logger: Logger): SavedPreset[] {
+  return elements.flatMap(element => {
+    const {data, error} = savedPresetSchema.safeParse(element);
+    if (error) {
+      logger.logError(error);
+    }
+    return data ?? [];
+  });
+}
 
 export type SavedPresetStore = PersistedStore<SavedPresetState>;
 
-export function loadSavedPresetStore(storage: KeyValueStorage): Promise<SavedPresetStore> {
-  return loadPersistedStore(storage, 'savedPresets', storedStateSchema, {savedPresets: []});
+export function loadSavedPresetStore(services: StateServices): Promise<SavedPresetStore> {
+  const schema = z.object({
+    savedPresets: z
+      .array(z.unknown())
+      .transform(elements => parseSavedPresets(elements, services.logger)),
+  });
+  return loadPersistedStore(services, 'savedPresets', schema, {savedPresets: []});
 }

@@ -1,6 +1,5 @@
 import {z} from 'zod/v3';
-import type {KeyValueStorage} from '../services/KeyValueStorage';
-import {loadPersistedStore, type PersistedStore} from './persistedStore';
+import {loadPersistedStore, type PersistedStore, type StateServices} from './persistedStore';
 
 const settingsSchema = z.object({
   aiConsent: z.boolean(),
@@ -9,8 +8,8 @@ const settingsSchema = z.object({
 
 export type SettingsStore = PersistedStore<z.infer<typeof settingsSchema>>;
 
-export function loadSettingsStore(storage: KeyValueStorage): Promise<SettingsStore> {
-  return loadPersistedStore(storage, 'settings', settingsSchema, {
+export function loadSettingsStore(services: StateServices): Promise<SettingsStore> {
+  return loadPersistedStore(services, 'settings', settingsSchema, {
     aiConsent: false,
     consentAt: null,
   });

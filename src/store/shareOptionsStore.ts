@@ -1,9 +1,8 @@
 import {FULL_SIZE_OPTIONS, type ShareOptions, shareOptionsSchema} from '../project/shareFormat';
-import type {KeyValueStorage} from '../services/KeyValueStorage';
-import {loadPersistedStore, type PersistedStore} from './persistedStore';
+import {loadPersistedStore, type PersistedStore, type StateServices} from './persistedStore';
 
 export type ShareOptionsStore = PersistedStore<ShareOptions>;
 
-export function loadShareOptionsStore(storage: KeyValueStorage): Promise<ShareOptionsStore> {
-  return loadPersistedStore(storage, 'shareOptions', shareOptionsSchema, FULL_SIZE_OPTIONS);
+export function loadShareOptionsStore(services: StateServices): Promise<ShareOptionsStore> {
+  return loadPersistedStore(services, 'shareOptions', shareOptionsSchema, FULL_SIZE_OPTIONS);
 }

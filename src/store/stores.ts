@@ -40,14 +40,14 @@ export async function loadStores(
     settings,
     shareOptions,
   ] = await Promise.all([
-    loadBalanceCacheStore(storage),
+    loadBalanceCacheStore(services),
     loadBatchStore(storage),
-    loadPendingCaptureStore(storage),
+    loadPendingCaptureStore(services),
     ProjectStore.load(services, logError),
-    loadSavedPresetStore(storage),
+    loadSavedPresetStore(services),
     loadSessionStore(storage),
-    loadSettingsStore(storage),
-    loadShareOptionsStore(storage),
+    loadSettingsStore(services),
+    loadShareOptionsStore(services),
   ]);
   return {
     aiJobs: createAiJobStore(),

@@ -1,11 +1,17 @@
 import {randomBytes} from 'node:crypto';
 import {load as loadTags} from 'exifreader';
 import sharp, {type Sharp} from 'sharp';
-import {insertCaptureDate} from '../../../src/workflows/images/captureDate';
+import {EMPTY_CHOICE} from '../../../src/project/cameraChoices';
+import {insertCaptureDate, readCaptureDate} from '../../../src/workflows/images/captureDate';
 import {exportProject} from '../../../src/workflows/images/renderProject';
-import {importPhoto} from '../../../src/workflows/projects/importPhoto';
+import {storeCapture} from '../../../src/workflows/projects/storeCapture';
 import {createSolidImage, createSourcePhoto} from '../../support/photoFiles';
 import {createTestContext, importTestPhoto, type TestContext} from '../../support/testContext';
+
+jest.mock('exifreader', () => {
+  const library = jest.requireActual('exifreader');
+  return {...library, load: jest.fn(library.load)};
+});
 
 const IMPORT_TIME = '2027-01-10T09:15:00';
 
@@ -78,16 +84,40 @@ describe('capturedAt', () => {
     expect(await importCaptureDate(await createDatedImage().gif().toBuffer())).toBe(IMPORT_TIME);
   });
 
-  it("is the shutter's time for a camera shot that waits in the queue", async () => {
+  it("is the shutter's time for a capture that waits in the queue", async () => {
     const photo = await createSourcePhoto(
       context.services,
       await createDatedImage().jpeg().toBuffer(),
     );
 
-    const importing = importPhoto(context, photo, 'camera');
+    const capture = storeCapture(context, photo, EMPTY_CHOICE);
     jest.setSystemTime(new Date('2027-01-10T09:16:00'));
 
-    expect((await importing).capturedAt).toBe(IMPORT_TIME);
+    const project = await context.stores.projects.getProject(await capture);
+    expect(project.capturedAt).toBe(IMPORT_TIME);
+  });
+});
+
+describe('readCaptureDate', () => {
+  it('logs nothing for a format that the parser does not support', async () => {
+    await readCaptureDate(context, await createSourcePhoto(context.services, Buffer.from('BM')));
+
+    expect(context.services.logger.logError).not.toHaveBeenCalled();
+  });
+
+  it('logs any other error of the parser', async () => {
+    const photo = await createSourcePhoto(
+      context.services,
+      await createDatedImage().jpeg().toBuffer(),
+    );
+    const error = new RangeError('Offset is outside the bounds of the DataView');
+    jest.mocked(loadTags).mockImplementationOnce(() => {
+      throw error;
+    });
+
+    await readCaptureDate(context, photo);
+
+    expect(context.services.logger.logError).toHaveBeenCalledWith(error);
   });
 });
 

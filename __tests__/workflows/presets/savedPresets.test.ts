@@ -186,13 +186,24 @@ describe('with two presets', () => {
     await savePreset(context, sourceId, 'Porto');
   });
 
-  it('loads one when the other is unreadable', async () => {
-    const savedPresets = [{...listPresets()[0], preset: {filter: 7}}, listPresets()[1]];
-    await context.services.keyValueStorage.setItem('savedPresets', JSON.stringify({savedPresets}));
+  describe('of which one is unreadable', () => {
+    beforeEach(async () => {
+      const savedPresets = [{...listPresets()[0], preset: {filter: 7}}, listPresets()[1]];
+      await context.services.keyValueStorage.setItem(
+        'savedPresets',
+        JSON.stringify({savedPresets}),
+      );
 
-    context = await relaunchApp(context);
+      context = await relaunchApp(context);
+    });
 
-    expect(listNames()).toEqual(['Lisbon']);
+    it('loads the other', () => {
+      expect(listNames()).toEqual(['Lisbon']);
+    });
+
+    it('logs the parse error', () => {
+      expect(context.services.logger.logError.mock.calls).toMatchObject([[{name: 'ZodError'}]]);
+    });
   });
 
   it('renames one to another case of its own name', async () => {

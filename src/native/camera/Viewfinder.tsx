@@ -18,6 +18,7 @@ import {
 import type {ViewfinderProps} from '../../services/Camera';
 import {DeviceError} from '../../services/DeviceError';
 import type {SourcePhoto} from '../../services/imaging';
+import type {Logger} from '../../services/system';
 import {throwWriteError, toFileUri} from '../files';
 import {renderFrame} from './renderFrame';
 
@@ -31,9 +32,14 @@ async function capturePhoto(output: CameraPhotoOutput, isFlashOn: boolean): Prom
   }
 }
 
-/** CameraX cancels a zoom request that precedes the camera's start. The session is unaffected. */
-function isCancelledRequest(error: Error): boolean {
-  return error.message.includes('OperationCanceledException');
+/**
+ * True for a focus request that a later one cancelled or that timed out, and for a zoom request
+ * that preceded the camera's start. The session is unaffected. The library's errors have no code.
+ */
+function isAbortedRequest(error: Error): boolean {
+  return /OperationCanceledException|metering operation has (been canceled|timeouted)/.test(
+    error.message,
+  );
 }
 
 /** Frames have the photo's aspect ratio through the Skia package's patch in `patches/`. */
@@ -45,7 +51,8 @@ export function Viewfinder({
   drawFrame,
   onRunningChange,
   onError,
-}: ViewfinderProps): ReactNode {
+  logger,
+}: ViewfinderProps & {logger: Logger}): ReactNode {
   const skiaCameraRef = useRef<SkiaCameraRef>(null);
   const photoOutput = usePhotoOutput({containerFormat: 'jpeg', quality: 1});
   const outputs = useMemo(() => [photoOutput], [photoOutput]);
@@ -58,8 +65,11 @@ export function Viewfinder({
   useImperativeHandle(ref, () => ({
     capturePhoto: ({isFlashOn}) => capturePhoto(photoOutput, isFlashOn),
     focusAtPoint(point) {
-      // This rejects when a later tap replaces it or the lens finds no focus. Autofocus continues.
-      skiaCameraRef.current?.focusTo(point).catch(() => {});
+      skiaCameraRef.current?.focusTo(point).catch((error: Error) => {
+        if (!isAbortedRequest(error)) {
+          logger.logError(error);
+        }
+      });
     },
   }));
 
@@ -80,7 +90,7 @@ export function Viewfinder({
       onInterruptionStarted: () => setIsStarted(false),
       onInterruptionEnded: () => setIsStarted(isActive),
       onError(error: Error) {
-        if (!isCancelledRequest(error)) {
+        if (!isAbortedRequest(error)) {
           onError(error);
         }
       },

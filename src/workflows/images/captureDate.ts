@@ -1,8 +1,9 @@
-import {load as loadTags} from 'exifreader';
+import {errors as exifErrors, load as loadTags} from 'exifreader';
 import piexif from 'piexifjs';
 import {wallClockTimeSchema} from '../../project/wallClockTime';
 import type {SourcePhoto} from '../../services/imaging';
 import type {AppContext} from '../AppContext';
+import {logError} from '../logError';
 
 /** Holds the EXIF data of a JPEG, and of most files in the other formats. */
 const HEADER_BYTE_COUNT = 256 * 1024;
@@ -20,7 +21,7 @@ interface HeaderTags {
   requiredByteCount: number;
 }
 
-function parseHeader(header: Uint8Array): HeaderTags {
+function parseHeader(context: AppContext, header: Uint8Array): HeaderTags {
   try {
     const {exif, metadataRange} = loadTags(header.slice().buffer, {
       expanded: true,
@@ -31,21 +32,25 @@ function parseHeader(header: Uint8Array): HeaderTags {
     // A TIFF or DNG has no `metadataRange`.
     const requiredByteCount = exifBlock?.end ?? metadataRange?.end ?? Infinity;
     return {exifDate: exif?.DateTimeOriginal?.description, requiredByteCount};
-  } catch {
-    // The library throws for a format without EXIF data, such as BMP, and for a file that is no image.
+  } catch (error) {
+    // A format without EXIF data, such as BMP, is unsupported.
+    if (!(error instanceof exifErrors.UnsupportedFormatError)) {
+      logError(context, error);
+    }
     return {exifDate: undefined, requiredByteCount: 0};
   }
 }
 
 /** Returns the photo's `DateTimeOriginal` as a wall-clock time, or null if missing or invalid. */
 export async function readCaptureDate(
-  {services: {fileStorage}}: AppContext,
+  context: AppContext,
   {uri, byteCount}: SourcePhoto,
 ): Promise<string | null> {
-  let tags = parseHeader(await fileStorage.readFileHeader(uri, HEADER_BYTE_COUNT));
+  const {fileStorage} = context.services;
+  let tags = parseHeader(context, await fileStorage.readFileHeader(uri, HEADER_BYTE_COUNT));
   const readByteCount = Math.min(tags.requiredByteCount, byteCount);
   if (!tags.exifDate && readByteCount > HEADER_BYTE_COUNT && readByteCount <= MAX_READ_BYTE_COUNT) {
-    tags = parseHeader(await fileStorage.readFileHeader(uri, readByteCount));
+    tags = parseHeader(context, await fileStorage.readFileHeader(uri, readByteCount));
   }
   const [, year, month, day, time] = EXIF_DATE_PATTERN.exec(tags.exifDate ?? '') ?? [];
   return wallClockTimeSchema.safeParse(`${year}-${month}-${day}T${time}`).data ?? null;

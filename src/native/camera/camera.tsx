@@ -4,6 +4,7 @@ import {
   VisionCamera,
 } from 'react-native-vision-camera';
 import type {Camera, CameraDevice, CameraPermission} from '../../services/Camera';
+import type {Logger} from '../../services/system';
 import {Viewfinder} from './Viewfinder';
 
 const PERMISSION_BY_STATUS: Record<PermissionStatus, CameraPermission> = {
@@ -22,14 +23,16 @@ async function findDevice(position: CameraDevice['position']): Promise<CameraDev
   return {position, hasFlash, canFocus: supportsFocusMetering, maxZoom: Math.max(maxZoom, 1)};
 }
 
-export const camera: Camera = {
-  getPermission: () => PERMISSION_BY_STATUS[VisionCamera.cameraPermissionStatus],
-  async requestPermission() {
-    await VisionCamera.requestCameraPermission();
-  },
-  async listDevices() {
-    const devices = await Promise.all([findDevice('back'), findDevice('front')]);
-    return devices.filter(device => device !== null);
-  },
-  Viewfinder,
-};
+export function createCamera(logger: Logger): Camera {
+  return {
+    getPermission: () => PERMISSION_BY_STATUS[VisionCamera.cameraPermissionStatus],
+    async requestPermission() {
+      await VisionCamera.requestCameraPermission();
+    },
+    async listDevices() {
+      const devices = await Promise.all([findDevice('back'), findDevice('front')]);
+      return devices.filter(device => device !== null);
+    },
+    Viewfinder: props => <Viewfinder {...props} logger={logger} />,
+  };
+}
