@@ -67,6 +67,8 @@ export class MemoryFileStorage implements FileStorage {
 
   async deleteTemporaryFile(temporaryUri: string): Promise<void> {
     this.temporaryFileByUri.delete(temporaryUri);
+    // The phone's adapter deletes the file at any URI.
+    this.fileByPath.delete(temporaryUri.replace(this.documentsUri, ''));
   }
 
   async createUploadPart(path: string): Promise<UploadPart> {

@@ -15,8 +15,15 @@ export type PendingCapture = z.infer<typeof pendingCaptureSchema>;
 
 const stateSchema = z.object({captures: z.array(pendingCaptureSchema)});
 
-export type PendingCaptureStore = PersistedStore<z.infer<typeof stateSchema>>;
+export interface PendingCaptureStore extends PersistedStore<z.infer<typeof stateSchema>> {
+  /** Returns the captures of the previous process on the first call, and none on later calls. */
+  takeInterruptedCaptures(): PendingCapture[];
+}
 
-export function loadPendingCaptureStore(services: StateServices): Promise<PendingCaptureStore> {
-  return loadPersistedStore(services, 'pendingCaptures', stateSchema, {captures: []});
+export async function loadPendingCaptureStore(
+  services: StateServices,
+): Promise<PendingCaptureStore> {
+  const store = await loadPersistedStore(services, 'pendingCaptures', stateSchema, {captures: []});
+  const interruptedCaptures = [...store.getState().captures];
+  return {...store, takeInterruptedCaptures: () => interruptedCaptures.splice(0)};
 }

@@ -8,7 +8,7 @@ import {getWorkingEdits, type Project} from '../../../src/project/project';
 import {drawCameraFrame} from '../../../src/renderer/drawCameraFrame';
 import {exportProject} from '../../../src/workflows/images/renderProject';
 import {resumeCaptures, storeCapture} from '../../../src/workflows/projects/storeCapture';
-import {createDeferred} from '../../support/faults';
+import {createDeferred, setStorageFull} from '../../support/faults';
 import {createQuadrantJpeg, createSourcePhoto} from '../../support/photoFiles';
 import {
   computeMeanDifference,
@@ -43,12 +43,17 @@ async function listDraftsAfterRelaunch(): Promise<Project[]> {
   return Promise.all(draftIds.map(id => relaunched.stores.projects.getProject(id)));
 }
 
-/** Starts a capture that never returns from `step`, as in a process that is killed there. */
-async function interruptCapture(step: jest.SpyInstance): Promise<void> {
+/** The next call of `step` never returns, as in a killed process. Resolves at that call. */
+function interruptAt(step: jest.SpyInstance): Promise<void> {
   const {promise, resolve} = createDeferred();
   step.mockImplementationOnce(() => new Promise(() => resolve()));
+  return promise;
+}
+
+function interruptCapture(step: jest.SpyInstance): Promise<void> {
+  const interruption = interruptAt(step);
   captureScene();
-  await promise;
+  return interruption;
 }
 
 beforeEach(async () => {
@@ -108,4 +113,47 @@ it('applies the preset once after a kill between the import and the ops', async 
   await interruptCapture(jest.spyOn(context.stores.projects, 'updateProject'));
 
   expect(await listDraftsAfterRelaunch()).toMatchObject([{ops: [{kind: 'filter'}]}]);
+});
+
+it('imports a capture once when a remount of the app resumes captures during its import', async () => {
+  const photo = await createSourcePhoto(context.services, await createQuadrantJpeg());
+  const addProject = jest.spyOn(context.stores.projects, 'addProject');
+
+  await Promise.all([storeCapture(context, photo, NOIR_CHOICE), resumeCaptures(context)]);
+
+  expect(addProject).toHaveBeenCalledTimes(1);
+});
+
+describe('a capture whose import resumes at launch', () => {
+  beforeEach(async () => {
+    await interruptCapture(jest.spyOn(context.services.imageResizer, 'resizeImage'));
+    context = await relaunchApp(context);
+  });
+
+  it('is imported by the next launch after storage_full', async () => {
+    setStorageFull(context.services, true);
+
+    await resumeCaptures(context);
+
+    expect(await listDraftsAfterRelaunch()).toMatchObject([{ops: [{kind: 'filter'}]}]);
+  });
+
+  it('has its preset after a second kill between the import and the ops', async () => {
+    const interruption = interruptAt(jest.spyOn(context.stores.projects, 'updateProject'));
+
+    resumeCaptures(context);
+    await interruption;
+
+    expect(await listDraftsAfterRelaunch()).toMatchObject([{ops: [{kind: 'filter'}]}]);
+  });
+
+  it('is deleted when its file is not an image', async () => {
+    const {fileStorage} = context.services;
+    const [capturePath] = fileStorage.fileByPath.keys();
+    await fileStorage.writeFile(capturePath!, '');
+
+    await resumeCaptures(context);
+
+    expect(fileStorage.fileByPath.size).toBe(0);
+  });
 });

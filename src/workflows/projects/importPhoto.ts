@@ -61,37 +61,42 @@ async function writePreview(
   return previewPath;
 }
 
-/**
- * Creates a draft from an upright sRGB copy of `photo` without metadata. Deletes the photo's
- * temporary file, also on failure.
- */
+/** Creates a draft from an upright sRGB copy of `photo` without metadata. */
+export async function createDraft(
+  context: AppContext,
+  photo: SourcePhoto,
+  sourceType: Project['sourceType'],
+  id: string,
+): Promise<Project> {
+  assertWithinInputLimits(photo);
+  const importedAt = formatWallClockTime(new Date());
+  const writeFiles = async (): Promise<Project> => {
+    const sourcePath = getProjectFilePath(id, 'source');
+    const sourceSize = await writeSource(context, photo, sourcePath);
+    const previewPath = await writePreview(context, id, sourcePath, sourceSize);
+    const takenAt = sourceType === 'library' ? await readCaptureDate(context, photo) : null;
+    const source = {
+      id,
+      sourceType,
+      capturedAt: takenAt ?? importedAt,
+      sourceUri: sourcePath,
+      previewUri: previewPath,
+    };
+    return {...createProject(source, sourceSize), isSourceDownscaled: exceedsSourceLimit(photo)};
+  };
+  return context.stores.projects.addProject(id, () => context.enqueueImageTask(writeFiles));
+}
+
+/** Like `createDraft`, and then deletes the photo's temporary file, also on failure. */
 export async function importPhoto(
   context: AppContext,
   photo: SourcePhoto,
   sourceType: Project['sourceType'],
   id: string = createUuid(),
 ): Promise<Project> {
-  const {fileStorage} = context.services;
-  // For a camera shot this is the time of the shutter, however long the queue is.
-  const importedAt = formatWallClockTime(new Date());
   try {
-    assertWithinInputLimits(photo);
-    const writeFiles = async (): Promise<Project> => {
-      const sourcePath = getProjectFilePath(id, 'source');
-      const sourceSize = await writeSource(context, photo, sourcePath);
-      const previewPath = await writePreview(context, id, sourcePath, sourceSize);
-      const takenAt = sourceType === 'library' ? await readCaptureDate(context, photo) : null;
-      const source = {
-        id,
-        sourceType,
-        capturedAt: takenAt ?? importedAt,
-        sourceUri: sourcePath,
-        previewUri: previewPath,
-      };
-      return {...createProject(source, sourceSize), isSourceDownscaled: exceedsSourceLimit(photo)};
-    };
-    return await context.stores.projects.addProject(id, () => context.enqueueImageTask(writeFiles));
+    return await createDraft(context, photo, sourceType, id);
   } finally {
-    await fileStorage.deleteTemporaryFile(photo.uri);
+    await context.services.fileStorage.deleteTemporaryFile(photo.uri);
   }
 }

@@ -1,32 +1,25 @@
 import {v7 as createUuid} from 'uuid';
+import {getErrorCode} from '../../api/getErrorCode';
 import {applyEditPreset} from '../../project/applyEditPreset';
 import {formatWallClockTime} from '../../project/wallClockTime';
 import type {SourcePhoto} from '../../services/imaging';
 import type {PendingCapture} from '../../store/pendingCaptureStore';
 import type {AppContext} from '../AppContext';
-import {settleTasks} from '../logError';
+import {logError, settleTasks} from '../logError';
 import {changeProject} from './editProject';
-import {importPhoto} from './importPhoto';
+import {createDraft} from './importPhoto';
 
 function getCapturePath({projectId}: PendingCapture): string {
   return `captures/${projectId}.jpg`;
 }
 
-function importCapture(
-  context: AppContext,
-  capture: PendingCapture,
-  projectId: string,
-): Promise<unknown> {
+async function importCapture(context: AppContext, capture: PendingCapture): Promise<void> {
   const uri = context.services.fileStorage.getUri(getCapturePath(capture));
-  return importPhoto(context, {...capture.photo, uri}, 'camera', projectId);
+  await createDraft(context, {...capture.photo, uri}, 'camera', capture.projectId);
 }
 
-function applyCaptureEdits(
-  context: AppContext,
-  capture: PendingCapture,
-  projectId: string,
-): Promise<void> {
-  return changeProject(context, projectId, project =>
+function applyCaptureEdits(context: AppContext, capture: PendingCapture): Promise<void> {
+  return changeProject(context, capture.projectId, project =>
     applyEditPreset({...project, capturedAt: capture.capturedAt}, capture),
   );
 }
@@ -56,8 +49,8 @@ export async function storeCapture(
   try {
     await store.saveState({captures: [...store.getState().captures, capture]});
     await fileStorage.moveFile(uri, getCapturePath(capture));
-    await importCapture(context, capture, projectId);
-    await applyCaptureEdits(context, capture, projectId);
+    await importCapture(context, capture);
+    await applyCaptureEdits(context, capture);
     return projectId;
   } finally {
     await settleTasks(context, [
@@ -67,23 +60,27 @@ export async function storeCapture(
   }
 }
 
+/** After `storage_full` the capture stays pending for the next launch. */
 async function resumeCapture(context: AppContext, capture: PendingCapture): Promise<void> {
   const {projects} = context.stores;
   await projects.loadProjects([capture.projectId]);
-  if (projects.findLoadedProject(capture.projectId)) {
-    await applyCaptureEdits(context, capture, capture.projectId);
-  } else if (await context.services.fileStorage.hasFile(getCapturePath(capture))) {
-    // The launch deletes the files of the interrupted import, so this one needs another id.
-    const projectId = createUuid();
-    await importCapture(context, capture, projectId);
-    await applyCaptureEdits(context, capture, projectId);
+  try {
+    if (!projects.findLoadedProject(capture.projectId)) {
+      await importCapture(context, capture);
+    }
+    await applyCaptureEdits(context, capture);
+  } catch (error) {
+    if (getErrorCode(error) === 'storage_full') {
+      return;
+    }
+    logError(context, error);
   }
   await removeCapture(context, capture);
 }
 
-/** Finishes the captures that the previous process left. Call it once, at launch. */
+/** Finishes the captures that the previous process left. */
 export function resumeCaptures(context: AppContext): Promise<void> {
-  const {captures} = context.stores.pendingCaptures.getState();
+  const captures = context.stores.pendingCaptures.takeInterruptedCaptures();
   return settleTasks(
     context,
     captures.map(capture => resumeCapture(context, capture)),
