@@ -1,10 +1,12 @@
 import {isBatchProject} from '../../../src/store/batchStore';
 import {resumePendingJobs} from '../../../src/workflows/aiJobs/resumeAiJobs';
+import {setBatchItemStatus} from '../../../src/workflows/batch/batchState';
 import {closeBatch, removeBatchItems} from '../../../src/workflows/batch/closeBatch';
 import {createBatchFromDrafts} from '../../../src/workflows/batch/createBatch';
 import {resumeBatch} from '../../../src/workflows/batch/resumeBatch';
 import {cancelBatch} from '../../../src/workflows/batch/runBatch';
 import {importPhoto} from '../../../src/workflows/projects/importPhoto';
+import {markProjectSaved} from '../../../src/workflows/projects/saveProject';
 import {dropRequests, installFakeClock, setStorageFull} from '../../support/faults';
 import {createSourcePhotos} from '../../support/photoFiles';
 import {CANCEL_ROUTE, DOWNLOAD_ROUTE} from '../../support/routes';
@@ -32,6 +34,18 @@ it('keeps the succeeded projects and deletes the failed one', async () => {
   await closeBatch(fixture.context);
 
   expect(fixture.getTotals()).toEqual({balance: 16, savedCount: 2, draftCount: 0});
+});
+
+it('keeps a project that was saved while its item was cancelling, after a kill', async () => {
+  await fixture.createBatch(1, FREE_PRESET);
+  const projectIds = fixture.listItemIds('imported');
+  await setBatchItemStatus(fixture.context, projectIds, 'cancelling');
+  await markProjectSaved(fixture.context, projectIds[0]!);
+  await relaunchAndSettleJobs();
+
+  await closeBatch(fixture.context);
+
+  expect(fixture.getTotals().savedCount).toBe(1);
 });
 
 it('leaves no file or project when it is closed during the import', async () => {

@@ -6,14 +6,14 @@ import {getBatch} from './batchState';
 import {saveItemProject} from './runItem';
 
 /**
- * A camera capture stays a draft. A library import is deleted unless it has a paid result, so one
- * with a pending job stays discarded until that job has ended.
+ * A camera capture and a saved project stay. A library import is deleted unless it has a paid
+ * result, so one with a pending job stays discarded until that job has ended.
  */
 async function cleanUpProject(context: AppContext, projectId: string): Promise<void> {
   const {batches, projects} = context.stores;
   await projects.loadProjects([projectId]);
   const project = projects.findLoadedProject(projectId);
-  if (project?.sourceType !== 'camera') {
+  if (project?.sourceType !== 'camera' && !project?.savedAt) {
     if (project?.pendingJobs.length) {
       return;
     }
