@@ -7,7 +7,7 @@ import {
 } from '../project/batch';
 import type {EditPreset} from '../project/editPreset';
 import {describeJobFailure} from './aiJobText';
-import {type ErrorMessage, getMessageForCode} from './errorMessages';
+import {type ErrorMessage, getMessageForCode, isDeviceFailure} from './errorMessages';
 import {formatCount} from './formatting';
 import {EMPTY_PRESET_DETAIL} from './presetText';
 
@@ -52,9 +52,9 @@ export function describeItemFailure(
   if (failure.errorCode === 'import_interrupted') {
     return BATCH_MESSAGES.import_interrupted;
   }
-  // A `storage_full` can follow the charge, so its message says nothing about credits.
+  // A failure on the device can follow the charge, so its message omits the credits.
   const isJobFailure =
-    status === 'failed' && preset.aestheticId && failure.errorCode !== 'storage_full';
+    status === 'failed' && preset.aestheticId && !isDeviceFailure(failure.errorCode);
   return isJobFailure ? describeJobFailure(failure) : getMessageForCode(failure.errorCode);
 }
 

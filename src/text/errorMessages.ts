@@ -64,6 +64,10 @@ const DEVICE_MESSAGES: Record<DeviceErrorCode, ErrorMessage> = {
   },
 };
 
+export function isDeviceFailure(errorCode: string): boolean {
+  return errorCode in DEVICE_MESSAGES || errorCode === 'unexpected';
+}
+
 const NETWORK_MESSAGES: Record<NetworkErrorCode, ErrorMessage> = {
   offline: {title: "You're offline", detail: 'Reconnect and try again. The free tools still work.'},
   unreachable: {
