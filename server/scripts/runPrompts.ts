@@ -7,11 +7,7 @@ import sharp from 'sharp';
 import {listEditVariants, type AiEdit} from '../src/aiEdits/catalog.js';
 import {MAX_UPLOAD_EDGE_PX, normalizeResult} from '../src/aiJobs/imageProcessing.js';
 import {ConfigError, imageModelVariablesSchema, parseEnvironment} from '../src/config.js';
-import {
-  EditRefusedError,
-  MODEL_INPUT_JPEG_OPTIONS,
-  type ImageModel,
-} from '../src/imageModel/imageModel.js';
+import {EditRefusedError, JPEG_OPTIONS, type ImageModel} from '../src/imageModel/imageModel.js';
 import {createConfiguredImageModel, exitWithError} from '../src/startup.js';
 import {drawContactSheet, type Cell} from './contactSheet.js';
 
@@ -28,7 +24,7 @@ function readPhoto(path: string): Promise<Buffer> {
   return sharp(path, {autoOrient: true})
     .resize(MAX_UPLOAD_EDGE_PX, MAX_UPLOAD_EDGE_PX, {fit: 'inside', withoutEnlargement: true})
     .flatten({background: 'white'})
-    .jpeg(MODEL_INPUT_JPEG_OPTIONS)
+    .jpeg(JPEG_OPTIONS)
     .toBuffer()
     .catch((error: Error) => {
       throw new ConfigError(`Cannot read the photo ${path} (${error.message}).`);

@@ -1,6 +1,6 @@
 import sharp, {type Metadata} from 'sharp';
 import {HttpError} from '../http/httpError.js';
-import {MODEL_INPUT_JPEG_OPTIONS, RESULT_JPEG_QUALITY} from '../imageModel/imageModel.js';
+import {JPEG_OPTIONS} from '../imageModel/imageModel.js';
 import {hasSameAspectRatio} from '../imageModel/modelInput.js';
 
 export const MAX_UPLOAD_EDGE_PX = 2048;
@@ -44,7 +44,7 @@ export async function normalizeUpload(image: Buffer): Promise<Buffer> {
     const message = `image size ${width}x${height} exceeds ${MAX_UPLOAD_EDGE_PX} px`;
     throw new HttpError(413, 'image_too_large', message);
   }
-  return decoder.jpeg(MODEL_INPUT_JPEG_OPTIONS).toBuffer().catch(rejectUndecodableImage);
+  return decoder.jpeg(JPEG_OPTIONS).toBuffer().catch(rejectUndecodableImage);
 }
 
 function canSkipTranscode(output: Metadata, upload: Metadata): boolean {
@@ -64,8 +64,11 @@ export async function normalizeResult(modelOutput: Buffer, upload: Buffer): Prom
     autoOrient: true,
     limitInputPixels: MAX_MODEL_OUTPUT_PIXEL_COUNT,
   });
-  const uploadMetadata = await sharp(upload).metadata();
-  if (canSkipTranscode(await decoder.metadata(), uploadMetadata)) {
+  const [outputMetadata, uploadMetadata] = await Promise.all([
+    decoder.metadata(),
+    sharp(upload).metadata(),
+  ]);
+  if (canSkipTranscode(outputMetadata, uploadMetadata)) {
     // Decoding at a reduced scale is the fastest way to detect a truncated or corrupt JPEG.
     await decoder.resize(VALIDATION_WIDTH_PX).raw().toBuffer();
     return modelOutput;
@@ -73,6 +76,6 @@ export async function normalizeResult(modelOutput: Buffer, upload: Buffer): Prom
   return decoder
     .resize(uploadMetadata.width, uploadMetadata.height, {fit: 'cover'})
     .flatten({background: 'white'})
-    .jpeg({quality: RESULT_JPEG_QUALITY})
+    .jpeg(JPEG_OPTIONS)
     .toBuffer();
 }

@@ -1,9 +1,9 @@
 import type {AiEdit} from '../aiEdits/catalog.js';
 
-/** Huffman optimization nearly doubles the transcode time, and no phone downloads this file. */
-export const MODEL_INPUT_JPEG_OPTIONS = {quality: 90, optimiseCoding: false};
-
 export const RESULT_JPEG_QUALITY = 90;
+
+/** Huffman optimization would nearly double the transcode time, for a file 2 to 5% smaller. */
+export const JPEG_OPTIONS = {quality: RESULT_JPEG_QUALITY, optimiseCoding: false};
 
 export interface ImageEditRequest {
   /** An upright sRGB JPEG without metadata. */

@@ -1,5 +1,5 @@
 import sharp from 'sharp';
-import {MODEL_INPUT_JPEG_OPTIONS} from './imageModel.js';
+import {JPEG_OPTIONS} from './imageModel.js';
 
 // Size limits of the protocol. Uploads are at most 2048 px, which is below its upper limits.
 const EDGE_MULTIPLE_PX = 16;
@@ -97,7 +97,7 @@ export async function createModelInput(jpeg: Buffer, maxPixelCount: number): Pro
       bottom: canvas.height - height - top,
       extendWith: 'copy',
     })
-    .jpeg(MODEL_INPUT_JPEG_OPTIONS)
+    .jpeg(JPEG_OPTIONS)
     .toBuffer();
   return {...canvas, jpeg: paddedJpeg};
 }
