@@ -1,4 +1,3 @@
-import {getBalance} from '../credits/repository.js';
 import type {Queryable} from '../db/pool.js';
 import type {Settings} from '../dependencies.js';
 import {HttpError} from '../http/httpError.js';
@@ -50,8 +49,6 @@ export async function checkAdmission(
   settings: Settings,
   {jobId, ownerId, cost}: JobRequest,
 ): Promise<'new' | 'replay'> {
-  // Read first: if it includes a concurrent charge for `jobId`, the next statement sees that job.
-  const balance = await getBalance(db, ownerId);
   const state = await getAdmissionState(db, jobId, ownerId, settings);
   if (state.jobOwnerId === ownerId) {
     return 'replay';
@@ -61,8 +58,8 @@ export async function checkAdmission(
   }
   // Before the balance check, because the app answers a 402 by opening the credit store.
   checkRestrictions(state);
-  if (balance < cost) {
-    const message = `balance ${balance} is less than cost ${cost}`;
+  if (state.balance < cost) {
+    const message = `balance ${state.balance} is less than cost ${cost}`;
     throw new HttpError(402, 'insufficient_credits', message);
   }
   if (isQueueFull(state, settings)) {

@@ -1,3 +1,4 @@
+import {BALANCE_QUERY} from '../credits/repository.js';
 import type {Queryable} from '../db/pool.js';
 import type {Settings} from '../dependencies.js';
 import {CLAIMABLE_JOB_CONDITION} from './repository.js';
@@ -11,6 +12,7 @@ export interface QueueState {
 }
 
 export interface AdmissionState extends QueueState {
+  balance: number;
   /** The owner of the job that already has the requested id. */
   jobOwnerId: string | null;
   isBlocked: boolean;
@@ -34,7 +36,10 @@ export async function getQueueState(db: Queryable): Promise<QueueState> {
   return rows[0] as QueueState;
 }
 
-/** A limit of n jobs a day holds until the nth newest job is 24 hours old. */
+/**
+ * One snapshot, so a balance that includes a concurrent charge for `jobId` comes with that job.
+ * A limit of n jobs a day holds until the nth newest job is 24 hours old.
+ */
 export async function getAdmissionState(
   db: Queryable,
   jobId: string,
@@ -48,16 +53,17 @@ export async function getAdmissionState(
              FROM ai_jobs WHERE edit_id IS NOT NULL AND created_at > now() - interval '24 hours'
            )
            SELECT queue.*,
-             (SELECT owner_id FROM ai_jobs WHERE id = $1) AS "jobOwnerId",
-             EXISTS (SELECT FROM owners WHERE id = $2 AND blocked_at IS NOT NULL) AS "isBlocked",
+             (${BALANCE_QUERY}) AS balance,
+             (SELECT owner_id FROM ai_jobs WHERE id = $2) AS "jobOwnerId",
+             EXISTS (SELECT FROM owners WHERE id = $1 AND blocked_at IS NOT NULL) AS "isBlocked",
              EXISTS (SELECT FROM ai_pause) AS "isPaused",
              (SELECT wait FROM recent_jobs
-              WHERE owner_id = $2 AND (status = 'cancelled' OR error = 'refused')
+              WHERE owner_id = $1 AND (status = 'cancelled' OR error = 'refused')
               ORDER BY created_at DESC OFFSET $3::int - 1 LIMIT 1) AS "ownerLimitWaitSeconds",
              (SELECT wait FROM recent_jobs WHERE $4::int IS NOT NULL
               ORDER BY created_at DESC OFFSET $4::int - 1 LIMIT 1) AS "serviceLimitWaitSeconds"
            FROM (${QUEUE_STATE_QUERY}) AS queue`,
-    values: [jobId, ownerId, refundedJobsPerOwnerPerDay, jobsPerDay],
+    values: [ownerId, jobId, refundedJobsPerOwnerPerDay, jobsPerDay],
   });
   return rows[0] as AdmissionState;
 }

@@ -1,5 +1,4 @@
 import {getAiEdit, MIN_EDIT_COST} from '../aiEdits/catalog.js';
-import {insertEntry} from '../credits/repository.js';
 import {withTransaction} from '../db/pool.js';
 import type {Dependencies} from '../dependencies.js';
 import {HttpError} from '../http/httpError.js';
@@ -7,7 +6,6 @@ import {lockOwner} from '../owners/service.js';
 import {enqueueTask} from '../queue/repository.js';
 import {checkAdmission, createKeyConflictError} from './admission.js';
 import {normalizeUpload} from './imageProcessing.js';
-import {insertImage} from './imageRepository.js';
 import type {Upload} from './imageTransfer.js';
 import {insertQueuedJob} from './repository.js';
 import type {AiJob} from './schemas.js';
@@ -43,11 +41,9 @@ export async function createJob(
     await lockOwner(transaction, owner);
     if ((await checkAdmission(transaction, settings, {jobId, ownerId, cost})) === 'new') {
       const deadlineSeconds = settings.jobDeadlineSeconds;
-      if (!(await insertQueuedJob(transaction, {jobId, ownerId, edit, deadlineSeconds}))) {
+      if (!(await insertQueuedJob(transaction, {jobId, ownerId, edit, deadlineSeconds, upload}))) {
         throw createKeyConflictError(jobId);
       }
-      await insertEntry(transaction, {ownerId, delta: -cost, reason: 'spend', jobId});
-      await insertImage(transaction, jobId, 'upload', upload);
       await enqueueTask(transaction, 'run_ai_job', {jobId});
     }
     // Read under the owner's lock, which a merge or an account deletion waits for.

@@ -1,12 +1,16 @@
 import type {Queryable} from '../db/pool.js';
 
-/** Waits for the job's row lock, so a cancel either sees the request or has deleted the result. */
-export async function setResultRequestedAt(db: Queryable, jobId: string): Promise<void> {
-  await db.query(
-    `UPDATE ai_jobs SET result_requested_at = now()
-     WHERE id = $1 AND status = 'succeeded' AND result_requested_at IS NULL`,
+/**
+ * Returns false unless the job is `succeeded`. Waits for the job's row lock, so a cancel either
+ * sees the request or has already changed the status.
+ */
+export async function setResultRequestedAt(db: Queryable, jobId: string): Promise<boolean> {
+  const {rowCount} = await db.query(
+    `UPDATE ai_jobs SET result_requested_at = COALESCE(result_requested_at, now())
+     WHERE id = $1 AND status = 'succeeded'`,
     [jobId],
   );
+  return rowCount === 1;
 }
 
 export async function setDownloadedAt(db: Queryable, jobId: string): Promise<void> {

@@ -2,28 +2,16 @@ import type {Queryable} from '../db/pool.js';
 
 type ImageKind = 'upload' | 'result';
 
-export async function insertImage(
-  db: Queryable,
-  jobId: string,
-  kind: ImageKind,
-  jpeg: Buffer,
-): Promise<void> {
-  await db.query('INSERT INTO ai_job_images (job_id, kind, jpeg) VALUES ($1, $2, $3)', [
-    jobId,
-    kind,
-    jpeg,
-  ]);
-}
-
 export async function findImage(
   db: Queryable,
   jobId: string,
   kind: ImageKind,
 ): Promise<Buffer | undefined> {
-  const {rows} = await db.query<{jpeg: Buffer}>(
-    'SELECT jpeg FROM ai_job_images WHERE job_id = $1 AND kind = $2',
-    [jobId, kind],
-  );
+  const {rows} = await db.query<{jpeg: Buffer}>({
+    name: 'find_image',
+    text: 'SELECT jpeg FROM ai_job_images WHERE job_id = $1 AND kind = $2',
+    values: [jobId, kind],
+  });
   return rows[0]?.jpeg;
 }
 

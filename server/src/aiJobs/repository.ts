@@ -24,6 +24,7 @@ interface NewJob {
   ownerId: string;
   edit: AiEdit;
   deadlineSeconds: number;
+  upload: Buffer;
 }
 
 export interface ClaimedJob {
@@ -59,14 +60,25 @@ export async function lockJob(
   return findJob(transaction, jobId);
 }
 
-/** Returns false when `jobId` already exists. */
-export async function insertQueuedJob(db: Queryable, job: NewJob): Promise<boolean> {
-  const {rowCount} = await db.query(
-    `INSERT INTO ai_jobs (id, owner_id, edit_id, variant_id, cost, status, deadline_at)
-     VALUES ($1, $2, $3, $4, $5, 'queued', now() + make_interval(secs => $6))
-     ON CONFLICT DO NOTHING`,
-    [job.jobId, job.ownerId, job.edit.id, job.edit.variantId, job.edit.cost, job.deadlineSeconds],
-  );
+/** Inserts the job with its spend entry and its upload. Returns false when `jobId` already exists. */
+export async function insertQueuedJob(
+  db: Queryable,
+  {jobId, ownerId, edit, deadlineSeconds, upload}: NewJob,
+): Promise<boolean> {
+  const {rowCount} = await db.query({
+    name: 'insert_queued_job',
+    text: `WITH job AS (
+             INSERT INTO ai_jobs (id, owner_id, edit_id, variant_id, cost, status, deadline_at)
+             VALUES ($1, $2, $3, $4, $5, 'queued', now() + make_interval(secs => $6))
+             ON CONFLICT DO NOTHING
+             RETURNING id, owner_id, cost
+           ), spend AS (
+             INSERT INTO credit_ledger (owner_id, delta, reason, job_id)
+             SELECT owner_id, -cost, 'spend', id FROM job
+           )
+           INSERT INTO ai_job_images (job_id, kind, jpeg) SELECT id, 'upload', $7 FROM job`,
+    values: [jobId, ownerId, edit.id, edit.variantId, edit.cost, deadlineSeconds, upload],
+  });
   return rowCount === 1;
 }
 
@@ -104,14 +116,34 @@ export const CLAIMABLE_JOB_CONDITION = `
 
 /** Moves a claimable job to `running`. Succeeds once per job. */
 export async function claimJob(db: Queryable, jobId: string): Promise<ClaimedJob | undefined> {
-  const {rows} = await db.query<ClaimedJob>(
-    `UPDATE ai_jobs SET status = 'running'
-     WHERE id = $1 AND ${CLAIMABLE_JOB_CONDITION}
-     RETURNING id AS "jobId", edit_id AS "editId", variant_id AS "variantId",
-       deadline_at AS deadline, extract(epoch FROM now() - created_at)::float AS "queueWaitSeconds"`,
-    [jobId],
-  );
+  const {rows} = await db.query<ClaimedJob>({
+    name: 'claim_job',
+    text: `UPDATE ai_jobs SET status = 'running'
+           WHERE id = $1 AND ${CLAIMABLE_JOB_CONDITION}
+           RETURNING id AS "jobId", edit_id AS "editId", variant_id AS "variantId",
+             deadline_at AS deadline,
+             extract(epoch FROM now() - created_at)::float AS "queueWaitSeconds"`,
+    values: [jobId],
+  });
   return rows[0];
+}
+
+/** Replaces the upload of a running job with `result`. Does nothing to any other job. */
+export async function markJobSucceeded(
+  db: Queryable,
+  jobId: string,
+  result: Buffer,
+): Promise<void> {
+  await db.query({
+    name: 'mark_job_succeeded',
+    text: `WITH job AS (
+             UPDATE ai_jobs SET status = 'succeeded' WHERE id = $1 AND status = 'running' RETURNING id
+           ), upload AS (
+             DELETE FROM ai_job_images USING job WHERE job_id = job.id AND kind = 'upload'
+           )
+           INSERT INTO ai_job_images (job_id, kind, jpeg) SELECT id, 'result', $2 FROM job`,
+    values: [jobId, result],
+  });
 }
 
 export async function setJobStatus(

@@ -4,18 +4,18 @@ import {EditRefusedError, ModelKeyRejectedError} from '../imageModel/imageModel.
 import {startPolling} from '../polling.js';
 import {normalizeResult} from './imageProcessing.js';
 import {findImage} from './imageRepository.js';
-import {claimJob, findJob, type ClaimedJob} from './repository.js';
+import {claimJob, findJob, markJobSucceeded, type ClaimedJob} from './repository.js';
 import type {JobError} from './schemas.js';
-import {markJobFailed, markJobSucceeded} from './transitions.js';
+import {markJobFailed} from './transitions.js';
 
 const STATUS_POLL_INTERVAL_MS = 500;
 
 async function createResult(
-  {pool, imageModel, metrics}: Dependencies,
+  {imageModel, metrics}: Dependencies,
   {jobId, editId, variantId, deadline}: ClaimedJob,
+  image: Buffer | undefined,
   signal: AbortSignal,
 ): Promise<Buffer> {
-  const image = await findImage(pool, jobId, 'upload');
   if (!image) {
     throw new Error(`job ${jobId} has no stored upload`);
   }
@@ -53,7 +53,10 @@ export async function runJob(
   shutdownSignal: AbortSignal,
 ): Promise<void> {
   const {pool, logger, metrics} = dependencies;
-  const job = await claimJob(pool, jobId);
+  const [job, upload] = await Promise.all([
+    claimJob(pool, jobId),
+    findImage(pool, jobId, 'upload'),
+  ]);
   if (!job) {
     // If it is still active, it was queued too long or a database error ended an earlier delivery.
     await markJobFailed(dependencies, jobId, 'timeout');
@@ -73,7 +76,8 @@ export async function runJob(
   });
 
   try {
-    await markJobSucceeded(pool, jobId, await createResult(dependencies, job, controller.signal));
+    const result = await createResult(dependencies, job, upload, controller.signal);
+    await markJobSucceeded(pool, jobId, result);
     logger.info({jobId, editId: job.editId}, 'AI job produced a result');
   } catch (error) {
     const level = getLogLevel(error, controller.signal);

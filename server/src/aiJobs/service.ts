@@ -87,9 +87,11 @@ export async function downloadResult(
   jobId: string,
   sendResult: (jpeg: Buffer) => Promise<boolean>,
 ): Promise<void> {
-  await setResultRequestedAt(pool, jobId);
-  const result = await findImage(pool, jobId, 'result');
-  if (!result) {
+  const [isRequestRecorded, result] = await Promise.all([
+    setResultRequestedAt(pool, jobId),
+    findImage(pool, jobId, 'result'),
+  ]);
+  if (!isRequestRecorded || !result) {
     throw createMissingResultError(jobId);
   }
   if (await sendResult(result)) {

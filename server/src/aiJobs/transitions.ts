@@ -1,5 +1,5 @@
 /**
- * The transitions of an existing job to a terminal status. Each holds the job's row lock, and
+ * The transitions that refund a job or make its charge final. Each holds the job's row lock, and
  * changes the status, the ledger and the images in one transaction. The first terminal status is
  * final, except that a succeeded job can be discarded or can expire until it is confirmed.
  */
@@ -9,7 +9,7 @@ import type {Dependencies} from '../dependencies.js';
 import type {Metrics} from '../metrics.js';
 import {lockOwnerRow} from '../owners/repository.js';
 import {countSentResultRefunds, setConfirmedAt, setRefundDeniedAt} from './deliveryRepository.js';
-import {deleteImagesOlderThan, deleteJobImages, insertImage} from './imageRepository.js';
+import {deleteImagesOlderThan, deleteJobImages} from './imageRepository.js';
 import {
   deleteOldCancelsWithoutUpload,
   listExpiredJobs,
@@ -51,16 +51,6 @@ function withLockedJob(
     const job = await lockJob(transaction, jobId);
     if (job) {
       await updateJob(transaction, job);
-    }
-  });
-}
-
-export function markJobSucceeded(pool: Pool, jobId: string, result: Buffer): Promise<void> {
-  return withLockedJob(pool, jobId, async (transaction, job) => {
-    if (isActive(job)) {
-      await setJobStatus(transaction, jobId, 'succeeded', null);
-      await deleteJobImages(transaction, jobId);
-      await insertImage(transaction, jobId, 'result', result);
     }
   });
 }

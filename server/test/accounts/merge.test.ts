@@ -1,13 +1,11 @@
 import {expect} from 'vitest';
 import {lockJob} from '../../src/aiJobs/repository.js';
 import {insertEntry} from '../../src/credits/repository.js';
-import {withTransaction} from '../../src/db/pool.js';
 import {getDeviceOwner} from '../../src/owners/service.js';
 import {ApiClient} from '../support/apiClient.js';
-import {hasLockWait} from '../support/databaseState.js';
 import {it} from '../support/fixtures.js';
+import {runBlockedAction} from '../support/runBlockedAction.js';
 import {runConcurrently} from '../support/runConcurrently.js';
-import {waitUntil} from '../support/waitUntil.js';
 
 it("moves the device's balance to the account", async ({server}) => {
   const client = await server.createClient({balance: 20});
@@ -73,16 +71,15 @@ it('loses no refund that commits during the merge', async ({startServer}) => {
   const ownerId = getDeviceOwner(client.deviceId).id;
   await server.signIn(client);
 
-  const {merge} = await withTransaction(server.pool, async transaction => {
-    await lockJob(transaction, jobId);
-    await insertEntry(transaction, {ownerId, delta: 2, reason: 'refund', jobId});
-    const merge = client.mergeDevice();
-    await waitUntil('the merge waits for the job lock', () => hasLockWait(server.pool));
-    // In an object, so that the transaction commits without awaiting the merge.
-    return {merge};
+  const merge = await runBlockedAction(server.pool, {
+    takeLock: async transaction => {
+      await lockJob(transaction, jobId);
+      await insertEntry(transaction, {ownerId, delta: 2, reason: 'refund', jobId});
+    },
+    runAction: () => client.mergeDevice(),
   });
 
-  expect(await merge).toEqual({balance: 20});
+  expect(merge).toEqual({balance: 20});
 });
 
 it('requires a session', async ({server}) => {

@@ -1,11 +1,9 @@
 import {expect} from 'vitest';
 import {deleteOwnerJobs} from '../../src/aiJobs/repository.js';
-import {withTransaction} from '../../src/db/pool.js';
 import {deleteOwner, lockOwnerRow} from '../../src/owners/repository.js';
-import type {ApiClient, ApiResponse} from '../support/apiClient.js';
-import {hasLockWait} from '../support/databaseState.js';
+import type {ApiClient} from '../support/apiClient.js';
 import {it} from '../support/fixtures.js';
-import {waitUntil} from '../support/waitUntil.js';
+import {runBlockedAction} from '../support/runBlockedAction.js';
 
 const SEND_FUNCTIONS = {
   job: (client: ApiClient) => client.postJob(),
@@ -22,16 +20,16 @@ it.for(['job', 'cancel', 'report'] as const)(
     const {userId} = await server.signIn(client);
     await client.mergeDevice();
     const jobId = await client.runJob();
-    let response: Promise<ApiResponse> | undefined;
 
-    await withTransaction(server.pool, async transaction => {
-      await lockOwnerRow(transaction, userId);
-      await deleteOwnerJobs(transaction, userId);
-      response = SEND_FUNCTIONS[requestKind](client, jobId);
-      await waitUntil('the request waits for a lock', () => hasLockWait(server.pool));
-      await deleteOwner(transaction, userId);
+    const response = await runBlockedAction(server.pool, {
+      takeLock: async transaction => {
+        await lockOwnerRow(transaction, userId);
+        await deleteOwnerJobs(transaction, userId);
+      },
+      runAction: () => SEND_FUNCTIONS[requestKind](client, jobId),
+      finishTransaction: transaction => deleteOwner(transaction, userId),
     });
 
-    expect(await response).toMatchObject({status: 401, code: 'invalid_token'});
+    expect(response).toMatchObject({status: 401, code: 'invalid_token'});
   },
 );

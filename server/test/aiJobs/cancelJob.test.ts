@@ -1,9 +1,11 @@
 import {randomUUID} from 'node:crypto';
 import {expect} from 'vitest';
-import {expireJobs, markJobSucceeded} from '../../src/aiJobs/transitions.js';
+import {markJobSucceeded, setJobStatus} from '../../src/aiJobs/repository.js';
+import {expireJobs} from '../../src/aiJobs/transitions.js';
 import {advanceTime, countRows} from '../support/databaseState.js';
 import {it} from '../support/fixtures.js';
 import {SMALL_JPEG} from '../support/images.js';
+import {runBlockedAction} from '../support/runBlockedAction.js';
 import {runConcurrently} from '../support/runConcurrently.js';
 
 it('refunds a cancelled job', async ({server}) => {
@@ -86,6 +88,18 @@ it('never both sends and refunds a result when a download races a cancel', async
 
   const refusedCount = downloads.filter(({status}) => status === 404).length;
   expect(await client.getBalance()).toBe(refusedCount * 2);
+});
+
+it('sends no result when a cancel commits during the download request', async ({server}) => {
+  const client = await server.createClient({balance: 20});
+  const jobId = await client.runJob();
+
+  const response = await runBlockedAction(server.pool, {
+    takeLock: transaction => setJobStatus(transaction, jobId, 'cancelled', null),
+    runAction: () => client.sendRequest('GET', `/ai/jobs/${jobId}/result`),
+  });
+
+  expect(response.status).toBe(404);
 });
 
 it('discards a result that arrives after the cancel', async ({server}) => {

@@ -1,13 +1,11 @@
 import {expect} from 'vitest';
-import {withTransaction} from '../../src/db/pool.js';
 import {getDeviceOwner, lockOwner} from '../../src/owners/service.js';
 import {moveBuyers} from '../../src/purchases/buyerRepository.js';
 import {findOwnerIdByOrderId} from '../../src/purchases/repository.js';
 import {ApiClient, getSuccessBody} from '../support/apiClient.js';
-import {hasLockWait} from '../support/databaseState.js';
 import {it} from '../support/fixtures.js';
+import {runBlockedAction} from '../support/runBlockedAction.js';
 import type {TestServer} from '../support/testServer.js';
-import {waitUntil} from '../support/waitUntil.js';
 
 const BUYER_ID = '0b7e4c1a-5d2f-4e8b-9a36-c1f0d2e3a4b5';
 const RECEIPT = `test:credits_20:GPA.1234:${BUYER_ID}`;
@@ -64,15 +62,11 @@ it('credits the account when a merge commits during the purchase', async ({serve
   const device = getDeviceOwner(buyer.deviceId);
   const {userId} = await server.signIn(buyer);
 
-  const {purchase} = await withTransaction(server.pool, async transaction => {
-    await lockOwner(transaction, device);
-    await moveBuyers(transaction, device.id, userId);
-    const purchase = postFromOtherDevice(server);
-    await waitUntil('the purchase waits for the device lock', () => hasLockWait(server.pool));
-    // In an object, so that the transaction commits without awaiting the purchase.
-    return {purchase};
+  await runBlockedAction(server.pool, {
+    takeLock: transaction => lockOwner(transaction, device),
+    runAction: () => postFromOtherDevice(server),
+    finishTransaction: transaction => moveBuyers(transaction, device.id, userId),
   });
-  await purchase;
 
   expect(await buyer.getBalance()).toBe(20);
 });
