@@ -12,12 +12,12 @@ export async function deleteAllRows(pool: Pool): Promise<void> {
   `);
 }
 
-/** Returns whether a statement in this database is blocked by another transaction's lock. */
-export async function hasLockWait(pool: Pool): Promise<boolean> {
+/** Counts the statements in this database that wait for another transaction's lock. */
+export async function countLockWaits(pool: Pool): Promise<number> {
   const {rows} = await pool.query(
     `SELECT FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'`,
   );
-  return rows.length > 0;
+  return rows.length;
 }
 
 /** Every row of every application table, as text. */
