@@ -4,8 +4,8 @@ import {findUserIdByEmail} from '../accounts/repository.js';
 import {emailSchema} from '../accounts/schemas.js';
 import {ConfigError} from '../config.js';
 import {getBalance, insertEntry} from '../credits/repository.js';
-import type {Pool} from '../db/pool.js';
-import {setOwnerBlocked} from '../owners/repository.js';
+import {withTransaction, type Pool} from '../db/pool.js';
+import {lockOwnerRow, setOwnerBlocked} from '../owners/repository.js';
 import {findOwnerIdBySupportId, formatSupportId} from '../owners/supportId.js';
 import {findOwnerIdByOrderId} from '../purchases/repository.js';
 import {getOwnerStatus, listHistory, listReports, setPaused} from './repository.js';
@@ -80,7 +80,10 @@ export function createOperatorProgram(getPool: () => Promise<Pool>, output: Cons
     .requiredOption('--note <text>', 'the reason, which the user does not see', parseNote)
     .action((identifier: string, delta: number, {note}: {note: string}) =>
       runOnOwner(identifier, (pool, ownerId) =>
-        insertEntry(pool, {ownerId, delta, reason: 'refund', note}),
+        withTransaction(pool, async transaction => {
+          await lockOwnerRow(transaction, ownerId);
+          await insertEntry(transaction, {ownerId, delta, reason: 'refund', note});
+        }),
       ),
     );
 

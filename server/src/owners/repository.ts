@@ -12,9 +12,12 @@ export async function upsertAndLockOwner(transaction: Transaction, ownerId: stri
   );
 }
 
-/** Returns false when the owner does not exist. The lock mode lets job refunds proceed. */
+/**
+ * Returns false when the owner does not exist. The update changes no key, so job refunds proceed.
+ * It sets `used_at`, which `deleteUnusedOwners` reads again after it has waited for the lock.
+ */
 export async function lockOwnerRow(transaction: Transaction, ownerId: string): Promise<boolean> {
-  const {rowCount} = await transaction.query('SELECT FROM owners WHERE id = $1 FOR NO KEY UPDATE', [
+  const {rowCount} = await transaction.query('UPDATE owners SET used_at = now() WHERE id = $1', [
     ownerId,
   ]);
   return rowCount === 1;
