@@ -70,3 +70,9 @@ export async function withTransaction<Result>(
     throw error;
   }
 }
+
+/** The returned function rolls back to the savepoint, which releases the locks taken after it. */
+export async function createSavepoint(transaction: Transaction): Promise<() => Promise<unknown>> {
+  await transaction.query('SAVEPOINT latest');
+  return () => transaction.query('ROLLBACK TO SAVEPOINT latest');
+}

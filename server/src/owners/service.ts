@@ -1,4 +1,4 @@
-import type {Transaction} from '../db/pool.js';
+import {createSavepoint, type Transaction} from '../db/pool.js';
 import {computeHash} from '../hashing.js';
 import {HttpError} from '../http/httpError.js';
 import {lockOwnerRow, upsertAndLockOwner} from './repository.js';
@@ -25,4 +25,28 @@ export async function lockOwner(transaction: Transaction, owner: Owner): Promise
   } else if (!(await lockOwnerRow(transaction, owner.id))) {
     throw new HttpError(401, 'invalid_token', 'the account was deleted during the request');
   }
+}
+
+/**
+ * Locks the owner that `findOwnerId` returns, or `fallbackOwner` when it returns none. Returns the
+ * result of `findOwnerId` under that lock: a merge or a deletion can change it during the wait.
+ */
+export async function lockCurrentOwner(
+  transaction: Transaction,
+  findOwnerId: () => Promise<string | undefined>,
+  fallbackOwner?: Owner,
+): Promise<string | undefined> {
+  const ownerId = await findOwnerId();
+  const releaseLock = await createSavepoint(transaction);
+  if (ownerId) {
+    await lockOwnerRow(transaction, ownerId);
+  } else if (fallbackOwner) {
+    await lockOwner(transaction, fallbackOwner);
+  }
+  if ((await findOwnerId()) === ownerId) {
+    return ownerId;
+  }
+  // Holding an account's lock while waiting for a device's would violate the lock order.
+  await releaseLock();
+  return lockCurrentOwner(transaction, findOwnerId, fallbackOwner);
 }

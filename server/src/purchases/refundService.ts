@@ -2,30 +2,24 @@ import {deletePurchaseRefundEntry, getBalance, insertEntry} from '../credits/rep
 import {withTransaction, type Transaction} from '../db/pool.js';
 import type {Dependencies} from '../dependencies.js';
 import {computeHash} from '../hashing.js';
-import {lockOwnerRow} from '../owners/repository.js';
+import {lockCurrentOwner} from '../owners/service.js';
 import type {RefundEvent} from '../receiptVerifiers/receiptVerifier.js';
 import {findPurchase, lockPurchaseKey, setRefundedShare, type PurchaseKey} from './repository.js';
 import type {Store} from './schemas.js';
 
 /**
  * Replaces the purchase's refund entry with one for its refunded share, down to a balance of 0.
- * Returns the credits that the entry removes. Call it after `lockPurchaseKey`.
+ * Returns the credits that the entry removes. Lock the purchase's key and its owner first.
  */
 export async function writeRefundEntry(
   transaction: Transaction,
   key: PurchaseKey,
 ): Promise<number> {
-  const ownerId = (await findPurchase(transaction, key))?.ownerId;
-  if (!ownerId) {
+  const purchase = await findPurchase(transaction, key);
+  if (!purchase?.ownerId) {
     return 0;
   }
-  await lockOwnerRow(transaction, ownerId);
-  const purchase = await findPurchase(transaction, key);
-  if (purchase?.ownerId !== ownerId) {
-    // A merge or an account deletion committed while this transaction waited for the lock.
-    return writeRefundEntry(transaction, key);
-  }
-  const {id: purchaseId, creditCount, refundedShare} = purchase;
+  const {id: purchaseId, ownerId, creditCount, refundedShare} = purchase;
   await deletePurchaseRefundEntry(transaction, purchaseId);
   const balance = await getBalance(transaction, ownerId);
   const removedCount = Math.min(Math.round(creditCount * refundedShare), balance);
@@ -48,6 +42,10 @@ async function applyRefundEvent(
     if (purchase?.refundChangedAt && purchase.refundChangedAt >= occurredAt) {
       return undefined;
     }
+    await lockCurrentOwner(
+      transaction,
+      async () => (await findPurchase(transaction, key))?.ownerId ?? undefined,
+    );
     await setRefundedShare(transaction, key, refundedShare, occurredAt);
     if (purchase?.refundedShare === refundedShare) {
       return undefined;

@@ -3,8 +3,7 @@ import {withTransaction, type Pool, type Transaction} from '../db/pool.js';
 import type {Dependencies} from '../dependencies.js';
 import {computeHash} from '../hashing.js';
 import {HttpError} from '../http/httpError.js';
-import {lockOwnerRow} from '../owners/repository.js';
-import {lockOwner, type Owner} from '../owners/service.js';
+import {lockCurrentOwner, lockOwner, type Owner} from '../owners/service.js';
 import {formatSupportId} from '../owners/supportId.js';
 import {enqueueTask} from '../queue/repository.js';
 import {findOwnerIdByBuyerId, upsertBuyer} from './buyerRepository.js';
@@ -51,21 +50,6 @@ export function registerBuyer(pool: Pool, device: Owner, buyerId: string): Promi
   });
 }
 
-/** Locks the owner of `buyerId`, or `caller` when that id has none, and returns its owner id. */
-async function lockRecipient(
-  transaction: Transaction,
-  buyerId: string | undefined,
-  caller: Owner,
-): Promise<string> {
-  const ownerId = await findOwnerIdByBuyerId(transaction, buyerId);
-  await (ownerId ? lockOwnerRow(transaction, ownerId) : lockOwner(transaction, caller));
-  if ((await findOwnerIdByBuyerId(transaction, buyerId)) !== ownerId) {
-    // A merge or an account deletion committed while this transaction waited for the lock.
-    return lockRecipient(transaction, buyerId, caller);
-  }
-  return ownerId ?? caller.id;
-}
-
 /** Credits the product and the buyer that the store verified, whatever the request names. */
 export async function creditPurchase(
   {pool, logger, metrics, receiptVerifiers, settings}: Dependencies,
@@ -94,7 +78,9 @@ export async function creditPurchase(
     if (isSandbox) {
       await checkSandboxLimit(transaction, creditCount, settings.sandboxDailyCreditLimit);
     }
-    const ownerId = await lockRecipient(transaction, buyerId, caller);
+    const findOwnerId = (): Promise<string | undefined> =>
+      findOwnerIdByBuyerId(transaction, buyerId);
+    const ownerId = (await lockCurrentOwner(transaction, findOwnerId, caller)) ?? caller.id;
     const purchaseId = await markPurchaseCredited(transaction, {
       ...key,
       ...details,

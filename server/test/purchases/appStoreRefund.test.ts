@@ -1,4 +1,8 @@
 import {describe, expect} from 'vitest';
+import {moveEntries} from '../../src/credits/repository.js';
+import {deleteOwner, lockOwnerRow} from '../../src/owners/repository.js';
+import {getDeviceOwner} from '../../src/owners/service.js';
+import {movePurchases} from '../../src/purchases/repository.js';
 import {createAppStoreVerifier} from '../../src/receiptVerifiers/appStoreVerifier.js';
 import {
   APP_STORE_OPTIONS,
@@ -9,6 +13,7 @@ import {
 } from '../mocks/appStoreSigner.js';
 import {ApiClient, type ApiResponse} from '../support/apiClient.js';
 import {it as baseIt} from '../support/fixtures.js';
+import {runBlockedAction} from '../support/runBlockedAction.js';
 import {runConcurrently} from '../support/runConcurrently.js';
 import type {TestServer} from '../support/testServer.js';
 
@@ -49,16 +54,16 @@ it("removes the pack's credits with one negative refund entry", async ({server})
 describe('a refund of 20% of 150 credits', () => {
   const pack = {productId: 'credits_150'};
 
+  function signRefundedPack(revocationPercentage: number): Promise<string> {
+    return signTransaction({...pack, revocationDate: 1, revocationPercentage});
+  }
+
   async function postRefund(
     server: TestServer,
     revocationPercentage: number,
     signedAt?: string,
   ): Promise<void> {
-    const signedTransactionInfo = await signTransaction({
-      ...pack,
-      revocationDate: 1,
-      revocationPercentage,
-    });
+    const signedTransactionInfo = await signRefundedPack(revocationPercentage);
     await postNotification(server, 'REFUND', {signedTransactionInfo, signedAt});
   }
 
@@ -125,6 +130,39 @@ it('removes the credits from the account that the purchase moved to', async ({se
   await postNotification(server, 'REFUND');
 
   expect(await client.getBalance()).toBe(0);
+});
+
+it('removes the credits from the account when a merge commits during the refund', async ({
+  server,
+}) => {
+  const client = await createBuyer(server);
+  const deviceOwnerId = getDeviceOwner(client.deviceId).id;
+  const {userId} = await server.signIn(client);
+
+  await runBlockedAction(server.pool, {
+    takeLock: transaction => lockOwnerRow(transaction, deviceOwnerId),
+    runAction: () => postNotification(server, 'REFUND'),
+    finishTransaction: async transaction => {
+      await movePurchases(transaction, deviceOwnerId, userId);
+      await moveEntries(transaction, deviceOwnerId, userId);
+    },
+  });
+
+  expect(await client.getBalance()).toBe(0);
+});
+
+it('accepts a refund while the account is being deleted', async ({server}) => {
+  const client = await createBuyer(server);
+  const {userId} = await server.signIn(client);
+  await client.mergeDevice();
+
+  const response = await runBlockedAction(server.pool, {
+    takeLock: transaction => lockOwnerRow(transaction, userId),
+    runAction: () => postNotification(server, 'REFUND'),
+    finishTransaction: transaction => deleteOwner(transaction, userId),
+  });
+
+  expect(response.status).toBe(204);
 });
 
 it('rejects a receipt whose refund arrived first', async ({server}) => {

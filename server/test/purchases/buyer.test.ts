@@ -1,8 +1,9 @@
 import {expect} from 'vitest';
+import {lockOwnerRow} from '../../src/owners/repository.js';
 import {getDeviceOwner, lockOwner} from '../../src/owners/service.js';
-import {moveBuyers} from '../../src/purchases/buyerRepository.js';
+import {moveBuyers, upsertBuyer} from '../../src/purchases/buyerRepository.js';
 import {findOwnerIdByOrderId} from '../../src/purchases/repository.js';
-import {ApiClient, getSuccessBody} from '../support/apiClient.js';
+import {ApiClient, getSuccessBody, type ApiResponse} from '../support/apiClient.js';
 import {it} from '../support/fixtures.js';
 import {runBlockedAction} from '../support/runBlockedAction.js';
 import type {TestServer} from '../support/testServer.js';
@@ -69,6 +70,29 @@ it('credits the account when a merge commits during the purchase', async ({serve
   });
 
   expect(await buyer.getBalance()).toBe(20);
+});
+
+it('does not deadlock with a merge when the buyer id is registered during the purchase', async ({
+  server,
+}) => {
+  const client = await server.createClient({balance: 20});
+  const device = getDeviceOwner(client.deviceId);
+  const {userId} = await server.signIn(client);
+  const postDuringRegistration = (): Promise<ApiResponse> =>
+    runBlockedAction(server.pool, {
+      takeLock: transaction => lockOwnerRow(transaction, userId),
+      runAction: () => client.postReceipt(RECEIPT),
+      finishTransaction: transaction => upsertBuyer(transaction, BUYER_ID, device.id),
+    });
+
+  // Takes the two locks of a merge, in its order.
+  const response = await runBlockedAction(server.pool, {
+    takeLock: transaction => lockOwner(transaction, device),
+    runAction: postDuringRegistration,
+    finishTransaction: transaction => lockOwnerRow(transaction, userId),
+  });
+
+  expect(response.status).toBe(200);
 });
 
 it('keeps the first owner of a buyer id', async ({server}) => {
