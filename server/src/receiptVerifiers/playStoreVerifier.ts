@@ -47,6 +47,15 @@ function rejectRequest(error: unknown): never {
   throw new HttpError(503, 'store_unavailable', message);
 }
 
+function parseResponse<Body>(schema: z.ZodType<Body>, body: unknown): Body {
+  const {data, error} = schema.safeParse(body);
+  if (error) {
+    const message = `Google Play response is invalid: ${z.prettifyError(error)}`;
+    throw new HttpError(503, 'store_unavailable', message);
+  }
+  return data;
+}
+
 export function createPlayStoreVerifier(
   {packageName, serviceAccount, timeoutMs = STORE_TIMEOUT_MS}: PlayStoreOptions,
   fetchImplementation?: typeof fetch,
@@ -83,7 +92,10 @@ export function createPlayStoreVerifier(
     if (!PURCHASE_TOKEN_PATTERN.test(token)) {
       throw new HttpError(400, 'invalid_receipt', 'receipt is not a Play purchase token');
     }
-    return productPurchaseSchema.parse(await sendTokenRequest(`productsv2/tokens/${token}`));
+    return parseResponse(
+      productPurchaseSchema,
+      await sendTokenRequest(`productsv2/tokens/${token}`),
+    );
   }
 
   return {
@@ -118,7 +130,7 @@ export function createPlayStoreVerifier(
       do {
         const params = pageToken ? {token: pageToken} : {};
         const {data} = await sendRequest('voidedpurchases', {params});
-        const page = voidedPurchasePageSchema.parse(data);
+        const page = parseResponse(voidedPurchasePageSchema, data);
         for (const {purchaseToken, voidedTimeMillis} of page.voidedPurchases) {
           const occurredAt = new Date(voidedTimeMillis);
           refunds.push({transactionId: purchaseToken, refundedShare: 1, occurredAt});

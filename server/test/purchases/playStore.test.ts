@@ -147,6 +147,17 @@ it('reports store_unavailable when the OAuth request is rejected', async ({play,
   });
 });
 
+it('reports store_unavailable when Play names no purchase state', async ({play, client}) => {
+  play.state.purchases[TOKEN] = {
+    purchaseStateContext: {purchaseState: 'PURCHASE_STATE_UNSPECIFIED'},
+  };
+
+  expect(await client.postReceipt(TOKEN, 'play_store')).toMatchObject({
+    status: 503,
+    code: 'store_unavailable',
+  });
+});
+
 it('reports a Play outage without quoting the token', async ({play, verifier}) => {
   await verifier.verifyReceipt(TOKEN);
   play.state.failureStatus = 500;

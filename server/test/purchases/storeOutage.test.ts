@@ -3,6 +3,7 @@ import {expect, it, onTestFinished} from 'vitest';
 import {startHttpServer} from '../../src/http/httpServer.js';
 import {createAppStoreVerifier} from '../../src/receiptVerifiers/appStoreVerifier.js';
 import {createPlayStoreVerifier} from '../../src/receiptVerifiers/playStoreVerifier.js';
+import type {PlayStoreVerifier} from '../../src/receiptVerifiers/receiptVerifier.js';
 import {APP_STORE_OPTIONS, createChain, signTransaction} from '../mocks/appStoreSigner.js';
 import {PLAY_STORE_OPTIONS} from '../mocks/playServer.js';
 
@@ -49,12 +50,29 @@ it("times out when Apple's OCSP responder hangs", async () => {
   await expect(verifyWithOcspResponder(ignoreRequest, 100)).rejects.toMatchObject(TIMEOUT_ERROR);
 });
 
-it("times out when Google's token service hangs", async () => {
+async function createHangingPlayVerifier(): Promise<PlayStoreVerifier> {
   const url = await startService(ignoreRequest);
-  const verifier = createPlayStoreVerifier(
-    {...PLAY_STORE_OPTIONS, timeoutMs: 100},
-    (_input, init) => fetch(url, init),
+  return createPlayStoreVerifier({...PLAY_STORE_OPTIONS, timeoutMs: 100}, (_input, init) =>
+    fetch(url, init),
   );
+}
+
+it("times out when Google's token service hangs", async () => {
+  const verifier = await createHangingPlayVerifier();
 
   await expect(verifier.verifyReceipt('token')).rejects.toMatchObject(TIMEOUT_ERROR);
+});
+
+it("ends an acknowledgement when Google's token service hangs", async () => {
+  const verifier = await createHangingPlayVerifier();
+
+  await expect(verifier.acknowledgePurchase('token')).rejects.toMatchObject({
+    code: 'store_unavailable',
+  });
+});
+
+it("ends a refund poll when Google's token service hangs", async () => {
+  const verifier = await createHangingPlayVerifier();
+
+  await expect(verifier.listRefunds()).rejects.toMatchObject({code: 'store_unavailable'});
 });
