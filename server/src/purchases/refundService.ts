@@ -30,7 +30,7 @@ export async function writeRefundEntry(
 }
 
 /** Idempotent, because stores repeat events and can deliver them out of order. */
-async function applyRefundEvent(
+export async function applyRefundEvent(
   {pool, logger, metrics}: Dependencies,
   store: Store,
   {transactionId, refundedShare, occurredAt}: RefundEvent,

@@ -7,7 +7,7 @@ import {lockCurrentOwner, lockOwner, type Owner} from '../owners/service.js';
 import {formatSupportId} from '../owners/supportId.js';
 import {enqueueTask} from '../queue/repository.js';
 import {findOwnerIdByBuyerId, upsertBuyer} from './buyerRepository.js';
-import {writeRefundEntry} from './refundService.js';
+import {applyRefundEvent, writeRefundEntry} from './refundService.js';
 import {
   findPurchase,
   getSandboxTotal,
@@ -52,16 +52,20 @@ export function registerBuyer(pool: Pool, device: Owner, buyerId: string): Promi
 
 /** Credits the product and the buyer that the store verified, whatever the request names. */
 export async function creditPurchase(
-  {pool, logger, metrics, receiptVerifiers, settings}: Dependencies,
+  dependencies: Dependencies,
   caller: Owner,
   {store, receipt}: PurchaseRequest,
 ): Promise<PurchaseResponse> {
-  const {transactionId, orderId, buyerId, productId, quantity, state, isSandbox} =
+  const {pool, logger, metrics, receiptVerifiers, settings} = dependencies;
+  const {transactionId, orderId, buyerId, productId, quantity, state, isSandbox, refund} =
     await receiptVerifiers[store].verifyReceipt(receipt);
   if (state === 'pending') {
     throw new HttpError(409, 'purchase_pending', 'the store has not received the payment yet');
   }
   const packId = parseProductId(productId);
+  if (refund) {
+    await applyRefundEvent(dependencies, store, refund);
+  }
   const creditCount = PACK_CREDIT_COUNTS[packId] * quantity;
   const key = {store, transactionHash: computeHash(transactionId)};
   const details = {packId, creditCount, isSandbox};

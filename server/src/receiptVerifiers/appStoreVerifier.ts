@@ -73,6 +73,18 @@ function getTransactionKey({environment, transactionId}: AppStoreTransaction): s
   return `${environment}:${transactionId}`;
 }
 
+function createRefundEvent(
+  transaction: AppStoreTransaction,
+  revocationPercentage: number,
+  timestampMs: number,
+): RefundEvent {
+  return {
+    transactionId: getTransactionKey(transaction),
+    refundedShare: revocationPercentage / FULL_REVOCATION,
+    occurredAt: new Date(timestampMs),
+  };
+}
+
 function rejectSignedData(error: unknown): never {
   if (!(error instanceof VerificationException)) {
     throw error;
@@ -127,18 +139,18 @@ export function createAppStoreVerifier(options: AppStoreOptions): AppStoreVerifi
 
   async function verifyReceipt(receipt: string): Promise<VerifiedPurchase> {
     const transaction = await verifyTransaction(receipt);
-    // A partial refund arrives as a notification, and leaves the rest of the pack.
-    const isRevoked =
-      transaction.revocationDate !== undefined &&
-      transaction.revocationPercentage === FULL_REVOCATION;
+    const {revocationDate, revocationPercentage} = transaction;
     return {
       transactionId: getTransactionKey(transaction),
       orderId: transaction.transactionId,
       buyerId: transaction.appAccountToken,
       productId: transaction.productId,
       quantity: transaction.quantity,
-      state: isRevoked ? 'revoked' : 'purchased',
+      state: 'purchased',
       isSandbox: transaction.environment !== Environment.PRODUCTION,
+      refund: revocationDate
+        ? createRefundEvent(transaction, revocationPercentage, revocationDate)
+        : undefined,
     };
   }
 
@@ -153,11 +165,8 @@ export function createAppStoreVerifier(options: AppStoreOptions): AppStoreVerifi
     // The library does not verify the nested transaction.
     const transaction = await verifyTransaction(notification.data.signedTransactionInfo);
     const isRefund = notification.notificationType === NotificationTypeV2.REFUND;
-    return {
-      transactionId: getTransactionKey(transaction),
-      refundedShare: isRefund ? transaction.revocationPercentage / FULL_REVOCATION : 0,
-      occurredAt: new Date(notification.signedDate),
-    };
+    const revocationPercentage = isRefund ? transaction.revocationPercentage : 0;
+    return createRefundEvent(transaction, revocationPercentage, notification.signedDate);
   }
 
   return {

@@ -10,6 +10,8 @@ export interface VerifiedPurchase {
   state: 'purchased' | 'pending' | 'revoked';
   /** True for an unpaid purchase: sandbox, TestFlight or licence tester. */
   isSandbox: boolean;
+  /** The refund that a signed receipt states. A later notification can have changed it. */
+  refund?: RefundEvent;
 }
 
 export interface RefundEvent {

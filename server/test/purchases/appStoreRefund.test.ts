@@ -83,6 +83,21 @@ describe('a refund of 20% of 150 credits', () => {
     expect((await client.postReceipt(await signTransaction(pack))).body).toEqual({balance: 120});
   });
 
+  it('leaves 120 when only the receipt states it', async ({server}) => {
+    const client = await server.createClient();
+
+    expect((await client.postReceipt(await signRefundedPack(20_000))).body).toEqual({balance: 120});
+  });
+
+  it('leaves 120 when the receipt and a notification both state it', async ({server}) => {
+    const client = await server.createClient();
+    await client.postReceipt(await signRefundedPack(20_000));
+
+    await postRefund(server, 20_000);
+
+    expect(await client.getBalance()).toBe(120);
+  });
+
   it('leaves 75 when it is raised to 50%', async ({server}) => {
     const client = await server.createClient();
     await client.postReceipt(await signTransaction(pack));
@@ -163,6 +178,22 @@ it('accepts a refund while the account is being deleted', async ({server}) => {
   });
 
   expect(response.status).toBe(204);
+});
+
+it('removes the credits when a repeated receipt states a refund', async ({server}) => {
+  const client = await createBuyer(server);
+
+  const response = await client.postReceipt(await signTransaction({revocationDate: 1}));
+
+  expect(response.body).toEqual({balance: 0});
+});
+
+it('credits a receipt whose refund was reversed after it was signed', async ({server}) => {
+  const client = await server.createClient();
+  const receipt = await signTransaction({revocationDate: Date.parse('2026-01-01')});
+  await postNotification(server, 'REFUND_REVERSED', {signedAt: '2026-01-02'});
+
+  expect((await client.postReceipt(receipt)).body).toEqual({balance: 20});
 });
 
 it('rejects a receipt whose refund arrived first', async ({server}) => {
