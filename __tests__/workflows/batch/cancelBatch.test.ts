@@ -1,8 +1,10 @@
 import {endInvalidSession} from '../../../src/workflows/account/endInvalidSession';
 import {signOut} from '../../../src/workflows/account/signOut';
+import {resumeBatch} from '../../../src/workflows/batch/resumeBatch';
 import {cancelBatch} from '../../../src/workflows/batch/runBatch';
 import {withdrawAiConsent} from '../../../src/workflows/consent';
-import {installFakeClock} from '../../support/faults';
+import {dropRequests, installFakeClock} from '../../support/faults';
+import {POLL_ROUTE} from '../../support/routes';
 import {BatchFixture, FREE_PRESET, JOB_TIMEOUT_MS} from './BatchFixture';
 
 let fixture: BatchFixture;
@@ -43,6 +45,17 @@ it("does not spend the device's credits after the session has ended", async () =
   await Promise.all([jest.advanceTimersByTimeAsync(JOB_TIMEOUT_MS), completion]);
 
   expect(fixture.jobApi.uploads).toHaveLength(3);
+});
+
+it('marks an item that failed with connection_lost as cancelled once its job is', async () => {
+  const {completion} = await fixture.startHangingBatch(3);
+  dropRequests(fixture.server, POLL_ROUTE);
+  await Promise.all([jest.advanceTimersByTimeAsync(JOB_TIMEOUT_MS), completion]);
+  await withdrawAiConsent(fixture.context);
+
+  await resumeBatch(fixture.context);
+
+  expect(fixture.listStatuses()).toEqual(['cancelled', 'cancelled', 'cancelled']);
 });
 
 it('deletes the prepared uploads', async () => {

@@ -24,7 +24,7 @@ async function removeMissingSource(context: AppContext): Promise<void> {
   }
 }
 
-/** A job can end in the background after its item has stopped, with a result or another failure. */
+/** After its item has stopped, a job can end with a result, another failure or a cancellation. */
 async function syncStoppedItem(
   context: AppContext,
   {projectId, status, failure}: BatchItem,
@@ -35,6 +35,8 @@ async function syncStoppedItem(
     await recoverItem(context, projectId);
   } else if (status === 'failed' && errorCode && errorCode !== failure?.errorCode) {
     await setBatchItemStatus(context, [projectId], 'failed', {errorCode});
+  } else if (failure?.errorCode === 'connection_lost' && project?.pendingJobs.length === 0) {
+    await setBatchItemStatus(context, [projectId], 'cancelled');
   }
 }
 
