@@ -14,7 +14,7 @@ it.each([
   [`${'a'.repeat(250)}@example.com`, 'It can have at most 254 characters.'],
   ['r&d@example.xn--p1ai', "The mail server doesn't know this address. Check it for typos."],
 ])('names the cause for the refused address %s', (email, expectedDetail) => {
-  const error = new ApiError(400, 'invalid_email', 'email is refused');
+  const error = new ApiError('invalid_email', 'email is refused');
 
   expect(getSignInErrorMessage(error, email).detail).toBe(expectedDetail);
 });
@@ -24,7 +24,7 @@ it.each([
   [24, 'Try again in 24 seconds.'],
   [3421, 'Try again in 58 minutes.'],
 ])('states a rate limit of %i s', (retryAfterSeconds, expectedDetail) => {
-  const error = new ApiError(429, 'rate_limited', 'limit is exceeded', retryAfterSeconds);
+  const error = new ApiError('rate_limited', 'limit is exceeded', retryAfterSeconds);
 
   expect(getSignInErrorMessage(error, 'you@example.com').detail).toBe(expectedDetail);
 });

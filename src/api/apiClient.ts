@@ -23,7 +23,7 @@ interface JobRequest {
   inputPath: string;
 }
 
-/** Every method rejects with an ApiError or a NetworkError, except where it says otherwise. */
+/** Every method rejects with an ApiError or a NetworkError, unless its comment names another error. */
 export interface ApiClient {
   listAiEdits(): Promise<Schemas['AiEditList']>;
   createJob(request: JobRequest, signal: AbortSignal): Promise<AiJob>;

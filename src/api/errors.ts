@@ -4,14 +4,12 @@ export type ApiErrorCode = components['schemas']['ErrorCode'];
 
 /** The server answered with one of its error codes. */
 export class ApiError extends Error {
-  readonly status: number;
   readonly code: ApiErrorCode;
   readonly retryAfterSeconds: number | undefined;
 
-  constructor(status: number, code: ApiErrorCode, message: string, retryAfterSeconds?: number) {
+  constructor(code: ApiErrorCode, message: string, retryAfterSeconds?: number) {
     super(message);
     this.name = 'ApiError';
-    this.status = status;
     this.retryAfterSeconds = retryAfterSeconds;
     this.code = code;
   }

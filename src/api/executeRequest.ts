@@ -59,5 +59,5 @@ export async function executeRequest<Data>(
     throw new NetworkError('unreachable', `status ${response.status} has no API error body`);
   }
   const {code, message, retryAfterSeconds} = error.error;
-  throw new ApiError(response.status, code, message, retryAfterSeconds);
+  throw new ApiError(code, message, retryAfterSeconds);
 }

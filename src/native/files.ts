@@ -2,7 +2,7 @@ import dayjs from 'dayjs';
 import {copyFile, exists, getFSInfo, mkdir, unlink} from 'react-native-fs';
 import {DeviceError} from '../services/DeviceError';
 
-/** The largest file that the app writes: a 25 MP PNG that does not compress. */
+/** An upper bound on the size of a file that the app writes. */
 const MAX_FILE_BYTE_COUNT = 100_000_000;
 
 export function toFileUri(absolutePath: string): string {

@@ -16,7 +16,7 @@ export interface AiInput extends Pick<AiResult, 'inputBasePath' | 'sourceRegion'
   crop: Crop;
 }
 
-/** An aesthetic replaces an aesthetic, and a new take replaces its own edit. Others compound. */
+/** An aesthetic replaces an aesthetic, and an edit replaces its own result. Others compound. */
 function replacesResult(edit: AiEditChoice, result: AiResult): boolean {
   return (
     isEqual(edit, result.edit) || (isAestheticId(edit.editId) && isAestheticId(result.edit.editId))

@@ -8,7 +8,7 @@ export const aiEditChoiceSchema = z.object({
   variantId: z.enum(VARIANT_IDS).nullable(),
 });
 
-/** What a job was asked to make. Its result keeps these fields. */
+/** The parameters of a job. Its result keeps these fields. */
 export const aiRequestSchema = z.object({
   jobId: z.string(),
   edit: aiEditChoiceSchema,

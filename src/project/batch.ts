@@ -73,7 +73,7 @@ export function listItemIds(batch: Batch | null, statuses: BatchItemStatus[]): s
   return items.filter(item => statuses.includes(item.status)).map(item => item.projectId);
 }
 
-/** Returns the ids of the source and of the succeeded items, which "Save all" and "Share all" take. */
+/** Returns the ids of the source and of the succeeded items, for "Save all" and "Share all". */
 export function listOutputIds(batch: Batch): string[] {
   const succeededIds = listItemIds(batch, ['succeeded']);
   return batch.sourceProjectId ? [batch.sourceProjectId, ...succeededIds] : succeededIds;

@@ -5,7 +5,7 @@ import {computeStickerCenter, computeStickerEdge} from './sticker';
 import {anchorSticker, listStickerCopies, type StickerLayout} from './stickerLayout';
 import type {StickerParams} from './stickerParams';
 
-/** With more positions than `MAX_STICKER_COUNT`, no new sticker lands exactly on another. */
+/** With more positions than `MAX_STICKER_COUNT`, each new sticker has a distinct position. */
 const GRID_LINE_COUNT = 8;
 /** The least distance from a new sticker's centre to the photo's edge, in sticker edges. */
 const MARGIN_FACTOR = 0.75;
@@ -29,7 +29,7 @@ function listGridPoints({x, y, width, height}: Rect, margin: number): Point[] {
 }
 
 /** Returns the first of the points that are farthest from the nearest obstacle. */
-function findClearestPoint(points: Point[], obstacles: Circle[]): Point {
+function findFarthestPoint(points: Point[], obstacles: Circle[]): Point {
   const computeClearance = (point: Point): number => {
     const distances = obstacles.map(
       ({x, y, radius}) => Math.hypot(point.x - x, point.y - y) - radius,
@@ -57,7 +57,7 @@ export function createSticker(
       ...computeStickerCenter(sticker, outputSize),
       radius: computeStickerEdge(sticker, outputSize) / 2,
     }));
-  const {x, y} = findClearestPoint(listGridPoints(photoRect, MARGIN_FACTOR * edge), [
+  const {x, y} = findFarthestPoint(listGridPoints(photoRect, MARGIN_FACTOR * edge), [
     {...photoCenter, radius: edge / 2},
     ...obstacles,
   ]);

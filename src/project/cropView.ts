@@ -11,7 +11,7 @@ export interface CropView {
 }
 
 /** Holds the view still while a handle is dragged. */
-export interface ViewLock {
+interface ViewLock {
   /** The crop to which the view was fitted when the drag began. */
   crop: Crop;
   /** Falls from 1 to 0 after the drag, while the view zooms to the new crop. */
@@ -62,7 +62,7 @@ function interpolateRect(start: Rect, end: Rect, fraction: number): Rect {
   };
 }
 
-/** Fits `crop` in `bounds`. Under `lock`, the view zooms out only when the crop outgrows it. */
+/** Fits `crop` in `bounds`. Under `lock`, the view zooms out only when the crop exceeds it. */
 export function computeCropView(
   crop: Crop,
   lock: ViewLock,

@@ -16,7 +16,7 @@ const aiOpSchema = opBaseSchema.extend({
   resultUri: z.string().nullable(),
 });
 
-export type AiOp = z.infer<typeof aiOpSchema>;
+type AiOp = z.infer<typeof aiOpSchema>;
 
 const localOpSchema = z.discriminatedUnion('kind', [
   opBaseSchema.extend({kind: z.literal('filter'), params: filterSchema}),

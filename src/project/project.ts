@@ -24,7 +24,7 @@ export const projectSchema = z.object({
   /** Null for a draft. */
   savedAt: z.string().datetime().nullable(),
   sourceType: z.enum(['library', 'camera']),
-  /** When the photo was taken, or imported if it does not say. No time zone shifts it. */
+  /** The capture time, or the import time of a photo without one. No time zone shifts it. */
   capturedAt: wallClockTimeSchema,
   /** Seeds the random marks of frames. */
   randomSeed: z.number().int(),
@@ -46,7 +46,7 @@ export const projectSchema = z.object({
   savedVersion: versionSchema.nullable(),
   /** The `savedAt` of the version that was last written to the gallery. */
   gallerySavedAt: z.string().datetime().nullable(),
-  /** The entries of "My looks" that were applied, the latest first. They give the title. */
+  /** The saved presets that were applied, the latest first. They give the title. */
   namedPresets: z.array(namedPresetSchema),
   /** Every paid result, oldest first. Only the user removes one. */
   aiResults: z.array(aiResultSchema),

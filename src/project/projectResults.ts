@@ -72,7 +72,7 @@ export function isShownBySavedVersion(project: Project, path: string): boolean {
 
 /**
  * Removes the result at `path`, and every op that makes it the base. Returns `project` unchanged
- * when its saved version shows that result, because only Save changes a print.
+ * when its saved version shows that result, because only Save changes that version.
  */
 export function removeResult(project: Project, path: string): Project {
   if (isShownBySavedVersion(project, path)) {

@@ -63,7 +63,7 @@ export function computeHandleOffsets(
         y: clamp(center.y + offset.y, margin, viewSize.height - margin) - center.y,
       };
     });
-  // In a corner of the view, only the corners of the sticker's upright bounds leave room for both.
+  // In a corner of the view, only the corners of the sticker's upright bounds fit both handles.
   const listOffsets = (sign: number): Point[] => [
     ...listCornerOffsets(sign * (edge / 2 + margin), rotation),
     ...listCornerOffsets(sign * (computeBoundingEdge(edge, rotation) / 2 + handleEdge), 0),

@@ -34,7 +34,7 @@ export interface StickerLayout {
 }
 
 /** One appearance of a sticker. */
-export interface StickerCopy {
+interface StickerCopy {
   /** Relative to the output. */
   sticker: StickerParams;
   /** The part of the output to which the sticker is clipped, if any. */

@@ -8,7 +8,7 @@ export type AiJobPhase = (typeof AI_JOB_PHASES)[number];
 export type AiJobOutcome =
   {status: 'succeeded' | 'cancelled'} | ({status: 'failed'} & FailureCause);
 
-/** One attempt of this process to take a job to its end. It is not persisted. */
+/** One attempt of this process to settle a job. It is not persisted. */
 export interface AiJobRun {
   projectId: string;
   jobId: string;

@@ -94,10 +94,9 @@ function migrateBaseState({baseState, sourceUri}: ProjectV1): EditState {
 }
 
 function migrateLocalOp(project: Project, op: Exclude<OpV1, AiOpV1>): Op {
-  if (op.kind === 'filter') {
-    return {...op, params: migrateFilter(op.params)};
-  }
   switch (op.kind) {
+    case 'filter':
+      return {...op, params: migrateFilter(op.params)};
     case 'crop': {
       const {sourceRegion} = getWorkingEdits(project).base;
       return {...op, params: migrateCrop(sourceRegion, op.params, project.sourceSize)};
@@ -169,7 +168,7 @@ export function migrateProjectV1(record: ProjectV1): Project {
   const unedited: Project = {
     ...fields,
     schemaVersion: 2,
-    // Version 1 ordered and dated a print by `createdAt`.
+    // Version 1 ordered and dated a saved project by `createdAt`.
     savedAt: record.savedAt && record.createdAt,
     // Version 1 printed `createdAt` in the phone's time zone.
     capturedAt: formatWallClockTime(new Date(record.createdAt)),
@@ -191,7 +190,7 @@ export function migrateProjectV1(record: ProjectV1): Project {
   const project: Project = {
     ...applied,
     redo: redone.ops.slice(applied.ops.length).reverse(),
-    // A version 1 print showed its working version.
+    // In version 1 a saved project showed its working version.
     savedVersion: record.savedAt ? {baseState: applied.baseState, ops: applied.ops} : null,
     aiResults: [...redone.aiResults, ...unappliedOps.map(op => migrateResult(op))],
   };

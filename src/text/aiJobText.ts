@@ -14,6 +14,8 @@ export const AI_JOB_PHASE_NAMES: Record<AiJobPhase, string> = {
   downloading: 'Finishing',
 };
 
+export const WAITING_FOR_CONNECTION_LABEL = 'Waiting for a connection';
+
 const REFUND_DETAIL = 'Your photo is unchanged and your credits are back.';
 const NO_CHARGE_DETAIL = 'Your photo is unchanged and no credits were spent.';
 
@@ -71,7 +73,7 @@ const FAILURE_MESSAGES: Partial<Record<string, ErrorMessage>> = {
   },
 } satisfies Record<AiJobErrorCode, ErrorMessage> & Partial<Record<ApiErrorCode, ErrorMessage>>;
 
-/** Says what happened to the credits. Any other code is a failure before the job was created. */
+/** The detail states the credit outcome. An unlisted code is a failure before the job's creation. */
 export function describeJobFailure({errorCode, retryAfterSeconds}: FailureCause): ErrorMessage {
   const {title, detail} = FAILURE_MESSAGES[errorCode] ?? {
     title: getMessageForCode(errorCode).title,
@@ -85,7 +87,7 @@ export function describeJobFailure({errorCode, retryAfterSeconds}: FailureCause)
 
 /** The step of a running job, as in "Developing". */
 export function describeRunPhase({phase, isWaitingForConnection}: AiJobRun): string {
-  return isWaitingForConnection ? 'Waiting for a connection' : AI_JOB_PHASE_NAMES[phase];
+  return isWaitingForConnection ? WAITING_FOR_CONNECTION_LABEL : AI_JOB_PHASE_NAMES[phase];
 }
 
 /** "Movie Still on 3 photos costs 6 credits." */

@@ -110,14 +110,14 @@ export function describeBatch(batch: Batch): BatchText {
   }
 }
 
-/** What "Save all" and "Share all" take, of which `savedCount` are already in the gallery. */
+/** Describes the projects of `listOutputIds`, of which `savedCount` are already in the gallery. */
 export function describeBatchOutput(batch: Batch, savedCount: number): string {
   const prints = formatCount(listOutputIds(batch).length, 'print');
   const contents = batch.sourceProjectId ? `${prints}, counting the one you started from` : prints;
   return savedCount > 0 ? `${contents}.\n${savedCount} already in your gallery.` : contents;
 }
 
-/** What closing the batch does to its unfinished photos, of which `captureCount` are camera captures. */
+/** The warning before a batch closes. `captureCount` of its unfinished items are camera captures. */
 export function describeBatchClosing(unfinishedCount: number, captureCount: number): string {
   const subject = `${formatCount(unfinishedCount, 'photo')} ${unfinishedCount === 1 ? "isn't" : "aren't"} finished`;
   return captureCount > 0

@@ -1,7 +1,7 @@
 import {type EditPreset, isEmptyPreset} from '../project/editPreset';
 import {formatCount} from './formatting';
 
-/** Returns what the viewfinder's label says about the preset, or null for an empty one. */
+/** Returns the viewfinder's label for the preset, or null for an empty one. */
 export function describeLivePreset(preset: EditPreset, isCompact: boolean): string | null {
   if (preset.aestheticId) {
     return 'Approximate preview';

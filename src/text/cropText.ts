@@ -41,7 +41,7 @@ function describeCropChange(previous: Crop, next: Crop, imageSize: Size): string
     names.push(`straighten ${formatDegrees(next.straightenDegrees)}`);
     crop = straightenCrop(crop, next.straightenDegrees, imageSize);
   }
-  // What the steps above do not explain is a change of the crop itself.
+  // Any remaining difference is a change of the rect or the ratio.
   if (names.length === 0 || crop.ratio !== next.ratio || !hasSameRect(crop, next, RECT_TOLERANCE)) {
     names.push(next.ratio === 'free' ? 'crop' : `crop to ${next.ratio}`);
   }

@@ -2,7 +2,7 @@ import {type ApiErrorCode, NetworkError, type NetworkErrorCode} from '../api/err
 import {getErrorCode} from '../api/getErrorCode';
 import type {DeviceErrorCode} from '../services/DeviceError';
 
-/** What the user reads about an error. */
+/** The user-facing text of an error. */
 export interface ErrorMessage {
   title: string;
   detail: string;

@@ -2,9 +2,14 @@ import {getChosenEdit} from '../catalog/aiEdits';
 import {isAwaitingResult} from '../project/pendingJob';
 import type {Project} from '../project/project';
 import type {AiJobRun} from '../store/aiJobStore';
-import {describeJobFailure, describeRunPhase, getResultName} from './aiJobText';
+import {
+  describeJobFailure,
+  describeRunPhase,
+  getResultName,
+  WAITING_FOR_CONNECTION_LABEL,
+} from './aiJobText';
 
-/** What Prints shows about an AI edit of a project. */
+/** The status of a project's AI edit, for the Prints tab. */
 export interface JobStatus {
   kind: 'running' | 'failed' | 'newResult';
   editName: string;
@@ -34,7 +39,7 @@ export function getJobStatus(project: Project, run: AiJobRun | undefined): JobSt
     return {
       kind: 'running',
       editName: getChosenEdit(waitingJob.edit).name,
-      label: 'Waiting for a connection',
+      label: WAITING_FOR_CONNECTION_LABEL,
     };
   }
   const newResult = project.aiResults.filter(result => result.isNew).at(-1);

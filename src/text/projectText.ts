@@ -22,7 +22,7 @@ export function getUnreadableLabel(error: unknown): string {
   return getErrorCode(error) === 'file_missing' ? 'Photo file missing' : "Can't be opened";
 }
 
-/** The day of a print's latest save, or of a draft's latest edit. */
+/** The day of a project's latest save, or of a draft's latest edit. */
 export function formatProjectDate({savedAt, updatedAt}: Project, today?: Date): string {
   return formatRelativeDate(savedAt ?? updatedAt, today);
 }
@@ -39,7 +39,7 @@ export function describeDraft(project: Project | undefined, today: Date): string
   return project?.ops.length ? describeProject(project, today) : 'Pick up where you left off';
 }
 
-/** Says what a deletion of `projects` loses. An unreadable project is undefined. */
+/** The warning before a deletion of `projects`. An unreadable project is undefined. */
 export function describeDeletion(projects: (Project | undefined)[]): string {
   const resultCount = projects.flatMap(project => project?.aiResults ?? []).length;
   const jobs = projects.flatMap(project => project?.pendingJobs ?? []);

@@ -11,7 +11,7 @@ import {resumeUnfinishedPurchases, startPurchaseSync} from './purchases/purchase
 
 const JOB_RETRY_INTERVAL_MS = 5_000;
 
-/** Each task keeps what it could not finish, and does nothing when nothing is unfinished. */
+/** Each task is idempotent, and leaves failed work pending for the next call. */
 async function resumeUnfinishedWork(context: AppContext): Promise<void> {
   if (onlineManager.isOnline() && focusManager.isFocused()) {
     await settleTasks(context, [

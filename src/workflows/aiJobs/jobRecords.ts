@@ -5,9 +5,9 @@ import type {AiJobRun} from '../../store/aiJobStore';
 import type {AppContext} from '../AppContext';
 import {logError} from '../logError';
 
-export type JobReference = Pick<AiJobRun, 'projectId' | 'jobId'>;
+type JobReference = Pick<AiJobRun, 'projectId' | 'jobId'>;
 
-/** What the steps of a job know of their run. */
+/** The ids and the abort signal of a run, which each step of its job receives. */
 export type JobTask = JobReference & {signal: AbortSignal};
 
 /**

@@ -12,7 +12,7 @@ import {encodePreview} from './renderPreviews';
 
 const SAMPLE_EDGE_PX = 64;
 
-/** Returns the median luminance, from 0 to 1, of the part of the unedited photo that the print shows. */
+/** Returns the median luminance, from 0 to 1, of the source photo under the saved version's crop. */
 export async function measureBrightness(context: AppContext, project: Project): Promise<number> {
   const crop = getSourceCrop(project, getEditState(project.savedVersion ?? project));
   const {base64} = await context.enqueueImageTask(() =>

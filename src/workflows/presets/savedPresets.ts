@@ -36,7 +36,7 @@ export function findSaveProblem(context: AppContext, preset: EditPreset): Preset
   return listSavedPresets(context).length >= MAX_SAVED_PRESET_COUNT ? 'limit_reached' : null;
 }
 
-/** Stores the preset of the project's saved version, with a thumbnail that outlives the project. */
+/** Stores the preset of the project's saved version, with a thumbnail file of its own. */
 export async function savePreset(
   context: AppContext,
   projectId: string,

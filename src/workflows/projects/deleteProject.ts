@@ -15,6 +15,11 @@ export async function deleteProjects(
   projectIds: string[],
   onProgress?: ProgressListener,
 ): Promise<ProjectFailure[]> {
-  const deleteOne = (projectId: string): Promise<void> => deleteProject(context, projectId);
-  return (await processProjects(context, projectIds, deleteOne, onProgress)).failures;
+  const {failures} = await processProjects(
+    context,
+    projectIds,
+    projectId => deleteProject(context, projectId),
+    onProgress,
+  );
+  return failures;
 }

@@ -28,6 +28,11 @@ export async function saveProjectsToGallery(
   projectIds: string[],
   onProgress?: ProgressListener,
 ): Promise<ProjectFailure[]> {
-  const exportOne = (projectId: string): Promise<void> => exportToGallery(context, projectId);
-  return (await processProjects(context, projectIds, exportOne, onProgress)).failures;
+  const {failures} = await processProjects(
+    context,
+    projectIds,
+    projectId => exportToGallery(context, projectId),
+    onProgress,
+  );
+  return failures;
 }
