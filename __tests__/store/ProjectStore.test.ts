@@ -103,11 +103,14 @@ describe('the index', () => {
   });
 });
 
-describe.each([
-  ['truncated', '{"schemaVersion":1,"id'],
-  ['of a later schema', '{"schemaVersion":2}'],
-])('a record that is %s', (_defect, json) => {
+describe.each<[string, (project: Project) => string]>([
+  ['truncated', project => JSON.stringify(project).slice(0, 40)],
+  ['of a later schema', project => JSON.stringify({...project, schemaVersion: 3})],
+])('a record that is %s', (_defect, serializeProject) => {
+  let json: string;
+
   beforeEach(async () => {
+    json = serializeProject(await readStoredProject());
     await context.services.keyValueStorage.setItem('project:unreadable', json);
     context = await relaunchApp(context);
     await context.stores.projects.loadProjects(['unreadable', projectId]);
@@ -150,7 +153,7 @@ describe('an op whose write fails with storage_full', () => {
     expect((await readStoredProject()).ops).toMatchObject([{kind: 'filter'}, {kind: 'adjust'}]);
   });
 
-  it('is stored when the user returns to the app after freeing space', async () => {
+  it('is stored when the app regains focus', async () => {
     const stopSync = startBackgroundSync(context);
 
     focusManager.setFocused(true);

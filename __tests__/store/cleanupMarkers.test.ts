@@ -1,5 +1,5 @@
 import {deleteProject} from '../../src/workflows/projects/deleteProject';
-import {createDeferred, setStorageFull} from '../support/faults';
+import {interruptNextCall, setStorageFull} from '../support/faults';
 import {
   createTestContext,
   importTestPhoto,
@@ -13,16 +13,6 @@ let context: TestContext;
 beforeEach(async () => {
   context = await createTestContext();
 });
-
-/** Returns a call that never settles, as after a kill, and a promise of its start. */
-function createKill(): {hang: () => Promise<void>; killed: Promise<void>} {
-  const {promise: killed, resolve} = createDeferred();
-  function hang(): Promise<void> {
-    resolve();
-    return createDeferred().promise;
-  }
-  return {hang, killed};
-}
 
 function listFilePaths(): string[] {
   return [...context.services.fileStorage.fileByPath.keys()];
@@ -42,14 +32,12 @@ it('leaves no marker after an import and a deletion', async () => {
 
 it('deletes the source of an import that was killed before its record', async () => {
   const {keyValueStorage} = context.services;
-  const {hang, killed} = createKill();
   const setItem = keyValueStorage.setItem.bind(keyValueStorage);
-  jest
-    .spyOn(keyValueStorage, 'setItem')
-    .mockImplementationOnce(setItem)
-    .mockImplementationOnce(hang);
+  const interruption = interruptNextCall(
+    jest.spyOn(keyValueStorage, 'setItem').mockImplementationOnce(setItem),
+  );
   importTestPhoto(context);
-  await killed;
+  await interruption;
   expect(listFilePaths()).toHaveLength(1);
 
   context = await relaunchApp(context);
@@ -58,10 +46,11 @@ it('deletes the source of an import that was killed before its record', async ()
 });
 
 it('keeps an import that was killed after its record', async () => {
-  const {hang, killed} = createKill();
-  jest.spyOn(context.services.keyValueStorage, 'removeItem').mockImplementationOnce(hang);
+  const interruption = interruptNextCall(
+    jest.spyOn(context.services.keyValueStorage, 'removeItem'),
+  );
   importTestPhoto(context);
-  await killed;
+  await interruption;
 
   context = await relaunchApp(context);
 
@@ -71,10 +60,9 @@ it('keeps an import that was killed after its record', async () => {
 
 it('deletes the files of a deletion that was killed after its record', async () => {
   const projectId = await importTestPhoto(context);
-  const {hang, killed} = createKill();
-  jest.spyOn(context.services.fileStorage, 'deletePath').mockImplementationOnce(hang);
+  const interruption = interruptNextCall(jest.spyOn(context.services.fileStorage, 'deletePath'));
   deleteProject(context, projectId);
-  await killed;
+  await interruption;
 
   context = await relaunchApp(context);
 

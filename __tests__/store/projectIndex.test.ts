@@ -82,7 +82,7 @@ describe('the stored order', () => {
     expect((await readStoredIndex(context)).draftIds).toEqual([newerId, olderId]);
   });
 
-  it('starts with the older print after its second save', async () => {
+  it('starts with the older project after its second save', async () => {
     const olderId = await createSavedProject(context);
     const newerId = await createSavedProject(context);
 
@@ -91,7 +91,7 @@ describe('the stored order', () => {
     expect((await readStoredIndex(context)).savedIds).toEqual([olderId, newerId]);
   });
 
-  it('is unchanged by an unsaved edit of a print', async () => {
+  it('is unchanged by an unsaved edit of a saved project', async () => {
     const olderId = await createSavedProject(context);
     const newerId = await createSavedProject(context);
 

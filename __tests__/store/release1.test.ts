@@ -56,7 +56,7 @@ it.each<ProjectName>([
   'film-burn',
   'vhs',
   'slide-mount',
-])('exports the print "%s" as release 1 did', async name => {
+])('exports the project "%s" as release 1 did', async name => {
   const expected = await decodeBitmap(
     readFileSync(path.join(FIXTURE_DIRECTORY, readRecordV1(name).savedUri!)),
   );
@@ -67,7 +67,7 @@ it.each<ProjectName>([
   expect(computeMeanDifference(actual, expected)).toBeLessThan(MAX_MEAN_DIFFERENCE);
 });
 
-it('keeps the order of the prints', () => {
+it('keeps the order of the projects', () => {
   const {savedIds, draftIds} = context.stores.projects.index.getState();
 
   expect([...draftIds, ...savedIds]).toEqual(Object.values(storage.idByName).reverse());
@@ -89,8 +89,11 @@ it('keeps the file of an undone result through a new edit', async () => {
   expect(await context.services.fileStorage.hasFile(undoneOp!.resultUri)).toBe(true);
 });
 
-it('keeps the consent and the cached balance', () => {
+it('keeps the consent', () => {
   expect(context.stores.settings.getState().aiConsent).toBe(true);
+});
+
+it('keeps the cached balance', () => {
   expect(Object.values(context.stores.balanceCache.getState().balanceByOwnerId)).toEqual([11]);
 });
 

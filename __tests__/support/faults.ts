@@ -20,6 +20,13 @@ export function createDeferred(): Deferred {
   return {promise, resolve};
 }
 
+/** Makes the next call of `spy` never settle, as in a killed process. Resolves at that call. */
+export function interruptNextCall(spy: jest.SpyInstance): Promise<void> {
+  const {promise, resolve} = createDeferred();
+  spy.mockImplementationOnce(() => new Promise(() => resolve()));
+  return promise;
+}
+
 /** Fakes the clock in each test of the file. Streams and sharp keep their real task queues. */
 export function installFakeClock(): void {
   beforeEach(() => {

@@ -84,7 +84,7 @@ describe('withdrawAiConsent', () => {
     expect(await fixture.getBalanceAndBase()).toEqual(UNCHARGED_SOURCE);
   });
 
-  it('announces the cancellation of a job that lost its connection', async () => {
+  it('shows the cancellation toast for a job that lost its connection', async () => {
     const {outcome} = await fixture.startHangingJob();
     onlineManager.setOnline(false);
     await jest.advanceTimersByTimeAsync(110_000);

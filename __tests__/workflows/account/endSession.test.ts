@@ -175,7 +175,7 @@ describe('deleteAccount', () => {
     expect(context.stores.aiJobs.getState().runs).toEqual([]);
   });
 
-  it('mentions no prints when there are none', async () => {
+  it('shows a toast without a detail when there is no project', async () => {
     await deleteAccount(context, {shouldDeleteProjects: false});
 
     expect(context.stores.toasts.getState().toast).toEqual({

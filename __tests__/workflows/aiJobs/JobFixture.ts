@@ -76,9 +76,9 @@ export class JobFixture {
   }
 
   /** Leaves a paid result on the server, with a network that works again. */
-  async runJobWithFailedDownload(): Promise<void> {
+  async runJobWithFailedDownload(editId?: AiEditId): Promise<void> {
     const restoreRoute = dropRequests(this.server, DOWNLOAD_ROUTE);
-    await this.runJob();
+    await this.runJob(editId);
     restoreRoute();
   }
 

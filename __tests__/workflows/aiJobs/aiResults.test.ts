@@ -15,8 +15,7 @@ import {
   commitEdit,
 } from '../../../src/workflows/projects/editProject';
 import {commitCrop, LEFT_HALF, SEPIA_EDIT, TOP_HALF} from '../../support/edits';
-import {dropRequests, installFakeClock} from '../../support/faults';
-import {DOWNLOAD_ROUTE} from '../../support/routes';
+import {installFakeClock} from '../../support/faults';
 import {getToastTitle} from '../../support/testContext';
 import {CHARGED_RESULT, JobFixture} from './JobFixture';
 
@@ -27,7 +26,7 @@ beforeEach(async () => {
   fixture = await JobFixture.create();
 });
 
-async function findMatch(
+async function findMatchingJobId(
   editId: AiEditId,
   variantId: VariantId | null = null,
 ): Promise<string | undefined> {
@@ -59,7 +58,7 @@ describe('a stored result', () => {
     expect(fixture.listFileNames()).toContain(resultFileName);
   });
 
-  it('loses its files and its ops when it is deleted', async () => {
+  it('is deleted with its files and its ops', async () => {
     await changeProject(fixture.context, fixture.projectId, project =>
       removeResult(project, project.baseUri),
     );
@@ -86,40 +85,38 @@ describe('findMatchingResult', () => {
   it('matches the base, also after a crop', async () => {
     await commitCrop(fixture.context, fixture.projectId, {rect: LEFT_HALF});
 
-    expect(await findMatch('movie-still')).toBe(jobId);
+    expect(await findMatchingJobId('movie-still')).toBe(jobId);
   });
 
   it('matches an aesthetic that another one replaced', async () => {
     await fixture.runJob('dark-academia');
 
-    expect(await findMatch('movie-still')).toBe(jobId);
+    expect(await findMatchingJobId('movie-still')).toBe(jobId);
   });
 
   it('does not match another crop', async () => {
     await fixture.runJob('dark-academia');
     await commitCrop(fixture.context, fixture.projectId, {rect: LEFT_HALF});
 
-    expect(await findMatch('movie-still')).toBeUndefined();
+    expect(await findMatchingJobId('movie-still')).toBeUndefined();
   });
 
   it('does not match another input base', async () => {
     await fixture.runJob('skin');
 
-    expect(await findMatch('movie-still')).toBeUndefined();
+    expect(await findMatchingJobId('movie-still')).toBeUndefined();
   });
 
   it('does not match another variant', async () => {
     await fixture.runJob('hair');
 
-    expect(await findMatch('hair', 'copper')).toBeUndefined();
+    expect(await findMatchingJobId('hair', 'copper')).toBeUndefined();
   });
 });
 
 describe('a late result', () => {
   beforeEach(async () => {
-    const restoreRoute = dropRequests(fixture.server, DOWNLOAD_ROUTE);
-    await fixture.runJob('hair');
-    restoreRoute();
+    await fixture.runJobWithFailedDownload('hair');
     await commitCrop(fixture.context, fixture.projectId, {rect: LEFT_HALF});
     await fixture.runJob('summer-instant');
     await resumePendingJobs(fixture.context);

@@ -34,7 +34,7 @@ it('refunds a running job and records no failure', async () => {
   expect(await fixture.getBalanceAndBase()).toEqual(UNCHARGED_SOURCE);
 });
 
-it('clears the poll timer', async () => {
+it('sends no further poll', async () => {
   await fixture.startHangingJob();
 
   await cancelJobs();

@@ -38,18 +38,28 @@ it.each([
 });
 
 describe('on storage_full', () => {
-  it.each<StorageName>(['fileStorage', 'keyValueStorage'])(
-    'sends and leaves nothing when %s is full before the upload',
-    async storageName => {
-      fixture.context.services[storageName].isFull = true;
+  describe.each<StorageName>(['fileStorage', 'keyValueStorage'])(
+    'of %s before the upload',
+    storageName => {
+      beforeEach(async () => {
+        fixture.context.services[storageName].isFull = true;
 
-      await fixture.runJob();
+        await fixture.runJob();
+      });
 
-      expect(fixture.getFailureMessage()?.title).toBe('Your storage is full');
-      expect(fixture.server.requestLog).toEqual([]);
-      expect((await fixture.getProject()).pendingJobs).toEqual([]);
-      expect(fixture.listFileNames()).toEqual(['source.jpg']);
-      expect(fixture.context.services.fileStorage.temporaryFileByUri.size).toBe(0);
+      it('reports the cause', () => {
+        expect(fixture.getFailureMessage()?.title).toBe('Your storage is full');
+      });
+
+      it('sends no request', () => {
+        expect(fixture.server.requestLog).toEqual([]);
+      });
+
+      it('leaves no job data', async () => {
+        expect((await fixture.getProject()).pendingJobs).toEqual([]);
+        expect(fixture.listFileNames()).toEqual(['source.jpg']);
+        expect(fixture.context.services.fileStorage.temporaryFileByUri.size).toBe(0);
+      });
     },
   );
 

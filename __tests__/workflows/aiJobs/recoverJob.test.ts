@@ -51,7 +51,7 @@ describe('after a failed download', () => {
     expect(await fixture.getBalanceAndBase()).toEqual(CHARGED_RESULT);
   });
 
-  it('is what a new run of the edit does', async () => {
+  it('is called by a new run of the edit, which charges nothing more', async () => {
     await fixture.runJob();
 
     expect(await fixture.getBalanceAndBase()).toEqual(CHARGED_RESULT);

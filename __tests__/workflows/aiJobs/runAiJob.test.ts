@@ -90,15 +90,25 @@ describe('a job that fails on the server', () => {
     expect((await fixture.getProject()).pendingJobs).toEqual([]);
     expect(fixture.listFileNames()).toEqual(['source.jpg']);
   });
+});
 
-  it('is repeated under a new key', async () => {
+describe('a retry of a job that failed on the server', () => {
+  beforeEach(async () => {
     fixture.jobApi.queueOutcomes('error');
     await fixture.runJob();
 
     await fixture.runJob();
+  });
 
+  it('has a new idempotency key', () => {
     expect(fixture.jobApi.jobById.size).toBe(2);
+  });
+
+  it('clears the failure', () => {
     expect(fixture.getFailureMessage()).toBeUndefined();
+  });
+
+  it('charges once', async () => {
     expect(await fixture.getBalanceAndBase()).toEqual(CHARGED_RESULT);
   });
 });
@@ -194,8 +204,7 @@ it('reports no charge for an upload that never arrived', async () => {
 });
 
 it('reports the wait of a busy server', async () => {
-  const error = {code: 'server_busy', message: 'the queue is full', retryAfterSeconds: 20};
-  fixture.server.setRoute(CREATE_ROUTE, () => new Response(JSON.stringify({error}), {status: 503}));
+  fixture.server.setRoute(CREATE_ROUTE, () => createErrorResponse(503, 'server_busy', 20));
 
   await fixture.runJob();
 

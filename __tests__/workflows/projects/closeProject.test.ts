@@ -1,4 +1,5 @@
 import {undoLastOp} from '../../../src/project/history';
+import {dismissJobFailure} from '../../../src/workflows/aiJobs/jobRecords';
 import {closeProject} from '../../../src/workflows/projects/closeProject';
 import {changeHistory, commitEdit} from '../../../src/workflows/projects/editProject';
 import {importPhoto} from '../../../src/workflows/projects/importPhoto';
@@ -28,6 +29,11 @@ async function applyAndUndoSepia(): Promise<void> {
   await changeHistory(fixture.context, fixture.projectId, undoLastOp);
 }
 
+async function leavePendingJob(): Promise<void> {
+  await fixture.runJobWithFailedDownload();
+  await dismissJobFailure(fixture.context, fixture.projectId);
+}
+
 it('discards an unedited library import', async () => {
   await closeProject(fixture.context, fixture.projectId);
 
@@ -38,7 +44,7 @@ it('discards an unedited library import', async () => {
 it.each([
   ['an op', applySepia],
   ['only an undone op', applyAndUndoSepia],
-  ['a pending job', () => fixture.runJobWithFailedDownload()],
+  ['only a pending job', leavePendingJob],
   ['been saved', () => saveProject(fixture.context, fixture.projectId)],
 ])('keeps a project that has %s', async (_content, changeProject) => {
   await changeProject();
@@ -66,11 +72,11 @@ it('keeps a project whose job is still preparing its image', async () => {
 it('keeps an edit that is made while it waits for a render', async () => {
   const render = createDeferred();
   fixture.context.enqueueImageTask(() => render.promise);
-  const closing = closeProject(fixture.context, fixture.projectId);
+  const completion = closeProject(fixture.context, fixture.projectId);
 
   await applySepia();
   render.resolve();
-  await closing;
+  await completion;
 
   expect(getStatus()).toBe('ready');
 });

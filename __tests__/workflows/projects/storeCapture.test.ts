@@ -8,7 +8,7 @@ import {getWorkingEdits, type Project} from '../../../src/project/project';
 import {drawCameraFrame} from '../../../src/renderer/drawCameraFrame';
 import {exportProject} from '../../../src/workflows/images/renderProject';
 import {resumeCaptures, storeCapture} from '../../../src/workflows/projects/storeCapture';
-import {createDeferred, setStorageFull} from '../../support/faults';
+import {interruptNextCall, setStorageFull} from '../../support/faults';
 import {createQuadrantJpeg, createSourcePhoto} from '../../support/photoFiles';
 import {
   computeMeanDifference,
@@ -43,15 +43,8 @@ async function listDraftsAfterRelaunch(): Promise<Project[]> {
   return Promise.all(draftIds.map(id => relaunched.stores.projects.getProject(id)));
 }
 
-/** The next call of `step` never returns, as in a killed process. Resolves at that call. */
-function interruptAt(step: jest.SpyInstance): Promise<void> {
-  const {promise, resolve} = createDeferred();
-  step.mockImplementationOnce(() => new Promise(() => resolve()));
-  return promise;
-}
-
 function interruptCapture(step: jest.SpyInstance): Promise<void> {
-  const interruption = interruptAt(step);
+  const interruption = interruptNextCall(step);
   captureScene();
   return interruption;
 }
@@ -139,7 +132,7 @@ describe('a capture whose import resumes at launch', () => {
   });
 
   it('has its preset after a second kill between the import and the ops', async () => {
-    const interruption = interruptAt(jest.spyOn(context.stores.projects, 'updateProject'));
+    const interruption = interruptNextCall(jest.spyOn(context.stores.projects, 'updateProject'));
 
     resumeCaptures(context);
     await interruption;
