@@ -37,11 +37,14 @@ it('flips before it rotates', async () => {
   expect(getQuadrantColors(output)).toEqual([WHITE, GREEN, BLUE, RED]);
 });
 
-it('draws a one-pixel checkerboard at quarter size as uniform grey', async () => {
-  const output = await renderScene(checkerboard, {scale: 0.25});
+it.each([0.3, 0.25, 0.15])(
+  'draws a one-pixel checkerboard at scale %d as uniform grey',
+  async scale => {
+    const output = await renderScene(checkerboard, {scale});
 
-  const redValues = output.pixels.filter((_value, index) => index % 4 === 0);
-  // Mipmaps round down at each level, so middle grey is 127 give or take 2.
-  expect(Math.min(...redValues)).toBeGreaterThanOrEqual(125);
-  expect(Math.max(...redValues)).toBeLessThanOrEqual(129);
-});
+    const redValues = output.pixels.filter((_value, index) => index % 4 === 0);
+    // Mipmaps round down at each level, so middle grey is 127 give or take 2.
+    expect(Math.min(...redValues)).toBeGreaterThanOrEqual(125);
+    expect(Math.max(...redValues)).toBeLessThanOrEqual(129);
+  },
+);

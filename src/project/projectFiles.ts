@@ -8,7 +8,7 @@ import {visibleEditsSchema} from './visibleEdits';
  * A rendered file is named after its edits and this number, so its name shows whether it is
  * current. Increment it in each release that draws the same edits differently.
  */
-const RENDERER_VERSION = 2;
+const RENDERER_VERSION = 3;
 
 export function getProjectDirectory(projectId: string): string {
   return `projects/${projectId}`;

@@ -13,6 +13,7 @@ import type {Crop} from '../project/cropParams';
 import type {Rect, Size} from '../project/geometry';
 import {listMatrixValues, type Matrix} from '../project/matrix';
 import {computeCropMatrix} from '../project/photoTransform';
+import {selectMipmapMode} from './drawing/images';
 
 export interface CroppedImage {
   image: SkImage;
@@ -33,18 +34,13 @@ type Sampling = {filterMode: FilterMode; mipmapMode: MipmapMode} | 'cubic';
 function selectSampling(matrix: Matrix, crop: Crop): Sampling {
   'worklet';
   const {xAxis, yAxis} = matrix;
-  // Linear and cubic sampling skip pixels below half size. Mipmaps prevent that, at a cost in memory.
-  if (Math.hypot(xAxis.x, xAxis.y) < 0.5) {
-    return {filterMode: FilterMode.Linear, mipmapMode: MipmapMode.Linear};
-  }
-  if (crop.straightenDegrees !== 0) {
+  const scale = Math.hypot(xAxis.x, xAxis.y);
+  const mipmapMode = selectMipmapMode(scale);
+  if (crop.straightenDegrees !== 0 && mipmapMode === MipmapMode.None) {
     return 'cubic';
   }
-  const isUnscaled = Math.hypot(xAxis.x, xAxis.y) === 1 && Math.hypot(yAxis.x, yAxis.y) === 1;
-  return {
-    filterMode: isUnscaled ? FilterMode.Nearest : FilterMode.Linear,
-    mipmapMode: MipmapMode.None,
-  };
+  const isUnscaled = scale === 1 && Math.hypot(yAxis.x, yAxis.y) === 1;
+  return {filterMode: isUnscaled ? FilterMode.Nearest : FilterMode.Linear, mipmapMode};
 }
 
 /** Returns the photo as `drawPhoto` places it, in the canvas's coordinates. The caller disposes it. */

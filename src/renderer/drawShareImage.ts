@@ -1,6 +1,5 @@
 import {
   FilterMode,
-  MipmapMode,
   type SkCanvas,
   Skia,
   type SkImage,
@@ -11,6 +10,7 @@ import type {Size} from '../project/geometry';
 import type {ShareLayout} from '../project/shareFormat';
 import {FIXED_COLORS} from '../theme/colors';
 import {runInDisposalScope} from './drawing/disposalScope';
+import {selectMipmapMode} from './drawing/images';
 import {createPaint} from './drawing/paint';
 
 export const BACKGROUND_COLORS = {paper: FIXED_COLORS.sharePaper, black: FIXED_COLORS.shareBlack};
@@ -33,7 +33,7 @@ function drawCoveringImage(canvas: SkCanvas, image: SkImage, size: Size, zoom: n
     -image.width() / 2,
     -image.height() / 2,
     FilterMode.Linear,
-    scale < 0.5 ? MipmapMode.Linear : MipmapMode.None,
+    selectMipmapMode(scale),
   );
   canvas.restore();
 }

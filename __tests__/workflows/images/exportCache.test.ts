@@ -41,9 +41,9 @@ it('keeps the export in the cache, and names each rendered file after the render
   await saveProject(context, projectId);
 
   expect(listFiles()).toEqual([
-    'cache/id/full/export-v2-hash.jpg',
+    'cache/id/full/export-v3-hash.jpg',
     'projects/id/source.jpg',
-    'projects/id/thumbnail-v2-hash.jpg',
+    'projects/id/thumbnail-v3-hash.jpg',
   ]);
 });
 
@@ -69,14 +69,14 @@ it("deletes an earlier renderer's thumbnail and export when the project is liste
 
   await prepareThumbnail(context, projectId);
 
-  expect(listFiles()).toEqual(['projects/id/source.jpg', 'projects/id/thumbnail-v2-hash.jpg']);
+  expect(listFiles()).toEqual(['projects/id/source.jpg', 'projects/id/thumbnail-v3-hash.jpg']);
 });
 
 it('keeps one file for each share format', async () => {
   await renderShareImage(context, projectId, {format: 'post', background: 'paper'});
   await renderShareImage(context, projectId, {format: 'post', background: 'black'});
 
-  expect(listFiles()).toEqual(['cache/id/post/black-v2-hash.jpg', 'projects/id/source.jpg']);
+  expect(listFiles()).toEqual(['cache/id/post/black-v3-hash.jpg', 'projects/id/source.jpg']);
 });
 
 it("deletes a project's cached files with it", async () => {

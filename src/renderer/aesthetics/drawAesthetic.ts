@@ -13,6 +13,7 @@ import {
 import {AESTHETIC_GRADES} from '../../catalog/aestheticGrades';
 import type {AestheticId} from '../../catalog/aiEditIds';
 import type {Size} from '../../project/geometry';
+import {selectMipmapMode} from '../drawing/images';
 import {fillWithShader} from '../drawing/shaders';
 import type {AestheticResources} from './aestheticResources';
 
@@ -99,7 +100,7 @@ export function drawAesthetic(
   const left = (outputSize.width - image.width() * scale) / 2;
   const top = (outputSize.height - image.height() * scale) / 2;
   const matrix = Skia.Matrix([scale, 0, left, 0, scale, top, 0, 0, 1]);
-  const source = {image, matrix, mipmapMode: scale < 0.5 ? MipmapMode.Linear : MipmapMode.None};
+  const source = {image, matrix, mipmapMode: selectMipmapMode(scale)};
   const shader = createAestheticShader(source, outputSize, aestheticId, resources, grainSeed);
   fillWithShader(canvas, outputSize, shader);
   matrix.dispose();

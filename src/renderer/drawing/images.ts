@@ -1,4 +1,11 @@
-import {AlphaType, ColorType, type SkCanvas, Skia, type SkImage} from '@shopify/react-native-skia';
+import {
+  AlphaType,
+  ColorType,
+  MipmapMode,
+  type SkCanvas,
+  Skia,
+  type SkImage,
+} from '@shopify/react-native-skia';
 import type {Size} from '../../project/geometry';
 import {runInDisposalScope} from './disposalScope';
 
@@ -36,4 +43,16 @@ export function rasterizeImage(edgePx: number, draw: (canvas: SkCanvas) => void)
     draw(track(surface).getCanvas());
     return surface.makeImageSnapshot();
   });
+}
+
+/**
+ * Linear and cubic sampling skip pixels below half size, which mipmaps prevent. Blending two levels
+ * is sharper just below half size, but costs about four times as much on a CPU surface.
+ */
+export function selectMipmapMode(scale: number): MipmapMode {
+  'worklet';
+  if (scale >= 1 / 2) {
+    return MipmapMode.None;
+  }
+  return scale > 1 / 3 ? MipmapMode.Linear : MipmapMode.Nearest;
 }

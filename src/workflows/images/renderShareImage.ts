@@ -68,7 +68,7 @@ async function recordShareImage(
   if (typeof fill !== 'string') {
     fill.dispose();
   }
-  return {picture, ...layout.canvasSize, encoding: EXPORT_ENCODING};
+  return {...scene, ...layout.canvasSize, picture};
 }
 
 /** Returns the URI of the project's image in the format that `options` describes. */
