@@ -21,15 +21,18 @@ it.each([
   expect(stores[storeName].getState()).toMatchObject(expected);
 });
 
-it.each(['settings', 'savedOrder'])('logs the parse error of a truncated %s', async key => {
-  await services.keyValueStorage.setItem(key, TRUNCATED_JSON);
+it.each(['settings', 'batch', 'savedOrder'])(
+  'logs the parse error of a truncated %s',
+  async key => {
+    await services.keyValueStorage.setItem(key, TRUNCATED_JSON);
 
-  await loadStores(services, jest.fn());
+    await loadStores(services, jest.fn());
 
-  expect(services.logger.logError.mock.calls).toMatchObject([
-    [{message: expect.stringContaining(`key ${key} is unreadable: SyntaxError`)}],
-  ]);
-});
+    expect(services.logger.logError.mock.calls).toMatchObject([
+      [{message: expect.stringContaining(`key ${key} is unreadable: SyntaxError`)}],
+    ]);
+  },
+);
 
 it('rejects when the stored session is truncated', async () => {
   await services.keyValueStorage.setItem('session', TRUNCATED_JSON);

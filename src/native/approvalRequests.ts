@@ -11,9 +11,7 @@ type ApprovalRequest = z.infer<typeof requestsSchema>[number];
 
 /** Returns the App Store purchases that may still be approved. StoreKit does not list them. */
 export async function listApprovalRequests(services: StateServices): Promise<ApprovalRequest[]> {
-  const {keyValueStorage, logger} = services;
-  const requests =
-    (await readStoredState(keyValueStorage, STORAGE_KEY, requestsSchema, logger)) ?? [];
+  const requests = (await readStoredState(services, STORAGE_KEY, requestsSchema)) ?? [];
   return requests.filter(({requestedAtMs}) => Date.now() - requestedAtMs < REQUEST_LIFETIME_MS);
 }
 

@@ -1,10 +1,14 @@
 import pLimit, {type LimitFunction} from 'p-limit';
 import {z} from 'zod/v3';
 import {batchSchema, recoverInterruptedBatch} from '../project/batch';
-import type {KeyValueStorage} from '../services/KeyValueStorage';
 import {batchStateSchemaV1} from './batchSchemaV1';
 import {migrateBatchStateV1} from './migrateBatchV1';
-import {createPersistedStore, type PersistedStore, readStoredState} from './persistedStore';
+import {
+  createPersistedStore,
+  type PersistedStore,
+  readStoredState,
+  type StateServices,
+} from './persistedStore';
 
 const STORAGE_KEY = 'batch';
 const MAX_CONCURRENT_JOB_COUNT = 3;
@@ -40,11 +44,11 @@ export interface BatchStore extends PersistedStore<BatchState> {
 }
 
 /** The projects of an unreadable batch remain as saved projects and drafts. */
-export async function loadBatchStore(storage: KeyValueStorage): Promise<BatchStore> {
-  const stored = (await readStoredState(storage, STORAGE_KEY, storedStateSchema)) ?? INITIAL_STATE;
+export async function loadBatchStore(services: StateServices): Promise<BatchStore> {
+  const stored = (await readStoredState(services, STORAGE_KEY, storedStateSchema)) ?? INITIAL_STATE;
   const state = {...stored, batch: stored.batch && recoverInterruptedBatch(stored.batch)};
   return {
-    ...createPersistedStore(storage, STORAGE_KEY, state, INITIAL_STATE),
+    ...createPersistedStore(services.keyValueStorage, STORAGE_KEY, state, INITIAL_STATE),
     enqueueItemTask: pLimit(MAX_CONCURRENT_ITEM_COUNT),
     enqueueJobTask: pLimit(MAX_CONCURRENT_JOB_COUNT),
     enqueueCleanup: pLimit(1),

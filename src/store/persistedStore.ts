@@ -22,29 +22,28 @@ export interface PersistedStore<State> extends Omit<StoreApi<State>, 'setState'>
  * stored one.
  */
 export async function readStoredState<State>(
-  storage: KeyValueStorage,
+  {keyValueStorage, logger}: StateServices,
   key: string,
   schema: StoredSchema<State>,
-  logger?: Logger,
 ): Promise<State | null> {
-  const json = await storage.getItem(key);
+  const json = await keyValueStorage.getItem(key);
   try {
     return json === null ? null : schema.parse(JSON.parse(json));
   } catch (error) {
-    logger?.logError(new Error(`the value of key ${key} is unreadable: ${error}`));
+    logger.logError(new Error(`the value of key ${key} is unreadable: ${error}`));
     return null;
   }
 }
 
 /** Loads the state under `key`, or `initialState` when the value is missing or unreadable. */
 export async function loadPersistedStore<State extends object>(
-  {keyValueStorage, logger}: StateServices,
+  services: StateServices,
   key: string,
   schema: StoredSchema<State>,
   initialState: State,
 ): Promise<PersistedStore<State>> {
-  const state = await readStoredState(keyValueStorage, key, schema, logger);
-  return createPersistedStore(keyValueStorage, key, state ?? initialState, initialState);
+  const state = await readStoredState(services, key, schema);
+  return createPersistedStore(services.keyValueStorage, key, state ?? initialState, initialState);
 }
 
 export function createPersistedStore<State extends object>(

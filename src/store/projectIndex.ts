@@ -17,8 +17,8 @@ const ORDER_KEYS = {savedIds: 'savedOrder', draftIds: 'draftOrder'};
 const orderSchema = z.array(z.string());
 
 /** Returns an empty list for a value that is missing or unreadable. */
-async function readOrder({keyValueStorage, logger}: StateServices, key: string): Promise<string[]> {
-  return (await readStoredState(keyValueStorage, key, orderSchema, logger)) ?? [];
+async function readOrder(services: StateServices, key: string): Promise<string[]> {
+  return (await readStoredState(services, key, orderSchema)) ?? [];
 }
 
 /**

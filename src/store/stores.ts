@@ -29,7 +29,6 @@ export async function loadStores(
   services: Services,
   logError: (error: unknown) => void,
 ): Promise<Stores> {
-  const storage = services.keyValueStorage;
   const [
     balanceCache,
     batches,
@@ -41,11 +40,11 @@ export async function loadStores(
     shareOptions,
   ] = await Promise.all([
     loadBalanceCacheStore(services),
-    loadBatchStore(storage),
+    loadBatchStore(services),
     loadPendingCaptureStore(services),
     ProjectStore.load(services, logError),
     loadSavedPresetStore(services),
-    loadSessionStore(storage),
+    loadSessionStore(services.keyValueStorage),
     loadSettingsStore(services),
     loadShareOptionsStore(services),
   ]);
