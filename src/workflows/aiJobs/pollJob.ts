@@ -14,14 +14,17 @@ const DEFAULT_TIME_LEFT_MS = 90_000;
 /** The server fails a job shortly after its deadline. */
 const DEADLINE_GRACE_MS = 10_000;
 
-function waitForNextPoll(signal: AbortSignal): Promise<void> {
+/** Polls are due at whole intervals after `startMs`, so a slow response delays no later poll. */
+function waitForNextPoll(startMs: number, signal: AbortSignal): Promise<void> {
+  const delayMs = POLL_INTERVAL_MS - ((Date.now() - startMs) % POLL_INTERVAL_MS);
   return new Promise(resolve => {
     const endWait = (): void => {
+      clearTimeout(timer);
       signal.removeEventListener('abort', endWait);
       resolve();
     };
     signal.addEventListener('abort', endWait);
-    setTimeout(endWait, POLL_INTERVAL_MS);
+    const timer = setTimeout(endWait, delayMs);
   });
 }
 
@@ -41,7 +44,8 @@ export function getFinalEvent({status, error, resultUrl}: AiJob): JobEvent {
  */
 export async function pollJob(context: AppContext, {jobId, signal}: JobTask): Promise<JobEvent> {
   const {aiJobs} = context.stores;
-  const defaultDeadlineMs = Date.now() + DEFAULT_TIME_LEFT_MS;
+  const startMs = Date.now();
+  const defaultDeadlineMs = startMs + DEFAULT_TIME_LEFT_MS;
   let serverDeadlineMs: number | undefined;
 
   while (!signal.aborted) {
@@ -74,7 +78,7 @@ export async function pollJob(context: AppContext, {jobId, signal}: JobTask): Pr
       }
       aiJobs.getState().updateRun(jobId, {isWaitingForConnection: true});
     }
-    await waitForNextPoll(signal);
+    await waitForNextPoll(startMs, signal);
   }
   return {type: 'cancelRequested'};
 }
