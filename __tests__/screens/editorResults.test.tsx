@@ -1,12 +1,13 @@
 import {onlineManager} from '@tanstack/react-query';
 import {act, fireEventAsync, screen, waitFor} from '@testing-library/react-native';
 import {ScrollView} from 'react-native';
+import {getWorkingEdits} from '../../src/project/project';
 import {grantAiConsent} from '../../src/workflows/consent';
 import {FakeJobApi} from '../support/FakeJobApi';
 import {createErrorResponse} from '../support/FakeServer';
 import {dropRequests} from '../support/faults';
 import {decodeBitmap, getPixel} from '../support/pixels';
-import {pressButton, selectTab} from '../support/renderApp';
+import {pressButton, pressButtons, selectTab} from '../support/renderApp';
 import {fireLayout, getStoredProject, renderEditor} from '../support/renderEditor';
 import {DOWNLOAD_ROUTE} from '../support/routes';
 import {createTestContext} from '../support/testContext';
@@ -140,21 +141,68 @@ describe('with a result', () => {
   });
 });
 
-describe('with a new take whose download failed', () => {
-  let restoreRoute: () => void;
-
-  async function deliverResult(): Promise<void> {
+/** Starts a job whose download fails. Returns a function that delivers its result. */
+async function startLateJob(buttonName: string): Promise<() => Promise<void>> {
+  const expectedCount = getStoredProject(services).aiResults.length + 1;
+  const restoreRoute = dropRequests(services.server, DOWNLOAD_ROUTE);
+  await pressButtons(buttonName, 'Dismiss');
+  return async () => {
     restoreRoute();
     await act(async () => onlineManager.setOnline(false));
     await act(async () => onlineManager.setOnline(true));
-    await waitFor(() => expect(getStoredProject(services).aiResults).toHaveLength(2));
+    await waitFor(() => expect(getStoredProject(services).aiResults).toHaveLength(expectedCount));
+  };
+}
+
+describe('with a late result of a 4:5 crop that arrives while Crop is open', () => {
+  let deliverResult: () => Promise<void>;
+
+  async function openCrop(): Promise<void> {
+    await selectTab('Finish');
+    await selectTab('Crop');
   }
 
   beforeEach(async () => {
+    await openCrop();
+    await pressButtons('4:5', 'Done');
+    await selectTab('Re-shoot');
+    await pressButton('Movie Still, 2 credits');
+    deliverResult = await startLateJob('Apply Movie Still for 2 credits');
+    await openCrop();
+  });
+
+  it('applies the crop to the result when the result covers it', async () => {
+    await pressButton('Flip');
+
+    await deliverResult();
+    await pressButton('Done');
+
+    expect(getWorkingEdits(getStoredProject(services))).toMatchObject({
+      base: {aestheticId: 'movie-still'},
+      crop: {isFlipped: true},
+    });
+  });
+
+  it('keeps the crop and its base when the result does not cover it', async () => {
+    await pressButton('16:9');
+
+    await deliverResult();
+    await pressButton('Done');
+
+    expect(await screen.findByText('Movie Still is ready')).toBeOnTheScreen();
+    expect(getWorkingEdits(getStoredProject(services))).toMatchObject({
+      base: {aestheticId: null},
+      crop: {ratio: '16:9'},
+    });
+  });
+});
+
+describe('with a new take whose download failed', () => {
+  let deliverResult: () => Promise<void>;
+
+  beforeEach(async () => {
     await applyAesthetic('Movie Still');
-    restoreRoute = dropRequests(services.server, DOWNLOAD_ROUTE);
-    await pressButton('New take Movie Still for 2 credits');
-    await pressButton('Dismiss');
+    deliverResult = await startLateJob('New take Movie Still for 2 credits');
   });
 
   it('announces the take when it arrives after another edit', async () => {

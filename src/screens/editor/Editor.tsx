@@ -90,12 +90,11 @@ export function Editor({project}: EditorProps): ReactNode {
     );
   }
 
-  if (isCropping && scenes && !isProcessing) {
+  if (isCropping && scenes) {
     return (
       <CropEditor
-        key={project.baseUri}
         session={session}
-        image={scenes.edited.image}
+        initialScene={scenes.edited}
         onExit={(nextTool = panelTool) => selectTool(nextTool)}
       />
     );

@@ -38,8 +38,7 @@ const ACTIONS = Object.keys(STEP_BY_ACTION_LABEL).map(label => ({name: label, la
 const SCENE_SOURCE = {capturedAt: '2000-01-01T00:00:00', randomSeed: 0};
 
 interface CropCanvasProps {
-  /** The base, colours and stickers to show. Its own crop and frame are ignored. */
-  edits: VisibleEdits;
+  edits: Pick<VisibleEdits, 'base' | 'filter' | 'adjust' | 'stickers'>;
   /** `edits.base` at any resolution. */
   image: SkImage;
   /** Relative to `edits.base`. */
