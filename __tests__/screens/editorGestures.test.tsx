@@ -51,6 +51,13 @@ function tapSlider(name: string, x: number): void {
   gesture.end();
 }
 
+function doubleTapSlider(name: string, x: number): Promise<void> {
+  return act(async () => {
+    tapSlider(name, x);
+    tapSlider(name, x);
+  });
+}
+
 async function addSticker(): Promise<void> {
   await selectTab('Stickers');
   await pressButton('Heart');
@@ -129,16 +136,24 @@ it('snaps a slider to 0 with one haptic tick', async () => {
   expect(services.haptics.playEffect.mock.calls).toEqual([['selection']]);
 });
 
-it('resets a slider on a double tap', async () => {
+it.each([
+  ['on', 153],
+  ['beside', 53],
+])('resets a slider with one op on a double tap %s its thumb', async (_position, x) => {
   await openWarmthSlider();
   await performDrag('Warmth-pan', {x: 113, y: 22}, {x: 40, y: 0});
 
-  await act(async () => {
-    tapSlider('Warmth', 153);
-    tapSlider('Warmth', 153);
-  });
+  await doubleTapSlider('Warmth', x);
 
   expect(listOpParams(services)).toMatchObject([{warmth: 40}, {warmth: 0}]);
+});
+
+it('commits no op on a double tap on a slider that has its default value', async () => {
+  await openWarmthSlider();
+
+  await doubleTapSlider('Warmth', 53);
+
+  expect(listOpParams(services)).toEqual([]);
 });
 
 it('gives a tap to the slider that was tapped, when another tab is selected at once', async () => {

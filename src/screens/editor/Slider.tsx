@@ -14,9 +14,11 @@ import Animated, {
 import {scheduleOnRN} from 'react-native-worklets';
 import {useLayoutSize} from '../../hooks/useLayoutSize';
 import {clamp} from '../../project/geometry';
+import type {LocalEdit} from '../../project/op';
 import {useAppContext} from '../../providers/AppContextProvider';
 import {useTheme} from '../../providers/ThemeProvider';
 import {RADIUS, SIZE} from '../../theme/layout';
+import type {EditSession} from './useEditSession';
 
 const MAX_VALUE = 100;
 const ZERO_SNAP_DISTANCE = 3;
@@ -26,6 +28,7 @@ const THUMB_SIZE = 26;
 const TICK_COUNT = 21;
 
 export interface SliderProps {
+  session: EditSession;
   label: string;
   /** With -100, the slider has ticks and fills from its centre. */
   minValue: -100 | 0;
@@ -35,18 +38,19 @@ export interface SliderProps {
   liveValue: DerivedValue<number>;
   /** A worklet that makes `liveValue` follow the finger. */
   onPreview: (value: number) => void;
-  onCommit: (value: number) => void;
+  createEdit: (value: number) => LocalEdit;
 }
 
 /** A drag moves the thumb, and so does a tap beside it. */
 export function Slider({
+  session,
   label,
   minValue,
   defaultValue,
   value,
   liveValue,
   onPreview,
-  onCommit,
+  createEdit,
 }: SliderProps): ReactNode {
   const {palette} = useTheme();
   const {playEffect} = useAppContext().services.haptics;
@@ -54,6 +58,21 @@ export function Slider({
   const pointsPerStep = size ? (size.width - THUMB_SIZE) / (MAX_VALUE - minValue) : 0;
   const touchedValue = useSharedValue(value);
   const previousTapAtMs = useSharedValue(0);
+  /** The value that the previous tap committed, or null when it did not move the thumb. */
+  const previousTapValue = useSharedValue<number | null>(null);
+
+  function commitValue(nextValue: number): void {
+    session.commitEdit(createEdit(nextValue));
+  }
+
+  /** A double tap is one op, so the reset replaces what its first tap committed. */
+  function commitReset(firstTapValue: number | null): void {
+    if (firstTapValue === null) {
+      commitValue(defaultValue);
+    } else {
+      session.replaceEdit(createEdit(firstTapValue), createEdit(defaultValue));
+    }
+  }
 
   const getValueAt = (x: number): number => {
     'worklet';
@@ -75,7 +94,7 @@ export function Slider({
     activeOffsetX: [-4, 4],
     onUpdate: ({x}) => previewAt(x),
     onActivate: ({x}) => previewAt(x),
-    onDeactivate: () => scheduleOnRN(onCommit, touchedValue.get()),
+    onDeactivate: () => scheduleOnRN(commitValue, touchedValue.get()),
   });
   // A separate double-tap gesture would delay each tap, until the slider may show another value.
   const tap = useTapGesture({
@@ -83,12 +102,16 @@ export function Slider({
     onActivate: ({x}) => {
       const nowMs = Date.now();
       const isDoubleTap = nowMs - previousTapAtMs.get() < DOUBLE_TAP_INTERVAL_MS;
+      const firstTapValue = previousTapValue.get();
       previousTapAtMs.set(nowMs);
+      previousTapValue.set(null);
       if (isDoubleTap) {
-        scheduleOnRN(onCommit, defaultValue);
+        onPreview(defaultValue);
+        scheduleOnRN(commitReset, firstTapValue);
       } else if (Math.abs(getValueAt(x) - liveValue.get()) * pointsPerStep > THUMB_SIZE / 2) {
         previewAt(x);
-        scheduleOnRN(onCommit, touchedValue.get());
+        previousTapValue.set(touchedValue.get());
+        scheduleOnRN(commitValue, touchedValue.get());
       }
     },
   });
@@ -117,7 +140,7 @@ export function Slider({
         onAccessibilityAction={({nativeEvent}) => {
           const step =
             nativeEvent.actionName === 'increment' ? ACCESSIBILITY_STEP : -ACCESSIBILITY_STEP;
-          onCommit(clamp(value + step, minValue, MAX_VALUE));
+          commitValue(clamp(value + step, minValue, MAX_VALUE));
         }}
         onLayout={handleLayout}
         style={styles.slider}

@@ -1,12 +1,14 @@
+import isEqual from 'fast-deep-equal';
 import {useCallback, useEffect, useMemo} from 'react';
 import {type SharedValue, useSharedValue} from 'react-native-reanimated';
 import {getEditState} from '../../project/editState';
-import type {LocalEdit} from '../../project/op';
+import {appendOp} from '../../project/history';
+import {createOp, type LocalEdit} from '../../project/op';
 import type {Project} from '../../project/project';
 import {getVisibleEdits, type VisibleEdits} from '../../project/visibleEdits';
 import {useAppContext} from '../../providers/AppContextProvider';
 import type {Scene} from '../../renderer/scene';
-import {commitEdit} from '../../workflows/projects/editProject';
+import {changeHistory, commitEdit} from '../../workflows/projects/editProject';
 
 /** The part of the visible edits that a gesture changes. */
 export type LiveEdits = Pick<Scene, 'filter' | 'adjust' | 'effects' | 'stickers'>;
@@ -22,6 +24,8 @@ export interface EditSession {
   /** True while the user holds the photo or the compare button. */
   isComparing: SharedValue<boolean>;
   commitEdit: (edit: LocalEdit) => void;
+  /** Commits `edit`, in place of `previousEdit` when that is the last op. */
+  replaceEdit: (previousEdit: LocalEdit, edit: LocalEdit) => void;
 }
 
 export function useEditSession(project: Project): EditSession {
@@ -39,6 +43,14 @@ export function useEditSession(project: Project): EditSession {
     [liveEdits, filter, adjust, effects, stickers],
   );
 
+  function replaceEdit(previousEdit: LocalEdit, edit: LocalEdit): void {
+    changeHistory(context, id, history => {
+      const isLastOp = isEqual(history.ops.at(-1)?.params, previousEdit.params);
+      const keptOps = isLastOp ? history.ops.slice(0, -1) : history.ops;
+      return appendOp({...history, ops: keptOps}, createOp(edit));
+    });
+  }
+
   return {
     project,
     edits,
@@ -46,5 +58,6 @@ export function useEditSession(project: Project): EditSession {
     selectedStickerId: useSharedValue<string | null>(null),
     isComparing: useSharedValue(false),
     commitEdit: useCallback(edit => commitEdit(context, id, edit), [context, id]),
+    replaceEdit,
   };
 }

@@ -53,7 +53,7 @@ interface AdjustPanelProps {
 }
 
 export function AdjustPanel({session}: AdjustPanelProps): ReactNode {
-  const {edits, liveEdits, commitEdit} = session;
+  const {edits, liveEdits} = session;
   const [selectedKey, setSelectedKey] = useState<AdjustKey>('exposure');
   const liveValue = useDerivedValue(() => liveEdits.get().adjust[selectedKey]);
   const previewValue = (value: number): void => {
@@ -78,15 +78,14 @@ export function AdjustPanel({session}: AdjustPanelProps): ReactNode {
         ))}
       </View>
       <Slider
+        session={session}
         label={ADJUST_NAMES[selectedKey]}
         minValue={-100}
         defaultValue={0}
         value={edits.adjust[selectedKey]}
         liveValue={liveValue}
         onPreview={previewValue}
-        onCommit={value =>
-          commitEdit({kind: 'adjust', params: {...edits.adjust, [selectedKey]: value}})
-        }
+        createEdit={value => ({kind: 'adjust', params: {...edits.adjust, [selectedKey]: value}})}
       />
     </View>
   );

@@ -5,6 +5,7 @@ import {AppText} from '../../../components/AppText';
 import {PressableScale} from '../../../components/PressableScale';
 import {TAB_ROLE} from '../../../components/tabRole';
 import {getDefaultGrain, setGrain} from '../../../project/colorParams';
+import type {LocalEdit} from '../../../project/op';
 import {useTheme} from '../../../providers/ThemeProvider';
 import {RADIUS, SPACING} from '../../../theme/layout';
 import {MAX_CONTROL_FONT_SCALE} from '../../../theme/typography';
@@ -49,10 +50,9 @@ interface FilterOptionsProps {
 }
 
 /** One slider for Strength or Grain. Without a filter, only Grain applies. */
-export function FilterOptions({
-  session: {edits, liveEdits, commitEdit},
-}: FilterOptionsProps): ReactNode {
-  const {filter} = edits;
+export function FilterOptions({session}: FilterOptionsProps): ReactNode {
+  const {liveEdits} = session;
+  const {filter} = session.edits;
   const [selectedKey, setSelectedKey] = useState<OptionKey>('strength');
   const hasFilter = filter.filterId !== 'none';
   const optionKeys: OptionKey[] = hasFilter ? ['strength', 'grain'] : ['grain'];
@@ -67,19 +67,20 @@ export function FilterOptions({
     liveEdits.set({...previous, filter: nextFilter});
   };
 
-  function commitValue(value: number): void {
+  function createEdit(value: number): LocalEdit {
     const params = activeKey === 'grain' ? setGrain(filter, value) : {...filter, strength: value};
-    commitEdit({kind: 'filter', params});
+    return {kind: 'filter', params};
   }
 
   return (
     <SliderPill
+      session={session}
       label={OPTION_NAMES[activeKey]}
       defaultValue={activeKey === 'grain' ? getDefaultGrain(filter.filterId) : 100}
       value={filter[activeKey]}
       liveValue={liveValue}
       onPreview={previewValue}
-      onCommit={commitValue}
+      createEdit={createEdit}
     >
       <View role="tablist" style={styles.tabs}>
         {optionKeys.map(key => (

@@ -10,6 +10,7 @@ import {
   MAX_EFFECT_AMOUNT,
   setEffectAmount,
 } from '../../../project/frameParams';
+import type {LocalEdit} from '../../../project/op';
 import {SPACING} from '../../../theme/layout';
 import {MAX_CONTROL_FONT_SCALE} from '../../../theme/typography';
 import {Slider} from '../Slider';
@@ -20,10 +21,8 @@ interface AmountSliderProps {
   effect: EffectParams;
 }
 
-export function AmountSlider({
-  session: {edits, liveEdits, commitEdit},
-  effect: {effectId, amount},
-}: AmountSliderProps): ReactNode {
+export function AmountSlider({session, effect: {effectId, amount}}: AmountSliderProps): ReactNode {
+  const {edits, liveEdits} = session;
   const liveAmount = useDerivedValue(
     () => getEffectAmount(liveEdits.get().effects, effectId) ?? amount,
   );
@@ -35,9 +34,9 @@ export function AmountSlider({
     liveEdits.set({...previous, effects: setEffectAmount(previous.effects, effectId, nextAmount)});
   };
 
-  function commitAmount(nextAmount: number): void {
+  function createEdit(nextAmount: number): LocalEdit {
     const effects = setEffectAmount(edits.frame.effects, effectId, nextAmount);
-    commitEdit({kind: 'frame', params: {effects}});
+    return {kind: 'frame', params: {effects}};
   }
 
   return (
@@ -53,13 +52,14 @@ export function AmountSlider({
       </AppText>
       <View style={styles.slider}>
         <Slider
+          session={session}
           label={`${FRAME_NAMES[effectId]} amount`}
           minValue={0}
           defaultValue={MAX_EFFECT_AMOUNT}
           value={amount}
           liveValue={liveAmount}
           onPreview={previewAmount}
-          onCommit={commitAmount}
+          createEdit={createEdit}
         />
       </View>
       <LiveText text={liveText} variant="captionStrong" style={styles.value} />
