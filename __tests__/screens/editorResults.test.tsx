@@ -34,6 +34,11 @@ async function applyAesthetic(name: string): Promise<void> {
 describe('with a queued aesthetic', () => {
   beforeEach(() => pressButton('Movie Still, 2 credits'));
 
+  it('states its description and the size limit of its result', () => {
+    expect(screen.getByText('One frame of a story')).toBeOnTheScreen();
+    expect(screen.getByText('Up to 2048 px')).toBeOnTheScreen();
+  });
+
   it('previews another tapped aesthetic without a charge', async () => {
     await pressButton('Dark Academia, 2 credits');
 

@@ -1,5 +1,6 @@
 import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
+import {useSafeAreaFrame} from 'react-native-safe-area-context';
 import {type AiEditChoice, getChosenEdit} from '../../../catalog/aiEdits';
 import {AppText, SINGLE_LINE} from '../../../components/AppText';
 import {Card} from '../../../components/Card';
@@ -7,7 +8,6 @@ import {CostLabel} from '../../../components/CostLabel';
 import {IconButton} from '../../../components/IconButton';
 import {PressableScale} from '../../../components/PressableScale';
 import {useAnnouncement} from '../../../hooks/useAnnouncement';
-import {useIsNarrowScreen} from '../../../hooks/useIsNarrowScreen';
 import type {Project} from '../../../project/project';
 import {findRecoverableJob} from '../../../project/projectJobs';
 import {findMatchingResult, getBaseResult} from '../../../project/projectResults';
@@ -20,6 +20,9 @@ import {UPLOAD_MAX_EDGE_PX} from '../../../workflows/aiJobs/createJobInput';
 import {queueAiEdit} from '../../../workflows/projects/editProject';
 import {OPTIONS_ROW_HEIGHT} from '../dock/OptionsRow';
 import type {AiEdits} from './useAiEdits';
+
+/** Below this screen width, the size limit does not fit on the description's line. */
+const MIN_SINGLE_LINE_WIDTH = 390;
 
 interface BarAction {
   label: string;
@@ -40,16 +43,21 @@ function getBarAction(
     return {label: 'Retry', status: 'Not finished · no extra cost', cost: 0, run: applyEdit};
   }
   if (!result) {
-    return {
-      label: 'Apply',
-      status: description,
-      cost,
-      run: applyEdit,
-    };
+    return {label: 'Apply', status: description, cost, run: applyEdit};
   }
   return result === getBaseResult(project)
     ? {label: 'New take', status: 'Yours, showing now', cost, run: applyEdit}
     : {label: 'Restore', status: 'Yours, already paid for', cost: 0, run: chooseEdit};
+}
+
+/** An action that buys a result also states the result's size limit. */
+function listDetailLines({status, cost}: BarAction, screenWidth: number): string[] {
+  if (cost === 0) {
+    return [status];
+  }
+  return screenWidth < MIN_SINGLE_LINE_WIDTH
+    ? [status, `Up to ${UPLOAD_MAX_EDGE_PX} px`]
+    : [`${status} · up to ${UPLOAD_MAX_EDGE_PX} px`];
 }
 
 interface ApplyBarProps {
@@ -63,9 +71,9 @@ export function ApplyBar({project, edit, aiEdits}: ApplyBarProps): ReactNode {
   const context = useAppContext();
   const {palette} = useTheme();
   const {name} = getChosenEdit(edit);
-  const {label, status, cost, run} = getBarAction(project, edit, aiEdits);
-  const statusVariant = useIsNarrowScreen() ? 'label' : 'footnote';
-  const sizeLimit = `up to ${UPLOAD_MAX_EDGE_PX} px`;
+  const action = getBarAction(project, edit, aiEdits);
+  const {label, status, cost, run} = action;
+  const detailLines = listDetailLines(action, useSafeAreaFrame().width);
   useAnnouncement(`${name}. ${status}`);
 
   return (
@@ -74,39 +82,28 @@ export function ApplyBar({project, edit, aiEdits}: ApplyBarProps): ReactNode {
         <AppText variant="buttonSmall" {...SINGLE_LINE}>
           {name}
         </AppText>
-        <AppText variant={statusVariant} color="textSecondary" {...SINGLE_LINE}>
-          {status}
-        </AppText>
+        {detailLines.map(line => (
+          <AppText key={line} variant="label" color="textSecondary" {...SINGLE_LINE}>
+            {line}
+          </AppText>
+        ))}
       </View>
       <PressableScale
         aria-label={
           cost > 0 ? `${label} ${name} for ${formatCount(cost, 'credit')}` : `${label} ${name}`
         }
-        accessibilityHint={cost > 0 ? `The result is ${sizeLimit}` : undefined}
         onPress={() => run(edit)}
         style={[styles.applyButton, {backgroundColor: palette.buttonFill}]}
       >
-        <View style={styles.buttonRow}>
-          <AppText
-            variant="buttonSmall"
-            color="buttonText"
-            maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
-          >
-            {label}
-          </AppText>
-          {cost > 0 && (
-            <CostLabel
-              cost={cost}
-              variant="buttonSmall"
-              color="buttonText"
-              iconColor="buttonText"
-            />
-          )}
-        </View>
+        <AppText
+          variant="buttonSmall"
+          color="buttonText"
+          maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+        >
+          {label}
+        </AppText>
         {cost > 0 && (
-          <AppText variant="label" color="buttonText" allowFontScaling={false}>
-            {sizeLimit}
-          </AppText>
+          <CostLabel cost={cost} variant="buttonSmall" color="buttonText" iconColor="buttonText" />
         )}
       </PressableScale>
       <IconButton
@@ -127,15 +124,15 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     marginHorizontal: SPACING.md,
-    paddingLeft: 14,
+    paddingLeft: SPACING.md,
   },
   text: {flex: 1, marginRight: SPACING.xs},
   applyButton: {
+    flexDirection: 'row',
     alignItems: 'center',
-    justifyContent: 'center',
+    gap: SPACING.xs,
     paddingHorizontal: 10,
     borderRadius: RADIUS.tile,
   },
-  buttonRow: {flexDirection: 'row', alignItems: 'center', gap: SPACING.xs},
   removeButton: {marginHorizontal: -2},
 });
