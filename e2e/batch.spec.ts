@@ -57,6 +57,21 @@ test('no Retry button appears where "Cancel the rest" was', async ({app, server}
   expect(retryBox.y + retryBox.height).toBeLessThan(cancelBox.y);
 });
 
+test('a failure in a running batch is in view and moves no photo', async ({app, server}) => {
+  await createAiBatch(app, await createPlainPhotos('red', 'green', 'blue', 'teal', 'gray'));
+  await server.queueModelOutcomes('hang', 'hang', 'hang', 'error', 'hang');
+  await app.tapButton('Apply to 5 photos · 10 credits');
+  await app.tapButton('Allow');
+  await server.waitForModelRequests(3);
+  const grid = app.root.getByRole('list', {name: 'Your set'});
+  const gridBox = await grid.boundingBox();
+
+  await server.releaseModel();
+
+  await expect(app.root.getByText(/: That edit didn't work$/)).toBeInViewport();
+  expect(await grid.boundingBox()).toEqual(gridBox);
+});
+
 test('a restart in the middle of a batch charges each photo once', async ({app, server}) => {
   await createAiBatch(app, await createPlainPhotos('red', 'green', 'blue', 'teal'));
   await server.queueModelOutcomes('hang', 'hang', 'hang');

@@ -1,5 +1,7 @@
 import {CommonActions, type StaticScreenProps, useNavigation} from '@react-navigation/native';
 import type {ReactNode} from 'react';
+import {ScrollView, StyleSheet} from 'react-native';
+import {useSafeAreaFrame} from 'react-native-safe-area-context';
 import {useStore} from 'zustand';
 import {AppText} from '../../components/AppText';
 import {Button} from '../../components/Button';
@@ -10,6 +12,7 @@ import type {BatchRequest} from '../../hooks/useOpenBatch';
 import {type Batch, getBatchPhase, listItemIds, RETRYABLE_STATUSES} from '../../project/batch';
 import {useAppContext} from '../../providers/AppContextProvider';
 import {BATCH_MESSAGES} from '../../text/batchText';
+import {SPACING} from '../../theme/layout';
 import {BatchFooter} from './BatchFooter';
 import {BatchGrid} from './BatchGrid';
 import {BatchHeader} from './BatchHeader';
@@ -18,6 +21,9 @@ import {ExposureRow} from './ExposureRow';
 import {FailureNotices} from './FailureNotices';
 import {PresetCard} from './PresetCard';
 import {useStartItems} from './useStartItems';
+
+/** Of the screen's height. Further notices scroll. */
+const MAX_NOTICES_HEIGHT_FRACTION = 0.25;
 
 function PauseNotice({batch}: {batch: Batch}): ReactNode {
   const isOnline = useIsOnline();
@@ -28,6 +34,17 @@ function PauseNotice({batch}: {batch: Batch}): ReactNode {
     listItemIds(batch, ['delayed']).length > 0 && (
       <Notice tone="info" {...BATCH_MESSAGES.server_busy} />
     )
+  );
+}
+
+/** They lie in the footer, so that one that appears does not move the grid. */
+function RunningNotices({batch}: {batch: Batch}): ReactNode {
+  const maxHeight = MAX_NOTICES_HEIGHT_FRACTION * useSafeAreaFrame().height;
+  return (
+    <ScrollView style={[styles.notices, {maxHeight}]} contentContainerStyle={styles.noticeList}>
+      <PauseNotice batch={batch} />
+      <FailureNotices batch={batch} />
+    </ScrollView>
   );
 }
 
@@ -46,13 +63,19 @@ export function BatchScreen({route}: BatchScreenProps): ReactNode {
     return <StackPage exitButton="close" />;
   }
   const phase = getBatchPhase(batch);
+  const hasStarted = phase === 'running' || phase === 'finished';
+  const footer = (
+    <>
+      {phase === 'running' && <RunningNotices batch={batch} />}
+      <BatchFooter batch={batch} />
+    </>
+  );
   return (
-    <StackPage exitButton="close" footer={<BatchFooter batch={batch} />}>
+    <StackPage exitButton="close" footer={footer}>
       <BatchHeader batch={batch} />
-      {phase === 'running' && <PauseNotice batch={batch} />}
-      <FailureNotices batch={batch} />
+      {phase !== 'running' && <FailureNotices batch={batch} />}
       {phase === 'finished' && <RetryButton batch={batch} />}
-      {phase !== 'finished' && <PresetCard batch={batch} />}
+      {!hasStarted && <PresetCard batch={batch} />}
       {phase === 'review' && <ExposureRow batch={batch} />}
       {phase === 'review' && (
         <AppText variant="caption" color="textSecondary">
@@ -60,7 +83,7 @@ export function BatchScreen({route}: BatchScreenProps): ReactNode {
         </AppText>
       )}
       <BatchGrid batch={batch} />
-      {phase === 'finished' && <PresetCard batch={batch} />}
+      {hasStarted && <PresetCard batch={batch} />}
       <CloseBatchSheet
         batch={batch}
         nextRequest={route.params?.nextRequest}
@@ -71,3 +94,8 @@ export function BatchScreen({route}: BatchScreenProps): ReactNode {
     </StackPage>
   );
 }
+
+const styles = StyleSheet.create({
+  notices: {flexGrow: 0, marginBottom: SPACING.sm},
+  noticeList: {gap: SPACING.sm},
+});
