@@ -30,3 +30,22 @@ test('the canvas has the same bounds with and without a job failure', async ({ap
   await expect(app.getButton('Dismiss')).toBeHidden();
   expect(await canvasArea.boundingBox()).toEqual(boundsWithFailure);
 });
+
+test('the canvas takes more than 40% of the height', async ({app}) => {
+  await app.openEditor();
+
+  const canvasBox = (await app.getCanvas().boundingBox())!;
+
+  expect(canvasBox.height / 568).toBeGreaterThan(0.4);
+});
+
+test('a toast covers neither the photo nor Apply', async ({app, context}) => {
+  await app.openEditor('Portrait', 'Movie Still');
+  await context.setOffline(true);
+
+  await app.tapButton(/^Apply/);
+
+  const toastBox = (await app.root.getByRole('alert').boundingBox())!;
+  const applyBox = (await app.getButton(/^Apply/).boundingBox())!;
+  expect(toastBox.y).toBeGreaterThan(applyBox.y + applyBox.height);
+});

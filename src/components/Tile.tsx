@@ -1,5 +1,6 @@
 import type {PropsWithChildren, ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
+import {useIsShortScreen} from '../hooks/useIsShortScreen';
 import {useAppContext} from '../providers/AppContextProvider';
 import {useTheme} from '../providers/ThemeProvider';
 import {RADIUS, SIZE} from '../theme/layout';
@@ -9,6 +10,11 @@ import {PressableScale} from './PressableScale';
 
 const RING_OFFSET = 4;
 export const TILE_PITCH = SIZE.tileWidth + 12;
+
+/** Returns the height of a tile's picture, including its selection ring. */
+export function useTileRingHeight(): number {
+  return (useIsShortScreen() ? SIZE.shortTileHeight : SIZE.tileHeight) + 2 * RING_OFFSET;
+}
 
 interface TileProps extends PropsWithChildren {
   label: string;
@@ -28,6 +34,7 @@ export function Tile({
 }: TileProps): ReactNode {
   const {palette} = useTheme();
   const {haptics} = useAppContext().services;
+  const ringHeight = useTileRingHeight();
   return (
     <PressableScale
       aria-label={accessibilityLabel}
@@ -38,8 +45,12 @@ export function Tile({
       }}
       style={styles.tile}
     >
-      {isSelected && <View style={[styles.ring, {borderColor: palette.accent}]} />}
-      <View style={[styles.picture, {backgroundColor: palette.tileSurface}]}>{children}</View>
+      <View style={{height: ringHeight}}>
+        {isSelected && (
+          <View style={[StyleSheet.absoluteFill, styles.ring, {borderColor: palette.accent}]} />
+        )}
+        <View style={[styles.picture, {backgroundColor: palette.tileSurface}]}>{children}</View>
+      </View>
       <AppText
         variant="label"
         color={isSelected ? 'textPrimary' : 'textSecondary'}
@@ -55,24 +66,12 @@ export function Tile({
 }
 
 const styles = StyleSheet.create({
-  tile: {
-    width: TILE_PITCH,
-    alignItems: 'center',
-    gap: 6,
-    paddingTop: RING_OFFSET,
-    paddingHorizontal: 5,
-  },
-  ring: {
-    position: 'absolute',
-    top: 0,
-    width: SIZE.tileWidth + 2 * RING_OFFSET,
-    height: SIZE.tileHeight + 2 * RING_OFFSET,
-    borderRadius: RADIUS.tile + RING_OFFSET,
-    borderWidth: 2,
-  },
+  tile: {width: TILE_PITCH, alignItems: 'center', gap: 2, paddingHorizontal: 5},
+  ring: {borderRadius: RADIUS.tile + RING_OFFSET, borderWidth: 2},
   picture: {
+    flex: 1,
     width: SIZE.tileWidth,
-    height: SIZE.tileHeight,
+    margin: RING_OFFSET,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: RADIUS.tile,

@@ -11,7 +11,7 @@ import {useReducedMotion} from 'react-native-reanimated';
 import {useLayoutSize} from '../hooks/useLayoutSize';
 import {SIZE} from '../theme/layout';
 import {AppText} from './AppText';
-import {TILE_PITCH} from './Tile';
+import {TILE_PITCH, useTileRingHeight} from './Tile';
 
 const EDGE_PADDING = 10;
 /** An exactly centred tile leaves only whole tiles in view, and the strip then looks complete. */
@@ -22,8 +22,9 @@ const HEADING_LENGTH = SIZE.tileHeight + 8;
 
 /** Names the tiles that follow it. It must be a direct child of the `TileStrip`. */
 export function TileStripHeading({title}: {title: string}): ReactNode {
+  const height = useTileRingHeight();
   return (
-    <View style={styles.heading}>
+    <View style={[styles.heading, {height}]}>
       <AppText
         variant="overline"
         role="heading"
@@ -89,12 +90,7 @@ export function TileStrip({selectedIndex = -1, children}: TileStripProps): React
 }
 
 const styles = StyleSheet.create({
-  heading: {
-    width: HEADING_WIDTH,
-    height: HEADING_LENGTH,
-    alignItems: 'center',
-    justifyContent: 'center',
-  },
+  heading: {width: HEADING_WIDTH, alignItems: 'center', justifyContent: 'center'},
   headingText: {
     position: 'absolute',
     width: HEADING_LENGTH,

@@ -2,7 +2,7 @@ import {useSafeAreaFrame} from 'react-native-safe-area-context';
 
 const MIN_REGULAR_HEIGHT = 780;
 
-/** True when a screen should leave out its artwork to keep its controls in view. */
+/** True when a screen needs less artwork and lower controls to fit its content. */
 export function useIsShortScreen(): boolean {
   return useSafeAreaFrame().height < MIN_REGULAR_HEIGHT;
 }

@@ -13,6 +13,13 @@ export const RADIUS = {
   pill: 999,
 };
 
-export const SIZE = {button: 52, tabBar: 66, tileWidth: 68, tileHeight: 72, touchTarget: 44};
+export const SIZE = {
+  button: 52,
+  tabBar: 66,
+  tileWidth: 68,
+  tileHeight: 72,
+  shortTileHeight: 52,
+  touchTarget: 44,
+};
 
 export const DISABLED_OPACITY = 0.38;

@@ -1,8 +1,12 @@
 import {type StaticScreenProps, useNavigation} from '@react-navigation/native';
 import {type ReactNode, useEffect} from 'react';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {Screen} from '../../components/Screen';
+import {useIsShortScreen} from '../../hooks/useIsShortScreen';
 import {useProject} from '../../hooks/useProject';
+import {useToastOffset} from '../../hooks/useToastOffset';
 import {useAppContext} from '../../providers/AppContextProvider';
+import {SPACING} from '../../theme/layout';
 import {closeProject} from '../../workflows/projects/closeProject';
 import {showErrorToast} from '../../workflows/toasts';
 import {Editor} from './Editor';
@@ -15,6 +19,8 @@ export function EditorScreen({route}: EditorScreenProps): ReactNode {
   const context = useAppContext();
   const navigation = useNavigation();
   const entry = useProject(projectId);
+  const bottomInset = Math.max(useSafeAreaInsets().bottom, SPACING.sm);
+  useToastOffset(useIsShortScreen() ? bottomInset : null);
 
   // The project closes after the exit transition, and not when an error unmounts the screen.
   useEffect(() => {

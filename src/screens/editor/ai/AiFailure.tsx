@@ -5,6 +5,7 @@ import {AppText} from '../../../components/AppText';
 import {Button} from '../../../components/Button';
 import {IconBadge} from '../../../components/IconBadge';
 import {useAnnouncement} from '../../../hooks/useAnnouncement';
+import {useIsShortScreen} from '../../../hooks/useIsShortScreen';
 import type {JobFailure} from '../../../project/pendingJob';
 import type {Project} from '../../../project/project';
 import {findRecoverableJob} from '../../../project/projectJobs';
@@ -29,12 +30,13 @@ export function AiFailure({project, failure, onRetry}: AiFailureProps): ReactNod
   const retryLabel = findRecoverableJob(project, failure.edit)
     ? 'Retry'
     : `Retry · ${formatCount(cost, 'credit')}`;
+  const hasBadge = !useIsShortScreen();
   useAnnouncement(`${title}. ${detail}`);
 
   return (
     <DockSurface coversOptionsRow>
       <ScrollView role="alert" contentContainerStyle={styles.message}>
-        <IconBadge icon="alert-circle" color="error" />
+        {hasBadge && <IconBadge icon="alert-circle" color="error" />}
         <View style={styles.text}>
           <AppText align="center" variant="overline" color="textSecondary">
             {name}
@@ -68,7 +70,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: SPACING.sm,
-    paddingHorizontal: SPACING.xl,
+    paddingHorizontal: SPACING.xxxl,
     paddingVertical: SPACING.md,
   },
   text: {alignSelf: 'stretch', gap: SPACING.xs},

@@ -92,11 +92,10 @@ export function AdjustPanel({session}: AdjustPanelProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  panel: {gap: 6, paddingTop: 4, paddingHorizontal: PAGE_MARGIN},
-  chips: {flexDirection: 'row', gap: 6},
+  panel: {flex: 1, justifyContent: 'space-evenly', paddingHorizontal: PAGE_MARGIN},
+  chips: {height: 54, flexShrink: 1, flexDirection: 'row', gap: 6},
   chip: {
     flex: 1,
-    height: 54,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: RADIUS.tile,

@@ -4,6 +4,7 @@ import {AppText} from '../../../components/AppText';
 import {Icon} from '../../../components/Icon';
 import {PressableScale} from '../../../components/PressableScale';
 import {TAB_ROLE} from '../../../components/tabRole';
+import {useIsShortScreen} from '../../../hooks/useIsShortScreen';
 import {useAppContext} from '../../../providers/AppContextProvider';
 import {useTheme} from '../../../providers/ThemeProvider';
 import {PAGE_MARGIN, RADIUS, SPACING} from '../../../theme/layout';
@@ -27,6 +28,7 @@ export function Dock({
 }: DockProps): ReactNode {
   const {palette} = useTheme();
   const {haptics} = useAppContext().services;
+  const rowSpacing = useIsShortScreen() ? 0 : 6;
   const selectedGroup = TOOL_GROUPS.find(group => group.tools.includes(selectedTool));
 
   function selectTool(tool: Tool): void {
@@ -38,7 +40,7 @@ export function Dock({
 
   return (
     <DockSurface>
-      <View role="tablist" style={styles.tools}>
+      <View role="tablist" style={[styles.tools, {marginVertical: rowSpacing}]}>
         {selectedGroup?.tools.map(tool => (
           <PressableScale
             key={tool}
@@ -65,7 +67,10 @@ export function Dock({
         ))}
       </View>
       <View style={styles.panel}>{children}</View>
-      <View role="tablist" style={[styles.groups, {backgroundColor: palette.backgroundTop}]}>
+      <View
+        role="tablist"
+        style={[styles.groups, {padding: rowSpacing / 2, backgroundColor: palette.backgroundTop}]}
+      >
         {TOOL_GROUPS.map(group => {
           const isSelected = group === selectedGroup;
           const color = isSelected ? 'textPrimary' : 'textSecondary';
@@ -103,20 +108,14 @@ export function Dock({
 }
 
 const styles = StyleSheet.create({
-  tools: {
-    flexDirection: 'row',
-    justifyContent: 'center',
-    marginTop: 6,
-    paddingHorizontal: SPACING.md,
-  },
+  tools: {flexDirection: 'row', justifyContent: 'center', paddingHorizontal: SPACING.md},
   tool: {flexGrow: 1, maxWidth: 104, alignItems: 'center', justifyContent: 'center'},
   underline: {position: 'absolute', bottom: 7, width: 18, height: 3, borderRadius: RADIUS.pill},
   dot: {position: 'absolute', top: 8, right: 4, width: 7, height: 7, borderRadius: RADIUS.pill},
-  panel: {flex: 1, paddingTop: 6},
+  panel: {flex: 1},
   groups: {
     flexDirection: 'row',
     marginHorizontal: PAGE_MARGIN,
-    padding: 3,
     borderRadius: RADIUS.button,
   },
   group: {
@@ -125,6 +124,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: 6,
-    borderRadius: 13,
+    borderRadius: RADIUS.tile,
   },
 });
