@@ -82,10 +82,10 @@ for (const viewport of OTHER_VIEWPORTS) {
   test(`Editor at width ${viewport.width}`, async ({app, editor, page}) => {
     await page.setViewportSize(viewport);
     await app.openEditor('Portrait', 'Paparazzi Night Out');
-    await captureScreen(app, 'editor-queued');
+    await captureScreen(app, 'editor-queued-long-name');
     await app.tapButton(/^Apply/);
     await expect(app.getButton('Allow')).toBeEnabled();
-    await captureScreen(app, 'consent');
+    await captureScreen(app, 'consent-long-name');
     await app.tapButton('Not now');
     await app.tapButton(/^Remove/);
     await editor.applyFreeEdit('Crop', '4:5');
