@@ -3,7 +3,7 @@ import {type FrameParams, listFrameIds} from '../../src/project/frameParams';
 import {getWorkingEdits} from '../../src/project/project';
 import type {DatePickerProps} from '../../src/services/views';
 import {pressButton, pressButtons, selectTab} from '../support/renderApp';
-import {getStoredProject, renderEditor} from '../support/renderEditor';
+import {getStoredProject, listOpParams, renderEditor} from '../support/renderEditor';
 import {createTestServices, type TestServices} from '../support/testServices';
 
 const DatePicker = jest.fn((_props: DatePickerProps) => null);
@@ -82,6 +82,15 @@ it.each(['Done', 'Close'])('keeps a typed caption after %s', async buttonName =>
   await pressButton(buttonName);
 
   expect(getStoredFrame().caption).toBe('São Paulo');
+});
+
+it('commits a typed caption as one op', async () => {
+  await typeCaption('Por');
+  await fireEventAsync.changeText(screen.getByDisplayValue('Por'), 'Porto');
+
+  await pressButton('Done');
+
+  expect(listOpParams(services)).toEqual([{borderId: 'instant-film'}, {caption: 'Porto'}]);
 });
 
 it('removes a caption', async () => {

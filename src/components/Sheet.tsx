@@ -8,6 +8,9 @@ interface SheetProps extends PropsWithChildren {
   isVisible: boolean;
   /** A tool's sheet leaves the photo above it undimmed, and only its handle drags it. */
   variant?: 'modal' | 'tool';
+  minHeight?: number;
+  /** Receives the y of the open sheet's top edge, which the keyboard raises. */
+  onTopChange?: (top: number) => void;
   onClose: () => void;
 }
 

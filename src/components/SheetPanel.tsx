@@ -58,6 +58,8 @@ interface SheetPanelProps extends PropsWithChildren {
   label: string;
   isVisible: boolean;
   variant?: 'modal' | 'tool';
+  minHeight?: number;
+  onTopChange?: (top: number) => void;
   onClose: () => void;
   onHidden: () => void;
 }
@@ -67,6 +69,8 @@ export function SheetPanel({
   label,
   isVisible,
   variant = 'modal',
+  minHeight,
+  onTopChange,
   onClose,
   onHidden,
   children,
@@ -138,10 +142,14 @@ export function SheetPanel({
         />
       </Animated.View>
       <Animated.View
-        onLayout={handlePanelLayout}
+        testID="sheet-panel"
+        onLayout={event => {
+          handlePanelLayout(event);
+          onTopChange?.(event.nativeEvent.layout.y);
+        }}
         style={[
           styles.panel,
-          {marginTop: insets.top + SPACING.lg, backgroundColor: palette.sheetSurface},
+          {minHeight, marginTop: insets.top + SPACING.lg, backgroundColor: palette.sheetSurface},
           panelStyle,
         ]}
       >

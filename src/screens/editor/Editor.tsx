@@ -15,6 +15,7 @@ import {Dock} from './dock/Dock';
 import {ToolOptions, ToolPanel} from './dock/ToolPanel';
 import {getInitialTool, isAiTool, type Tool} from './dock/tools';
 import {EditorHeader} from './EditorHeader';
+import {CaptionSheet} from './frames/CaptionSheet';
 import {HistoryPanel} from './history/HistoryPanel';
 import {ProjectErrorState} from './ProjectErrorState';
 import {useEditSession} from './useEditSession';
@@ -120,6 +121,8 @@ export function Editor({project}: EditorProps): ReactNode {
         isApproximate={approximation !== undefined}
       />
       {renderControls()}
+      {/* Outside the controls, so that typed text survives when a job's state replaces them. */}
+      <CaptionSheet session={session} />
     </>
   );
 }

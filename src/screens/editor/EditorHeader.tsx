@@ -13,6 +13,8 @@ import {changeHistory} from '../../workflows/projects/editProject';
 import type {PreviewedEdit} from './ai/UnappliedEditSheet';
 import {SaveButton} from './save/SaveButton';
 
+export const HEADER_HEIGHT = SIZE.button;
+
 /** Below this width, the balance and Save fit beside the four icons only with less padding. */
 const MIN_REGULAR_WIDTH = 375;
 
@@ -84,7 +86,7 @@ export function EditorHeader({
 
 const styles = StyleSheet.create({
   header: {
-    height: SIZE.button,
+    height: HEADER_HEIGHT,
     flexDirection: 'row',
     alignItems: 'center',
     paddingLeft: SPACING.xs,

@@ -1,5 +1,5 @@
 import isEqual from 'fast-deep-equal';
-import {useCallback, useEffect, useMemo} from 'react';
+import {useCallback, useEffect, useMemo, useState} from 'react';
 import {type SharedValue, useSharedValue} from 'react-native-reanimated';
 import {getEditState} from '../../project/editState';
 import {appendOp} from '../../project/history';
@@ -23,6 +23,12 @@ export interface EditSession {
   selectedStickerId: SharedValue<string | null>;
   /** True while the user holds the photo or the compare button. */
   isComparing: SharedValue<boolean>;
+  /** The text in the caption's sheet, which the canvas previews. Null while that sheet is closed. */
+  typedCaption: string | null;
+  setTypedCaption: (text: string | null) => void;
+  /** The y of the open tool sheet's top edge, above which the canvas keeps the picture. */
+  sheetTop: number | null;
+  setSheetTop: (top: number | null) => void;
   commitEdit: (edit: LocalEdit) => void;
   /** Commits `edit`, in place of `previousEdit` when that is the last op. */
   replaceEdit: (previousEdit: LocalEdit, edit: LocalEdit) => void;
@@ -42,6 +48,8 @@ export function useEditSession(project: Project): EditSession {
     () => liveEdits.set({filter, adjust, effects, stickers}),
     [liveEdits, filter, adjust, effects, stickers],
   );
+  const [typedCaption, setTypedCaption] = useState<string | null>(null);
+  const [sheetTop, setSheetTop] = useState<number | null>(null);
 
   function replaceEdit(previousEdit: LocalEdit, edit: LocalEdit): void {
     changeHistory(context, id, history => {
@@ -57,6 +65,10 @@ export function useEditSession(project: Project): EditSession {
     liveEdits,
     selectedStickerId: useSharedValue<string | null>(null),
     isComparing: useSharedValue(false),
+    typedCaption,
+    setTypedCaption,
+    sheetTop,
+    setSheetTop,
     commitEdit: useCallback(edit => commitEdit(context, id, edit), [context, id]),
     replaceEdit,
   };

@@ -1,11 +1,17 @@
 import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {Pulse} from '../../../components/Pulse';
 import {useLayoutSize} from '../../../hooks/useLayoutSize';
+import {useStableValue} from '../../../hooks/useStableValue';
 import {RADIUS, SPACING} from '../../../theme/layout';
+import {HEADER_HEIGHT} from '../EditorHeader';
 import type {EditSession} from '../useEditSession';
 import {InteractiveScene} from './InteractiveScene';
 import type {Scenes} from './useScenes';
+
+/** A sheet that leaves less than this covers the rest of the picture. */
+const MIN_VIEW_HEIGHT = 72;
 
 interface EditorCanvasProps {
   session: EditSession;
@@ -14,14 +20,19 @@ interface EditorCanvasProps {
   isApproximate: boolean;
 }
 
-/** The area between the header and the dock. */
+/** The area between the header and the dock. The picture shrinks to stay above a tool sheet. */
 export function EditorCanvas({
   session,
   scenes,
   isProcessing,
   isApproximate,
 }: EditorCanvasProps): ReactNode {
-  const [viewSize, handleLayout] = useLayoutSize();
+  const [areaSize, handleLayout] = useLayoutSize();
+  const areaTop = useSafeAreaInsets().top + HEADER_HEIGHT;
+  const maxHeight = Math.max((session.sheetTop ?? Infinity) - areaTop, MIN_VIEW_HEIGHT);
+  const viewSize = useStableValue(
+    areaSize && {...areaSize, height: Math.min(areaSize.height, maxHeight)},
+  );
   return (
     <View testID="canvas-area" onLayout={handleLayout} style={styles.area}>
       {scenes && viewSize ? (

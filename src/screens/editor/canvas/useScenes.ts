@@ -3,6 +3,7 @@ import {useStableValue} from '../../../hooks/useStableValue';
 import {type ImageLoad, useStoredImage} from '../../../hooks/useStoredImage';
 import {findResult} from '../../../project/aiResult';
 import {getEditState, UNEDITED_STATE} from '../../../project/editState';
+import {normalizeCaption} from '../../../project/frameParams';
 import type {Project} from '../../../project/project';
 import {getPredictedEdits, getPreviousBaseState} from '../../../project/projectResults';
 import {getSourceCrop, getVisibleEdits} from '../../../project/visibleEdits';
@@ -40,7 +41,7 @@ interface SceneOptions {
 
 /** `scenes` is null until the first image has loaded, and keeps its value while another loads. */
 export function useScenes(
-  {project, edits}: EditSession,
+  {project, edits, typedCaption}: EditSession,
   {approximation, comparesResults}: SceneOptions,
 ): {scenes: Scenes | null; error: unknown} {
   const {renderResources} = useAppContext();
@@ -49,8 +50,11 @@ export function useScenes(
     ? getPreviousBaseState(project)
     : {...UNEDITED_STATE, crop: getSourceCrop(project, state)};
   const comparedEdits = useStableValue(getVisibleEdits(project, comparedState));
+  const caption = typedCaption === null ? edits.frame.caption : normalizeCaption(typedCaption);
   const shownEdits = useStableValue(
-    approximation ? getPredictedEdits(project, approximation.aestheticId) : edits,
+    approximation
+      ? getPredictedEdits(project, approximation.aestheticId)
+      : {...edits, frame: {...edits.frame, caption}},
   );
   const comparedName = getResultName(findResult(project.aiResults, comparedState.resultPath));
 

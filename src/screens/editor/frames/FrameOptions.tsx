@@ -11,7 +11,6 @@ import {formatLongDay, formatShortDay} from '../../../text/frameText';
 import {SPACING} from '../../../theme/layout';
 import type {EditSession} from '../useEditSession';
 import {AmountSlider} from './AmountSlider';
-import {CaptionButton} from './CaptionButton';
 import {DateOptions} from './DateOptions';
 import {ToolSheet} from './ToolSheet';
 
@@ -69,7 +68,11 @@ export function FrameOptions({session}: FrameOptionsProps): ReactNode {
       >
         {hasFrameOption(frame, 'date') && dateChip}
         {hasFrameOption(frame, 'caption') && (
-          <CaptionButton caption={frame.caption} onChange={caption => changeFrame({caption})} />
+          <IconChip
+            icon="text"
+            label="Caption"
+            onPress={() => session.setTypedCaption(frame.caption)}
+          />
         )}
         {hasFrameOption(frame, 'amount') && (
           <IconChip icon="options-outline" label="Amount" onPress={() => setOpenSheet('amount')} />
@@ -79,6 +82,7 @@ export function FrameOptions({session}: FrameOptionsProps): ReactNode {
         )}
       </ScrollView>
       <ToolSheet
+        session={session}
         title="Date on the photo"
         isVisible={openSheet === 'date'}
         onClose={() => setOpenSheet(null)}
@@ -90,6 +94,7 @@ export function FrameOptions({session}: FrameOptionsProps): ReactNode {
         />
       </ToolSheet>
       <ToolSheet
+        session={session}
         title="Amount"
         isVisible={openSheet === 'amount'}
         onClose={() => setOpenSheet(null)}
