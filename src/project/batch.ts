@@ -98,19 +98,22 @@ export function listUnfinishedIds(batch: Batch | null): string[] {
   return listItemIds(batch, ['importing', 'imported', ...RETRYABLE_STATUSES]);
 }
 
-function recoverInterruptedItem(item: BatchItem): BatchItem {
+function recoverInterruptedItem(item: BatchItem, unfinishedStatus: BatchItemStatus): BatchItem {
   if (item.status === 'importing') {
     return {...item, status: 'rejected', failure: {errorCode: 'import_interrupted'}};
   }
   if (item.status === 'cancelling') {
     return {...item, status: 'cancelled'};
   }
-  return STARTED_STATUSES.includes(item.status) ? {...item, status: 'queued'} : item;
+  return IN_PROGRESS_STATUSES.includes(item.status) ? {...item, status: unfinishedStatus} : item;
 }
 
-/** Replaces each status whose work ended with the previous process. */
-export function recoverInterruptedBatch(batch: Batch): Batch {
-  return {...batch, items: batch.items.map(recoverInterruptedItem)};
+/**
+ * Replaces each status whose work ended with the previous process. A queued or started item gets
+ * `unfinishedStatus`.
+ */
+export function recoverInterruptedBatch(batch: Batch, unfinishedStatus: BatchItemStatus): Batch {
+  return {...batch, items: batch.items.map(item => recoverInterruptedItem(item, unfinishedStatus))};
 }
 
 /** True when the project has the aesthetic's result, or a job that can still deliver it. */

@@ -11,12 +11,15 @@ import {
 } from './persistedStore';
 
 const STORAGE_KEY = 'batch';
+/** An empty marker, present while the latest write has succeeded. Its removal needs no free space. */
+const CURRENT_MARKER_KEY = 'batchIsCurrent';
 const MAX_CONCURRENT_JOB_COUNT = 3;
 /** While the jobs wait for the model, as many further items prepare their uploads. */
 const MAX_CONCURRENT_ITEM_COUNT = 2 * MAX_CONCURRENT_JOB_COUNT;
 
 const batchStateSchema = z.object({
-  schemaVersion: z.literal(2),
+  /** Version 2 was written without `CURRENT_MARKER_KEY`. */
+  schemaVersion: z.union([z.literal(2), z.literal(3)]),
   batch: batchSchema.nullable(),
   /** Projects that left a batch unfinished. Each stays here until its pending jobs have ended. */
   discardedProjectIds: z.array(z.string()),
@@ -31,7 +34,7 @@ const storedStateSchema = z.union([
 ]);
 
 const INITIAL_STATE: BatchState = {
-  schemaVersion: 2,
+  schemaVersion: 3,
   batch: null,
   discardedProjectIds: [],
   galleryProjectIds: [],
@@ -43,12 +46,40 @@ export interface BatchStore extends PersistedStore<BatchState> {
   enqueueCleanup: LimitFunction;
 }
 
+/** A state that is not current may lack a cancellation, so its unfinished items do not continue. */
+async function readBatchState(services: StateServices): Promise<BatchState> {
+  const [storedState, marker] = await Promise.all([
+    readStoredState(services, STORAGE_KEY, storedStateSchema),
+    services.keyValueStorage.getItem(CURRENT_MARKER_KEY),
+  ]);
+  const state = storedState ?? INITIAL_STATE;
+  const isCurrent = marker !== null || state.schemaVersion === 2;
+  return {
+    ...state,
+    schemaVersion: INITIAL_STATE.schemaVersion,
+    batch: state.batch && recoverInterruptedBatch(state.batch, isCurrent ? 'queued' : 'cancelled'),
+  };
+}
+
 /** The projects of an unreadable batch remain as saved projects and drafts. */
 export async function loadBatchStore(services: StateServices): Promise<BatchStore> {
-  const stored = (await readStoredState(services, STORAGE_KEY, storedStateSchema)) ?? INITIAL_STATE;
-  const state = {...stored, batch: stored.batch && recoverInterruptedBatch(stored.batch)};
+  const storage = services.keyValueStorage;
+  const state = await readBatchState(services);
+  const store = createPersistedStore(storage, STORAGE_KEY, state, INITIAL_STATE);
+
+  async function saveState(changes: Partial<BatchState>): Promise<void> {
+    try {
+      await store.saveState(changes);
+      await storage.setItem(CURRENT_MARKER_KEY, '');
+    } catch (error) {
+      await storage.removeItem(CURRENT_MARKER_KEY);
+      throw error;
+    }
+  }
+
   return {
-    ...createPersistedStore(services.keyValueStorage, STORAGE_KEY, state, INITIAL_STATE),
+    ...store,
+    saveState,
     enqueueItemTask: pLimit(MAX_CONCURRENT_ITEM_COUNT),
     enqueueJobTask: pLimit(MAX_CONCURRENT_JOB_COUNT),
     enqueueCleanup: pLimit(1),

@@ -4,7 +4,7 @@ import {resumePendingJobs} from '../../../src/workflows/aiJobs/resumeAiJobs';
 import {resumeBatch, startBatchSync} from '../../../src/workflows/batch/resumeBatch';
 import {cancelBatch} from '../../../src/workflows/batch/runBatch';
 import {deleteProject} from '../../../src/workflows/projects/deleteProject';
-import {blockResponses, dropRequests, installFakeClock} from '../../support/faults';
+import {blockResponses, dropRequests, installFakeClock, setStorageFull} from '../../support/faults';
 import {createSourcePhotos} from '../../support/photoFiles';
 import {CANCEL_ROUTE, DOWNLOAD_ROUTE} from '../../support/routes';
 import {BatchFixture, waitUntil} from './BatchFixture';
@@ -60,6 +60,43 @@ describe('after a restart', () => {
     await relaunchAndResume();
 
     expect(fixture.listItemIds('cancelled')).toHaveLength(4);
+  });
+
+  it('does not restart items whose cancellation failed to be written', async () => {
+    const {completion} = await fixture.startHangingBatch();
+    setStorageFull(fixture.context.services, true);
+    await Promise.all([cancelBatch(fixture.context), completion]);
+
+    await relaunchAndResume();
+
+    expect(fixture.server.balance).toBe(20);
+    expect(fixture.listItemIds('cancelled')).toHaveLength(4);
+  });
+
+  it('continues a batch that was written again after storage_full', async () => {
+    await fixture.createBatch(1);
+    setStorageFull(fixture.context.services, true);
+    await fixture.runItems();
+    setStorageFull(fixture.context.services, false);
+    onlineManager.setOnline(false);
+    await fixture.runItems('failed');
+    onlineManager.setOnline(true);
+
+    await relaunchAndResume();
+
+    expect(fixture.listStatuses()).toEqual(['succeeded']);
+  });
+
+  it('removes an item whose project was deleted while the batch could not be written', async () => {
+    await fixture.createBatch(2);
+    await fixture.runItems();
+    setStorageFull(fixture.context.services, true);
+    await deleteProject(fixture.context, fixture.listItemIds('succeeded')[0]!);
+    await resumeBatch(fixture.context);
+
+    await relaunchAndResume();
+
+    expect(fixture.listStatuses()).toEqual(['succeeded']);
   });
 
   it('rejects the photos whose import was interrupted', async () => {

@@ -11,7 +11,8 @@ import {recoverItem} from './runItem';
 import {migrateGalleryFlags} from './saveBatch';
 
 function isProjectDeleted({stores}: AppContext, projectId: string): boolean {
-  return stores.projects.getEntry(projectId).getState().status === 'deleted';
+  const {savedIds, draftIds} = stores.projects.index.getState();
+  return !savedIds.includes(projectId) && !draftIds.includes(projectId);
 }
 
 async function removeMissingSource(context: AppContext): Promise<void> {
