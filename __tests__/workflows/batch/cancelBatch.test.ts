@@ -1,9 +1,10 @@
+import {onlineManager} from '@tanstack/react-query';
 import {endInvalidSession} from '../../../src/workflows/account/endInvalidSession';
 import {signOut} from '../../../src/workflows/account/signOut';
 import {resumeBatch} from '../../../src/workflows/batch/resumeBatch';
 import {cancelBatch} from '../../../src/workflows/batch/runBatch';
 import {withdrawAiConsent} from '../../../src/workflows/consent';
-import {dropRequests, installFakeClock} from '../../support/faults';
+import {createDeferred, dropRequests, installFakeClock} from '../../support/faults';
 import {POLL_ROUTE} from '../../support/routes';
 import {BatchFixture, FREE_PRESET, JOB_TIMEOUT_MS} from './BatchFixture';
 
@@ -56,6 +57,22 @@ it('marks an item that failed with connection_lost as cancelled once its job is'
   await resumeBatch(fixture.context);
 
   expect(fixture.listStatuses()).toEqual(['cancelled', 'cancelled', 'cancelled']);
+});
+
+it('cancels an item that is returning to the queue because the device is offline', async () => {
+  const {completion} = await fixture.startHangingBatch();
+  const uploadDeletion = createDeferred();
+  jest
+    .spyOn(fixture.context.services.fileStorage, 'deleteTemporaryFile')
+    .mockReturnValue(uploadDeletion.promise);
+  onlineManager.setOnline(false);
+  await jest.advanceTimersByTimeAsync(JOB_TIMEOUT_MS);
+
+  await cancelBatch(fixture.context);
+  uploadDeletion.resolve();
+  await completion;
+
+  expect(fixture.listStatuses()).toEqual(['failed', 'failed', 'failed', 'cancelled']);
 });
 
 it('deletes the prepared uploads', async () => {

@@ -3,6 +3,7 @@ import type {Unsubscribe} from '../../../src/services/system';
 import {resumePendingJobs} from '../../../src/workflows/aiJobs/resumeAiJobs';
 import {resumeBatch, startBatchSync} from '../../../src/workflows/batch/resumeBatch';
 import {cancelBatch} from '../../../src/workflows/batch/runBatch';
+import {recoverItem} from '../../../src/workflows/batch/runItem';
 import {deleteProject} from '../../../src/workflows/projects/deleteProject';
 import {blockResponses, dropRequests, installFakeClock, setStorageFull} from '../../support/faults';
 import {createSourcePhotos} from '../../support/photoFiles';
@@ -85,6 +86,24 @@ describe('after a restart', () => {
     await relaunchAndResume();
 
     expect(fixture.listStatuses()).toEqual(['succeeded']);
+  });
+
+  it('starts no job for an interrupted free retry whose result has expired', async () => {
+    await fixture.createBatch(1);
+    const restoreRoute = dropRequests(fixture.server, DOWNLOAD_ROUTE);
+    await fixture.runItems();
+    restoreRoute();
+    const download = blockResponses(fixture.server, DOWNLOAD_ROUTE);
+    recoverItem(fixture.context, fixture.listItemIds('failed')[0]!);
+    await download.requestHandled;
+    restoreRoute();
+    fixture.jobApi.expireResult(fixture.jobApi.uploads[0]!.jobId);
+    fixture = await fixture.relaunchApp();
+
+    await Promise.all([resumeBatch(fixture.context), resumePendingJobs(fixture.context)]);
+
+    expect(fixture.server.balance).toBe(20);
+    expect(fixture.listStatuses()).toEqual(['failed']);
   });
 
   it('removes an item whose project was deleted while the batch could not be written', async () => {

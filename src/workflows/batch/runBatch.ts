@@ -1,5 +1,6 @@
 import {listItemIds, RETRYABLE_STATUSES, STARTED_STATUSES} from '../../project/batch';
 import {cancelProjectJobs} from '../aiJobs/cancelAiJobs';
+import {dismissJobFailure} from '../aiJobs/jobRecords';
 import type {AppContext} from '../AppContext';
 import {getBatch, setBatchItemStatus, stopBatch} from './batchState';
 import {runItem} from './runItem';
@@ -9,7 +10,10 @@ export async function runBatch(context: AppContext, projectIds: string[]): Promi
   const {enqueueItemTask} = context.stores.batches;
   const startableIds = listItemIds(getBatch(context), ['imported', ...RETRYABLE_STATUSES]);
   const startedIds = projectIds.filter(projectId => startableIds.includes(projectId));
-  await setBatchItemStatus(context, startedIds, 'queued');
+  await Promise.all([
+    setBatchItemStatus(context, startedIds, 'queued'),
+    ...startedIds.map(projectId => dismissJobFailure(context, projectId)),
+  ]);
   const queuedIds = listItemIds(getBatch(context), ['queued']);
   await Promise.all(queuedIds.map(projectId => enqueueItemTask(() => runItem(context, projectId))));
 }

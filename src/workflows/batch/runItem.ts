@@ -4,7 +4,6 @@ import {type AiEditChoice, createDefaultChoice} from '../../catalog/aiEdits';
 import {listItemIds, RETRYABLE_STATUSES} from '../../project/batch';
 import {findMatchingResult, selectResult} from '../../project/projectResults';
 import {createJobInput} from '../aiJobs/createJobInput';
-import {dismissJobFailure} from '../aiJobs/jobRecords';
 import {recoverJob} from '../aiJobs/resumeAiJobs';
 import type {AppContext} from '../AppContext';
 import {logError} from '../logError';
@@ -19,7 +18,6 @@ async function runAesthetic(
   edit: AiEditChoice,
 ): Promise<ItemOutcome> {
   const {batches, projects} = context.stores;
-  await dismissJobFailure(context, projectId);
   const input = await createJobInput(context, await projects.getProject(projectId), edit);
   try {
     return await batches.enqueueJobTask(() => runItemJob(context, projectId, edit, input));
@@ -64,7 +62,9 @@ async function recordItemOutcome(
       outcome.status === 'failed'
         ? {errorCode: outcome.errorCode, retryAfterSeconds: outcome.retryAfterSeconds}
         : null;
-    await setBatchItemStatus(context, [projectId], outcome.status, failure);
+    const isCancelling = getBatchItemStatus(context, projectId) === 'cancelling';
+    const status = outcome.status === 'queued' && isCancelling ? 'cancelled' : outcome.status;
+    await setBatchItemStatus(context, [projectId], status, failure);
   } catch (error) {
     logError(context, error);
     await setBatchItemStatus(context, [projectId], 'failed', getFailureCause(error));

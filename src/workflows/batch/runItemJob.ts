@@ -1,5 +1,6 @@
 import {onlineManager} from '@tanstack/react-query';
 import type {AiEditChoice} from '../../catalog/aiEdits';
+import {findRecoverableJob} from '../../project/projectJobs';
 import {findMatchingResult} from '../../project/projectResults';
 import type {TemporaryImage} from '../../services/imaging';
 import type {AiJobOutcome} from '../../store/aiJobStore';
@@ -46,9 +47,13 @@ export async function runItemJob(
     return {status: 'queued'};
   }
   await setBatchItemStatus(context, [projectId], 'running');
-  // After a restart, the background sync may have stored the result of the interrupted job.
-  if (findMatchingResult(await context.stores.projects.getProject(projectId), edit)) {
+  // After a restart, the background sync may have settled the interrupted job.
+  const project = await context.stores.projects.getProject(projectId);
+  if (findMatchingResult(project, edit)) {
     return {status: 'succeeded'};
+  }
+  if (project.jobFailure && !findRecoverableJob(project, edit)) {
+    return {status: 'failed', ...project.jobFailure};
   }
   if (isCancelling()) {
     return {status: 'cancelled'};
