@@ -3,7 +3,7 @@ import type {AestheticId} from '../catalog/aiEditIds';
 import {createDefaultChoice} from '../catalog/aiEdits';
 import {editPresetSchema} from './editPreset';
 import {jobFailureSchema} from './pendingJob';
-import type {Project} from './project';
+import {isInGallery, isSavedVersionInGallery, type Project} from './project';
 import {findRecoverableJob} from './projectJobs';
 import {findMatchingResult} from './projectResults';
 
@@ -77,6 +77,12 @@ export function listItemIds(batch: Batch | null, statuses: BatchItemStatus[]): s
 export function listOutputIds(batch: Batch): string[] {
   const succeededIds = listItemIds(batch, ['succeeded']);
   return batch.sourceProjectId ? [batch.sourceProjectId, ...succeededIds] : succeededIds;
+}
+
+/** The batch shows the source's saved version, so its unsaved changes are not part of the output. */
+export function isOutputInGallery(batch: Batch, project: Project): boolean {
+  const isSource = project.id === batch.sourceProjectId;
+  return isSource ? isSavedVersionInGallery(project) : isInGallery(project);
 }
 
 type BatchPhase = 'importing' | 'review' | 'running' | 'finished';

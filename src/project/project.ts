@@ -109,10 +109,13 @@ export function hasUnsavedChanges(project: Project): boolean {
   return !isEqual(getWorkingEdits(project), getSavedEdits(project));
 }
 
+export function isSavedVersionInGallery({savedAt, gallerySavedAt}: Project): boolean {
+  return savedAt !== null && gallerySavedAt === savedAt;
+}
+
 /** True when the gallery has the picture that the Editor shows. */
 export function isInGallery(project: Project): boolean {
-  const {savedAt, gallerySavedAt} = project;
-  return savedAt !== null && gallerySavedAt === savedAt && !hasUnsavedChanges(project);
+  return isSavedVersionInGallery(project) && !hasUnsavedChanges(project);
 }
 
 export function markInGallery(project: Project): Project {

@@ -1,4 +1,5 @@
 import {listOutputIds} from '../../../src/project/batch';
+import {getSavedEdits} from '../../../src/project/project';
 import {getProjectTitle} from '../../../src/text/projectText';
 import {getBatch} from '../../../src/workflows/batch/batchState';
 import {createBatch} from '../../../src/workflows/batch/createBatch';
@@ -59,6 +60,29 @@ it('writes the new version of an item that was edited after Save all', async () 
   await saveBatchToGallery(fixture.context);
 
   expect(countGalleryFiles()).toBe(4);
+});
+
+describe('a source with unsaved changes', () => {
+  let sourceId: string;
+
+  beforeEach(async () => {
+    sourceId = getBatch(fixture.context)!.sourceProjectId!;
+    await commitEdit(fixture.context, sourceId, createWarmthEdit(20));
+  });
+
+  it('keeps its saved version', async () => {
+    await saveBatchToGallery(fixture.context);
+
+    const source = await fixture.context.stores.projects.getProject(sourceId);
+    expect(getSavedEdits(source).adjust.warmth).toBe(0);
+  });
+
+  it('is written once', async () => {
+    await saveBatchToGallery(fixture.context);
+    await saveBatchToGallery(fixture.context);
+
+    expect(countGalleryFiles()).toBe(3);
+  });
 });
 
 it('leaves out a source that was deleted before a restart', async () => {

@@ -1,5 +1,5 @@
-import {listOutputIds} from '../../project/batch';
-import {hasUnsavedChanges, isInGallery, markInGallery} from '../../project/project';
+import {isOutputInGallery, listOutputIds} from '../../project/batch';
+import {hasUnsavedChanges, markInGallery} from '../../project/project';
 import type {AppContext} from '../AppContext';
 import {markProjectSaved} from '../projects/saveProject';
 import {exportToGallery} from '../projects/writeToGallery';
@@ -7,15 +7,20 @@ import {getBatch} from './batchState';
 
 /**
  * Writes the source and each succeeded item to the gallery, unless that version is already there.
- * After a rejection, a new call does the rest.
+ * It saves an item's unsaved changes, but not the source's. After a rejection, a new call does the
+ * rest.
  */
 export async function saveBatchToGallery(context: AppContext): Promise<void> {
   const batch = getBatch(context);
-  for (const projectId of batch ? listOutputIds(batch) : []) {
+  if (!batch) {
+    return;
+  }
+  for (const projectId of listOutputIds(batch)) {
     const project = await context.stores.projects.getProject(projectId);
-    if (project.savedAt === null || hasUnsavedChanges(project)) {
+    const isEditedItem = projectId !== batch.sourceProjectId && hasUnsavedChanges(project);
+    if (project.savedAt === null || isEditedItem) {
       await markProjectSaved(context, projectId);
-    } else if (isInGallery(project)) {
+    } else if (isOutputInGallery(batch, project)) {
       continue;
     }
     await exportToGallery(context, projectId);
