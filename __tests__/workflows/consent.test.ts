@@ -5,7 +5,12 @@ import {runAiJob} from '../../src/workflows/aiJobs/runAiJob';
 import {grantAiConsent, withdrawAiConsent} from '../../src/workflows/consent';
 import {installFakeClock, setStorageFull} from '../support/faults';
 import {CREATE_ROUTE} from '../support/routes';
-import {createTestContext, importTestPhoto, relaunchApp} from '../support/testContext';
+import {
+  createTestContext,
+  getToastTitle,
+  importTestPhoto,
+  relaunchApp,
+} from '../support/testContext';
 import {CHARGED_RESULT, JobFixture, UNCHARGED_SOURCE} from './aiJobs/JobFixture';
 
 installFakeClock();
@@ -95,6 +100,15 @@ describe('withdrawAiConsent', () => {
     expect(fixture.context.stores.toasts.getState().toast).toMatchObject({
       detail: 'Your photo is unchanged. Your credits come back when you reconnect.',
     });
+  });
+
+  it('shows the cancellation toast for a stored job that was not resumed', async () => {
+    await fixture.startHangingJob();
+    const relaunched = await fixture.relaunchApp();
+
+    await withdrawAiConsent(relaunched.context);
+
+    expect(getToastTitle(relaunched.context)).toBe('Edit cancelled');
   });
 
   it('cancels and refunds a running job', async () => {

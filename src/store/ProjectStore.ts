@@ -2,6 +2,7 @@ import isEqual from 'fast-deep-equal';
 import pLimit from 'p-limit';
 import {createStore, type StoreApi} from 'zustand';
 import {shallow} from 'zustand/shallow';
+import type {PendingJob} from '../project/pendingJob';
 import type {Project} from '../project/project';
 import {listProjectFiles} from '../project/projectFiles';
 import {DeviceError} from '../services/DeviceError';
@@ -23,6 +24,7 @@ import {
   deleteProjectRecord,
   parseProjectRecord,
   readProjectRecords,
+  removePendingJobsMarker,
   writeProjectRecord,
 } from './projectRecords';
 
@@ -54,12 +56,17 @@ export class ProjectStore {
     this.index = createStore(() => index);
   }
 
-  /** Reads the index, and deletes the files that an interrupted import or deletion left. */
+  /**
+   * Reads the index and the projects that have pending jobs, and deletes the files that an
+   * interrupted import or deletion left.
+   */
   static async load(services: ProjectServices, logError: ErrorListener): Promise<ProjectStore> {
     const keys = await services.keyValueStorage.getAllKeys();
     const index = await readProjectIndex(services, keys);
     await deleteOrphanedFiles(services, keys).catch(logError);
-    return new ProjectStore(services, index, logError);
+    const store = new ProjectStore(services, index, logError);
+    await store.loadPendingJobs().catch(logError);
+    return store;
   }
 
   /** The entry's status is `loading` until `loadProjects` or `getProject` has read it. */
@@ -72,6 +79,11 @@ export class ProjectStore {
   /** Returns undefined for a project that is deleted, unreadable or not in memory. */
   findLoadedProject(id: string): Project | undefined {
     return this.getEntry(id).getState().project;
+  }
+
+  listPendingJobs(): PendingJob[] {
+    const {idsWithPendingJobs} = this.index.getState();
+    return idsWithPendingJobs.flatMap(id => this.findLoadedProject(id)?.pendingJobs ?? []);
   }
 
   /** Reads those of `ids` that are not in memory, in one storage call. */
@@ -160,6 +172,17 @@ export class ProjectStore {
       this.getEntry(id).setState({status: 'deleted'}, true);
     });
     await deleteProjectFiles(this.services, id);
+  }
+
+  /** Also removes each marker that a kill or a failed write left beside a record without jobs. */
+  private async loadPendingJobs(): Promise<void> {
+    const markedIds = this.index.getState().idsWithPendingJobs;
+    await this.loadProjects(markedIds);
+    const staleIds = markedIds.filter(id => this.findLoadedProject(id)?.pendingJobs.length === 0);
+    this.index.setState({idsWithPendingJobs: markedIds.filter(id => !staleIds.includes(id))});
+    await Promise.all(
+      staleIds.map(id => removePendingJobsMarker(this.services.keyValueStorage, id)),
+    );
   }
 
   private parseEntry(id: string, json: string | null | undefined): ProjectEntry {

@@ -35,6 +35,10 @@ export async function readProjectRecords(
   return ids.map(id => jsonByKey[saved + id] ?? jsonByKey[draft + id] ?? null);
 }
 
+export function removePendingJobsMarker(storage: KeyValueStorage, id: string): Promise<void> {
+  return storage.removeItem(KEY_PREFIXES.pendingJobs + id);
+}
+
 /** Orders its writes so that an interruption loses neither the record nor a pending job. */
 export async function writeProjectRecord(
   storage: KeyValueStorage,
@@ -51,7 +55,7 @@ export async function writeProjectRecord(
     await storage.removeItem(draft + project.id);
   }
   if (!hasPendingJobs && previous?.pendingJobs.length) {
-    await storage.removeItem(pendingJobs + project.id);
+    await removePendingJobsMarker(storage, project.id);
   }
 }
 

@@ -14,14 +14,9 @@ export async function grantAiConsent({stores}: AppContext): Promise<void> {
 
 function hasCancellableJob(context: AppContext): boolean {
   const {aiJobs, projects} = context.stores;
-  const pendingJobs = projects.index
-    .getState()
-    .idsWithPendingJobs.flatMap(
-      id => context.stores.projects.findLoadedProject(id)?.pendingJobs ?? [],
-    );
   return (
     aiJobs.getState().runs.some(run => run.isForeground && run.phase === 'uploading') ||
-    pendingJobs.some(job => job.status === 'running')
+    projects.listPendingJobs().some(job => job.status === 'running')
   );
 }
 

@@ -18,8 +18,8 @@ export interface UnfinishedWork {
 export function findUnfinishedWork({stores}: AppContext): UnfinishedWork | null {
   const {batch} = stores.batches.getState();
   const hasJobs =
-    stores.aiJobs.getState().runs.length > 0 ||
-    stores.projects.index.getState().idsWithPendingJobs.length > 0 ||
+    stores.aiJobs.getState().runs.some(run => run.isForeground) ||
+    stores.projects.listPendingJobs().some(job => job.status !== 'confirming') ||
     (batch !== null && batch.preset.aestheticId !== null && getBatchPhase(batch) === 'running');
   const isMergePending = stores.session.getState().account?.isMergePending === true;
   return hasJobs || isMergePending ? {hasJobs, isMergePending} : null;
