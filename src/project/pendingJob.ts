@@ -6,6 +6,8 @@ const jobFieldsSchema = aiRequestSchema.extend({
   startedAt: z.string().datetime(),
   /** The history's revision when the job began, or null when its result must not apply itself. */
   revision: z.string().nullable(),
+  /** True once a response has shown that the server has the job, and so has reserved its cost. */
+  isAccepted: z.boolean().optional(),
 });
 
 /** An AI job that still needs a request. It is persisted before the upload. */
@@ -29,6 +31,7 @@ export type JobFailure = z.infer<typeof jobFailureSchema>;
 export type FailureCause = Pick<JobFailure, 'errorCode' | 'retryAfterSeconds'>;
 
 export type JobEvent =
+  | {type: 'accepted'}
   | {type: 'succeeded'; resultUrl: string}
   | {type: 'resultStored'; path: string; size: Size}
   /** The user cancels without a `cause`. The app cancels with one. */
@@ -39,6 +42,8 @@ export type JobEvent =
 /** Returns null for a job that has ended, and `job` for an event that its status ignores. */
 export function transitionJob(job: PendingJob, event: JobEvent): PendingJob | null {
   switch (event.type) {
+    case 'accepted':
+      return {...job, isAccepted: true};
     case 'succeeded':
       return job.status === 'running'
         ? {...job, status: 'downloading', resultUrl: event.resultUrl}

@@ -63,6 +63,9 @@ export function applyJobEvent(project: Project, jobId: string, event: JobEvent):
     other === job ? (transitionJob(job, event) ?? []) : other,
   );
   const advanced = {...project, pendingJobs};
+  if (event.type === 'accepted') {
+    return job.isAccepted ? project : advanced;
+  }
   if (event.type === 'resultStored') {
     return addResult(advanced, job, event.path, event.size);
   }

@@ -84,6 +84,17 @@ it('reaches the server on storage_full', async () => {
   expect(await fixture.getBalanceAndBase()).toEqual(UNCHARGED_SOURCE);
 });
 
+it('reports no failure after a relaunch when storage_full kept it from the record', async () => {
+  await fixture.startHangingJob();
+  setStorageFull(fixture.context.services, true);
+  await cancelJobs();
+  fixture = await fixture.relaunchApp();
+
+  await resumePendingJobs(fixture.context);
+
+  expect(await fixture.getProject()).toMatchObject({pendingJobs: [], jobFailure: null});
+});
+
 it('keeps the result of a download in progress', async () => {
   const download = blockResponses(fixture.server, DOWNLOAD_ROUTE);
   const outcome = fixture.runJob();

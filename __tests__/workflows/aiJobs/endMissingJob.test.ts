@@ -3,7 +3,7 @@ import {resumePendingJobs} from '../../../src/workflows/aiJobs/resumeAiJobs';
 import {signInTestUser} from '../../support/accountContext';
 import {FakeAccountApi} from '../../support/FakeAccountApi';
 import {createErrorResponse} from '../../support/FakeServer';
-import {blockResponses, dropRequests, installFakeClock} from '../../support/faults';
+import {blockResponses, dropRequests, dropResponses, installFakeClock} from '../../support/faults';
 import {CANCEL_ROUTE, CREATE_ROUTE, DOWNLOAD_ROUTE, POLL_ROUTE} from '../../support/routes';
 import {JobFixture} from './JobFixture';
 
@@ -91,6 +91,50 @@ describe('a job of a deleted account', () => {
 
     fixture.jobApi.jobById.clear();
     await Promise.all([outcome, jest.advanceTimersByTimeAsync(2_000)]);
+
+    expect(fixture.getFailureMessage()).toEqual(NO_REFUND_MESSAGE);
+  });
+
+  it('reports no refund when the account was deleted between two launches', async () => {
+    await fixture.startHangingJob();
+    fixture = await fixture.relaunchApp();
+    fixture.jobApi.jobById.clear();
+
+    await resumePendingJobs(fixture.context);
+
+    expect(fixture.getFailureMessage()).toEqual(NO_REFUND_MESSAGE);
+  });
+
+  it('reports no refund when the account was deleted before the first poll', async () => {
+    const creation = blockResponses(fixture.server, CREATE_ROUTE);
+    const outcome = fixture.runJob();
+    await creation.requestHandled;
+
+    fixture.jobApi.jobById.clear();
+    creation.releaseResponses();
+    await outcome;
+
+    expect(fixture.getFailureMessage()).toEqual(NO_REFUND_MESSAGE);
+  });
+
+  it('reports no refund of a job that only a poll had found', async () => {
+    dropResponses(fixture.server, CREATE_ROUTE, 1);
+    await fixture.startHangingJob();
+    fixture = await fixture.relaunchApp();
+    fixture.jobApi.jobById.clear();
+
+    await resumePendingJobs(fixture.context);
+
+    expect(fixture.getFailureMessage()).toEqual(NO_REFUND_MESSAGE);
+  });
+
+  it('reports no refund after the response to its cancellation was lost', async () => {
+    await fixture.runJobWithFailedDownload();
+    fixture.jobApi.jobById.clear();
+    dropResponses(fixture.server, CANCEL_ROUTE, 1);
+    await resumePendingJobs(fixture.context);
+
+    await resumePendingJobs(fixture.context);
 
     expect(fixture.getFailureMessage()).toEqual(NO_REFUND_MESSAGE);
   });

@@ -1,6 +1,6 @@
-import type {JobEvent} from '../../project/pendingJob';
+import type {JobEvent, PendingJob} from '../../project/pendingJob';
 import type {Project} from '../../project/project';
-import {applyJobEvent} from '../../project/projectJobs';
+import {applyJobEvent, findPendingJob} from '../../project/projectJobs';
 import type {AiJobRun} from '../../store/aiJobStore';
 import type {AppContext} from '../AppContext';
 import {logError} from '../logError';
@@ -9,6 +9,11 @@ type JobReference = Pick<AiJobRun, 'projectId' | 'jobId'>;
 
 /** The ids and the abort signal of a run, which each step of its job receives. */
 export type JobTask = JobReference & {signal: AbortSignal};
+
+/** Returns undefined once the job has ended or its project is deleted. */
+export function findTaskJob({stores}: AppContext, task: JobTask): PendingJob | undefined {
+  return findPendingJob(stores.projects.findLoadedProject(task.projectId), task.jobId);
+}
 
 /**
  * The change takes effect at once, also when its write fails, so that `storage_full` neither blocks

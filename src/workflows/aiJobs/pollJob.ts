@@ -5,8 +5,8 @@ import type {JobEvent} from '../../project/pendingJob';
 import {findRun} from '../../store/aiJobStore';
 import type {AppContext} from '../AppContext';
 import {logError} from '../logError';
-import {endMissingJob} from './endMissingJob';
-import type {JobTask} from './jobRecords';
+import {endMissingJob, getMissingJobEvent} from './endMissingJob';
+import {dispatchJobEvent, type JobTask} from './jobRecords';
 
 const POLL_INTERVAL_MS = 2_000;
 /** Applies until the server has reported the job's own deadline. */
@@ -29,9 +29,14 @@ function waitForNextPoll(startMs: number, signal: AbortSignal): Promise<void> {
 }
 
 /** Returns the event of a job that has a final status on the server. */
-export function getFinalEvent({status, error, resultUrl}: AiJob): JobEvent {
+export function getFinalEvent(context: AppContext, task: JobTask, job: AiJob): JobEvent {
+  const {editId, status, error, resultUrl} = job;
   if (resultUrl) {
     return {type: 'succeeded', resultUrl};
+  }
+  if (status === 'cancelled') {
+    // The cancellation of an unknown id has no `editId`.
+    return editId ? {type: 'ended'} : getMissingJobEvent(context, task);
   }
   const failureCode = error === 'timeout' ? 'job_timeout' : (error ?? 'unknown_job');
   const errorCode = status === 'succeeded' ? 'sent_result_expired' : failureCode;
@@ -42,7 +47,8 @@ export function getFinalEvent({status, error, resultUrl}: AiJob): JobEvent {
  * Polls until the job ends or its deadline passes. A background run stops at its first failed poll,
  * and a foreground run at a repeated failure past the deadline.
  */
-export async function pollJob(context: AppContext, {jobId, signal}: JobTask): Promise<JobEvent> {
+export async function pollJob(context: AppContext, task: JobTask): Promise<JobEvent> {
+  const {jobId, signal} = task;
   const {aiJobs} = context.stores;
   const startMs = Date.now();
   const defaultDeadlineMs = startMs + DEFAULT_TIME_LEFT_MS;
@@ -56,8 +62,9 @@ export async function pollJob(context: AppContext, {jobId, signal}: JobTask): Pr
       if (job.timeLeftMs === null) {
         // Cancel disappears before the download's status is written.
         aiJobs.getState().updateRun(jobId, {phase: job.resultUrl ? 'downloading' : 'processing'});
-        return getFinalEvent(job);
+        return getFinalEvent(context, task, job);
       }
+      dispatchJobEvent(context, task, {type: 'accepted'});
       serverDeadlineMs ??= Date.now() + job.timeLeftMs + DEADLINE_GRACE_MS;
       if (requestedAtMs >= serverDeadlineMs) {
         return {type: 'cancelRequested', cause: {errorCode: 'job_timeout'}};
@@ -65,7 +72,7 @@ export async function pollJob(context: AppContext, {jobId, signal}: JobTask): Pr
       aiJobs.getState().updateRun(jobId, {phase: 'processing', isWaitingForConnection: false});
     } catch (error) {
       if (hasApiErrorCode(error, 'not_found')) {
-        return endMissingJob(context, jobId, serverDeadlineMs ? 'account_deleted' : 'unknown_job');
+        return endMissingJob(context, task);
       }
       if (signal.aborted) {
         break;

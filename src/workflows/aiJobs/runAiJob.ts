@@ -39,7 +39,8 @@ async function sendCancellations(
 }
 
 /** Rejects only when the server has no job. After a lost response, a poll returns its status. */
-async function uploadJob(context: AppContext, job: PendingJob, signal: AbortSignal): Promise<void> {
+async function uploadJob(context: AppContext, task: JobTask, job: PendingJob): Promise<void> {
+  const {signal} = task;
   if (signal.aborted || !context.stores.settings.getState().aiConsent) {
     throw new AiJobError(signal.aborted ? 'unknown_job' : 'consent_required', job.jobId);
   }
@@ -49,6 +50,7 @@ async function uploadJob(context: AppContext, job: PendingJob, signal: AbortSign
   try {
     await context.api.createJob({...job, expectedCost: getChosenEdit(job.edit).cost}, signal);
     context.stores.aiJobs.getState().updateRun(job.jobId, {phase: 'processing'});
+    await dispatchJobEvent(context, task, {type: 'accepted'});
   } catch (error) {
     if (error instanceof ApiError && !INCONCLUSIVE_CODES.includes(error.code)) {
       throw error;
@@ -64,7 +66,7 @@ async function submitJob(context: AppContext, task: JobTask, job: PendingJob): P
       ...project,
       pendingJobs: [...project.pendingJobs, job],
     }));
-    await uploadJob(context, job, task.signal);
+    await uploadJob(context, task, job);
   } catch (error) {
     await dispatchJobEvent(context, task, {type: 'ended'});
     // The store deletes only the files of a record that it has written.

@@ -3,13 +3,12 @@ import {hasApiErrorCode} from '../../api/errors';
 import {getErrorCode} from '../../api/getErrorCode';
 import type {JobEvent, PendingJob} from '../../project/pendingJob';
 import {getProjectDirectory, getResultPath} from '../../project/projectFiles';
-import {findPendingJob} from '../../project/projectJobs';
 import {getImageSize} from '../../renderer/drawPhoto';
 import type {AppContext} from '../AppContext';
 import {runWithImage} from '../images/imageFiles';
 import {logError} from '../logError';
 import {endMissingJob} from './endMissingJob';
-import {dispatchJobEvent, type JobTask} from './jobRecords';
+import {dispatchJobEvent, findTaskJob, type JobTask} from './jobRecords';
 import {getFinalEvent, pollJob} from './pollJob';
 
 async function downloadResult(context: AppContext, task: JobTask, url: string): Promise<JobEvent> {
@@ -29,12 +28,12 @@ async function downloadResult(context: AppContext, task: JobTask, url: string): 
     }
     const job = await context.api.getJob(jobId);
     if (!job.resultUrl) {
-      return getFinalEvent(job);
+      return getFinalEvent(context, task, job);
     }
   } catch (error) {
     logError(context, error);
     if (hasApiErrorCode(error, 'not_found')) {
-      return endMissingJob(context, jobId, 'account_deleted');
+      return endMissingJob(context, task);
     }
     if (getErrorCode(error) === 'storage_full') {
       throw new AiJobError('result_storage_full', jobId);
@@ -75,7 +74,7 @@ async function runStep(context: AppContext, task: JobTask, job: PendingJob): Pro
 
 /** Runs the step of each status until the job has ended. After a rejection the job stays pending. */
 export async function settleJob(context: AppContext, task: JobTask): Promise<void> {
-  const job = findPendingJob(context.stores.projects.findLoadedProject(task.projectId), task.jobId);
+  const job = findTaskJob(context, task);
   if (job) {
     await dispatchJobEvent(context, task, await runStep(context, task, job));
     await settleJob(context, task);
