@@ -1,7 +1,7 @@
 import {onlineManager} from '@tanstack/react-query';
 import {resumePendingJobs} from '../../../src/workflows/aiJobs/resumeAiJobs';
 import {exportProject} from '../../../src/workflows/images/renderProject';
-import {deleteProject} from '../../../src/workflows/projects/deleteProject';
+import {deleteProject, deleteProjects} from '../../../src/workflows/projects/deleteProject';
 import {saveProject} from '../../../src/workflows/projects/saveProject';
 import {blockResponses, createDeferred, installFakeClock} from '../../support/faults';
 import {DOWNLOAD_ROUTE} from '../../support/routes';
@@ -125,4 +125,44 @@ it('leaves no file of a background retry that starts while it waits for a render
   await retry;
 
   expect(listProjectData()).toEqual([]);
+});
+
+describe('a deletion that waits for a render', () => {
+  let endRender: () => void;
+
+  function startRender(): void {
+    const render = createDeferred();
+    fixture.context.enqueueImageTask(() => render.promise);
+    endRender = render.resolve;
+  }
+
+  it('does not confirm a result whose download ends meanwhile', async () => {
+    const download = blockResponses(fixture.server, DOWNLOAD_ROUTE);
+    const outcome = fixture.runJob();
+    await download.requestHandled;
+    startRender();
+
+    const deletion = deleteProject(fixture.context, fixture.projectId);
+    download.releaseResponses();
+    await outcome;
+    endRender();
+    await deletion;
+    fixture.jobApi.expireResult(fixture.getLastJobId());
+
+    expect(fixture.server.balance).toBe(20);
+  });
+
+  it('refunds the job of a later project in the selection', async () => {
+    const otherId = await importTestPhoto(fixture.context);
+    const {jobId, outcome} = await fixture.startHangingJob();
+    startRender();
+
+    const deletion = deleteProjects(fixture.context, [otherId, fixture.projectId]);
+    fixture.jobApi.finishJob(jobId, 'success');
+    await Promise.all([outcome, jest.advanceTimersByTimeAsync(2_000)]);
+    endRender();
+    await deletion;
+
+    expect(fixture.server.balance).toBe(20);
+  });
 });

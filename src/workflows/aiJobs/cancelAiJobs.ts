@@ -2,6 +2,12 @@ import type {AppContext} from '../AppContext';
 import {dispatchJobEvent} from './jobRecords';
 import {resumeJob} from './resumeAiJobs';
 
+/** Includes a project whose job is still preparing its upload, and so is not stored yet. */
+export function listProjectIdsWithJobs({stores}: AppContext): string[] {
+  const runProjectIds = stores.aiJobs.getState().runs.map(run => run.projectId);
+  return [...new Set([...runProjectIds, ...stores.projects.index.getState().idsWithPendingJobs])];
+}
+
 /**
  * Cancels each job whose download has not begun. Hides its progress and records the cancellation at
  * once, and resolves after one attempt to send it. The background sync repeats a failed attempt.
@@ -26,4 +32,13 @@ export async function cancelProjectJobs(context: AppContext, projectId: string):
     ...cancelledRuns.map(run => run.outcome),
     ...jobs.map(job => resumeJob(context, projectId, job)),
   ]);
+}
+
+/** Also ends the downloads. Their results stay unconfirmed, so the server refunds them on expiry. */
+export async function discardProjectJobs(context: AppContext, projectId: string): Promise<void> {
+  const pendingJobs = context.stores.projects.findLoadedProject(projectId)?.pendingJobs ?? [];
+  const writes = pendingJobs
+    .filter(job => job.status === 'downloading')
+    .map(({jobId}) => dispatchJobEvent(context, {projectId, jobId}, {type: 'ended'}));
+  await Promise.all([...writes, cancelProjectJobs(context, projectId)]);
 }
