@@ -2,9 +2,11 @@ import {mkdir} from 'node:fs/promises';
 import path from 'node:path';
 import {scaleSize, type Size} from '../../src/project/geometry';
 import {drawScene} from '../../src/renderer/drawScene';
+import {createCpuSurface} from '../../src/renderer/drawing/images';
 import {encodePicture} from '../../src/renderer/encodePicture';
 import {recordPicture} from '../../src/renderer/recordPicture';
 import type {Scene} from '../../src/renderer/scene';
+import {EXPORT_ENCODING} from '../../src/workflows/images/renderProject';
 import {
   type Bitmap,
   computeMeanDifference,
@@ -50,7 +52,7 @@ async function renderCanvas(scene: Scene): Promise<Bitmap> {
 
 function renderExport(scene: Scene): Promise<Bitmap> {
   const picture = recordPicture(scene.size, canvas => drawScene(canvas, scene, 1));
-  const base64 = encodePicture({picture, ...scene.size, encoding: {format: 'jpeg', quality: 95}});
+  const base64 = encodePicture(createCpuSurface(scene.size), picture, EXPORT_ENCODING);
   return decodeBitmap(Buffer.from(base64, 'base64'));
 }
 

@@ -1,8 +1,8 @@
 import {SafeAreaProvider} from 'react-native-safe-area-context';
 import sharp from 'sharp';
+import {encodeOnWasmSurface} from '../../dev/encodeOnWasmSurface';
 import {FakeBilling} from '../../dev/FakeBilling';
 import {PlaceholderAdBanner} from '../../dev/PlaceholderAdBanner';
-import {encodePicture} from '../../src/renderer/encodePicture';
 import {DeviceError} from '../../src/services/DeviceError';
 import type {ImageResizer} from '../../src/services/imaging';
 import type {Services} from '../../src/services/Services';
@@ -69,7 +69,7 @@ export function createTestServices(previous?: TestServices): TestServices {
     logger: {logError: jest.fn()},
     networkStatus: {subscribe: () => () => {}},
     photoPicker: {pickPhotos: jest.fn()},
-    pictureEncoder: {encodePicture: async request => encodePicture(request)},
+    pictureEncoder: {encodePicture: encodeOnWasmSurface},
     shareSheet: {shareImages: jest.fn()},
     systemSettings: {openAppSettings: jest.fn()},
     viewCapture: {captureView: jest.fn()},

@@ -19,7 +19,7 @@ it("copies each of the app's module-level worklets with everything that it captu
   const worklets = listModuleWorklets([
     'App.tsx',
     'src/native/camera/renderFrame.ts',
-    'src/renderer/encodePicture.ts',
+    'src/native/pictureEncoder.ts',
   ]);
 
   expect(worklets.length).toBeGreaterThan(100);

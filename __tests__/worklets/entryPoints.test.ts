@@ -1,4 +1,5 @@
 import {Skia} from '@shopify/react-native-skia';
+import {encodeOnCpuSurface} from '../../src/native/pictureEncoder';
 import {createAestheticChoice} from '../../src/project/cameraChoices';
 import {createFilter} from '../../src/project/colorParams';
 import {findCropHandle, moveCrop, resizeCrop, scaleCrop} from '../../src/project/cropDragging';
@@ -18,7 +19,6 @@ import {createCameraOverlay, drawCameraOverlay} from '../../src/renderer/cameraO
 import {drawCameraFrame} from '../../src/renderer/drawCameraFrame';
 import {drawCropOverlay} from '../../src/renderer/drawCropOverlay';
 import {drawUncroppedScene} from '../../src/renderer/drawUncroppedScene';
-import {encodePicture} from '../../src/renderer/encodePicture';
 import {recordScreenPicture} from '../../src/renderer/recordScreenPicture';
 import {loadRenderResources} from '../../src/renderer/renderResources';
 import type {Scene} from '../../src/renderer/scene';
@@ -53,8 +53,7 @@ const scenePromise = createTestScene(PHOTO, EDITS);
 
 const ENTRY_POINTS: Record<string, (transfer: Transfer, scene: Scene) => unknown> = {
   'the canvas and the encoder': (transfer, scene) =>
-    transfer(encodePicture)({
-      picture: transfer(recordScreenPicture)(transfer(scene), BOUNDS, SIZE, 1),
+    transfer(encodeOnCpuSurface)(transfer(recordScreenPicture)(transfer(scene), BOUNDS, SIZE, 1), {
       ...SIZE,
       encoding: {format: 'jpeg', quality: 90},
     }),

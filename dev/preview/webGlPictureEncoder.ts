@@ -4,10 +4,13 @@ import {
   ColorType,
   Skia,
   type SkImage,
+  type SkPicture,
   type SkSurface,
 } from '@shopify/react-native-skia';
-import {encodeImage, encodePicture} from '../../src/renderer/encodePicture';
+import type {Size} from '../../src/project/geometry';
+import {encodeImage} from '../../src/renderer/encodePicture';
 import type {EncodeRequest, PictureEncoder} from '../../src/services/imaging';
+import {encodeOnWasmSurface} from '../encodeOnWasmSurface';
 
 /** The texture limit of Chromium's software renderer. */
 const MAX_TEXTURE_EDGE_PX = 8192;
@@ -20,7 +23,7 @@ function exceedsTextureLimit({width, sourceSize}: EncodeRequest): boolean {
 }
 
 /** Draws the picture in horizontal bands, and disposes it. */
-function rasterizePicture(surface: SkSurface, {picture, width, height}: EncodeRequest): SkImage {
+function rasterizePicture(surface: SkSurface, picture: SkPicture, {width, height}: Size): SkImage {
   const rowByteCount = width * BYTES_PER_PIXEL;
   const pixels = new Uint8Array(height * rowByteCount);
   const canvas = surface.getCanvas();
@@ -50,9 +53,11 @@ export function createWebGlPictureEncoder(): PictureEncoder {
       // Encoding blocks this thread, so the browser paints the progress first.
       await new Promise(resolve => setTimeout(resolve));
       surface ??= Skia.Surface.MakeOffscreen(MAX_TEXTURE_EDGE_PX, BAND_HEIGHT_PX);
-      return surface && !exceedsTextureLimit(request)
-        ? encodeImage(rasterizePicture(surface, request), request.encoding)
-        : encodePicture(request);
+      if (!surface || exceedsTextureLimit(request)) {
+        return encodeOnWasmSurface(request);
+      }
+      const picture = await request.createPicture();
+      return encodeImage(rasterizePicture(surface, picture, request), request.encoding);
     },
   };
 }

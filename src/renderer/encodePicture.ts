@@ -1,5 +1,10 @@
-import {ImageFormat, Skia, type SkImage} from '@shopify/react-native-skia';
-import type {EncodeRequest, ImageEncoding} from '../services/imaging';
+import {
+  ImageFormat,
+  type SkImage,
+  type SkPicture,
+  type SkSurface,
+} from '@shopify/react-native-skia';
+import type {ImageEncoding} from '../services/imaging';
 
 /** Disposes `image`. Returns the file as base64. */
 export function encodeImage(image: SkImage, encoding: ImageEncoding): string {
@@ -16,16 +21,16 @@ export function encodeImage(image: SkImage, encoding: ImageEncoding): string {
   return base64;
 }
 
-/** Rasterizes on a CPU surface, which has no texture size limit. Returns the file as base64. */
-export function encodePicture({picture, width, height, encoding}: EncodeRequest): string {
+/** Disposes `surface` and `picture`. Returns the file as base64. */
+export function encodePicture(
+  surface: SkSurface,
+  picture: SkPicture,
+  encoding: ImageEncoding,
+): string {
   'worklet';
-  const surface = Skia.Surface.Make(width, height);
-  surface?.getCanvas().drawPicture(picture);
-  // This frees the decoded photo before the snapshot and the encoded file are allocated.
+  surface.getCanvas().drawPicture(picture);
+  // This releases the decoded photo before the snapshot and the encoded file are allocated.
   picture.dispose();
-  if (!surface) {
-    throw new Error(`cannot allocate a surface of width ${width} and height ${height}`);
-  }
   const snapshot = surface.makeImageSnapshot();
   surface.dispose();
   return encodeImage(snapshot, encoding);

@@ -2,6 +2,7 @@ import {type AestheticResources, loadAestheticResources} from './aesthetics/aest
 import {type ColorResources, createColorResources} from './color/colorResources';
 import type {FrameResources} from './frames/FrameDesign';
 import {createTextures} from './frames/textures';
+import {createLazyRecord} from './lazyRecord';
 import {createStickerPictures, type StickerPictures} from './stickers/stickerPictures';
 import {loadTypefaces} from './typefaces';
 
@@ -15,11 +16,11 @@ export interface RenderResources extends FrameResources {
 /** The first screen waits for this, so shaders, textures and pictures are made on first use. */
 export async function loadRenderResources(): Promise<RenderResources> {
   const [aesthetics, typefaces] = await Promise.all([loadAestheticResources(), loadTypefaces()]);
-  return {
-    aesthetics,
-    typefaces,
-    colorResources: createColorResources(),
-    textures: createTextures(),
-    stickerPictures: createStickerPictures(),
-  };
+  return createLazyRecord<RenderResources>({
+    aesthetics: () => aesthetics,
+    typefaces: () => typefaces,
+    colorResources: createColorResources,
+    textures: createTextures,
+    stickerPictures: createStickerPictures,
+  });
 }

@@ -24,22 +24,22 @@ export interface Scene extends Omit<VisibleEdits, 'frame'> {
   stickerPictures: StickerPictures;
 }
 
+type SceneSource = Pick<Project, 'capturedAt' | 'randomSeed'>;
+
 /** Returns the pixel size of the framed output at full resolution. */
 export function computeSceneSize({base, crop, frame}: VisibleEdits): Size {
   return computeFramedSize(frame.borderId, computeCroppedSize(crop, base.size));
 }
 
-/** The caller disposes `image`, and passes `frame` to `disposeFrame`. */
-export function createScene(
+/** Returns a scene without its image. The caller passes `frame` to `disposeFrame`. */
+export function prepareScene(
   edits: VisibleEdits,
-  image: SkImage,
-  {capturedAt, randomSeed}: Pick<Project, 'capturedAt' | 'randomSeed'>,
+  {capturedAt, randomSeed}: SceneSource,
   resources: RenderResources,
-): Scene {
+): Omit<Scene, 'image'> {
   const photoSize = computeCroppedSize(edits.crop, edits.base.size);
   return {
     ...edits,
-    image,
     size: computeSceneSize(edits),
     photoSize,
     frame: recordFrame({frame: edits.frame, photoSize, capturedAt, randomSeed}, resources),
@@ -47,4 +47,14 @@ export function createScene(
     colorResources: resources.colorResources,
     stickerPictures: resources.stickerPictures,
   };
+}
+
+/** The caller disposes `image`, and passes `frame` to `disposeFrame`. */
+export function createScene(
+  edits: VisibleEdits,
+  image: SkImage,
+  source: SceneSource,
+  resources: RenderResources,
+): Scene {
+  return {...prepareScene(edits, source, resources), image};
 }

@@ -33,17 +33,20 @@ export interface ImageResizer {
   resizeImage(source: TemporaryImage, maxEdgePx: number, quality: number): Promise<TemporaryImage>;
 }
 
-export interface EncodeRequest {
-  picture: SkPicture;
-  /** The photo in `picture`, where it can exceed the texture limit of a GPU surface. */
-  sourceSize?: {width: number; height: number};
+export interface EncodeOutput {
   width: number;
   height: number;
   encoding: ImageEncoding;
 }
 
+export interface EncodeRequest extends EncodeOutput {
+  createPicture(): Promise<SkPicture>;
+  /** The photo in the picture, where it can exceed the texture limit of a GPU surface. */
+  sourceSize?: {width: number; height: number};
+}
+
 export interface PictureEncoder {
-  /** Rasterizes the picture, which decodes its images, and disposes it. Returns base64. */
+  /** Creates the picture, rasterizes it and disposes it. Returns the file as base64. */
   encodePicture(request: EncodeRequest): Promise<string>;
 }
 

@@ -1,6 +1,5 @@
 import type {SkImage, SkRuntimeEffect} from '@shopify/react-native-skia';
 import {compileShader} from '../drawing/shaders';
-import {createLazyRecord} from '../lazyRecord';
 import {GRADE_SHADER_SOURCE} from './gradeShader';
 import {createGrainTile} from './grain';
 
@@ -10,8 +9,8 @@ export interface ColorResources {
 }
 
 export function createColorResources(): ColorResources {
-  return createLazyRecord<ColorResources>({
-    gradeEffect: () => compileShader('GRADE_SHADER_SOURCE', GRADE_SHADER_SOURCE),
-    grainTile: createGrainTile,
-  });
+  return {
+    gradeEffect: compileShader('GRADE_SHADER_SOURCE', GRADE_SHADER_SOURCE),
+    grainTile: createGrainTile(),
+  };
 }

@@ -5,6 +5,7 @@ import {
   type SkCanvas,
   Skia,
   type SkImage,
+  type SkSurface,
 } from '@shopify/react-native-skia';
 import type {Size} from '../../project/geometry';
 import {runInDisposalScope} from './disposalScope';
@@ -33,14 +34,21 @@ export function generateImage(
   return image;
 }
 
+/** Unlike a GPU surface, it has no texture size limit. The caller disposes it. */
+export function createCpuSurface({width, height}: Size): SkSurface {
+  'worklet';
+  const surface = Skia.Surface.Make(width, height);
+  if (!surface) {
+    throw new Error(`cannot allocate a surface of width ${width} and height ${height}`);
+  }
+  return surface;
+}
+
 /** Draws a square image on a CPU surface, so any thread can use it. The caller disposes it. */
 export function rasterizeImage(edgePx: number, draw: (canvas: SkCanvas) => void): SkImage {
-  const surface = Skia.Surface.Make(edgePx, edgePx);
-  if (!surface) {
-    throw new Error(`cannot allocate a surface of edgePx ${edgePx}`);
-  }
   return runInDisposalScope(track => {
-    draw(track(surface).getCanvas());
+    const surface = track(createCpuSurface({width: edgePx, height: edgePx}));
+    draw(surface.getCanvas());
     return surface.makeImageSnapshot();
   });
 }

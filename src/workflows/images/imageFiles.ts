@@ -39,15 +39,18 @@ export async function runWithImage<Result>(
   }
 }
 
-/** Records `draw` here, rasterizes it off the JS thread, and returns the file as base64. */
+/** Returns the file as base64. Dispose the images that `draw` uses only after that. */
 export function encodeDrawing(
   {services}: AppContext,
-  {width, height}: Size,
+  size: Size,
   encoding: ImageEncoding,
   draw: (canvas: SkCanvas) => void,
 ): Promise<string> {
-  const picture = recordPicture({width, height}, draw);
-  return services.pictureEncoder.encodePicture({picture, width, height, encoding});
+  return services.pictureEncoder.encodePicture({
+    ...size,
+    encoding,
+    createPicture: async () => recordPicture(size, draw),
+  });
 }
 
 /** Moves `image` to `outputPath`, and deletes its temporary file if that fails. */

@@ -16,11 +16,12 @@ export async function renderFilterSamples(context: AppContext): Promise<string[]
     throw new Error('the asset filterSample.jpg is not a valid image');
   }
   const frame = {image, matrix: Skia.Matrix(), outputSize: getImageSize(image)};
-  const samples = FILTER_CHOICES.map(({preset}) =>
+  const pendingSamples = FILTER_CHOICES.map(({preset}) =>
     encodeDrawing(context, frame.outputSize, ENCODING, canvas =>
       drawCameraFrame(canvas, frame, preset, context.renderResources),
     ),
   );
+  const samples = await Promise.all(pendingSamples);
   image.dispose();
-  return (await Promise.all(samples)).map(base64 => createDataUri(ENCODING, base64));
+  return samples.map(base64 => createDataUri(ENCODING, base64));
 }

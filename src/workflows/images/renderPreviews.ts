@@ -22,8 +22,8 @@ import {STICKER_PICTURE_EDGE} from '../../renderer/stickers/stickerPictures';
 import type {ImageEncoding} from '../../services/imaging';
 import {SIZE} from '../../theme/layout';
 import type {AppContext} from '../AppContext';
+import {encodeEdits} from './encodeEdits';
 import {createDataUri, decodeBase64Image, encodeDrawing, runWithImage} from './imageFiles';
-import {recordEdits} from './renderProject';
 
 const JPEG: ImageEncoding = {format: 'jpeg', quality: 90};
 const PNG: ImageEncoding = {format: 'png'};
@@ -56,8 +56,7 @@ export function encodePreview(
   return runWithImage(context, uri, async image => {
     const state = {...createCropOnlyEdits(getImageSize(image), crop), ...edits};
     const format = {sizeLimit: {maxEdgePx}, encoding: JPEG};
-    const request = recordEdits(context, project, state, image, format);
-    const base64 = await context.services.pictureEncoder.encodePicture(request);
+    const base64 = await encodeEdits(context, project, state, image, format);
     return {...computeSceneSize(state), base64};
   });
 }
@@ -130,8 +129,7 @@ export function renderEditTiles(
   return renderPhotoTiles(context, project, source, photo =>
     variants.map(edits => {
       const state = {...createCropOnlyEdits(getImageSize(photo), NO_CROP), ...edits};
-      const request = recordEdits(context, project, state, photo, format);
-      return context.services.pictureEncoder.encodePicture(request);
+      return encodeEdits(context, project, state, photo, format);
     }),
   );
 }

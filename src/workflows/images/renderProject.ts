@@ -1,5 +1,4 @@
-import type {SkImage} from '@shopify/react-native-skia';
-import {computeDownscaleFactor, scaleSize, type Size, type SizeLimit} from '../../project/geometry';
+import {type Size} from '../../project/geometry';
 import {getSavedEdits, type Project} from '../../project/project';
 import {
   getExportDirectory,
@@ -9,22 +8,11 @@ import {
 } from '../../project/projectFiles';
 import {FULL_SIZE_OPTIONS, type ShareOptions} from '../../project/shareFormat';
 import {EXPORT_SIZE_LIMIT} from '../../project/sizeLimits';
-import type {VisibleEdits} from '../../project/visibleEdits';
-import {getImageSize} from '../../renderer/drawPhoto';
-import {drawScene} from '../../renderer/drawScene';
 import {computeExportSize} from '../../renderer/exportSize';
-import {disposeFrame} from '../../renderer/frames/recordFrame';
-import {recordPicture} from '../../renderer/recordPicture';
-import {createScene} from '../../renderer/scene';
 import type {EncodeRequest, ImageEncoding} from '../../services/imaging';
 import type {AppContext} from '../AppContext';
 import {insertCaptureDate} from './captureDate';
-import {runWithImage} from './imageFiles';
-
-interface OutputFormat {
-  sizeLimit: SizeLimit;
-  encoding: ImageEncoding;
-}
+import {createSavedEditsRequest, type OutputFormat} from './encodeEdits';
 
 export const EXPORT_ENCODING: ImageEncoding = {format: 'jpeg', quality: 95};
 
@@ -32,37 +20,6 @@ const THUMBNAIL_FORMAT: OutputFormat = {
   sizeLimit: {maxEdgePx: 640},
   encoding: {format: 'jpeg', quality: 88},
 };
-
-/** Records `edits` over `image`, the base at any resolution, for `PictureEncoder`. */
-export function recordEdits(
-  context: AppContext,
-  project: Pick<Project, 'capturedAt' | 'randomSeed'>,
-  edits: VisibleEdits,
-  image: SkImage,
-  {sizeLimit, encoding}: OutputFormat,
-): EncodeRequest {
-  const scene = createScene(edits, image, project, context.renderResources);
-  const scale = computeDownscaleFactor(scene.size, sizeLimit);
-  const size = scaleSize(scene.size, scale);
-  const picture = recordPicture(size, canvas => drawScene(canvas, scene, scale));
-  disposeFrame(scene.frame);
-  return {picture, ...size, sourceSize: getImageSize(image), encoding};
-}
-
-/**
- * Records the saved edits over the file at `inputPath`. The picture then holds the only reference
- * to that image, so the encoder can free it early.
- */
-export function recordSavedEdits(
-  context: AppContext,
-  project: Project,
-  inputPath: string,
-  format: OutputFormat,
-): Promise<EncodeRequest> {
-  return runWithImage(context, context.services.fileStorage.getUri(inputPath), image =>
-    recordEdits(context, project, getSavedEdits(project), image, format),
-  );
-}
 
 export function hasCurrentThumbnail(project: Project): boolean {
   return project.thumbnailUri === getThumbnailPath(project);
@@ -72,7 +29,7 @@ export function hasCurrentThumbnail(project: Project): boolean {
 export async function writeThumbnail(context: AppContext, project: Project): Promise<string> {
   const {fileStorage, pictureEncoder} = context.services;
   const inputPath = getPreviewPath(project, getSavedEdits(project).base.path);
-  const request = await recordSavedEdits(context, project, inputPath, THUMBNAIL_FORMAT);
+  const request = createSavedEditsRequest(context, project, inputPath, THUMBNAIL_FORMAT);
   const path = getThumbnailPath(project);
   await fileStorage.writeFile(path, await pictureEncoder.encodePicture(request));
   return path;
@@ -99,19 +56,19 @@ export function refreshThumbnail(context: AppContext, projectId: string): Promis
 }
 
 /**
- * Returns the path of an export in the cache. A missing one is rendered from `recordExport`, and
+ * Returns the path of an export in the cache. A missing one is rendered from `request`, and
  * replaces the project's earlier export in that format. Call it inside an image task.
  */
 export async function cacheExport(
   context: AppContext,
   project: Project,
   options: ShareOptions,
-  recordExport: () => Promise<EncodeRequest>,
+  request: EncodeRequest,
 ): Promise<string> {
   const {fileStorage, pictureEncoder} = context.services;
   const path = getExportPath(project, options);
   if (!(await fileStorage.hasFile(path))) {
-    const base64 = await pictureEncoder.encodePicture(await recordExport());
+    const base64 = await pictureEncoder.encodePicture(request);
     await fileStorage.deletePath(getExportDirectory(project.id, options.format));
     await fileStorage.writeFile(path, insertCaptureDate(base64, project.capturedAt));
   }
@@ -129,9 +86,8 @@ export function exportProject(context: AppContext, projectId: string): Promise<E
     const project = await projects.getProject(projectId);
     const edits = getSavedEdits(project);
     const format = {sizeLimit: EXPORT_SIZE_LIMIT, encoding: EXPORT_ENCODING};
-    const exportPath = await cacheExport(context, project, FULL_SIZE_OPTIONS, () =>
-      recordSavedEdits(context, project, edits.base.path, format),
-    );
+    const request = createSavedEditsRequest(context, project, edits.base.path, format);
+    const exportPath = await cacheExport(context, project, FULL_SIZE_OPTIONS, request);
     if (exportPath !== project.savedUri) {
       await projects.updateProject(projectId, latest => ({...latest, savedUri: exportPath}));
     }

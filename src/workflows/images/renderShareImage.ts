@@ -1,4 +1,4 @@
-import type {SkImage} from '@shopify/react-native-skia';
+import type {SkImage, SkPicture} from '@shopify/react-native-skia';
 import type {Size} from '../../project/geometry';
 import {getSavedEdits, type Project} from '../../project/project';
 import {computeShareLayout, type ShareOptions} from '../../project/shareFormat';
@@ -8,9 +8,10 @@ import {recordPicture} from '../../renderer/recordPicture';
 import {computeSceneSize} from '../../renderer/scene';
 import type {EncodeRequest, ImageEncoding} from '../../services/imaging';
 import type {AppContext} from '../AppContext';
+import {createSavedEditsRequest} from './encodeEdits';
 import {createDataUri, decodeBase64Image, encodeDrawing, runWithImage} from './imageFiles';
 import {prepareThumbnail} from './prepareThumbnail';
-import {cacheExport, EXPORT_ENCODING, exportProject, recordSavedEdits} from './renderProject';
+import {cacheExport, EXPORT_ENCODING, exportProject} from './renderProject';
 
 const BACKDROP_SIZE = {width: 144, height: 256};
 const BACKDROP_ENCODING: ImageEncoding = {format: 'png'};
@@ -45,30 +46,35 @@ export async function renderSharePreview(
   };
 }
 
-async function recordShareImage(
+function createShareRequest(
   context: AppContext,
   project: Project,
   {format, background}: ShareOptions,
-): Promise<EncodeRequest> {
+): EncodeRequest {
   const edits = getSavedEdits(project);
   const layout = computeShareLayout(computeSceneSize(edits), format);
-  const sizeLimit = {maxEdgePx: Math.max(layout.imageRect.width, layout.imageRect.height)};
-  const fill: string | SkImage =
-    background === 'blur'
-      ? decodeBase64Image(await encodeBackdrop(context, project), 'the backdrop')
-      : BACKGROUND_COLORS[background];
-  const scene = await recordSavedEdits(context, project, edits.base.path, {
-    sizeLimit,
+  const sceneRequest = createSavedEditsRequest(context, project, edits.base.path, {
+    sizeLimit: {maxEdgePx: Math.max(layout.imageRect.width, layout.imageRect.height)},
     encoding: EXPORT_ENCODING,
   });
-  const picture = recordPicture(layout.canvasSize, canvas =>
-    drawShareImage(canvas, layout, scene.picture, fill),
-  );
-  scene.picture.dispose();
-  if (typeof fill !== 'string') {
-    fill.dispose();
+
+  async function createPicture(): Promise<SkPicture> {
+    const fill: string | SkImage =
+      background === 'blur'
+        ? decodeBase64Image(await encodeBackdrop(context, project), 'the backdrop')
+        : BACKGROUND_COLORS[background];
+    const scenePicture = await sceneRequest.createPicture();
+    const picture = recordPicture(layout.canvasSize, canvas =>
+      drawShareImage(canvas, layout, scenePicture, fill),
+    );
+    scenePicture.dispose();
+    if (typeof fill !== 'string') {
+      fill.dispose();
+    }
+    return picture;
   }
-  return {...scene, ...layout.canvasSize, picture};
+
+  return {...sceneRequest, ...layout.canvasSize, createPicture};
 }
 
 /** Returns the URI of the project's image in the format that `options` describes. */
@@ -85,9 +91,8 @@ export async function renderShareImage(
   }
   return context.enqueueImageTask(async () => {
     const project = await context.stores.projects.getProject(projectId);
-    const path = await cacheExport(context, project, options, () =>
-      recordShareImage(context, project, options),
-    );
+    const request = createShareRequest(context, project, options);
+    const path = await cacheExport(context, project, options, request);
     return context.services.fileStorage.getUri(path);
   });
 }
