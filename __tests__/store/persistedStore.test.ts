@@ -48,3 +48,28 @@ it('loads the initial state after a reset on storage_full', async () => {
 
   expect((await loadStore('second')).getState()).toEqual({deviceId: 'second', launchCount: 0});
 });
+
+describe('when the storage is slow to apply the first of two overlapping writes', () => {
+  beforeEach(() => {
+    jest.spyOn(storage, 'setItem').mockImplementationOnce(async (key, value) => {
+      await new Promise<void>(resolve => setImmediate(resolve));
+      storage.valueByKey.set(key, value);
+    });
+  });
+
+  it('stores the later change', async () => {
+    const store = await loadStore('first');
+
+    await Promise.all([store.saveState({launchCount: 1}), store.saveState({launchCount: 2})]);
+
+    expect((await loadStore('second')).getState().launchCount).toBe(2);
+  });
+
+  it('stores the later reset', async () => {
+    const store = await loadStore('first');
+
+    await Promise.all([store.saveState({launchCount: 1}), store.resetState()]);
+
+    expect((await loadStore('second')).getState().launchCount).toBe(0);
+  });
+});

@@ -2,7 +2,6 @@ import type {ZodType, ZodTypeDef} from 'zod/v3';
 import {createStore, type StoreApi} from 'zustand';
 import type {KeyValueStorage} from '../services/KeyValueStorage';
 import type {Services} from '../services/Services';
-import type {Logger} from '../services/system';
 
 export type StateServices = Pick<Services, 'keyValueStorage' | 'logger'>;
 
@@ -53,15 +52,23 @@ export function createPersistedStore<State extends object>(
   initialState: State,
 ): PersistedStore<State> {
   const {setState, ...store} = createStore<State>(() => state);
+  let latestWrite: Promise<void> | undefined;
+
+  /** AsyncStorage runs each call in its own native task, so overlapping writes can change order. */
+  function enqueueWrite(write: () => Promise<void>): Promise<void> {
+    latestWrite = latestWrite?.then(write, write) ?? write();
+    return latestWrite;
+  }
 
   function saveState(changes: Partial<State>): Promise<void> {
     setState(changes);
-    return storage.setItem(key, JSON.stringify(store.getState()));
+    const json = JSON.stringify(store.getState());
+    return enqueueWrite(() => storage.setItem(key, json));
   }
 
   function resetState(): Promise<void> {
     setState(initialState);
-    return storage.removeItem(key);
+    return enqueueWrite(() => storage.removeItem(key));
   }
 
   return {...store, saveState, resetState};
