@@ -5,11 +5,12 @@ import type {SkiaCameraProps} from 'react-native-vision-camera-skia';
 import {createCamera} from '../../src/native/camera/camera';
 import type {CameraDevice, ViewfinderHandle} from '../../src/services/Camera';
 import {files, resetFileSystem, setFreeSpace} from './fakeReactNativeFs';
+import {simulateAndroid} from './support';
 
 const mockGetPermissionStatus = jest.fn();
 const mockGetDevice = jest.fn();
 const mockCapture = jest.fn();
-const mockRenderSkiaCamera = jest.fn(FakeSkiaCamera);
+const mockRenderSkiaCamera = jest.fn<null, [SkiaCameraProps]>();
 
 jest.mock('react-native-fs', () => jest.requireActual('./fakeReactNativeFs'));
 jest.mock('react-native-vision-camera', () => ({
@@ -72,9 +73,14 @@ function startSession(libraryProps: SkiaCameraProps): void {
 
 beforeEach(() => {
   jest.clearAllMocks();
+  mockRenderSkiaCamera.mockImplementation(FakeSkiaCamera);
   resetFileSystem();
   files.set('/cache/new photo.jpg', 'jpeg');
   mockCapture.mockResolvedValue({filePath: '/cache/new photo.jpg'});
+});
+
+afterEach(() => {
+  jest.restoreAllMocks();
 });
 
 it.each([
@@ -101,6 +107,16 @@ it('raises the maxZoom of 0, which Android reports for an unknown range, to 1', 
   mockGetDevice.mockReturnValue({maxZoom: 0});
 
   expect(await camera.listDevices()).toMatchObject([{maxZoom: 1}, {maxZoom: 1}]);
+});
+
+it.each([
+  [27, 0],
+  [28, 2],
+])('at Android API level %i, lists %i devices', async (apiLevel, expectedCount) => {
+  simulateAndroid(apiLevel);
+  mockGetDevice.mockReturnValue({maxZoom: 1});
+
+  expect(await camera.listDevices()).toHaveLength(expectedCount);
 });
 
 it('returns the captured file as a URI with its size', async () => {

@@ -1,3 +1,4 @@
+import {Platform} from 'react-native';
 import {
   getDefaultCameraDevice,
   type PermissionStatus,
@@ -13,6 +14,9 @@ const PERMISSION_BY_STATUS: Record<PermissionStatus, CameraPermission> = {
   denied: 'denied',
   restricted: 'denied',
 };
+
+/** Skia draws frames from hardware buffers, which vision-camera has only from Android 9. */
+const MIN_ANDROID_API_LEVEL = 28;
 
 async function findDevice(position: CameraDevice['position']): Promise<CameraDevice | null> {
   const device = await getDefaultCameraDevice(position);
@@ -30,6 +34,9 @@ export function createCamera(logger: Logger): Camera {
       await VisionCamera.requestCameraPermission();
     },
     async listDevices() {
+      if (Platform.OS === 'android' && Platform.Version < MIN_ANDROID_API_LEVEL) {
+        return [];
+      }
       const devices = await Promise.all([findDevice('back'), findDevice('front')]);
       return devices.filter(device => device !== null);
     },
