@@ -43,6 +43,9 @@ for (const viewport of [DEFAULT_VIEWPORT, SMALL_VIEWPORT]) {
       await app.tapButton(/^New take/);
       await app.expectBalance(16);
       await editor.waitForAiResult();
+      await editor.tapAiEdit('Scene', 'Clean Up');
+      await app.tapButton('Wires');
+      await captureScreen(app, 'editor-queued-long-description');
       await editor.tapAiEdit('Portrait', 'Hair');
       await app.tapButton('Copper');
       await captureScreen(app, 'editor-variants');

@@ -16,6 +16,9 @@ async function captureFrameOptions(app: AppDriver): Promise<void> {
   await captureScreen(app, 'frames-caption');
   await app.tapButton('Done');
   await captureScreen(app, 'frames-layered');
+  await app.tapButton('Caption');
+  await captureScreen(app, 'frames-caption-existing');
+  await app.tapButton('Done');
 
   await app.tapButton(/^Date, /);
   await app.tapButton('Previous year');

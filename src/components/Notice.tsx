@@ -27,7 +27,9 @@ export function Notice({tone, title, detail, onDismiss, children}: NoticeProps):
     <Card role="alert" style={styles.card}>
       <Icon {...TONE_ICONS[tone]} size={22} />
       <View style={styles.text}>
-        <AppText variant="bodyStrong">{title}</AppText>
+        <AppText variant="bodyStrong" style={onDismiss && styles.titleBesideButton}>
+          {title}
+        </AppText>
         {detail !== undefined && (
           <AppText variant="caption" color="textSecondary">
             {detail}
@@ -53,5 +55,6 @@ const styles = StyleSheet.create({
   card: {flexDirection: 'row', alignItems: 'flex-start', gap: 10, padding: 14},
   text: {flex: 1},
   actions: {flexDirection: 'row', gap: SPACING.sm, marginTop: 10},
-  dismissButton: {margin: -11},
+  titleBesideButton: {marginRight: SPACING.xxl},
+  dismissButton: {position: 'absolute', top: 2, right: 2},
 });

@@ -17,6 +17,8 @@ const EXIT_BUTTONS = {
 
 interface StackPageProps extends PropsWithChildren {
   exitButton: keyof typeof EXIT_BUTTONS;
+  /** Shown opposite the exit button. */
+  accessory?: ReactNode;
   /** Stays at the bottom while the children scroll. */
   footer?: ReactNode;
   /** False when the children include a list that scrolls by itself. */
@@ -26,6 +28,7 @@ interface StackPageProps extends PropsWithChildren {
 /** A screen above the tabs: an exit button, content that avoids the keyboard, and a footer. */
 export function StackPage({
   exitButton,
+  accessory,
   footer,
   isScrollable = true,
   children,
@@ -42,12 +45,14 @@ export function StackPage({
   return (
     <Screen>
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
-        <IconButton
-          {...EXIT_BUTTONS[exitButton]}
-          iconSize={26}
-          onPress={() => navigation.goBack()}
-          style={styles.exitButton}
-        />
+        <View style={styles.header}>
+          <IconButton
+            {...EXIT_BUTTONS[exitButton]}
+            iconSize={26}
+            onPress={() => navigation.goBack()}
+          />
+          {accessory}
+        </View>
         <ScrollDivider isVisible={isScrolled} />
         {isScrollable ? (
           <ScrollView
@@ -81,7 +86,13 @@ export function StackPage({
 
 const styles = StyleSheet.create({
   fill: {flex: 1},
-  exitButton: {alignSelf: 'flex-start', marginLeft: SPACING.sm},
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    paddingLeft: SPACING.sm,
+    paddingRight: SPACING.xl,
+  },
   content: {flexGrow: 1, gap: SPACING.md, paddingHorizontal: SPACING.xl},
   footer: {paddingTop: SPACING.sm, paddingHorizontal: SPACING.xl},
 });

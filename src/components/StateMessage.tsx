@@ -30,5 +30,5 @@ const styles = StyleSheet.create({
   container: {flexGrow: 1, alignItems: 'center', justifyContent: 'center', padding: SPACING.lg},
   title: {marginTop: SPACING.lg},
   detail: {maxWidth: 290, marginTop: 6},
-  actions: {minWidth: 210, gap: SPACING.sm, marginTop: SPACING.xl},
+  actions: {minWidth: 232, gap: SPACING.sm, marginTop: SPACING.xl},
 });

@@ -3,6 +3,7 @@ import {KeyboardAvoidingView, StyleSheet} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useStore} from 'zustand';
 import {useAppContext} from '../providers/AppContextProvider';
+import {useTheme} from '../providers/ThemeProvider';
 import {FIXED_COLORS} from '../theme/colors';
 import {PAGE_MARGIN, RADIUS, SIZE, SPACING} from '../theme/layout';
 import {dismissToast} from '../workflows/toasts';
@@ -17,6 +18,7 @@ const ACTION_DISPLAY_DURATION_MS = 12_000;
 export function ToastHost(): ReactNode {
   const context = useAppContext();
   const {toast, bottomOffset} = useStore(context.stores.toasts);
+  const {palette} = useTheme();
   const insets = useSafeAreaInsets();
 
   useEffect(() => {
@@ -36,9 +38,11 @@ export function ToastHost(): ReactNode {
     bottomOffset === null
       ? {marginTop: insets.top + SIZE.button + SPACING.xs}
       : {marginTop: 'auto' as const, marginBottom: bottomOffset};
+  // The outline separates the toast from a dark surface, on which the shadow does not show.
+  const boxShadow = `0 0 0 1px ${palette.track}, 0 10px 30px ${FIXED_COLORS.shadow}`;
   return (
     <KeyboardAvoidingView behavior="padding" style={[StyleSheet.absoluteFill, styles.host]}>
-      <FadeIn key={toast.title} style={[styles.toast, position]}>
+      <FadeIn key={toast.title} style={[styles.toast, position, {boxShadow}]}>
         <Notice {...message} onDismiss={() => dismissToast(context)}>
           {action && (
             <Button
@@ -58,9 +62,5 @@ export function ToastHost(): ReactNode {
 
 const styles = StyleSheet.create({
   host: {pointerEvents: 'box-none'},
-  toast: {
-    marginHorizontal: PAGE_MARGIN,
-    borderRadius: RADIUS.card,
-    boxShadow: `0 10px 30px ${FIXED_COLORS.shadow}`,
-  },
+  toast: {marginHorizontal: PAGE_MARGIN, borderRadius: RADIUS.card},
 });

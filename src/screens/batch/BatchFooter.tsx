@@ -12,6 +12,9 @@ import {cancelBatch} from '../../workflows/batch/runBatch';
 import {FinishedFooter} from './FinishedFooter';
 import {useStartItems} from './useStartItems';
 
+/** Its spaces do not break, so it wraps as a whole. */
+const FAILURE_NOTE = 'A failed photo costs nothing.'.replaceAll(' ', '\u00A0');
+
 interface BatchFooterProps {
   batch: Batch;
 }
@@ -20,10 +23,10 @@ interface BatchFooterProps {
 function BalanceText(): ReactNode {
   const {balance, isStale} = useBalance();
   if (balance === null) {
-    return 'A failed photo costs nothing.';
+    return FAILURE_NOTE;
   }
   const credits = formatCount(balance, 'credit');
-  return `${isStale ? 'You last had' : 'You have'} ${credits}. A failed photo costs nothing.`;
+  return `${isStale ? 'You last had' : 'You have'} ${credits}. ${FAILURE_NOTE}`;
 }
 
 function ReviewFooter({batch}: BatchFooterProps): ReactNode {

@@ -38,12 +38,14 @@ export function PresetCard({batch}: PresetCardProps): ReactNode {
           </AppText>
         )}
       </View>
-      {preset.aestheticId && hasRoomForCost && <CreditPill label={`${AESTHETIC_COST} each`} />}
+      {preset.aestheticId && hasRoomForCost && (
+        <CreditPill label={`${AESTHETIC_COST} each`} isCompact />
+      )}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: {flexDirection: 'row', alignItems: 'center', gap: SPACING.md, padding: 10},
+  card: {flexDirection: 'row', alignItems: 'center', gap: 10, padding: 10},
   text: {flex: 1},
 });

@@ -16,7 +16,7 @@ import {useAppContext} from '../../providers/AppContextProvider';
 import {SPACING} from '../../theme/layout';
 import {CheckoutButtons} from './CheckoutButtons';
 import {PackList} from './PackList';
-import {StoreHeader} from './StoreHeader';
+import {ShortScreenBalance, StoreHeader} from './StoreHeader';
 import {useCheckout} from './useCheckout';
 
 const DEFAULT_PACK_ID = 'credits_60';
@@ -48,7 +48,7 @@ export function CreditStoreScreen({route}: StaticScreenProps<CreditStoreParams>)
         <Notice {...footerNotice} />
       ) : (
         <AppText variant="caption" color="textSecondary" align="center">
-          Pay once. No subscription. Credits never expire.
+          Pay once. No subscription. Credits&nbsp;never&nbsp;expire.
         </AppText>
       )}
       {!loadError && <CheckoutButtons pack={selectedPack} checkout={checkout} />}
@@ -56,7 +56,7 @@ export function CreditStoreScreen({route}: StaticScreenProps<CreditStoreParams>)
   );
 
   return (
-    <StackPage exitButton="close" footer={footer}>
+    <StackPage exitButton="close" accessory={<ShortScreenBalance />} footer={footer}>
       <StoreHeader subject={route.params} />
       {otherNotices.map(notice => (
         <Notice key={notice.title} {...notice} />

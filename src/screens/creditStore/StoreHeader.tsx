@@ -11,13 +11,27 @@ import {describeBalance, formatBalance, getBalanceLabel} from '../../text/balanc
 import {SPACING} from '../../theme/layout';
 import {ApproximationCard} from './ApproximationCard';
 
+/** On a short screen this replaces the banner of `StoreHeader`, so that all packs fit. */
+export function ShortScreenBalance(): ReactNode {
+  const {balance, isStale} = useBalance();
+  return (
+    useIsShortScreen() && (
+      <View
+        accessible
+        role="group"
+        aria-label={`${getBalanceLabel({balance, isStale})}: ${describeBalance(balance)}`}
+      >
+        <CreditPill label={formatBalance(balance)} isStale={isStale} />
+      </View>
+    )
+  );
+}
+
 interface StoreHeaderProps {
   subject: AiEditSubject | undefined;
 }
 
-/** On a short screen the balance is a pill instead of the banner, so that all packs fit. */
 export function StoreHeader({subject}: StoreHeaderProps): ReactNode {
-  const {balance, isStale} = useBalance();
   const isShortScreen = useIsShortScreen();
   const subtitle = subject
     ? describeEditCost(subject.edit, subject.projectIds.length, 'needs')
@@ -31,15 +45,6 @@ export function StoreHeader({subject}: StoreHeaderProps): ReactNode {
         <View style={styles.heading}>
           <PageHeading title="Load more film">{subtitle}</PageHeading>
         </View>
-        {isShortScreen && (
-          <View
-            accessible
-            role="group"
-            aria-label={`${getBalanceLabel({balance, isStale})}: ${describeBalance(balance)}`}
-          >
-            <CreditPill label={formatBalance(balance)} isStale={isStale} />
-          </View>
-        )}
       </View>
       {!isShortScreen && <BalanceBanner />}
     </>

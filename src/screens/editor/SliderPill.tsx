@@ -39,5 +39,5 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.pill,
   },
   slider: {flex: 1, marginLeft: SPACING.xs},
-  value: {width: 32},
+  value: {width: 32, marginLeft: SPACING.xs},
 });

@@ -11,6 +11,7 @@ import {Button} from '../../components/Button';
 import {FadeIn} from '../../components/FadeIn';
 import {FilmBanner} from '../../components/FilmBanner';
 import {Screen} from '../../components/Screen';
+import {useIsNarrowScreen} from '../../hooks/useIsNarrowScreen';
 import {useLibraryImport} from '../../hooks/useLibraryImport';
 import {useOpenBatch} from '../../hooks/useOpenBatch';
 import {useTabBarLayout} from '../../hooks/useTabBarLayout';
@@ -32,6 +33,7 @@ export function ReshootScreen(): ReactNode {
   const {palette} = useTheme();
   const {reservedHeight} = useTabBarLayout();
   useToastOffset(reservedHeight);
+  const isNarrowScreen = useIsNarrowScreen();
   const {pickPhoto, isImporting} = useLibraryImport();
   const openBatch = useOpenBatch();
   const [selection, setSelection] = useState<StartingPoint | null>(null);
@@ -77,16 +79,16 @@ export function ReshootScreen(): ReactNode {
         </View>
         <FilmBanner>
           <View style={styles.fill}>
-            <AppText variant="bannerTitle" color="overlayText">
+            <AppText variant={isNarrowScreen ? 'subheading' : 'bannerTitle'} color="overlayText">
               Re-shoot it on film
             </AppText>
-            <AppText variant="caption" color="overlayTextSecondary">
+            <AppText variant={isNarrowScreen ? 'footnote' : 'caption'} color="overlayTextSecondary">
               Pick a look, then a photo.
             </AppText>
           </View>
           <Button
             label="Free tools"
-            icon="color-wand"
+            icon={isNarrowScreen ? undefined : 'color-wand'}
             variant="overlay"
             isCompact
             onPress={() => setSelection({})}

@@ -13,6 +13,7 @@ import {CreditPill} from '../../components/CreditPill';
 import {InstantPhotoStack} from '../../components/InstantPhotoStack';
 import {ListRow} from '../../components/ListRow';
 import {Sheet} from '../../components/Sheet';
+import {useIsNarrowScreen} from '../../hooks/useIsNarrowScreen';
 import {useIsShortScreen} from '../../hooks/useIsShortScreen';
 import {ADJUST_KEYS} from '../../project/colorParams';
 import type {SavedPreset} from '../../store/savedPresetStore';
@@ -22,12 +23,23 @@ import {RADIUS, SPACING} from '../../theme/layout';
 import {PresetHeading} from '../presets/PresetHeading';
 import {SavedPresetImage} from '../presets/SavedPresetImage';
 
+function AestheticCost(): ReactNode {
+  return <CreditPill label={formatCount(AESTHETIC_COST, 'credit')} />;
+}
+
 function AestheticSummary({aestheticId}: {aestheticId: AestheticId}): ReactNode {
   const {name, mood, previewAsset} = AESTHETICS[aestheticId];
+  // On a narrow screen the name needs the whole row, so the cost lies on the preview.
+  const isNarrowScreen = useIsNarrowScreen();
   return (
     <>
       <View style={styles.preview}>
         <Image source={previewAsset} style={styles.previewImage} />
+        {isNarrowScreen && (
+          <View style={styles.previewCost}>
+            <AestheticCost />
+          </View>
+        )}
       </View>
       <View style={styles.row}>
         <View style={styles.fill}>
@@ -36,7 +48,7 @@ function AestheticSummary({aestheticId}: {aestheticId: AestheticId}): ReactNode 
           </AppText>
           <AppText color="textSecondary">{mood}</AppText>
         </View>
-        <CreditPill label={formatCount(AESTHETIC_COST, 'credit')} />
+        {!isNarrowScreen && <AestheticCost />}
       </View>
     </>
   );
@@ -87,7 +99,7 @@ function SavedPresetSummary({savedPreset}: {savedPreset: SavedPreset}): ReactNod
         <View style={styles.fill}>
           <PresetHeading title={name} preset={preset} />
         </View>
-        {preset.aestheticId && <CreditPill label={formatCount(AESTHETIC_COST, 'credit')} />}
+        {preset.aestheticId && <AestheticCost />}
       </View>
     </>
   );
@@ -155,6 +167,7 @@ const styles = StyleSheet.create({
   preview: {aspectRatio: 1.08, borderRadius: RADIUS.card, overflow: 'hidden'},
   // The faces are in the upper part of the 4:5 previews, so most of the crop is at the bottom.
   previewImage: {width: '100%', height: '135%', top: '-8%'},
+  previewCost: {position: 'absolute', right: SPACING.sm, bottom: SPACING.sm},
   artwork: {alignItems: 'center', paddingTop: SPACING.sm},
   row: {flexDirection: 'row', alignItems: 'center', gap: 10, marginTop: SPACING.xs},
   fill: {flex: 1},

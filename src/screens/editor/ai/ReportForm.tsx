@@ -10,7 +10,7 @@ import {reportResult} from '../../../workflows/projects/reportResult';
 const CHOICES: {reason: ReportReason; title: string; icon: IconName}[] = [
   {reason: 'offensive', title: "It's offensive or harmful", icon: 'warning'},
   {reason: 'sexual', title: "It's sexual", icon: 'eye-off'},
-  {reason: 'changed_identity', title: "It's no longer the same person", icon: 'person'},
+  {reason: 'changed_identity', title: "It's not the same person", icon: 'person'},
   {reason: 'other', title: 'Something else', icon: 'ellipsis-horizontal'},
 ];
 
@@ -27,7 +27,7 @@ export function ReportForm({jobId, onSent}: ReportFormProps): ReactNode {
   return (
     <>
       <AppText variant="heading" role="heading">
-        What's wrong with this result?
+        What's wrong with it?
       </AppText>
       <ListCard>
         {CHOICES.map(({reason, title, icon}) => (

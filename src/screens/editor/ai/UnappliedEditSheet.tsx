@@ -27,7 +27,6 @@ export function UnappliedEditSheet({
   onClose,
 }: UnappliedEditSheetProps): ReactNode {
   const {name, cost} = getChosenEdit(edit);
-  const title = `${name} isn't applied yet`;
 
   function closeAndRun(action: () => void): void {
     onClose();
@@ -35,9 +34,9 @@ export function UnappliedEditSheet({
   }
 
   return (
-    <Sheet label={title} isVisible={isVisible} onClose={onClose}>
+    <Sheet label={`${name} isn't applied yet`} isVisible={isVisible} onClose={onClose}>
       <IconBadge icon="eye" isLarge />
-      <SheetHeading title={title}>
+      <SheetHeading overline={name} title="Not applied yet">
         You're seeing an approximate preview, which isn't saved with your photo.
       </SheetHeading>
       <Button

@@ -6,6 +6,7 @@ import {AppText, SINGLE_LINE} from '../../../components/AppText';
 import {LiveText} from '../../../components/LiveText';
 import {PressableScale} from '../../../components/PressableScale';
 import {TAB_ROLE} from '../../../components/tabRole';
+import {useIsNarrowScreen} from '../../../hooks/useIsNarrowScreen';
 import {ADJUST_KEYS, type AdjustKey} from '../../../project/colorParams';
 import {useTheme} from '../../../providers/ThemeProvider';
 import {formatSignedNumber} from '../../../text/formatting';
@@ -27,6 +28,7 @@ function AdjustChip({
   onPress,
 }: AdjustChipProps): ReactNode {
   const {palette} = useTheme();
+  const nameVariant = useIsNarrowScreen() ? 'label' : 'footnote';
   const liveText = useDerivedValue(() => formatSignedNumber(liveEdits.get().adjust[adjustKey]));
   const colors = isSelected
     ? {backgroundColor: palette.accentSurface, borderColor: palette.accent}
@@ -41,7 +43,7 @@ function AdjustChip({
       style={[styles.chip, colors]}
     >
       <LiveText text={liveText} variant="subheading" style={styles.value} />
-      <AppText variant="footnote" color="textSecondary" {...SINGLE_LINE}>
+      <AppText variant={nameVariant} color="textSecondary" {...SINGLE_LINE}>
         {ADJUST_NAMES[adjustKey]}
       </AppText>
     </PressableScale>

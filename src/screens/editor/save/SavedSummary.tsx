@@ -6,6 +6,7 @@ import {ListCard} from '../../../components/Card';
 import {ListRow} from '../../../components/ListRow';
 import {ShareControls} from '../../../components/share/ShareControls';
 import {useAnnouncement} from '../../../hooks/useAnnouncement';
+import {useIsShortScreen} from '../../../hooks/useIsShortScreen';
 import type {Project} from '../../../project/project';
 import {listReductionCauses} from '../../../renderer/exportSize';
 import {REDUCTION_REASONS} from '../../../text/shareText';
@@ -38,6 +39,8 @@ export function SavedSummary({
     .join('\n');
   const title = galleryError ? 'Saved to Prints' : 'Saved';
   const destination = galleryError ? 'Not in your gallery yet' : 'In your gallery and in Prints';
+  // On a short screen the sheet scrolls, so Done is beside the title, where it is in view.
+  const isShortScreen = useIsShortScreen();
   useAnnouncement(`${title}. ${destination}`);
 
   return (
@@ -55,6 +58,15 @@ export function SavedSummary({
           </AppText>
         )}
       </View>
+      {isShortScreen && (
+        <Button
+          label="Done"
+          variant="link"
+          isCompact
+          onPress={onDone}
+          style={styles.topDoneButton}
+        />
+      )}
       {galleryError !== null && (
         <GalleryErrorNotice
           error={galleryError}
@@ -77,11 +89,12 @@ export function SavedSummary({
         />
         <ListRow icon="contrast" title="Share before and after" hasChevron onPress={onCompare} />
       </ListCard>
-      <Button label="Done" variant="text" onPress={onDone} />
+      {!isShortScreen && <Button label="Done" variant="text" onPress={onDone} />}
     </>
   );
 }
 
 const styles = StyleSheet.create({
   caption: {gap: 2},
+  topDoneButton: {position: 'absolute', top: 0, right: 0, alignItems: 'flex-start', paddingTop: 5},
 });
