@@ -36,7 +36,7 @@ describe('with a queued aesthetic', () => {
 
   it('states its description and the size limit of its result', () => {
     expect(screen.getByText('One frame of a story')).toBeOnTheScreen();
-    expect(screen.getByText('Up to 2048 px')).toBeOnTheScreen();
+    expect(screen.getByText('up to 2048 px')).toBeOnTheScreen();
   });
 
   it('previews another tapped aesthetic without a charge', async () => {

@@ -1,6 +1,5 @@
 import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {useSafeAreaFrame} from 'react-native-safe-area-context';
 import {type AiEditChoice, getChosenEdit} from '../../../catalog/aiEdits';
 import {AppText, SINGLE_LINE} from '../../../components/AppText';
 import {Card} from '../../../components/Card';
@@ -21,8 +20,8 @@ import {queueAiEdit} from '../../../workflows/projects/editProject';
 import {OPTIONS_ROW_HEIGHT} from '../dock/OptionsRow';
 import type {AiEdits} from './useAiEdits';
 
-/** Below this screen width, the size limit does not fit on the description's line. */
-const MIN_SINGLE_LINE_WIDTH = 390;
+const SEPARATOR_WIDTH = 9;
+const DETAIL_TEXT = {variant: 'label', color: 'textSecondary', ...SINGLE_LINE} as const;
 
 interface BarAction {
   label: string;
@@ -50,14 +49,16 @@ function getBarAction(
     : {label: 'Restore', status: 'Yours, already paid for', cost: 0, run: chooseEdit};
 }
 
-/** An action that buys a result also states the result's size limit. */
-function listDetailLines({status, cost}: BarAction, screenWidth: number): string[] {
-  if (cost === 0) {
-    return [status];
-  }
-  return screenWidth < MIN_SINGLE_LINE_WIDTH
-    ? [status, `Up to ${UPLOAD_MAX_EDGE_PX} px`]
-    : [`${status} · up to ${UPLOAD_MAX_EDGE_PX} px`];
+/** Its separator lies in the gap before it, and is therefore clipped when it starts a line. */
+function SizeLimit(): ReactNode {
+  return (
+    <View>
+      <AppText {...DETAIL_TEXT} aria-hidden align="center" style={styles.separator}>
+        ·
+      </AppText>
+      <AppText {...DETAIL_TEXT}>up to {UPLOAD_MAX_EDGE_PX} px</AppText>
+    </View>
+  );
 }
 
 interface ApplyBarProps {
@@ -71,9 +72,7 @@ export function ApplyBar({project, edit, aiEdits}: ApplyBarProps): ReactNode {
   const context = useAppContext();
   const {palette} = useTheme();
   const {name} = getChosenEdit(edit);
-  const action = getBarAction(project, edit, aiEdits);
-  const {label, status, cost, run} = action;
-  const detailLines = listDetailLines(action, useSafeAreaFrame().width);
+  const {label, status, cost, run} = getBarAction(project, edit, aiEdits);
   useAnnouncement(`${name}. ${status}`);
 
   return (
@@ -82,11 +81,10 @@ export function ApplyBar({project, edit, aiEdits}: ApplyBarProps): ReactNode {
         <AppText variant="buttonSmall" {...SINGLE_LINE}>
           {name}
         </AppText>
-        {detailLines.map(line => (
-          <AppText key={line} variant="label" color="textSecondary" {...SINGLE_LINE}>
-            {line}
-          </AppText>
-        ))}
+        <View style={styles.details}>
+          <AppText {...DETAIL_TEXT}>{status}</AppText>
+          {cost > 0 && <SizeLimit />}
+        </View>
       </View>
       <PressableScale
         aria-label={
@@ -127,6 +125,8 @@ const styles = StyleSheet.create({
     paddingLeft: SPACING.md,
   },
   text: {flex: 1, marginRight: SPACING.xs},
+  details: {flexDirection: 'row', flexWrap: 'wrap', columnGap: SEPARATOR_WIDTH, overflow: 'hidden'},
+  separator: {position: 'absolute', left: -SEPARATOR_WIDTH, width: SEPARATOR_WIDTH},
   applyButton: {
     flexDirection: 'row',
     alignItems: 'center',
