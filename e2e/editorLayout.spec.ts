@@ -31,6 +31,15 @@ test('the canvas has the same bounds with and without a job failure', async ({ap
   expect(await canvasArea.boundingBox()).toEqual(boundsWithFailure);
 });
 
+test('the canvas has the same bounds with a queued edit and with a free tool', async ({app}) => {
+  await app.openEditor('Portrait', 'Paparazzi Night Out');
+  const boundsWithQueuedEdit = await app.getCanvas().boundingBox();
+
+  await app.selectTabs('Finish', 'Adjust');
+
+  expect(await app.getCanvas().boundingBox()).toEqual(boundsWithQueuedEdit);
+});
+
 test('the canvas takes more than 40% of the height', async ({app}) => {
   await app.openEditor();
 

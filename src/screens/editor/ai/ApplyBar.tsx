@@ -118,10 +118,11 @@ export function ApplyBar({project, edit, aiEdits}: ApplyBarProps): ReactNode {
 
 const styles = StyleSheet.create({
   bar: {
-    height: OPTIONS_ROW_HEIGHT,
+    minHeight: OPTIONS_ROW_HEIGHT,
     flexDirection: 'row',
     alignItems: 'center',
     marginHorizontal: SPACING.md,
+    paddingVertical: 3,
     paddingLeft: SPACING.md,
   },
   text: {flex: 1, marginRight: SPACING.xs},
