@@ -2,11 +2,12 @@ import {
   Children,
   isValidElement,
   type PropsWithChildren,
+  type ReactElement,
   type ReactNode,
   useEffect,
   useRef,
 } from 'react';
-import {ScrollView, StyleSheet, View} from 'react-native';
+import {FlatList, StyleSheet, View} from 'react-native';
 import {useReducedMotion} from 'react-native-reanimated';
 import {useLayoutSize} from '../hooks/useLayoutSize';
 import {SIZE} from '../theme/layout';
@@ -16,6 +17,7 @@ import {TILE_PITCH, useTileRingHeight} from './Tile';
 const EDGE_PADDING = 10;
 /** An exactly centred tile leaves only whole tiles in view, and the strip then looks complete. */
 const CENTER_OFFSET = 24;
+const MOUNTED_VIEWPORT_COUNT = 3;
 
 const HEADING_WIDTH = 22;
 const HEADING_LENGTH = SIZE.tileHeight + 8;
@@ -40,52 +42,68 @@ export function TileStripHeading({title}: {title: string}): ReactNode {
   );
 }
 
-/** `tileIndex` does not count headings. Returns undefined when there is no such tile. */
-function computeTileCenter(children: ReactNode, tileIndex: number): number | undefined {
-  const tileCenters: number[] = [];
-  let x = EDGE_PADDING;
-  for (const child of Children.toArray(children)) {
-    const isHeading = isValidElement(child) && child.type === TileStripHeading;
-    if (!isHeading) {
-      tileCenters.push(x + TILE_PITCH / 2);
-    }
-    x += isHeading ? HEADING_WIDTH : TILE_PITCH;
+interface ItemLayout {
+  index: number;
+  offset: number;
+  length: number;
+  isHeading: boolean;
+}
+
+function listItemLayouts(items: ReactElement[]): ItemLayout[] {
+  const layouts: ItemLayout[] = [];
+  let offset = EDGE_PADDING;
+  for (const [index, item] of items.entries()) {
+    const isHeading = item.type === TileStripHeading;
+    const length = isHeading ? HEADING_WIDTH : TILE_PITCH;
+    layouts.push({index, offset, length, isHeading});
+    offset += length;
   }
-  return tileCenters[tileIndex];
+  return layouts;
 }
 
 interface TileStripProps extends PropsWithChildren {
-  /** The index of the tile to keep near the centre, or -1 for none. */
+  /** The index of the tile to keep near the centre, or -1 for none. It does not count headings. */
   selectedIndex?: number;
+  /** Later children are mounted only while they are near the viewport. The default is all. */
+  initialItemCount?: number;
 }
 
-export function TileStrip({selectedIndex = -1, children}: TileStripProps): ReactNode {
-  const scrollViewRef = useRef<ScrollView>(null);
+export function TileStrip({
+  selectedIndex = -1,
+  initialItemCount,
+  children,
+}: TileStripProps): ReactNode {
+  const listRef = useRef<FlatList<ReactElement>>(null);
   const [size, handleLayout] = useLayoutSize();
   const isMotionReduced = useReducedMotion();
   const width = size?.width;
-  const tileCenterX = computeTileCenter(children, selectedIndex);
+  const items = Children.toArray(children).filter(isValidElement);
+  const layouts = listItemLayouts(items);
+  const selectedOffset = layouts.filter(layout => !layout.isHeading)[selectedIndex]?.offset;
 
   useEffect(() => {
-    if (width && tileCenterX !== undefined) {
-      scrollViewRef.current?.scrollTo({
-        x: Math.max(tileCenterX - width / 2 - CENTER_OFFSET, 0),
+    if (width && selectedOffset !== undefined) {
+      listRef.current?.scrollToOffset({
+        offset: Math.max(selectedOffset + (TILE_PITCH - width) / 2 - CENTER_OFFSET, 0),
         animated: !isMotionReduced,
       });
     }
-  }, [tileCenterX, width, isMotionReduced]);
+  }, [selectedOffset, width, isMotionReduced]);
 
   return (
-    <ScrollView
-      ref={scrollViewRef}
+    <FlatList
+      ref={listRef}
       horizontal
+      data={items}
+      renderItem={({item}) => item}
+      getItemLayout={(_items, index) => layouts[index]!}
+      initialNumToRender={initialItemCount ?? items.length}
+      windowSize={MOUNTED_VIEWPORT_COUNT}
       showsHorizontalScrollIndicator={false}
       onLayout={handleLayout}
       style={styles.strip}
       contentContainerStyle={styles.content}
-    >
-      {children}
-    </ScrollView>
+    />
   );
 }
 

@@ -85,7 +85,7 @@ export class JobFixture {
   /** An index of -1 selects the source photo. */
   async selectResult(resultIndex: number): Promise<void> {
     const project = await this.getProject();
-    await selectProjectResult(this.context, project, project.aiResults[resultIndex]);
+    await selectProjectResult(this.context, project.id, project.aiResults[resultIndex]);
   }
 
   getLastJobId(): string {

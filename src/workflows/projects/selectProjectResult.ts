@@ -1,7 +1,6 @@
 import type {AiResult} from '../../project/aiResult';
 import {isSameRegion} from '../../project/crop';
 import {getEditState} from '../../project/editState';
-import type {Project} from '../../project/project';
 import {selectResult} from '../../project/projectResults';
 import {getSourceCrop} from '../../project/visibleEdits';
 import type {AppContext} from '../AppContext';
@@ -11,9 +10,10 @@ import {changeProject} from './editProject';
 /** Makes `result` the base, or the source photo without one. It costs nothing and works offline. */
 export async function selectProjectResult(
   context: AppContext,
-  project: Project,
+  projectId: string,
   result: AiResult | undefined,
 ): Promise<void> {
+  const project = await context.stores.projects.getProject(projectId);
   const state = getEditState(project);
   const selectedCrop = getSourceCrop(project, {...state, resultPath: result?.path ?? null});
   if (!isSameRegion(getSourceCrop(project, state), selectedCrop)) {
@@ -22,5 +22,5 @@ export async function selectProjectResult(
       : 'This result was made from another part of the photo, so all of it shows.';
     showToast(context, {tone: 'info', title: 'The crop changed', detail});
   }
-  await changeProject(context, project.id, latest => selectResult(latest, result));
+  await changeProject(context, projectId, latest => selectResult(latest, result));
 }

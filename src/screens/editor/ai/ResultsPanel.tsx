@@ -1,4 +1,4 @@
-import type {ReactNode} from 'react';
+import {memo, type ReactNode} from 'react';
 import {Tile} from '../../../components/Tile';
 import {TileBadge} from '../../../components/TileBadge';
 import {TileStrip} from '../../../components/TileStrip';
@@ -11,45 +11,65 @@ import {queueAiEdit} from '../../../workflows/projects/editProject';
 import {selectProjectResult} from '../../../workflows/projects/selectProjectResult';
 import {TileImage} from '../dock/TileImage';
 
+/** Fills the width of a phone. */
+const INITIAL_TILE_COUNT = 6;
+
 interface ResultTileProps {
-  project: Project;
+  projectId: string;
   /** Undefined for the source photo. */
   result: AiResult | undefined;
+  imagePath: string;
+  takeLabel: string | null;
+  isSelected: boolean;
 }
 
-function ResultTile({project, result}: ResultTileProps): ReactNode {
+function ResultTile({
+  projectId,
+  result,
+  imagePath,
+  takeLabel,
+  isSelected,
+}: ResultTileProps): ReactNode {
   const context = useAppContext();
   const name = getResultName(result);
-  const take = result && describeTake(project.aiResults, result);
-  const uri = context.services.fileStorage.getUri(result?.path ?? project.previewUri);
 
   return (
     <Tile
       label={name}
-      accessibilityLabel={[name, take, result?.isNew && 'new'].filter(Boolean).join(', ')}
-      isSelected={result === getBaseResult(project)}
+      accessibilityLabel={[name, takeLabel, result?.isNew && 'new'].filter(Boolean).join(', ')}
+      isSelected={isSelected}
       onPress={() => {
-        queueAiEdit(context, project.id, null);
-        selectProjectResult(context, project, result);
+        queueAiEdit(context, projectId, null);
+        selectProjectResult(context, projectId, result);
       }}
     >
-      <TileImage uri={uri} />
+      <TileImage uri={context.services.fileStorage.getUri(imagePath)} />
       {result?.isNew ? (
         <TileBadge label="New" icon="sparkles" />
       ) : (
-        take && <TileBadge label={take} />
+        takeLabel && <TileBadge label={takeLabel} />
       )}
     </Tile>
   );
 }
 
+const MemoizedResultTile = memo(ResultTile);
+
 /** The source photo and then every paid result, newest first. */
 export function ResultsPanel({project}: {project: Project}): ReactNode {
   const results = [undefined, ...[...project.aiResults].reverse()];
+  const baseResult = getBaseResult(project);
   return (
-    <TileStrip selectedIndex={results.indexOf(getBaseResult(project))}>
+    <TileStrip selectedIndex={results.indexOf(baseResult)} initialItemCount={INITIAL_TILE_COUNT}>
       {results.map(result => (
-        <ResultTile key={result?.jobId ?? 'source'} project={project} result={result} />
+        <MemoizedResultTile
+          key={result?.jobId ?? 'source'}
+          projectId={project.id}
+          result={result}
+          imagePath={result?.path ?? project.previewUri}
+          takeLabel={result ? describeTake(project.aiResults, result) : null}
+          isSelected={result === baseResult}
+        />
       ))}
     </TileStrip>
   );

@@ -53,7 +53,7 @@ export function useAiEdits(project: Project): AiEdits {
     // The variant chips show only while their edit is queued.
     queueAiEdit(context, project.id, result && !edit.variantId ? null : edit);
     if (result) {
-      await selectProjectResult(context, project, result);
+      await selectProjectResult(context, project.id, result);
     } else if (!hasDeclined.current && !findRecoverableJob(project, edit)) {
       const status = await checkPreconditions({edit, projectIds});
       hasDeclined.current = status === 'declined';
