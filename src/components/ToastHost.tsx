@@ -4,6 +4,7 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useStore} from 'zustand';
 import {useAppContext} from '../providers/AppContextProvider';
 import {useTheme} from '../providers/ThemeProvider';
+import type {Toast} from '../store/toastStore';
 import {FIXED_COLORS} from '../theme/colors';
 import {PAGE_MARGIN, RADIUS, SIZE, SPACING} from '../theme/layout';
 import {dismissToast} from '../workflows/toasts';
@@ -13,6 +14,24 @@ import {Notice} from './Notice';
 
 const DISPLAY_DURATION_MS = 6_000;
 const ACTION_DISPLAY_DURATION_MS = 12_000;
+
+function ToastNotice({toast: {action, ...message}}: {toast: Toast}): ReactNode {
+  const context = useAppContext();
+  return (
+    <Notice {...message} onDismiss={() => dismissToast(context)}>
+      {action && (
+        <Button
+          label={action.label}
+          isCompact
+          onPress={() => {
+            dismissToast(context);
+            action.onPress();
+          }}
+        />
+      )}
+    </Notice>
+  );
+}
 
 /** Shows the current toast. An error with an action stays until it is dismissed. */
 export function ToastHost(): ReactNode {
@@ -30,32 +49,24 @@ export function ToastHost(): ReactNode {
     return () => clearTimeout(timer);
   }, [context, toast]);
 
-  if (!toast) {
-    return null;
-  }
-  const {action, ...message} = toast;
   const position =
     bottomOffset === null
       ? {marginTop: insets.top + SIZE.button + SPACING.xs}
       : {marginTop: 'auto' as const, marginBottom: bottomOffset};
   // The outline separates the toast from a dark surface, on which the shadow does not show.
   const boxShadow = `0 0 0 1px ${palette.track}, 0 10px 30px ${FIXED_COLORS.shadow}`;
+  // The view stays mounted, because it ignores a keyboard that opened before its mount.
   return (
-    <KeyboardAvoidingView behavior="padding" style={[StyleSheet.absoluteFill, styles.host]}>
-      <FadeIn key={toast.title} style={[styles.toast, position, {boxShadow}]}>
-        <Notice {...message} onDismiss={() => dismissToast(context)}>
-          {action && (
-            <Button
-              label={action.label}
-              isCompact
-              onPress={() => {
-                dismissToast(context);
-                action.onPress();
-              }}
-            />
-          )}
-        </Notice>
-      </FadeIn>
+    <KeyboardAvoidingView
+      testID="toast-host"
+      behavior="padding"
+      style={[StyleSheet.absoluteFill, styles.host]}
+    >
+      {toast && (
+        <FadeIn key={toast.title} style={[styles.toast, position, {boxShadow}]}>
+          <ToastNotice toast={toast} />
+        </FadeIn>
+      )}
     </KeyboardAvoidingView>
   );
 }
