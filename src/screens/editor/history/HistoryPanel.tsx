@@ -1,3 +1,4 @@
+import {useIsFocused} from '@react-navigation/native';
 import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {AppText} from '../../../components/AppText';
@@ -21,7 +22,8 @@ interface HistoryPanelProps {
 /** Replaces the dock, so that the photo stays visible while the user steps through its history. */
 export function HistoryPanel({project, onClose}: HistoryPanelProps): ReactNode {
   const context = useAppContext();
-  useBackButton(onClose);
+  const isFocused = useIsFocused();
+  useBackButton(onClose, isFocused);
 
   function seekStep(appliedOpCount: number): void {
     context.services.haptics.playEffect('selection');
