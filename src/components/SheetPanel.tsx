@@ -87,6 +87,8 @@ export function SheetPanel({
   const dragOffset = useSharedValue(0);
 
   const isModal = variant === 'modal';
+  // On Android, a touch on a view with no background also reaches a gesture detector behind it.
+  const scrimColor = isModal ? palette.scrim : palette.overlayTransparent;
   const scrimPress = useGuardedPress(label, onClose);
   useBackButton(onClose, isVisible);
 
@@ -131,9 +133,7 @@ export function SheetPanel({
       onAccessibilityEscape={onClose}
       style={[styles.container, !isVisible && styles.inert]}
     >
-      <Animated.View
-        style={[StyleSheet.absoluteFill, isModal && {backgroundColor: palette.scrim}, scrimStyle]}
-      >
+      <Animated.View style={[StyleSheet.absoluteFill, {backgroundColor: scrimColor}, scrimStyle]}>
         <Pressable
           role="button"
           aria-label="Close"
