@@ -1,5 +1,5 @@
 import type {ReactNode} from 'react';
-import {StyleSheet, TextInput, type TextInputProps, View} from 'react-native';
+import {Platform, StyleSheet, TextInput, type TextInputProps, View} from 'react-native';
 import {useTheme} from '../providers/ThemeProvider';
 import {RADIUS, SIZE, SPACING} from '../theme/layout';
 import {FONT_FAMILIES} from '../theme/typography';
@@ -44,7 +44,10 @@ export function TextField({
         aria-label={label}
         keyboardAppearance={isDark ? 'dark' : 'light'}
         placeholderTextColor={palette.textSecondary}
-        selectionColor={palette.accent}
+        // Android draws the highlight in exactly this colour. iOS makes it translucent.
+        selectionColor={Platform.OS === 'android' ? palette.track : palette.accent}
+        selectionHandleColor={palette.accent}
+        cursorColor={palette.accent}
         {...inputProps}
         style={[
           styles.input,
