@@ -14,7 +14,7 @@ export function CameraHeader({title, children}: CameraHeaderProps): ReactNode {
   const navigation = useNavigation();
   return (
     <View style={styles.header}>
-      <View style={styles.start}>
+      <View style={[styles.side, styles.start]}>
         <IconButton
           icon="close"
           label="Close camera"
@@ -31,7 +31,7 @@ export function CameraHeader({title, children}: CameraHeaderProps): ReactNode {
       >
         {title}
       </AppText>
-      <View style={styles.end}>{children}</View>
+      <View style={[styles.side, styles.end]}>{children}</View>
     </View>
   );
 }
@@ -43,8 +43,9 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     paddingHorizontal: SPACING.sm,
   },
-  // Both sides grow equally, which centres the title unless it needs their space.
-  start: {flex: 1, minWidth: SIZE.touchTarget, flexDirection: 'row'},
-  title: {flexShrink: 1},
-  end: {flex: 1, minWidth: 2 * SIZE.touchTarget, flexDirection: 'row', justifyContent: 'flex-end'},
+  // Equal bases centre the title. Yoga would add unequal minimum widths to the sides' shares.
+  side: {flexGrow: 1, flexBasis: 2 * SIZE.touchTarget, flexDirection: 'row'},
+  start: {flexShrink: 1},
+  title: {flexShrink: 0, maxWidth: '55%'},
+  end: {justifyContent: 'flex-end'},
 });
