@@ -1,7 +1,7 @@
 import {useMutation, type UseMutationResult} from '@tanstack/react-query';
 import {useAppContext} from '../providers/AppContextProvider';
 import type {AppContext} from '../workflows/AppContext';
-import {dismissErrorToast, showErrorToast} from '../workflows/toasts';
+import {createErrorToast, dismissErrorToast, showToast} from '../workflows/toasts';
 
 /** Wraps a workflow in a mutation whose failure shows as a toast. */
 export function useWorkflow<Result, Input = void>(
@@ -11,6 +11,6 @@ export function useWorkflow<Result, Input = void>(
   return useMutation({
     mutationFn: (input: Input) => workflow(context, input),
     onMutate: () => dismissErrorToast(context),
-    onError: error => showErrorToast(context, error),
+    onError: error => showToast(context, createErrorToast(context, error)),
   });
 }

@@ -1,4 +1,4 @@
-import {QueryCache, QueryClient} from '@tanstack/react-query';
+import {MutationCache, QueryCache, QueryClient} from '@tanstack/react-query';
 import pLimit from 'p-limit';
 import {createApiClient} from '../api/apiClient';
 import {loadRenderResources} from '../renderer/renderResources';
@@ -28,6 +28,7 @@ export async function createAppContext(services: Services): Promise<AppContext> 
     ),
     queryClient: new QueryClient({
       queryCache: new QueryCache({onError: error => logError(context, error)}),
+      mutationCache: new MutationCache({onError: error => logError(context, error)}),
       defaultOptions: {
         queries: {...requestDefaults, refetchOnReconnect: 'always'},
         mutations: requestDefaults,

@@ -12,8 +12,7 @@ export function showToast({services, stores}: AppContext, toast: Toast): void {
   stores.toasts.setState({toast});
 }
 
-export function showErrorToast(context: AppContext, error: unknown): void {
-  logError(context, error);
+export function createErrorToast(context: AppContext, error: unknown): Toast {
   const {title, detail, needsSettings} = getErrorMessage(error);
   const hasUnstoredEdits =
     getErrorCode(error) === 'storage_full' && context.stores.projects.hasUnwrittenChanges();
@@ -21,12 +20,17 @@ export function showErrorToast(context: AppContext, error: unknown): void {
     label: 'Open settings',
     onPress: () => context.services.systemSettings.openAppSettings(),
   };
-  showToast(context, {
+  return {
     tone: 'error',
     title,
     detail: hasUnstoredEdits ? UNSTORED_EDITS_DETAIL : detail,
     action: needsSettings ? settingsAction : undefined,
-  });
+  };
+}
+
+export function showErrorToast(context: AppContext, error: unknown): void {
+  logError(context, error);
+  showToast(context, createErrorToast(context, error));
 }
 
 export function dismissToast({stores}: AppContext): void {

@@ -8,7 +8,6 @@ import {countUnfinishedPurchases} from '../../store/purchaseStore';
 import type {Toast} from '../../store/toastStore';
 import {getErrorMessage} from '../../text/errorMessages';
 import {describeUnfinishedPurchases, PURCHASE_CANCELLED_MESSAGE} from '../../text/purchaseText';
-import {logError} from '../../workflows/logError';
 import {purchasePack} from '../../workflows/purchases/purchasePack';
 import type {RedemptionResult} from '../../workflows/purchases/redeemPurchases';
 import {describeRedemption, restorePurchases} from '../../workflows/purchases/restorePurchases';
@@ -60,7 +59,6 @@ export function useCheckout(): Checkout {
     onMutate: () => setOutcomeNotice(null),
     onSuccess: showResult,
     onError(error: Error) {
-      logError(context, error);
       context.services.haptics.playEffect('error');
       setOutcomeNotice({tone: 'error', ...getErrorMessage(error)});
     },

@@ -9,10 +9,8 @@ import {
   normalizePresetName,
   type PresetProblem,
 } from '../../project/presetName';
-import {useAppContext} from '../../providers/AppContextProvider';
 import {getErrorMessage} from '../../text/errorMessages';
 import {PRESET_PROBLEM_MESSAGES} from '../../text/presetText';
-import {logError} from '../../workflows/logError';
 
 interface PresetNameFormProps {
   initialName?: string;
@@ -29,12 +27,10 @@ export function PresetNameForm({
   storeName,
   onClose,
 }: PresetNameFormProps): ReactNode {
-  const context = useAppContext();
   const [name, setName] = useState(initialName);
   const storeMutation = useMutation({
     mutationFn: () => storeName(name),
     onSuccess: problem => problem === null && onClose(),
-    onError: error => logError(context, error),
   });
   const {data: problem, error, isPending} = storeMutation;
   const message = problem ? PRESET_PROBLEM_MESSAGES[problem] : error && getErrorMessage(error);
