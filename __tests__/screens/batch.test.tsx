@@ -2,6 +2,7 @@ import {screen, waitFor} from '@testing-library/react-native';
 import {getWorkingEdits} from '../../src/project/project';
 import {DeviceError} from '../../src/services/DeviceError';
 import {deleteProject} from '../../src/workflows/projects/deleteProject';
+import {commitEdit} from '../../src/workflows/projects/editProject';
 import {createStickerEdit, createWarmthEdit, SEPIA_EDIT} from '../support/edits';
 import {type Bitmap, computeMeanDifference, decodeBitmap} from '../support/pixels';
 import {pressAndWaitForText, renderPrintsTab} from '../support/printsTab';
@@ -121,6 +122,19 @@ describe('without an aesthetic', () => {
     await pressAndWaitForText(['Vintage', 'Back'], 'Unsaved');
 
     expect(screen.getByRole('button', {name: 'Save all'})).toBeOnTheScreen();
+  });
+
+  it('counts a source with unsaved changes as saved after Save all', async () => {
+    const [sourceId] = context.stores.projects.index.getState().savedIds;
+    await commitEdit(context, sourceId!, createWarmthEdit(-60));
+    await openReview(context, 1);
+
+    await pressAndWaitForText(
+      ['Apply to 1 photo · Free', 'Save all'],
+      '2 photos saved to your gallery',
+    );
+
+    expect(screen.queryByRole('button', {name: 'Save all'})).toBeNull();
   });
 
   it('writes only the remaining photos when Save all is repeated after a failure', async () => {

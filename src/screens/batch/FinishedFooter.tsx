@@ -8,8 +8,7 @@ import {Icon} from '../../components/Icon';
 import {ShareSheet} from '../../components/ShareSheet';
 import {useAnnouncement} from '../../hooks/useAnnouncement';
 import {useWorkflow} from '../../hooks/useWorkflow';
-import {type Batch, listItemIds, listOutputIds} from '../../project/batch';
-import {isInGallery} from '../../project/project';
+import {type Batch, isOutputInGallery, listItemIds, listOutputIds} from '../../project/batch';
 import {describeBatchOutput} from '../../text/batchText';
 import {formatCount} from '../../text/formatting';
 import {saveBatchToGallery} from '../../workflows/batch/saveBatch';
@@ -29,7 +28,9 @@ function OutputButtons({batch}: {batch: Batch}): ReactNode {
   const [isSharing, setIsSharing] = useState(false);
   const projectIds = listOutputIds(batch);
   const totalCount = projectIds.length;
-  const savedCount = useMatchingProjectIds(projectIds, isInGallery).length;
+  const savedCount = useMatchingProjectIds(projectIds, project =>
+    isOutputInGallery(batch, project),
+  ).length;
   const isSaved = savedCount === totalCount;
   const objectLabel = totalCount === 1 ? 'photo' : 'all';
   const saveMutation = useWorkflow(async context => {
