@@ -71,7 +71,7 @@ it('offers the library when the phone has no camera', async () => {
 
   await openCamera(services);
 
-  expect(await screen.findByText('No camera found')).toBeOnTheScreen();
+  expect(await screen.findByText('No supported camera')).toBeOnTheScreen();
   expect(screen.getByRole('button', {name: 'Choose from library'})).toBeEnabled();
 });
 

@@ -11,7 +11,7 @@ import {openCamera} from '../support/openCamera';
 const STATES = [
   {cameraMode: 'prompt', text: 'Allow the camera', name: 'camera-permission'},
   {cameraMode: 'denied', text: 'Camera access is off', name: 'camera-denied'},
-  {cameraMode: 'no camera', text: 'No camera found', name: 'camera-missing'},
+  {cameraMode: 'no camera', text: 'No supported camera', name: 'camera-missing'},
   {cameraMode: 'slow start', text: 'Starting the camera', name: 'camera-starting'},
   {cameraMode: 'start fails', text: "The camera isn't responding", name: 'camera-start-failed'},
 ];

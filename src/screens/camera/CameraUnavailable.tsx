@@ -25,7 +25,7 @@ const MESSAGES: Record<UnavailableStatus, {icon: IconName; title: string; detail
   },
   no_device: {
     icon: 'help',
-    title: 'No camera found',
+    title: 'No supported camera',
     detail: 'Every look also works on a photo from your library.',
   },
   failed: {
