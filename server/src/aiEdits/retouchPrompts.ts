@@ -1,6 +1,6 @@
 /**
- * Each prompt states the one change, then what is easily damaged by it and must stay. A retouch
- * with variants takes its change from VARIANT_PROMPTS.
+ * Each prompt states the one change, then the features that must stay unchanged. A retouch with
+ * variants takes its change from VARIANT_PROMPTS.
  */
 export const RETOUCH_PROMPTS = {
   enhance: [
