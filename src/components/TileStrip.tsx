@@ -5,9 +5,10 @@ import {
   type ReactElement,
   type ReactNode,
   useEffect,
+  useEffectEvent,
   useRef,
 } from 'react';
-import {FlatList, StyleSheet, View} from 'react-native';
+import {FlatList, ScrollView, type ScrollViewProps, StyleSheet, View} from 'react-native';
 import {useReducedMotion} from 'react-native-reanimated';
 import {useLayoutSize} from '../hooks/useLayoutSize';
 import {SIZE} from '../theme/layout';
@@ -17,6 +18,8 @@ import {TILE_PITCH, useTileRingHeight} from './Tile';
 const EDGE_PADDING = 10;
 /** An exactly centred tile leaves only whole tiles in view, and the strip then looks complete. */
 const CENTER_OFFSET = 24;
+/** About the width of a phone. */
+const INITIAL_TILE_COUNT = 5;
 const MOUNTED_VIEWPORT_COUNT = 3;
 
 const HEADING_WIDTH = 22;
@@ -42,67 +45,84 @@ export function TileStripHeading({title}: {title: string}): ReactNode {
   );
 }
 
-interface ItemLayout {
-  index: number;
-  offset: number;
-  length: number;
-  isHeading: boolean;
-}
-
-function listItemLayouts(items: ReactElement[]): ItemLayout[] {
-  const layouts: ItemLayout[] = [];
-  let offset = EDGE_PADDING;
-  for (const [index, item] of items.entries()) {
-    const isHeading = item.type === TileStripHeading;
-    const length = isHeading ? HEADING_WIDTH : TILE_PITCH;
-    layouts.push({index, offset, length, isHeading});
-    offset += length;
+/** `tileIndex` does not count headings. Returns undefined when there is no such tile. */
+function computeTileCenter(children: ReactNode, tileIndex: number): number | undefined {
+  const tileCenters: number[] = [];
+  let x = EDGE_PADDING;
+  for (const child of Children.toArray(children)) {
+    const isHeading = isValidElement(child) && child.type === TileStripHeading;
+    if (!isHeading) {
+      tileCenters.push(x + TILE_PITCH / 2);
+    }
+    x += isHeading ? HEADING_WIDTH : TILE_PITCH;
   }
-  return layouts;
+  return tileCenters[tileIndex];
 }
 
 interface TileStripProps extends PropsWithChildren {
-  /** The index of the tile to keep near the centre, or -1 for none. It does not count headings. */
+  /** The index of the tile to keep near the centre, or -1 for none. */
   selectedIndex?: number;
-  /** Later children are mounted only while they are near the viewport. The default is all. */
-  initialItemCount?: number;
 }
 
-export function TileStrip({
-  selectedIndex = -1,
-  initialItemCount,
-  children,
-}: TileStripProps): ReactNode {
-  const listRef = useRef<FlatList<ReactElement>>(null);
+/** Returns the props of a strip's scroll view, and calls `scrollTo` to centre the selected tile. */
+function useStripProps(
+  {selectedIndex = -1, children}: TileStripProps,
+  scrollTo: (offset: number, animated: boolean) => void,
+): ScrollViewProps {
   const [size, handleLayout] = useLayoutSize();
   const isMotionReduced = useReducedMotion();
   const width = size?.width;
-  const items = Children.toArray(children).filter(isValidElement);
-  const layouts = listItemLayouts(items);
-  const selectedOffset = layouts.filter(layout => !layout.isHeading)[selectedIndex]?.offset;
+  const tileCenterX = computeTileCenter(children, selectedIndex);
+  const scrollToOffset = useEffectEvent((offset: number) => scrollTo(offset, !isMotionReduced));
 
   useEffect(() => {
-    if (width && selectedOffset !== undefined) {
-      listRef.current?.scrollToOffset({
-        offset: Math.max(selectedOffset + (TILE_PITCH - width) / 2 - CENTER_OFFSET, 0),
-        animated: !isMotionReduced,
-      });
+    if (width && tileCenterX !== undefined) {
+      scrollToOffset(Math.max(tileCenterX - width / 2 - CENTER_OFFSET, 0));
     }
-  }, [selectedOffset, width, isMotionReduced]);
+  }, [tileCenterX, width]);
 
+  return {
+    horizontal: true,
+    showsHorizontalScrollIndicator: false,
+    onLayout: handleLayout,
+    style: styles.strip,
+    contentContainerStyle: styles.content,
+  };
+}
+
+export function TileStrip(props: TileStripProps): ReactNode {
+  const scrollViewRef = useRef<ScrollView>(null);
+  const stripProps = useStripProps(props, (x, animated) =>
+    scrollViewRef.current?.scrollTo({x, animated}),
+  );
+  return (
+    <ScrollView ref={scrollViewRef} {...stripProps}>
+      {props.children}
+    </ScrollView>
+  );
+}
+
+/** Mounts only the tiles near the viewport. It takes no headings. */
+export function VirtualizedTileStrip(
+  props: TileStripProps & {children: ReactElement[]},
+): ReactNode {
+  const listRef = useRef<FlatList<ReactElement>>(null);
+  const stripProps = useStripProps(props, (offset, animated) =>
+    listRef.current?.scrollToOffset({offset, animated}),
+  );
   return (
     <FlatList
       ref={listRef}
-      horizontal
-      data={items}
+      {...stripProps}
+      data={props.children}
       renderItem={({item}) => item}
-      getItemLayout={(_items, index) => layouts[index]!}
-      initialNumToRender={initialItemCount ?? items.length}
+      getItemLayout={(_tiles, index) => ({
+        index,
+        offset: EDGE_PADDING + index * TILE_PITCH,
+        length: TILE_PITCH,
+      })}
+      initialNumToRender={INITIAL_TILE_COUNT}
       windowSize={MOUNTED_VIEWPORT_COUNT}
-      showsHorizontalScrollIndicator={false}
-      onLayout={handleLayout}
-      style={styles.strip}
-      contentContainerStyle={styles.content}
     />
   );
 }

@@ -121,7 +121,7 @@ export function Editor({project}: EditorProps): ReactNode {
         isApproximate={approximation !== undefined}
       />
       {renderControls()}
-      {/* Outside the controls, so that typed text survives when a job's state replaces them. */}
+      {/* Outside the controls, so that it stays mounted when a job's state replaces them. */}
       <CaptionSheet session={session} />
     </>
   );

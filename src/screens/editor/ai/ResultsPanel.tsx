@@ -1,7 +1,7 @@
 import {memo, type ReactNode} from 'react';
 import {Tile} from '../../../components/Tile';
 import {TileBadge} from '../../../components/TileBadge';
-import {TileStrip} from '../../../components/TileStrip';
+import {VirtualizedTileStrip} from '../../../components/TileStrip';
 import type {AiResult} from '../../../project/aiResult';
 import type {Project} from '../../../project/project';
 import {getBaseResult} from '../../../project/projectResults';
@@ -10,9 +10,6 @@ import {describeTake, getResultName} from '../../../text/aiJobText';
 import {queueAiEdit} from '../../../workflows/projects/editProject';
 import {selectProjectResult} from '../../../workflows/projects/selectProjectResult';
 import {TileImage} from '../dock/TileImage';
-
-/** Fills the width of a phone. */
-const INITIAL_TILE_COUNT = 6;
 
 interface ResultTileProps {
   projectId: string;
@@ -60,7 +57,7 @@ export function ResultsPanel({project}: {project: Project}): ReactNode {
   const results = [undefined, ...[...project.aiResults].reverse()];
   const baseResult = getBaseResult(project);
   return (
-    <TileStrip selectedIndex={results.indexOf(baseResult)} initialItemCount={INITIAL_TILE_COUNT}>
+    <VirtualizedTileStrip selectedIndex={results.indexOf(baseResult)}>
       {results.map(result => (
         <MemoizedResultTile
           key={result?.jobId ?? 'source'}
@@ -71,6 +68,6 @@ export function ResultsPanel({project}: {project: Project}): ReactNode {
           isSelected={result === baseResult}
         />
       ))}
-    </TileStrip>
+    </VirtualizedTileStrip>
   );
 }
