@@ -106,6 +106,19 @@ describe('after a restart', () => {
     expect(fixture.listStatuses()).toEqual(['failed']);
   });
 
+  it('continues a batch of schemaVersion 2, which has no marker', async () => {
+    await fixture.startHangingBatch();
+    const {valueByKey} = fixture.context.services.keyValueStorage;
+    const storedState = JSON.parse(valueByKey.get('batch')!);
+    valueByKey.set('batch', JSON.stringify({...storedState, schemaVersion: 2}));
+    valueByKey.delete('batchIsCurrent');
+    fixture.finishRunningJobs();
+
+    await relaunchAndResume();
+
+    expect(fixture.listItemIds('succeeded')).toHaveLength(4);
+  });
+
   it('removes an item whose project was deleted while the batch could not be written', async () => {
     await fixture.createBatch(2);
     await fixture.runItems();
