@@ -45,10 +45,10 @@ describe('strip', () => {
 
   it('labels the preview as approximate only while it shows an aesthetic', async () => {
     await openRunningCamera();
-    expect(screen.getByText('Approximate preview')).toBeOnTheScreen();
+    expect(screen.getByText(/^Approximate/)).toBeOnTheScreen();
 
     await pressButton('No look');
-    expect(screen.queryByText('Approximate preview')).toBeNull();
+    expect(screen.queryByText(/^Approximate/)).toBeNull();
   });
 });
 

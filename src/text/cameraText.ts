@@ -4,7 +4,7 @@ import {formatCount} from './formatting';
 /** Returns the viewfinder's label for the preset, or null for an empty one. */
 export function describeLivePreset(preset: EditPreset, isCompact: boolean): string | null {
   if (preset.aestheticId) {
-    return 'Approximate preview';
+    return isCompact ? 'Approximate' : 'Approximate preview';
   }
   if (isEmptyPreset(preset)) {
     return null;

@@ -1,4 +1,5 @@
 import type {PropsWithChildren, ReactNode} from 'react';
+import {StyleSheet, View} from 'react-native';
 import {AESTHETIC_IDS, type AiEditId, RETOUCH_IDS} from '../../../catalog/aiEditIds';
 import {createDefaultChoice, getAiEdit} from '../../../catalog/aiEdits';
 import {RETOUCHES, type RetouchGroup} from '../../../catalog/retouches';
@@ -6,6 +7,7 @@ import {Icon} from '../../../components/Icon';
 import {Tile} from '../../../components/Tile';
 import {TileBadge} from '../../../components/TileBadge';
 import {TileStrip} from '../../../components/TileStrip';
+import {useIsShortScreen} from '../../../hooks/useIsShortScreen';
 import type {Project} from '../../../project/project';
 import {findMatchingResult, getBaseResult} from '../../../project/projectResults';
 import {useAppContext} from '../../../providers/AppContextProvider';
@@ -73,14 +75,21 @@ export function AestheticPanel(props: AiPanelProps): ReactNode {
 
 export function RetouchPanel({group, ...props}: AiPanelProps & {group: RetouchGroup}): ReactNode {
   const editIds = RETOUCH_IDS.filter(editId => RETOUCHES[editId].group === group);
+  const isShortScreen = useIsShortScreen();
   const selectedId = getSelectedEditId(props.session.project);
   return (
     <TileStrip selectedIndex={editIds.findIndex(editId => editId === selectedId)}>
       {editIds.map(editId => (
         <AiTile key={editId} editId={editId} {...props}>
-          <Icon name={RETOUCHES[editId].icon} size={26} />
+          <View style={isShortScreen && styles.aboveBadge}>
+            <Icon name={RETOUCHES[editId].icon} size={isShortScreen ? 22 : 26} />
+          </View>
         </AiTile>
       ))}
     </TileStrip>
   );
 }
+
+const styles = StyleSheet.create({
+  aboveBadge: {marginBottom: 14},
+});
