@@ -65,7 +65,7 @@ export function drawGrain(canvas: SkCanvas, tile: SkImage, photoRect: Rect, grai
   canvas.clipRect(photoRect, ClipOp.Intersect, false);
   canvas.translate(photoRect.x, photoRect.y);
   canvas.scale(texelPx, texelPx);
-  // On a CPU surface, separate tiles cost a sixth less than a repeating shader.
+  // On a CPU surface, separate tiles cost about a tenth less than a repeating shader.
   for (let y = 0; y * texelPx < photoRect.height; y += TILE_EDGE_TEXELS) {
     for (let x = 0; x * texelPx < photoRect.width; x += TILE_EDGE_TEXELS) {
       canvas.drawImageOptions(tile, x, y, FilterMode.Nearest, MipmapMode.None, paint);
