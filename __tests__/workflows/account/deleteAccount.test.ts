@@ -1,30 +1,19 @@
-import {onlineManager} from '@tanstack/react-query';
 import {waitFor} from '@testing-library/react-native';
-import {createDefaultChoice} from '../../../src/catalog/aiEdits';
 import {deleteAccount} from '../../../src/workflows/account/deleteAccount';
 import {resumeSession} from '../../../src/workflows/account/resumeSession';
-import {signOut} from '../../../src/workflows/account/signOut';
-import {runAiJob} from '../../../src/workflows/aiJobs/runAiJob';
 import {cancelAllJobs} from '../../../src/workflows/cancelAllJobs';
-import {grantAiConsent} from '../../../src/workflows/consent';
 import {saveProject} from '../../../src/workflows/projects/saveProject';
-import {
-  createAnonymousContext,
-  createSignedInContext,
-  fetchBalance,
-  signInTestUser,
-} from '../../support/accountContext';
-import {FakeJobApi} from '../../support/FakeJobApi';
+import {createSignedInContext} from '../../support/accountContext';
 import {createErrorResponse, type FakeServer} from '../../support/FakeServer';
-import {blockResponses, dropRequests, dropResponses} from '../../support/faults';
-import {CANCEL_ROUTE, POLL_ROUTE} from '../../support/routes';
+import {dropRequests, dropResponses} from '../../support/faults';
+import {CANCEL_ROUTE} from '../../support/routes';
 import {
   getToastTitle,
   importTestPhoto,
-  readStoredIndex,
   relaunchApp,
   type TestContext,
 } from '../../support/testContext';
+import {isSignedInAfterRelaunch, listStoredProjectIds, startHangingJob} from './support';
 
 let context: TestContext;
 let server: FakeServer;
@@ -34,84 +23,13 @@ beforeEach(async () => {
   server = context.services.server;
 });
 
-async function isSignedInAfterRelaunch(): Promise<boolean> {
-  return (await relaunchApp(context)).stores.session.getState().account !== null;
-}
-
-async function listStoredProjectIds(): Promise<string[]> {
-  const {savedIds, draftIds} = await readStoredIndex(context);
-  return [...savedIds, ...draftIds];
-}
-
-async function startHangingJob(): Promise<void> {
-  server.balance = 1;
-  new FakeJobApi(server).queueOutcomes('hang');
-  await grantAiConsent(context);
-  runAiJob(context, await importTestPhoto(context), createDefaultChoice('hair'));
-  await waitFor(() => expect(server.requestLog).toContain(POLL_ROUTE));
-}
-
-describe('signOut', () => {
-  it('cancels a running job before it revokes the token', async () => {
-    await startHangingJob();
-
-    await signOut(context);
-
-    await waitFor(() =>
-      expect(server.requestLog.slice(-2)).toEqual([CANCEL_ROUTE, 'DELETE /auth/session']),
-    );
-  });
-
-  it('revokes the token of the session that it ended', async () => {
-    const handleRequest = jest.fn((request: Request) => request.headers.get('Authorization'));
-    server.setRoute('DELETE /auth/session', handleRequest);
-
-    await signOut(context);
-
-    await waitFor(() => expect(handleRequest).toHaveReturnedWith('Bearer token-1'));
-  });
-
-  it.each([CANCEL_ROUTE, 'DELETE /auth/session'])(
-    'does not wait for the response to %s',
-    async route => {
-      await startHangingJob();
-      const {releaseResponses} = blockResponses(server, route);
-      const cancelSpy = jest.spyOn(context.api, 'cancelJob');
-
-      await signOut(context);
-
-      expect(await isSignedInAfterRelaunch()).toBe(false);
-      releaseResponses();
-      await expect(cancelSpy.mock.results[0]?.value).resolves.toMatchObject({status: 'cancelled'});
-    },
-  );
-
-  it('deletes the stored token when offline', async () => {
-    onlineManager.setOnline(false);
-
-    await signOut(context);
-
-    expect(await isSignedInAfterRelaunch()).toBe(false);
-  });
-
-  it('does not show the balance that the device had before the merge', async () => {
-    context = await createAnonymousContext(20);
-    await fetchBalance(context);
-    await signInTestUser(context);
-
-    await signOut(context);
-
-    expect(await fetchBalance(context)).toBe(0);
-  });
-});
-
 describe('deleteAccount', () => {
   it('keeps the projects unless shouldDeleteProjects is true', async () => {
     const projectId = await importTestPhoto(context);
 
     await deleteAccount(context, {shouldDeleteProjects: false});
 
-    expect(await listStoredProjectIds()).toEqual([projectId]);
+    expect(await listStoredProjectIds(context)).toEqual([projectId]);
   });
 
   it('deletes saved projects and drafts when shouldDeleteProjects is true', async () => {
@@ -120,7 +38,7 @@ describe('deleteAccount', () => {
 
     await deleteAccount(context, {shouldDeleteProjects: true});
 
-    expect(await listStoredProjectIds()).toEqual([]);
+    expect(await listStoredProjectIds(context)).toEqual([]);
   });
 
   it('changes nothing on the device when the server is unreachable', async () => {
@@ -131,8 +49,8 @@ describe('deleteAccount', () => {
       code: 'unreachable',
     });
 
-    expect(await isSignedInAfterRelaunch()).toBe(true);
-    expect(await listStoredProjectIds()).toEqual([projectId]);
+    expect(await isSignedInAfterRelaunch(context)).toBe(true);
+    expect(await listStoredProjectIds(context)).toEqual([projectId]);
   });
 
   describe('with an expired token', () => {
@@ -153,12 +71,12 @@ describe('deleteAccount', () => {
       await deleteAccount(context, {shouldDeleteProjects: true});
       await waitFor(() => expect(getToastTitle(context)).toBeDefined());
 
-      expect(await listStoredProjectIds()).toEqual([projectId]);
+      expect(await listStoredProjectIds(context)).toEqual([projectId]);
     });
   });
 
   it('leaves a job running when the deletion fails', async () => {
-    await startHangingJob();
+    await startHangingJob(context);
     dropRequests(server, 'DELETE /account');
 
     await expect(deleteAccount(context, {shouldDeleteProjects: false})).rejects.toThrow();
@@ -168,7 +86,7 @@ describe('deleteAccount', () => {
   });
 
   it('ends a running job after the deletion', async () => {
-    await startHangingJob();
+    await startHangingJob(context);
 
     await deleteAccount(context, {shouldDeleteProjects: false});
 
@@ -201,7 +119,7 @@ describe('deleteAccount', () => {
     await continueDeletion();
 
     await waitFor(() => expect(getToastTitle(context)).toBe('Account deleted'));
-    expect(await listStoredProjectIds()).toEqual([]);
+    expect(await listStoredProjectIds(context)).toEqual([]);
   });
 
   it('keeps the projects when a failed deletion is followed by a deletion elsewhere', async () => {
@@ -213,7 +131,7 @@ describe('deleteAccount', () => {
 
     await resumeSession(context);
 
-    expect(await listStoredProjectIds()).toEqual([projectId]);
+    expect(await listStoredProjectIds(context)).toEqual([projectId]);
   });
 
   it('reports a project that could not be deleted', async () => {
@@ -228,35 +146,5 @@ describe('deleteAccount', () => {
       title: 'Account deleted',
       detail: "Some prints couldn't be removed. You can delete them in Prints.",
     });
-  });
-});
-
-describe('resumeSession', () => {
-  it('signs out when the token names no account', async () => {
-    server.setRoute('GET /account', () => createErrorResponse(404, 'account_not_found'));
-
-    await resumeSession(context);
-
-    expect(await isSignedInAfterRelaunch()).toBe(false);
-  });
-
-  it.each([
-    ['a dropped connection', () => Promise.reject(new Error('connection reset'))],
-    ["a proxy's 404 page", () => new Response('<h1>Not Found</h1>', {status: 404})],
-    ['a server error', () => createErrorResponse(503, 'database_unavailable')],
-  ])('stays signed in after %s', async (_failure, handleRequest) => {
-    server.setRoute('GET /account', handleRequest);
-
-    await resumeSession(context);
-
-    expect(await isSignedInAfterRelaunch()).toBe(true);
-  });
-
-  it('sends no request for an anonymous user', async () => {
-    context = await createAnonymousContext();
-
-    await resumeSession(context);
-
-    expect(context.services.server.requestLog).toEqual([]);
   });
 });
